@@ -1,0 +1,13 @@
+import Type, { type Static } from 'typebox';
+
+import { Id, Nullable, OneOf, Point } from './common';
+
+export const Region = Type.Object({
+  id: Id,
+  kind: OneOf(['country', 'state', 'city']),
+  name: Type.String(),
+  label: Type.String({ description: 'The name with its state and country, so that namesakes differ.' }),
+  location: Point,
+  timeZone: Nullable(Type.String()),
+});
+export type Region = Static<typeof Region>;

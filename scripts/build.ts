@@ -1,0 +1,10 @@
+import { buildRegions } from './buildRegions';
+import { buildServer } from './buildServer';
+import { buildWeb } from './buildWeb';
+import { whenStale } from './whenStale';
+
+await whenStale('regions', ['scripts/buildRegions.ts', 'package-lock.json'], buildRegions);
+await buildServer();
+if (process.argv[2] !== 'server') {
+  await whenStale('web', ['app', 'domain/src', 'scripts/buildWeb.ts', 'package-lock.json'], buildWeb);
+}

@@ -1,0 +1,21 @@
+import { execSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+export function buildWeb(): void {
+  execSync('npx expo export --platform web --output-dir ../dist/web', {
+    cwd: 'app',
+    // Standard output is kept for the server and for `npm pack`.
+    stdio: ['ignore', 2, 2],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+
+  for (const name of readdirSync('dist/web', { recursive: true, encoding: 'utf8' })) {
+    if (!/\.(js|css|json|ttf)$/.test(name)) continue;
+    const file = join('dist/web', name);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
+}
