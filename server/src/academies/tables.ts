@@ -1,0 +1,18 @@
+export interface AcademyRow {
+  id: string;
+  ownerId: string;
+  name: string;
+  description: string;
+  lat: number;
+  lng: number;
+  cityId: string;
+  timeZone: string;
+  createdAt: Date;
+}
+
+declare module '../db/database' {
+  interface Tables {
+    academies: AcademyRow;
+    follows: { academyId: string; athleteId: string; createdAt: Date };
+  }
+}

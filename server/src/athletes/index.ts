@@ -1,0 +1,52 @@
+import { OwnProfile, ProfileChanges, ProfileInput, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
+import { IdParams } from '@jiu-jitsu/domain/schemas/common';
+
+import { notFound } from '../http/errors';
+import { route } from '../http/route';
+import type { Feature } from '../services';
+import { findAthlete, lockAthletes, requireVisibleAthlete } from './lookup';
+import { ownProfile, publicProfile } from './profiles';
+import { asInput, saveProfile } from './save';
+
+export const athletes: Feature = {
+  routes: [
+    route({ method: 'GET', url: '/me', summary: 'Your own profile', reply: OwnProfile }, async (context) => {
+      const athlete = await findAthlete(context.db, context.viewer.id);
+      if (!athlete) throw notFound();
+      return ownProfile(context, athlete);
+    }),
+    route(
+      {
+        method: 'PUT',
+        url: '/me',
+        summary: 'Create your profile',
+        access: 'account',
+        body: ProfileInput,
+        reply: OwnProfile,
+      },
+      async (context, { body }) => {
+        const [before = null] = await lockAthletes(context.db, [context.viewer.id]);
+        const input = { ...(before && asInput(before)), ...body };
+        return ownProfile(context, await saveProfile(context, context.viewer.id, input, before));
+      },
+    ),
+    route(
+      { method: 'PATCH', url: '/me', summary: 'Change your profile', body: ProfileChanges, reply: OwnProfile },
+      async (context, { body }) => {
+        const [before] = await lockAthletes(context.db, [context.viewer.id]);
+        if (!before) throw notFound();
+        return ownProfile(context, await saveProfile(context, before.id, { ...asInput(before), ...body }, before));
+      },
+    ),
+    route(
+      {
+        method: 'GET',
+        url: '/users/:id',
+        summary: 'An athlete’s public profile',
+        params: IdParams,
+        reply: PublicProfile,
+      },
+      async (context, { params }) => publicProfile(context, await requireVisibleAthlete(context, params.id)),
+    ),
+  ],
+};

@@ -1,0 +1,33 @@
+import type { Db } from '../db/database';
+import { notFound } from '../http/errors';
+import type { RequestContext } from '../http/route';
+import type { AthleteRow } from './tables';
+import { visibleTo } from './visibility';
+
+/** Whoever asks. For anything that a user names, use `requireVisibleAthlete`. */
+export function findAthlete(db: Db, id: string): Promise<AthleteRow | undefined> {
+  return db.selectFrom('athletes').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function requireVisibleAthlete({ db, viewer }: RequestContext, id: string): Promise<AthleteRow> {
+  const athlete = await db
+    .selectFrom('athletes')
+    .selectAll()
+    .where('id', '=', id)
+    .where(visibleTo(viewer.id))
+    .executeTakeFirst();
+  if (!athlete) throw notFound();
+  return athlete;
+}
+
+/**
+ * Holds the athletes until the transaction ends. Profile changes, blocks and deletions take this
+ * lock too, so whatever is read after it stays true until the commit.
+ */
+export function lockAthletes(tx: Db, ids: string[]): Promise<AthleteRow[]> {
+  return tx.selectFrom('athletes').selectAll().where('id', 'in', ids).orderBy('id').forNoKeyUpdate().execute();
+}
+
+export function isMinor({ adultAt }: Pick<AthleteRow, 'adultAt'>, now: Date): boolean {
+  return adultAt > now;
+}

@@ -1,0 +1,46 @@
+import { ageOn } from '@jiu-jitsu/domain/age';
+import { dateIn } from '@jiu-jitsu/domain/calendar';
+import type { OwnProfile, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
+
+import type { RequestContext } from '../http/route';
+import { profileTotals } from '../progress/totals';
+import { presentRegion, regionChain } from '../regions/gazetteer';
+import { isMinor } from './lookup';
+import { givenPosition } from './row';
+import { summarize } from './summary';
+import type { AthleteRow } from './tables';
+
+const ageOf = ({ birthDate, timeZone }: AthleteRow, now: Date) => ageOn(birthDate, dateIn(timeZone, now));
+
+export async function publicProfile(context: RequestContext<unknown>, athlete: AthleteRow): Promise<PublicProfile> {
+  const minor = isMinor(athlete, context.now);
+  return {
+    ...summarize(athlete, context.language),
+    ...(await profileTotals(context, athlete)),
+    weightKg: athlete.weightKg,
+    style: athlete.style,
+    age: minor ? null : ageOf(athlete, context.now),
+    isMinor: minor,
+    isInstructor: athlete.isInstructor,
+    createdAt: athlete.createdAt.toISOString(),
+  };
+}
+
+export async function ownProfile(context: RequestContext<unknown>, athlete: AthleteRow): Promise<OwnProfile> {
+  const account = await context.db
+    .selectFrom('accounts')
+    .select(['email', 'language'])
+    .where('id', '=', athlete.id)
+    .executeTakeFirstOrThrow();
+  return {
+    ...(await publicProfile(context, athlete)),
+    ...account,
+    age: ageOf(athlete, context.now),
+    birthDate: athlete.birthDate,
+    location: givenPosition(athlete),
+    locationVisibility: athlete.locationVisibility,
+    timeZone: athlete.timeZone,
+    photoId: athlete.photoId,
+    regions: regionChain(athlete.cityId).map((region) => presentRegion(region, context.language)),
+  };
+}

@@ -1,0 +1,30 @@
+import { ADULT_AGE } from '@jiu-jitsu/domain/age';
+import { shiftYears } from '@jiu-jitsu/domain/calendar';
+import type { Point } from '@jiu-jitsu/domain/geo';
+import { shownPosition, type Visibility } from '@jiu-jitsu/domain/profile';
+
+import type { City } from '../regions/gazetteer';
+import { instantAt } from '../regions/localTime';
+import type { AthleteRow } from './tables';
+
+export function givenPosition({ lat, lng }: AthleteRow): Point | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** The columns that follow from where an athlete is and when they were born. */
+export function derivedColumns(city: City, position: Point | null, locationVisibility: Visibility, birthDate: string) {
+  const shown = shownPosition(locationVisibility, position ?? city.location);
+  return {
+    birthDate,
+    adultAt: instantAt(city.timeZone, shiftYears(birthDate, ADULT_AGE)),
+    cityId: city.id,
+    stateId: city.stateId,
+    countryId: city.countryId,
+    timeZone: city.timeZone,
+    locationVisibility,
+    lat: position?.lat ?? null,
+    lng: position?.lng ?? null,
+    shownLat: shown?.lat ?? null,
+    shownLng: shown?.lng ?? null,
+  } satisfies Partial<AthleteRow>;
+}

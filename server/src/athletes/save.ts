@@ -1,0 +1,68 @@
+import { isMinorOn } from '@jiu-jitsu/domain/age';
+import { dateIn } from '@jiu-jitsu/domain/calendar';
+import { allowedVisibilities, checkBirthDate, checkDisplayName, startingVisibility } from '@jiu-jitsu/domain/profile';
+import type { ProfileInput } from '@jiu-jitsu/domain/schemas/athletes';
+import { tidyLine } from '@jiu-jitsu/domain/text';
+
+import { invalidInput, refuseProblems } from '../http/errors';
+import { claimPhoto, deletePhotos } from '../photos/store';
+import { findCity } from '../regions/gazetteer';
+import type { Context } from '../services';
+import { derivedColumns, givenPosition } from './row';
+import type { AthleteRow } from './tables';
+
+/** The stored profile as an input, for changes to be laid over. */
+export function asInput(athlete: AthleteRow): ProfileInput {
+  return { ...athlete, region: athlete.cityId, location: givenPosition(athlete) };
+}
+
+/** The one way that an athlete's row is written, so that every feature hears of it. */
+export async function writeAthlete(context: Context, athlete: AthleteRow, before: AthleteRow | null): Promise<void> {
+  const { id, ...columns } = athlete;
+  if (before) await context.db.updateTable('athletes').set(columns).where('id', '=', id).execute();
+  else await context.db.insertInto('athletes').values(athlete).execute();
+  for (const feature of context.services.features) await feature.onAthleteSaved?.(context, athlete, before);
+}
+
+export async function saveProfile(
+  context: Context,
+  id: string,
+  input: ProfileInput,
+  before: AthleteRow | null,
+): Promise<AthleteRow> {
+  const { db, now } = context;
+  const city = findCity(input.region);
+  if (!city) throw invalidInput({ region: { code: 'not_a_city' } });
+
+  const today = dateIn(city.timeZone, now);
+  const isMinor = isMinorOn(input.birthDate, today);
+  const visibility = input.locationVisibility ?? startingVisibility(isMinor);
+  refuseProblems({
+    displayName: checkDisplayName(input.displayName),
+    birthDate: checkBirthDate(input.birthDate, today, before?.birthDate),
+    locationVisibility: allowedVisibilities(isMinor).includes(visibility) ? undefined : { code: 'exact_under_18' },
+  });
+
+  const photoId = input.photoId ?? null;
+  const oldPhotoId = before?.photoId ?? null;
+  if (photoId && photoId !== oldPhotoId) await claimPhoto(db, id, photoId, 'photoId');
+
+  const athlete: AthleteRow = {
+    id,
+    displayName: tidyLine(input.displayName),
+    belt: input.belt,
+    stripes: input.stripes,
+    weightKg: input.weightKg,
+    style: input.style,
+    photoId,
+    isInstructor: input.isInstructor ?? false,
+    suspended: before?.suspended ?? false,
+    createdAt: before?.createdAt ?? now,
+    ...derivedColumns(city, input.location ?? null, visibility, input.birthDate),
+  };
+  await writeAthlete(context, athlete, before);
+
+  if (oldPhotoId && oldPhotoId !== photoId) await deletePhotos(db, [oldPhotoId]);
+  if (input.language) await db.updateTable('accounts').set({ language: input.language }).where('id', '=', id).execute();
+  return athlete;
+}

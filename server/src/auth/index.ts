@@ -1,0 +1,76 @@
+import { CodeAnswer, CodeRequest, SignedIn } from '@jiu-jitsu/domain/schemas/auth';
+import { normalizeCode, normalizeEmail } from '@jiu-jitsu/domain/signIn';
+
+import { findAthlete } from '../athletes/lookup';
+import { ownProfile } from '../athletes/profiles';
+import { newId } from '../db/ids';
+import { inTransaction } from '../db/transaction';
+import { ApiError, invalidInput } from '../http/errors';
+import { dropOldReplies } from '../http/idempotency';
+import { route, type RequestContext } from '../http/route';
+import type { Feature } from '../services';
+import { dropOldCodes, redeemCode, sendCode } from './codes';
+import { dropIdleSessions, endSession, startSession } from './sessions';
+
+function requireEmail(typed: string): string {
+  const email = normalizeEmail(typed);
+  if (!email) throw invalidInput({ email: { code: 'invalid_email' } });
+  return email;
+}
+
+async function signIn(context: RequestContext<null>, email: string, code: string): Promise<SignedIn | ApiError> {
+  const language = await redeemCode(context, email, code);
+  if (language instanceof ApiError) return language;
+
+  const account = await context.db
+    .insertInto('accounts')
+    .values({ id: newId(), email, language, createdAt: context.now })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const athlete = await findAthlete(context.db, account.id);
+  if (athlete?.suspended) return new ApiError(403, 'account_suspended', 'This account is suspended.');
+
+  return {
+    token: await startSession(context, account.id),
+    accountId: account.id,
+    user: athlete ? await ownProfile(context, athlete) : null,
+  };
+}
+
+export const auth: Feature = {
+  routes: [
+    route(
+      { method: 'POST', url: '/auth/code', summary: 'Mail a sign-in code', access: 'public', body: CodeRequest },
+      (context, { body, request }) =>
+        sendCode(context, requireEmail(body.email), request.ip, body.language ?? context.language),
+    ),
+    route(
+      {
+        method: 'POST',
+        url: '/auth/verify',
+        summary: 'Trade a code for a token',
+        access: 'public',
+        body: CodeAnswer,
+        reply: SignedIn,
+      },
+      async (context, { body }) => {
+        const email = requireEmail(body.email);
+        const outcome = await inTransaction(context.db, (db) =>
+          signIn({ ...context, db }, email, normalizeCode(body.code)),
+        );
+        if (outcome instanceof ApiError) throw outcome;
+        return outcome;
+      },
+    ),
+    route({ method: 'POST', url: '/auth/sign-out', summary: 'End this token', access: 'account' }, (context) =>
+      endSession(context, context.viewer.tokenHash),
+    ),
+  ],
+
+  async sweep(context) {
+    await dropOldCodes(context);
+    await dropIdleSessions(context);
+    await dropOldReplies(context);
+  },
+};

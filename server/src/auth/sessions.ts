@@ -1,0 +1,60 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import { DAY_MS, MINUTE_MS } from '@jiu-jitsu/domain/calendar';
+import { LIMITS } from '@jiu-jitsu/domain/limits';
+
+import type { Account, Viewer } from '../http/route';
+import type { Context, Services } from '../services';
+
+const IDLE_MS = LIMITS.tokenIdleDays * DAY_MS;
+
+const FIND_SESSION = {
+  name: 'find_session',
+  text: `
+    select s.account_id as id, date_part('epoch', s.last_used_at) * 1000 as "lastUsedMs",
+           a.belt, a.city_id as "cityId", a.time_zone as "timeZone"
+    from sessions s left join athletes a on a.id = s.account_id
+    where s.token_hash = $1 and a.suspended is not true`,
+};
+type SessionRow = Omit<Viewer, 'tokenHash' | 'belt'> & { belt: Viewer['belt'] | null; lastUsedMs: number };
+
+export function digest(secret: string): string {
+  return hash('sha256', secret, 'base64url');
+}
+
+export async function startSession({ db, now }: Context, accountId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: digest(token), accountId, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+export async function endSession({ db }: Context, tokenHash: string): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+export async function authenticate({ database, clock }: Services, token: string): Promise<Account | Viewer | null> {
+  const tokenHash = digest(token);
+  const [session] = await database.runPrepared<SessionRow>(FIND_SESSION, [tokenHash]);
+  if (!session) return null;
+
+  const now = clock.now();
+  const idleMs = now.getTime() - session.lastUsedMs;
+  if (idleMs >= IDLE_MS) return null;
+  // Noting every use would turn each read into a write.
+  if (idleMs > 10 * MINUTE_MS) {
+    await database.db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
+  }
+
+  const { id, belt, cityId, timeZone } = session;
+  return belt ? { id, tokenHash, belt, cityId, timeZone } : { id, tokenHash };
+}
+
+export async function dropIdleSessions({ db, now }: Context): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', new Date(now.getTime() - IDLE_MS))
+    .execute();
+}

@@ -1,0 +1,36 @@
+import { academies } from './academies';
+import { athletes } from './athletes';
+import { auth } from './auth';
+import { blocking } from './blocking';
+import { challenges } from './challenges';
+import { chat } from './chat';
+import { deletion } from './deletion';
+import { discovery } from './discovery';
+import { invites } from './invites';
+import { meetups } from './meetups';
+import { moderation } from './moderation';
+import { notifications } from './notifications';
+import { photos } from './photos';
+import { progress } from './progress';
+import { regions } from './regions';
+import { search } from './search';
+import type { Feature } from './services';
+
+export const FEATURES: readonly Feature[] = [
+  auth,
+  athletes,
+  regions,
+  photos,
+  search,
+  blocking,
+  moderation,
+  deletion,
+  meetups,
+  challenges,
+  invites,
+  chat,
+  notifications,
+  discovery,
+  progress,
+  academies,
+];

@@ -1,0 +1,32 @@
+import { LIMITS } from '@jiu-jitsu/domain/limits';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { ApiError } from './errors';
+
+const UNIQUE_VIOLATION = '23505';
+const FOREIGN_KEY_VIOLATION = '23503';
+// Socket errors, PostgreSQL's connection and shutdown classes, and what `pg` says without a code.
+const UNREACHABLE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|57P|53300)/;
+const UNREACHABLE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
+
+function asApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new ApiError(413, 'body_too_large', `A request body may hold at most ${LIMITS.jsonBytes / 1024} kB.`);
+  }
+  if (error.statusCode && error.statusCode < 500) return new ApiError(error.statusCode, 'bad_request', error.message);
+  if (error.code === UNIQUE_VIOLATION)
+    return new ApiError(409, 'already_exists', 'This record, or its id, exists already.');
+  if (error.code === FOREIGN_KEY_VIOLATION) return new ApiError(404, 'not_found', 'This is not available.');
+  if (UNREACHABLE_CODE.test(error.code ?? '') || UNREACHABLE_MESSAGE.test(error.message)) {
+    return new ApiError(503, 'database_unavailable', 'The database cannot be reached. Try again shortly.');
+  }
+  return new ApiError(500, 'server_error', 'Something failed on the server.');
+}
+
+export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, detail } = asApiError(error);
+  // The route's pattern and the stack only: addresses and database details can hold positions and names.
+  if (status >= 500) request.log.error({ route: request.routeOptions.url, stack: error.stack }, detail.code);
+  void reply.status(status).send({ error: detail });
+}

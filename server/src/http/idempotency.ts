@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+
+import { DAY_MS } from '@jiu-jitsu/domain/calendar';
+import type { FastifyRequest } from 'fastify';
+
+import type { Context } from '../services';
+import { ApiError, notFound } from './errors';
+
+declare module '../db/database' {
+  interface Tables {
+    storedReplies: { accountId: string; key: string; fingerprint: string; reply: string | null; createdAt: Date };
+  }
+}
+
+const KEPT_DAYS = 60;
+
+/** Runs `write`, unless this account has used the request's key before: then it gives that first reply. */
+export async function writeOnce(
+  { db, now }: Context,
+  accountId: string,
+  request: FastifyRequest,
+  write: () => Promise<unknown>,
+): Promise<unknown> {
+  const key = request.headers['idempotency-key'];
+  if (typeof key !== 'string') return write();
+
+  const fingerprint = createHash('sha256')
+    .update(JSON.stringify([request.method, request.url, request.body]))
+    .digest('base64');
+  // A repeat that is under way waits here for the first to commit or roll back.
+  const claimed = await db
+    .insertInto('storedReplies')
+    .values({ accountId, key, fingerprint, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+
+  if (claimed) {
+    const reply = await write();
+    await db
+      .updateTable('storedReplies')
+      .set({ reply: JSON.stringify(reply ?? null) })
+      .where((row) => row.and({ accountId, key }))
+      .execute();
+    return reply;
+  }
+
+  const first = await db
+    .selectFrom('storedReplies')
+    .selectAll()
+    .where((row) => row.and({ accountId, key }))
+    .executeTakeFirstOrThrow();
+  if (first.fingerprint !== fingerprint) {
+    throw new ApiError(422, 'idempotency_key_reused', 'This Idempotency-Key was used for a different request.');
+  }
+  if (first.reply === null) throw notFound();
+  return JSON.parse(first.reply) ?? undefined;
+}
+
+/** Erases the stored replies that name `id`. Their keys stay used, so a repeat still changes nothing. */
+export async function eraseRepliesAbout({ db }: Context, id: string): Promise<void> {
+  await db.updateTable('storedReplies').set({ reply: null }).where('reply', 'like', `%"${id}"%`).execute();
+}
+
+export async function dropOldReplies({ db, now }: Context): Promise<void> {
+  await db
+    .deleteFrom('storedReplies')
+    .where('createdAt', '<', new Date(now.getTime() - KEPT_DAYS * DAY_MS))
+    .execute();
+}

@@ -1,0 +1,77 @@
+import type { Belt } from '@jiu-jitsu/domain/belts';
+import type { Language } from '@jiu-jitsu/domain/languages';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Static, TSchema } from 'typebox';
+
+import type { Context } from '../services';
+
+/** Whoever holds the request's token. An athlete's id is their account's. */
+export interface Account {
+  id: string;
+  tokenHash: string;
+}
+
+/** A signed-in athlete, as they were when the request arrived. A rule that must hold at the write re-reads its rows. */
+export interface Viewer extends Account {
+  belt: Belt;
+  cityId: string;
+  timeZone: string;
+}
+
+interface ViewerByAccess {
+  public: null;
+  account: Account;
+  athlete: Viewer;
+}
+type Access = keyof ViewerByAccess;
+
+export interface RequestContext<Who = Viewer> extends Context {
+  viewer: Who;
+  language: Language;
+}
+
+interface RouteSpec<Who extends Access, Params, Query, Body, Reply> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  summary: string;
+  /** `athlete` unless given. `account` also admits those who have not onboarded. */
+  access?: Who;
+  params?: Params;
+  query?: Query;
+  body?: Body;
+  /** Reads a multipart upload before the transaction opens. Its result is the handler's `upload`. */
+  readUpload?: (request: FastifyRequest) => Promise<Buffer[]>;
+  /** Without one the route answers 204, unless its handler sends bytes. */
+  reply?: Reply;
+  status?: 201;
+}
+
+interface RouteInput<Params, Query, Body> {
+  params: Params;
+  query: Query;
+  body: Body;
+  upload: Buffer[];
+  request: FastifyRequest;
+  response: FastifyReply;
+}
+
+export interface Route extends RouteSpec<Access, TSchema, TSchema, TSchema, TSchema> {
+  handle(context: RequestContext<Account | null>, input: RouteInput<unknown, unknown, unknown>): Promise<unknown>;
+}
+
+/** Declares a route. A signed-in write runs in one transaction, together with its Idempotency-Key. */
+export function route<
+  Params extends TSchema,
+  Query extends TSchema,
+  Body extends TSchema,
+  Reply extends TSchema,
+  Who extends Access = 'athlete',
+>(
+  spec: RouteSpec<Who, Params, Query, Body, Reply>,
+  handle: (
+    context: RequestContext<ViewerByAccess[Who]>,
+    input: RouteInput<Static<Params>, Static<Query>, Static<Body>>,
+  ) => Promise<NoInfer<Static<Reply>>>,
+): Route {
+  return { ...spec, handle: handle as Route['handle'] };
+}

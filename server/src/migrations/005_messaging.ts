@@ -1,0 +1,1 @@
+export const messaging = `select 1`;

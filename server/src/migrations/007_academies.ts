@@ -1,0 +1,1 @@
+export const academies = `select 1`;

@@ -1,0 +1,9 @@
+import { fileURLToPath } from 'node:url';
+
+// Bundled, this module lies in dist/ itself; under the tests it runs from server/src/.
+const DIST = new URL(import.meta.url.endsWith('.ts') ? '../../dist/' : './', import.meta.url);
+
+/** The path of something that `npm run build` made. */
+export function builtFile(name: string): string {
+  return fileURLToPath(new URL(name, DIST));
+}

@@ -1,0 +1,37 @@
+import { LIMITS } from '@jiu-jitsu/domain/limits';
+import { IdParams, OneOf, Page, Text } from '@jiu-jitsu/domain/schemas/common';
+import { Region } from '@jiu-jitsu/domain/schemas/regions';
+import Type from 'typebox';
+
+import { notFound } from '../http/errors';
+import { route } from '../http/route';
+import type { Feature } from '../services';
+import { allRegions, presentRegion } from './gazetteer';
+import { suggestRegions } from './suggest';
+
+export const regions: Feature = {
+  routes: [
+    route(
+      {
+        method: 'GET',
+        url: '/regions',
+        summary: 'Countries, states and cities that match typed text',
+        access: 'account',
+        query: Type.Object({ q: Text({ min: 0, max: LIMITS.searchText.max }), kind: Type.Optional(OneOf(['city'])) }),
+        reply: Page(Region),
+      },
+      async ({ language }, { query }) => ({
+        items: suggestRegions(query.q, query.kind).map((region) => presentRegion(region, language)),
+        nextCursor: null,
+      }),
+    ),
+    route(
+      { method: 'GET', url: '/regions/:id', summary: 'One region', access: 'account', params: IdParams, reply: Region },
+      async ({ language }, { params }) => {
+        const region = allRegions().get(params.id);
+        if (!region) throw notFound();
+        return presentRegion(region, language);
+      },
+    ),
+  ],
+};

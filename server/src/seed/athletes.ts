@@ -1,0 +1,70 @@
+import { BELTS } from '@jiu-jitsu/domain/belts';
+import { DAY_MS, dateIn, shiftDays } from '@jiu-jitsu/domain/calendar';
+import { STYLES, type Visibility } from '@jiu-jitsu/domain/profile';
+
+import { derivedColumns } from '../athletes/row';
+import type { AthleteRow } from '../athletes/tables';
+import { bulkInsert } from '../db/bulkInsert';
+import { allRegions, isCity, type City } from '../regions/gazetteer';
+import { madeUpPerson } from './names';
+import type { World } from './world';
+
+const ADULT_VISIBILITIES: Visibility[] = [
+  'approximate',
+  'approximate',
+  'approximate',
+  'approximate',
+  'exact',
+  'exact',
+  'hidden',
+];
+
+function madeUpAthlete({ random, now }: World, today: string, citiesOf: Map<string, City[]>): AthleteRow {
+  const { displayName, countryId } = madeUpPerson(random);
+  const cities = citiesOf.get(countryId) ?? [];
+  const city = random.pickSkewed(random.chance(0.4) ? cities.slice(0, 3) : cities);
+  const isMinor = random.chance(0.04);
+  const birthDate = shiftDays(
+    today,
+    -366 * (isMinor ? random.between(13, 16) : random.between(18, 52)) - random.between(1, 360),
+  );
+  const near = (degrees: number) => degrees + (random.fraction() - random.fraction()) * 0.08;
+  const position = random.chance(0.8) ? { lat: near(city.location.lat), lng: near(city.location.lng) } : null;
+  const belt = random.pickSkewed(isMinor ? BELTS.slice(0, 2) : BELTS);
+  return {
+    id: random.id(),
+    displayName,
+    belt,
+    stripes: random.between(0, 4),
+    weightKg: (random.between(100, 150) + random.between(0, 80)) / 2,
+    style: random.pick(STYLES),
+    photoId: null,
+    isInstructor: belt === 'brown' && random.chance(0.3),
+    suspended: false,
+    createdAt: new Date(now.getTime() - random.between(0, 1000) * DAY_MS),
+    ...derivedColumns(city, position, isMinor ? 'hidden' : random.pick(ADULT_VISIBILITIES), birthDate),
+  };
+}
+
+export async function seedAthletes(world: World, count: number): Promise<void> {
+  const citiesOf = new Map<string, City[]>();
+  for (const city of [...allRegions().values()].filter(isCity)) {
+    if (!citiesOf.has(city.countryId)) citiesOf.set(city.countryId, []);
+    citiesOf.get(city.countryId)?.push(city);
+  }
+  const today = dateIn('UTC', world.now);
+  world.athletes = Array.from({ length: count }, () => madeUpAthlete(world, today, citiesOf));
+
+  await bulkInsert(
+    world.db,
+    'accounts',
+    world.athletes.map(({ id, createdAt }, index) => ({
+      id,
+      email: `athlete${index + 1}@example.com`,
+      language: 'en' as const,
+      madeUp: true,
+      createdAt,
+    })),
+  );
+  await bulkInsert(world.db, 'athletes', world.athletes);
+}

@@ -1,0 +1,38 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { AthleteRow } from './athletes/tables';
+import type { Mailer } from './auth/mailer';
+import type { Database, Db } from './db/database';
+import type { Route } from './http/route';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Services {
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  features: readonly Feature[];
+}
+
+/** What feature logic runs with. In a write, `db` is the request's transaction. */
+export interface Context {
+  db: Db;
+  now: Date;
+  services: Services;
+}
+
+/** A feature's routes, and its part in the events that cross features. Hooks share the event's transaction. */
+export interface Feature {
+  routes: Route[];
+  /** For what a plain route cannot be, such as a socket. */
+  attach?(api: FastifyInstance, services: Services): Promise<void>;
+  /** Timed work, run every few seconds on every server. No read may depend on it having run. */
+  sweep?(context: Context): Promise<void>;
+  /** `before` is null at onboarding. Suspending and restoring count as changes too. */
+  onAthleteSaved?(context: Context, athlete: AthleteRow, before: AthleteRow | null): Promise<void>;
+  onBlocked?(context: Context, blockerId: string, blockedId: string): Promise<void>;
+  /** Runs while the athlete's rows still exist; whatever cascades from them needs no hook. */
+  onAthleteDeleting?(context: Context, athlete: AthleteRow): Promise<void>;
+}

@@ -1,0 +1,119 @@
+import { afterAll, beforeAll, expect, inject } from 'vitest';
+
+import { newId } from '../../src/db/ids';
+import { openServices, startServer, sweep } from '../../src/server';
+import { readSettings } from '../../src/settings';
+import { createDatabase } from './postgresCluster';
+
+export const CITIES = {
+  saoPaulo: '3448439',
+  rio: '3451190',
+  newYork: '5128581',
+  losAngeles: '5368361',
+  tokyo: '1850147',
+  munich: '2867714',
+};
+
+export const PROFILE = {
+  displayName: 'Rita Prado',
+  belt: 'white',
+  stripes: 0,
+  weightKg: 70,
+  birthDate: '1995-05-20',
+  style: 'both',
+  region: CITIES.saoPaulo,
+};
+
+/** Stands still where it was last set; with `start` null it follows real time until then. */
+function settableClock(start) {
+  let fixed = start && new Date(start);
+  const now = () => new Date(fixed ?? Date.now());
+  return {
+    now,
+    set: (instant) => void (fixed = new Date(instant)),
+    advance: (ms) => void (fixed = new Date(now().getTime() + ms)),
+  };
+}
+
+/** Calls the API at `url`. Each method gives `{ status, body }`. */
+export function apiClient(url, token) {
+  const call = (method) => async (path, body, headers) => {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(`${url}/api/v1${path}`, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const text = await response.text();
+    return { status: response.status, body: text ? JSON.parse(text) : undefined };
+  };
+  return {
+    token,
+    get: call('GET'),
+    post: call('POST'),
+    put: call('PUT'),
+    patch: call('PATCH'),
+    delete: call('DELETE'),
+  };
+}
+
+/** The real server for one test file: on an in-memory database, or on PostgreSQL under `test:postgres`. */
+export function serverForTests({ now = '2027-01-06T15:00:00Z', env = {} } = {}) {
+  const codes = new Map();
+  let running;
+
+  const server = {
+    clock: settableClock(now),
+    lastCode: (email) => codes.get(email),
+    /** Runs the timed work now. */
+    sweep: () => sweep(server.services, (error) => expect.fail(String(error))),
+
+    async signIn(email = `${newId()}@example.com`) {
+      // An address each, so that many sign-ins do not meet one network's limit.
+      await server.api.post('/auth/code', { email }, { 'x-forwarded-for': newId() });
+      const { status, body } = await server.api.post('/auth/verify', { email, code: codes.get(email) });
+      expect(status, JSON.stringify(body)).toBe(200);
+      return { ...apiClient(server.url, body.token), id: body.accountId, email };
+    },
+
+    /** A signed-in, onboarded athlete, who is also an API client. */
+    async athlete(profile = {}) {
+      const client = await server.signIn();
+      const { status, body } = await client.put('/me', { ...PROFILE, ...profile });
+      expect(status, JSON.stringify(body)).toBe(200);
+      return { ...client, profile: body };
+    },
+  };
+
+  beforeAll(async () => {
+    const clusterUrl = inject('clusterUrl');
+    const databaseUrl = clusterUrl && (await createDatabase(clusterUrl));
+    const settings = {
+      ...readSettings({ PORT: '0', TRUST_PROXY: '1', DATABASE_URL: databaseUrl, ...env }),
+      dataDir: null,
+    };
+    const services = { ...(await openServices(settings)), clock: server.clock };
+    if (!settings.smtpUrl) services.mailer = { sendCode: async (email, code) => void codes.set(email, code) };
+    running = await startServer(services, settings);
+    Object.assign(server, {
+      services,
+      db: services.database.db,
+      app: running.app,
+      url: running.url,
+      api: apiClient(running.url),
+    });
+  });
+
+  afterAll(async () => {
+    const stopping = running?.stop();
+    running?.app.server.closeAllConnections();
+    await stopping;
+    await server.services?.database.close();
+  });
+
+  return server;
+}
