@@ -1,0 +1,19 @@
+import type { ErrorDetail } from '@jiu-jitsu/domain/schemas/common';
+
+/** Why a request failed. Status 0 means that the server never answered. */
+export interface Failure extends Omit<ErrorDetail, 'message'> {
+  status: number;
+}
+
+export type Answer<Reply> = { data: Reply; error?: undefined } | { error: Failure; data?: undefined };
+
+export const isUnreachable = (failure: Failure) => failure.status === 0;
+
+/** Whether the same request may succeed later, unchanged. */
+export const isTemporary = ({ status }: Failure) => [0, 401, 408, 429].includes(status) || status >= 500;
+
+/** Narrows the `error` of a query, which may also be something that was thrown. */
+export function asFailure(error: unknown): Failure | undefined {
+  if (!error) return undefined;
+  return typeof error === 'object' && 'status' in error ? (error as Failure) : { status: 500, code: 'server_error' };
+}

@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const PREFIX = 'cache/';
+// Android gives AsyncStorage 6 MB in all and 2 MB an entry, and the queue must always find room.
+const TOTAL_CHARACTERS = 1_200_000;
+const ENTRY_CHARACTERS = 200_000;
+
+/** Storage keys and their text, the least recently stored first. */
+const entries = new Map<string, string>();
+let total = 0;
+
+function drop(key: string): Promise<void> {
+  total -= entries.has(key) ? key.length + (entries.get(key)?.length ?? 0) : 0;
+  entries.delete(key);
+  return AsyncStorage.removeItem(key);
+}
+
+function keep(key: string, text: string): void {
+  entries.set(key, text);
+  total += key.length + text.length;
+}
+
+// An entry is `[storedAt, reply]`, so its text sorts by age.
+export async function loadReadCache(): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX) && !entries.has(key));
+  const stored = keys.length > 0 ? [...(await AsyncStorage.multiGet(keys))] : [];
+  for (const [key, text] of stored.sort((a, b) => ((a[1] ?? '') < (b[1] ?? '') ? -1 : 1))) if (text) keep(key, text);
+}
+
+export function cachedReply<Reply>(address: string): Reply | undefined {
+  const text = entries.get(PREFIX + address);
+  return text === undefined ? undefined : (JSON.parse(text) as [number, Reply])[1];
+}
+
+export function cacheReply(address: string, reply: unknown): void {
+  const key = PREFIX + address;
+  const text = JSON.stringify([Date.now(), reply]);
+  void drop(key);
+  if (text.length > ENTRY_CHARACTERS) return;
+  keep(key, text);
+  for (const oldest of entries.keys()) {
+    if (total <= TOTAL_CHARACTERS) break;
+    void drop(oldest);
+  }
+  // A full disk costs only this offline copy.
+  AsyncStorage.setItem(key, text).catch(() => {});
+}
+
+/** Forgets the replies that `matches` picks by their address and JSON text, or all of them. */
+export async function forgetReplies(matches: (address: string, json: string) => boolean = () => true): Promise<void> {
+  await Promise.all(
+    [...entries].filter(([key, text]) => matches(key.slice(PREFIX.length), text)).map(([key]) => drop(key)),
+  );
+}

@@ -1,0 +1,72 @@
+import type { Belt } from '@jiu-jitsu/domain/belts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { beltColors, colors, tones } from '@/constants/theme';
+
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+interface BeltProps {
+  belt: Belt;
+  stripes?: number;
+}
+
+export function useBeltName(): (belt: Belt, stripes?: number) => string {
+  const { t } = useTranslation();
+  return (belt, stripes = 0) =>
+    stripes > 0 ? t('beltWithStripes', { belt: t(`belts.${belt}`), count: stripes }) : t(`belts.${belt}`);
+}
+
+/** The belt as a picture. Put its name in words beside it. */
+export function BeltBar({ belt, stripes = 0, width = 56 }: BeltProps & { width?: number }) {
+  const stripeWidth = Math.max(2, Math.round(width / 40));
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.belt,
+        { width, height: Math.max(12, width / 9), backgroundColor: beltColors[belt], paddingEnd: width / 10 },
+      ]}
+    >
+      <View
+        style={[
+          styles.rankBar,
+          {
+            width: stripeWidth * 10,
+            gap: stripeWidth,
+            backgroundColor: belt === 'black' ? tones.danger.solid : beltColors.black,
+          },
+        ]}
+      >
+        {Array.from({ length: stripes }, (_, index) => (
+          <View key={index} style={{ width: stripeWidth, backgroundColor: beltColors.white }} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function BeltWithName({ belt, stripes, isLarge }: BeltProps & { isLarge?: boolean }) {
+  const name = useBeltName()(belt, stripes);
+  const Group = isLarge ? Stack : Row;
+  return (
+    <Group gap="xs">
+      <BeltBar belt={belt} stripes={stripes} width={isLarge ? 200 : 56} />
+      <Text variant={isLarge ? 'strong' : 'caption'} tone="brand">
+        {name}
+      </Text>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  belt: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    borderRadius: 3,
+    borderWidth: 1,
+    borderColor: colors.muted,
+  },
+  rankBar: { flexDirection: 'row', justifyContent: 'center' },
+});

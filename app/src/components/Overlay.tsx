@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, space } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
+import { IconButton } from './Button';
+import { Direction } from './Direction';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface OverlayProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A layer over the dimmed app. Render it only while it is open. */
+export function Overlay({ title, onClose, children, style }: OverlayProps & { style: StyleProp<ViewStyle> }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Direction>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          {children}
+        </KeyboardAvoidingView>
+      </Direction>
+    </Modal>
+  );
+}
+
+/** Rises from the bottom on phones, and stands in the middle elsewhere. */
+export function Sheet({ title, onClose, children }: OverlayProps) {
+  const { t } = useTranslation();
+  const { isPhone } = useBreakpoint();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay
+      title={title}
+      onClose={onClose}
+      style={{ alignItems: 'center', justifyContent: isPhone ? 'flex-end' : 'center' }}
+    >
+      <View style={[styles.sheet, isPhone ? { paddingBottom: bottom } : styles.floating]}>
+        {isPhone && <View style={styles.handle} />}
+        <Row style={styles.header}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxHeight: '90%',
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  floating: { maxWidth: 520, borderRadius: radii.lg },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: 2,
+    backgroundColor: colors.fieldLine,
+  },
+  header: { justifyContent: 'space-between', paddingStart: space.lg, paddingEnd: space.xs, paddingVertical: space.xs },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

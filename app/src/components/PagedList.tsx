@@ -1,0 +1,73 @@
+import type { Page } from '@jiu-jitsu/domain/schemas/common';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+import { ErrorState, LoadingRows } from './States';
+
+export interface PagedQuery<Item> {
+  currentData?: { pages: Page<Item>[] };
+  error?: unknown;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+  refetch(): unknown;
+}
+
+/** The items of all the pages loaded so far. */
+export function useItems<Item>({ currentData }: PagedQuery<Item>): Item[] {
+  return useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? [], [currentData]);
+}
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  query: PagedQuery<unknown>;
+  items: Item[];
+  renderRow(item: Item, index: number): ReactElement;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+/** A list that loads more on scroll, with its loading, empty, error and offline states. Use it in `<Screen isFixed>`. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  renderRow,
+  header,
+  empty,
+  ...listProps
+}: PagedListProps<Item>) {
+  function footer() {
+    if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (query.hasNextPage) return <LoadingRows count={1} />;
+    if (items.length > 0) return null;
+    return query.currentData ? empty : <LoadingRows />;
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.header}
+      ListFooterComponent={footer()}
+      onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
+      onEndReachedThreshold={1}
+      // It would keep a new first row out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: space.xs },
+  header: { paddingBottom: space.md },
+  content: { paddingBottom: space.lg },
+});

@@ -1,0 +1,3 @@
+export function useIsBlocked(): (athleteId: string) => boolean {
+  return () => false;
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { confirm } from '@/components/ConfirmDialog';
+import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { signOut } from '@/store/sessionActions';
+
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const count = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state !== 'sent').length);
+
+  return async () => {
+    const question = { title: t('nav.signOutTitle'), body: t('nav.signOutBody', { count }), action: t('nav.signOut') };
+    if (count === 0 || (await confirm(question))) await dispatch(signOut());
+  };
+}

@@ -1,0 +1,46 @@
+// Phones have no Intl.PluralRules, and without it i18next picks wrong plurals in silence.
+import 'intl-pluralrules';
+
+import { closestLanguage, type Language } from '@jiu-jitsu/domain/languages';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createInstance, type ParseKeys } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+import { loadTranslations } from './loadTranslations';
+import type { en } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export type TextKey = ParseKeys;
+
+const STORAGE_KEY = 'language';
+
+export const i18n = createInstance().use(initReactI18next);
+// React renders text as text, so escaping here would show the escapes.
+void i18n.init({ resources: {}, fallbackLng: false, load: 'currentOnly', interpolation: { escapeValue: false } });
+
+export const currentLanguage = (): Language => closestLanguage(i18n.language);
+
+export function useLanguage(): Language {
+  return closestLanguage(useTranslation().i18n.language);
+}
+
+async function showLanguage(language: Language): Promise<void> {
+  i18n.addResourceBundle(language, 'translation', await loadTranslations(language));
+  await i18n.changeLanguage(language);
+}
+
+export async function chooseLanguage(language: Language): Promise<void> {
+  await showLanguage(language);
+  await AsyncStorage.setItem(STORAGE_KEY, language);
+}
+
+/** Shows the language last chosen, or else the device's. */
+export async function restoreLanguage(): Promise<void> {
+  const chosen = await AsyncStorage.getItem(STORAGE_KEY);
+  await showLanguage(closestLanguage(chosen ?? Intl.DateTimeFormat().resolvedOptions().locale));
+}

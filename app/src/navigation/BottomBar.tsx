@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { colors, fonts, radii, space, tones } from '@/constants/theme';
+
+import { openSection } from './navigationRef';
+import { SectionCount, useSectionWords } from './SectionCount';
+import { BAR_SECTIONS } from './sections';
+
+function useIsKeyboardOpen(): boolean {
+  const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isOpen;
+}
+
+export function BottomBar({ current }: { current: string | undefined }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const wordsOf = useSectionWords();
+  if (useIsKeyboardOpen()) return null;
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('nav.main')}
+      testID="main-navigation"
+      style={[styles.bar, { paddingBottom: bottom }]}
+    >
+      {BAR_SECTIONS.map((section) => {
+        const { name, count, spoken } = wordsOf(section);
+        const isCurrent = section.screen === current;
+        const color = isCurrent ? colors.brandDeep : colors.muted;
+        return (
+          <Touchable
+            key={section.screen}
+            aria-label={spoken}
+            aria-current={isCurrent}
+            activeColor={colors.field}
+            onPress={() => openSection(section.screen)}
+            style={styles.tab}
+          >
+            <View style={[styles.icon, isCurrent && styles.current]}>
+              <Icon name={section.icon} color={color} />
+              <View style={styles.count}>
+                <SectionCount count={count} />
+              </View>
+            </View>
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, { color }]}>
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: colors.page, borderTopWidth: 1, borderTopColor: colors.line },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  icon: { paddingHorizontal: space.md, paddingVertical: space.xxs, borderRadius: radii.pill },
+  current: { backgroundColor: tones.brand.tint },
+  count: { position: 'absolute', top: -2, end: 2 },
+  name: { fontFamily: fonts.strong, fontSize: 11, lineHeight: 16 },
+});

@@ -1,0 +1,52 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { space, tones, TOUCH_SIZE } from '@/constants/theme';
+import { useIsOnline, useStoreSelector } from '@/store/hooks';
+
+/** Says when the app is offline and when a queued write was refused, and leads to the unsent changes. */
+export function SyncBanner() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const waiting = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state === 'waiting').length);
+  const refused = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state === 'refused').length);
+  if (!useIsFocused() || (isOnline && refused === 0)) return null;
+
+  const tone = refused > 0 ? 'danger' : 'warning';
+  const lines = [
+    !isOnline && t('common.offlineBanner'),
+    !isOnline && waiting > 0 && t('outbox.waitingBanner', { count: waiting }),
+    refused > 0 && t('outbox.refusedBanner', { count: refused }),
+  ];
+  return (
+    <View role="status" aria-live="polite">
+      <Touchable
+        testID={isOnline ? 'refused-banner' : 'offline-banner'}
+        onPress={() => navigation.navigate('Outbox')}
+        style={[styles.banner, { backgroundColor: tones[tone].tint }]}
+      >
+        <Icon name={isOnline ? 'alert-circle' : 'wifi-off'} size={16} color={tones[tone].ink} />
+        <Text variant="caption" tone={tone}>
+          {lines.filter(Boolean).join('\n')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
+  },
+});

@@ -1,0 +1,23 @@
+import { academiesScreens } from '@/screens/academies/routes';
+import { discoveryScreens } from '@/screens/discovery/routes';
+import { meetupsScreens } from '@/screens/meetups/routes';
+import { messagingScreens } from '@/screens/messaging/routes';
+import { outboxScreens } from '@/screens/outbox/routes';
+import { profileScreens } from '@/screens/profile/routes';
+import { progressScreens } from '@/screens/progress/routes';
+import { searchScreens } from '@/screens/search/routes';
+import { settingsScreens } from '@/screens/settings/routes';
+
+import type { ScreenTable } from './types';
+
+export const SCREENS: ScreenTable = {
+  ...academiesScreens,
+  ...discoveryScreens,
+  ...meetupsScreens,
+  ...messagingScreens,
+  ...outboxScreens,
+  ...profileScreens,
+  ...progressScreens,
+  ...searchScreens,
+  ...settingsScreens,
+};

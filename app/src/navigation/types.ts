@@ -1,0 +1,24 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+/** Each area adds its screens from its `routes.ts`. Parameters are text, because they are the web address. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface ScreenParams {}
+
+export type ScreenName = keyof ScreenParams;
+export type ScreenList = { [Name in ScreenName]: ScreenParams[Name] };
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenList, Name>;
+
+export interface ScreenLink {
+  name: ScreenName;
+  params?: Record<string, string>;
+}
+
+export type ScreenTable = { [Name in ScreenName]?: { path: string; component: ComponentType<ScreenProps<Name>> } };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends ScreenList {}
+  }
+}

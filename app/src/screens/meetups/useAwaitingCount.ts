@@ -1,0 +1,3 @@
+export function useAwaitingCount(): number {
+  return 0;
+}

@@ -1,0 +1,16 @@
+import type { ScreenTable } from '@/navigation/types';
+
+import { ChatScreen } from './ChatScreen';
+import { NotificationsScreen } from './NotificationsScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Notifications: undefined;
+    Chat: { id: string };
+  }
+}
+
+export const messagingScreens: ScreenTable = {
+  Notifications: { path: 'notifications', component: NotificationsScreen },
+  Chat: { path: 'chat/:id', component: ChatScreen },
+};

@@ -1,0 +1,72 @@
+import { isMinorOn } from '@jiu-jitsu/domain/age';
+import { useTranslation } from 'react-i18next';
+
+import { BarePage } from '@/components/BarePage';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/Icon';
+import { Card, Stack } from '@/components/Layout';
+import { FailureNotice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { usePhotoUpload } from '@/hooks/usePhotoUpload';
+import { useSignOut } from '@/hooks/useSignOut';
+
+import { HomeFields, IdentityFields, RankFields } from '../profile/ProfileFields';
+import { todayAt } from '../profile/profileForm';
+import { STEPS, useOnboarding } from './useOnboarding';
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const { form, step, index, isBusy, isLocating, next, back, finish } = useOnboarding();
+  const upload = usePhotoUpload((photo) => form.set({ photo }));
+  const signOut = useSignOut();
+  const position = t('onboarding.step', { step: index + 1, total: STEPS.length });
+  const isMinor = isMinorOn(form.values.birthDate, todayAt(form.values.region));
+
+  return (
+    <BarePage>
+      <Stack gap="xs">
+        <ProgressBar label={position} fraction={(index + 1) / STEPS.length} segments={STEPS.length} />
+        <Text variant="label">{position}</Text>
+        <Text variant="title" role="heading" aria-live="polite">
+          {t(`onboarding.${step}`)}
+        </Text>
+      </Stack>
+
+      <Card>
+        {step === 'identity' && <IdentityFields form={form} upload={upload} />}
+        {step === 'rank' && <RankFields form={form} />}
+        {step === 'home' && <HomeFields form={form} />}
+        {step === 'location' && (
+          <>
+            <IconTile name="map-pin" size={56} />
+            <Text>{t(isMinor ? 'onboarding.locationBodyMinor' : 'onboarding.locationBody')}</Text>
+            <FailureNotice failure={form.failure} />
+          </>
+        )}
+      </Card>
+
+      <Stack gap="xs">
+        {step === 'location' ? (
+          <>
+            <Button
+              icon="navigation"
+              label={t('onboarding.allowLocation')}
+              isBusy={isLocating || isBusy}
+              onPress={() => finish(true)}
+            />
+            <Button
+              kind="outline"
+              label={t('onboarding.skipLocation')}
+              disabled={isBusy}
+              onPress={() => finish(false)}
+            />
+          </>
+        ) : (
+          <Button label={t('common.continue')} disabled={upload.progress !== null} onPress={next} />
+        )}
+        <Button kind="text" label={t(index > 0 ? 'common.back' : 'nav.signOut')} onPress={index > 0 ? back : signOut} />
+      </Stack>
+    </BarePage>
+  );
+}

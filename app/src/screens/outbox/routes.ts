@@ -1,0 +1,13 @@
+import type { ScreenTable } from '@/navigation/types';
+
+import { OutboxScreen } from './OutboxScreen';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Outbox: undefined;
+  }
+}
+
+export const outboxScreens: ScreenTable = {
+  Outbox: { path: 'unsent', component: OutboxScreen },
+};

@@ -1,0 +1,3 @@
+export function SafetyActions(_props: { athleteId: string; name?: string }) {
+  return null;
+}

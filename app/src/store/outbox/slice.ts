@@ -1,0 +1,45 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Tag } from '@/api/baseApi';
+import type { Failure } from '@/api/failure';
+import type { TextKey } from '@/i18n';
+import type { ScreenLink } from '@/navigation/types';
+
+export interface WriteRequest {
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  url: string;
+  data?: object;
+}
+
+/** A write as the device stores it. It holds all that sending needs, so any later release can send it. */
+export interface QueuedWrite {
+  version: 1;
+  /** The Idempotency-Key. Keys sort in the order that the writes were made. */
+  key: string;
+  accountId: string;
+  kind: string;
+  input: unknown;
+  request: WriteRequest;
+  invalidates: readonly Tag[];
+  label: TextKey;
+  typedText?: string;
+  reopen?: ScreenLink;
+  /** A `sent` write keeps showing until the reads that it outdated are fresh. */
+  state: 'waiting' | 'sent' | 'refused';
+  failure?: Failure;
+}
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: [] as QueuedWrite[],
+  reducers: {
+    outboxLoaded: (_writes, { payload }: PayloadAction<QueuedWrite[]>) => payload,
+    writeStored: (writes, { payload }: PayloadAction<QueuedWrite>) =>
+      [...(writes as QueuedWrite[]).filter(({ key }) => key !== payload.key), payload].sort((a, b) =>
+        a.key < b.key ? -1 : 1,
+      ),
+    writesRemoved: (writes, { payload }: PayloadAction<string[]>) => writes.filter(({ key }) => !payload.includes(key)),
+  },
+});
+
+export const { outboxLoaded, writeStored, writesRemoved } = outboxSlice.actions;

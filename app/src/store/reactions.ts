@@ -1,0 +1,36 @@
+import type { Middleware } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/api/baseApi';
+import { send, tokenRejected } from '@/api/client';
+import { backoffMs, sleep } from '@/utils/timing';
+
+import type { RootState, Thunk } from '.';
+import { flushOutbox } from './outbox/flush';
+import { finishSignOut, leaveSession, storeSession } from './sessionActions';
+
+const PROBE_TIMEOUT_MS = 5000;
+
+const probeUntilOnline = (): Thunk => async (dispatch, getState) => {
+  for (let attempt = 0; !getState().connection.isOnline; attempt++) {
+    await sleep(backoffMs(attempt));
+    await send(dispatch, { url: '/health', timeout: PROBE_TIMEOUT_MS });
+  }
+};
+
+/** What follows from a change of connection or session, whichever request caused it. */
+export const reactions: Middleware = (store) => (next) => (action) => {
+  const dispatch = store.dispatch as (thunk: Thunk) => void;
+  const before = store.getState() as RootState;
+  const result = next(action);
+  const after = store.getState() as RootState;
+
+  if (tokenRejected.match(action)) dispatch(leaveSession());
+  if (after.session !== before.session) void storeSession(after.session);
+  if (before.connection.isOnline && !after.connection.isOnline) dispatch(probeUntilOnline());
+  if (!before.connection.isOnline && after.connection.isOnline) {
+    dispatch(flushOutbox());
+    dispatch(finishSignOut());
+    store.dispatch(baseApi.internalActions.onOnline());
+  }
+  return result;
+};

@@ -1,0 +1,51 @@
+import { act, configure, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { readFileSync } from 'node:fs';
+
+import { navigationRef } from '@/navigation/navigationRef';
+import { store } from '@/store';
+import { beginSession, clearDevice } from '@/store/sessionActions';
+
+import { App } from '../../App';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+export const uniqueWord = () =>
+  Array.from({ length: 8 }, () => 'bcdfghjklmnpqrstvz'[Math.floor(Math.random() * 18)]).join('');
+
+export function lastCode(email) {
+  const lines = readFileSync(process.env.SERVER_OUTPUT, 'utf8').split('\n');
+  return lines.findLast((line) => line.includes(email))?.slice(-6);
+}
+
+/** An onboarded athlete on the real server. `api` is an axios client with their token. */
+export async function createAthlete(profile = {}) {
+  const email = `${uniqueWord()}@example.com`;
+  const api = axios.create({
+    baseURL: `${process.env.EXPO_PUBLIC_API_URL}/api/v1`,
+    headers: { 'x-forwarded-for': email },
+  });
+  await api.post('/auth/code', { email });
+  const { token } = (await api.post('/auth/verify', { email, code: lastCode(email) })).data;
+  api.defaults.headers.authorization = `Bearer ${token}`;
+  const defaults = {
+    displayName: 'Rita Prado',
+    belt: 'white',
+    stripes: 0,
+    weightKg: 70,
+    birthDate: '1995-05-20',
+    style: 'both',
+    region: '3448439',
+  };
+  const user = (await api.put('/me', { ...defaults, ...profile })).data;
+  return { id: user.id, token, user, api };
+}
+
+/** Renders the whole app, signed in as `athlete` if given, and goes to a screen if given. */
+export async function openApp(athlete?, ...destination) {
+  await store.dispatch(clearDevice());
+  if (athlete) await store.dispatch(beginSession({ token: athlete.token, accountId: athlete.id, user: athlete.user }));
+  render(<App />);
+  await screen.findByTestId(athlete ? 'main-navigation' : 'welcome-email');
+  if (destination.length > 0) act(() => navigationRef.navigate(...destination));
+}

@@ -1,0 +1,76 @@
+import { expect, test } from 'vitest';
+
+import { serverForTests } from '../server/test/support/testServer';
+import { browserForTests, checkScreen, seeText } from './support/browser';
+
+const server = serverForTests();
+const browser = browserForTests(server);
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+test('acceptance check 1: a new user signs in by code and onboards, then sees a white belt, 0 fights and an empty heatmap', async () => {
+  const page = await browser.open(null);
+  await page.getByTestId('welcome-email').fill(' Rita@Example.COM ');
+  await checkScreen(page, 'welcome');
+  await page.getByTestId('welcome-send').click();
+  await page.getByTestId('welcome-code').fill('0');
+  await page.getByTestId('welcome-verify').click();
+  await seeText(page, 'That is not the code we sent');
+  await checkScreen(page, 'welcome-code');
+  await page.getByTestId('welcome-code').fill(server.lastCode('rita@example.com').replace(/.../, '$& '));
+  await page.getByTestId('welcome-verify').click();
+
+  await page.getByLabel('Display name').fill('<b>Rita</b> Prado');
+  await checkScreen(page, 'onboarding-identity');
+  await press(page, 'Continue');
+  await page.getByLabel('Weight (kg)').fill('20');
+  await press(page, 'Continue');
+  await seeText(page, 'The lowest allowed is 30.');
+  await checkScreen(page, 'onboarding-rank');
+  await page.getByLabel('Weight (kg)').fill('72,5');
+  await press(page, 'Continue');
+  await page.getByLabel('Birth date').fill('1995-05-20');
+  await page.getByLabel('City', { exact: true }).fill('sao pau');
+  await page.getByTestId('region-suggestion').first().waitFor();
+  await checkScreen(page, 'onboarding-home');
+  await page.getByTestId('region-suggestion').first().click();
+  await press(page, 'Continue');
+  await checkScreen(page, 'onboarding-location');
+  await press(page, 'Use my city instead');
+
+  await press(page, 'Profile');
+  await page.reload();
+  await seeText(page, '<b>Rita</b> Prado');
+  await seeText(page, 'White belt');
+  await seeText(page, '72.5 kg');
+  expect(new URL(page.url()).pathname).toBe('/profile');
+  await checkScreen(page, 'profile-new');
+});
+
+test('a profile edit made offline shows at once and arrives on reconnecting', async () => {
+  const rita = await server.athlete();
+  const page = await browser.open(rita, '/profile');
+  await press(page, 'Edit profile');
+  await checkScreen(page, 'profile-edit');
+  await page.context().setOffline(true);
+  await page.getByLabel('Display name').fill('Rita Vilela');
+  await press(page, 'Save');
+  await seeText(page, 'Rita Vilela');
+  await seeText(page, 'Waiting to send');
+  await page.getByTestId('offline-banner').click();
+  await checkScreen(page, 'unsent-changes');
+
+  await page.context().setOffline(false);
+  await seeText(page, 'Everything is sent');
+  expect((await rita.get('/me')).body.displayName).toBe('Rita Vilela');
+});
+
+test('signing out ends the token and leaves nothing on the device', async () => {
+  const rita = await server.athlete();
+  const page = await browser.open(rita, '/profile');
+  await press(page, 'Menu');
+  await checkScreen(page, 'drawer');
+  await press(page, 'Sign out');
+  await page.getByTestId('welcome-email').waitFor();
+  await expect.poll(async () => (await rita.get('/me')).status).toBe(401);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});

@@ -1,0 +1,84 @@
+import { existsSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { delimiter, join } from 'node:path';
+
+import { chromium } from 'playwright-core';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+const AXE = createRequire(import.meta.url)('axe-core').source;
+
+export function launchChromium() {
+  const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
+    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    .find(existsSync);
+  if (!executablePath) throw new Error('The browser tests need Chromium on PATH');
+  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+}
+
+/** A browser's storage as it is after `athlete` has signed in. */
+export function signedInStorage(origin, { token, id, profile }) {
+  const localStorage = [
+    { name: 'token', value: token },
+    { name: 'session', value: JSON.stringify({ accountId: id, user: profile }) },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+/** Chromium for one test file. A test fails if any of its pages threw. */
+export function browserForTests(server) {
+  let browser;
+  const crashes = [];
+  beforeAll(async () => void (browser = await launchChromium()));
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(crashes.splice(0)).toEqual([]);
+  });
+  afterAll(() => browser?.close());
+
+  return {
+    /** Opens `path` on a new phone, signed in as `athlete` unless that is null. `options` go to Playwright's context. */
+    async open(athlete, path = '/', options = {}) {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        viewport: PHONE,
+        locale: 'en-US',
+        timezoneId: 'America/Sao_Paulo',
+        storageState: athlete ? signedInStorage(server.url, athlete) : undefined,
+        ...options,
+      });
+      context.setDefaultTimeout(20_000);
+      // The page's clock starts where the server's is, so that no test depends on the day it runs.
+      await context.clock.setSystemTime(server.clock.now());
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error.stack));
+      await page.goto(path);
+      return page;
+    },
+  };
+}
+
+/** Waits until `text` is on screen. Screens lower in the stack stay in the page, hidden. */
+export function seeText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** At phone and desktop size: saves a picture under e2e/screenshots, and fails on serious accessibility faults. */
+export async function checkScreen(page, name) {
+  const original = page.viewportSize();
+  await page.evaluate(AXE);
+  for (const [size, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
+    await page.setViewportSize(viewport);
+    // Lets the new layout and any fade finish.
+    await page.waitForTimeout(350);
+    await page.screenshot({ path: `e2e/screenshots/${name}.${size}.png` });
+    const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
+    const faults = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
+    expect.soft(faults, `${name} at ${size} size`).toEqual([]);
+  }
+  await page.setViewportSize(original);
+}
