@@ -32,6 +32,8 @@ export interface Feature {
   sweep?(context: Context): Promise<void>;
   /** `before` is null at onboarding. Suspending and restoring count as changes too. */
   onAthleteSaved?(context: Context, athlete: AthleteRow, before: AthleteRow | null): Promise<void>;
+  /** One or more of the account's tokens have ended, by sign-out, suspension or deletion. */
+  onSessionsEnded?(context: Context, accountId: string): Promise<void>;
   onBlocked?(context: Context, blockerId: string, blockedId: string): Promise<void>;
   /** Runs while the athlete's rows still exist; whatever cascades from them needs no hook. */
   onAthleteDeleting?(context: Context, athlete: AthleteRow): Promise<void>;

@@ -63,9 +63,10 @@ export const auth: Feature = {
         return outcome;
       },
     ),
-    route({ method: 'POST', url: '/auth/sign-out', summary: 'End this token', access: 'account' }, (context) =>
-      endSession(context, context.viewer.tokenHash),
-    ),
+    route({ method: 'POST', url: '/auth/sign-out', summary: 'End this token', access: 'account' }, async (context) => {
+      await endSession(context, context.viewer.tokenHash);
+      for (const feature of context.services.features) await feature.onSessionsEnded?.(context, context.viewer.id);
+    }),
   ],
 
   async sweep(context) {
