@@ -1,0 +1,121 @@
+import { HOUR_MS, MINUTE_MS } from './calendar';
+
+/** A meetup is an invite to train or a challenge. They share a place, a time, a price and most of their life. */
+export const MEETUP_KINDS = ['invite', 'challenge'] as const;
+export type MeetupKind = (typeof MEETUP_KINDS)[number];
+
+export const OPEN_STATUSES = ['pending', 'accepted', 'awaiting_result', 'disputed'] as const;
+export const MEETUP_STATUSES = [...OPEN_STATUSES, 'declined', 'cancelled', 'completed', 'expired'] as const;
+export type MeetupStatus = (typeof MEETUP_STATUSES)[number];
+
+export const ATTIRES = ['gi', 'no_gi'] as const;
+export type Attire = (typeof ATTIRES)[number];
+export const FORMATS = ['submission_only', 'points'] as const;
+export type Format = (typeof FORMATS)[number];
+export const TIME_LIMIT_MIN = { min: 3, max: 15 } as const;
+export const RESULT_WINDOW_HOURS = 72;
+
+/** `from` sent the meetup and `to` received it. A side outlives the account that stood on it. */
+export const SIDES = ['from', 'to'] as const;
+export type Side = (typeof SIDES)[number];
+export const VERDICTS = [...SIDES, 'draw'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+export const otherSide = (side: Side): Side => (side === 'from' ? 'to' : 'from');
+export const isOpen = (status: MeetupStatus) => OPEN_STATUSES.some((open) => open === status);
+
+export interface MeetupState {
+  kind: MeetupKind;
+  status: MeetupStatus;
+  /** Who answers while it is pending. */
+  turn: Side;
+  startAt: Date;
+  /** An invite's length, or a challenge's time limit. */
+  durationMin: number;
+  fromVerdict: Verdict | null;
+  toVerdict: Verdict | null;
+}
+
+export const endOf = ({ startAt, durationMin }: Pick<MeetupState, 'startAt' | 'durationMin'>) =>
+  new Date(startAt.getTime() + durationMin * MINUTE_MS);
+export const resultDeadline = ({ startAt }: Pick<MeetupState, 'startAt'>) =>
+  new Date(startAt.getTime() + RESULT_WINDOW_HOURS * HOUR_MS);
+
+/** What time alone will do to it next. */
+export function nextLapse(state: MeetupState): { at: Date; to: MeetupStatus } | null {
+  const { kind, status, startAt, fromVerdict, toVerdict } = state;
+  if (status === 'pending') return { at: startAt, to: 'expired' };
+  if (status === 'accepted') {
+    return kind === 'invite' ? { at: endOf(state), to: 'completed' } : { at: startAt, to: 'awaiting_result' };
+  }
+  return status === 'awaiting_result' && !fromVerdict && !toVerdict
+    ? { at: resultDeadline(state), to: 'expired' }
+    : null;
+}
+
+/** The status that is true at `now`, whenever `state` was stored. */
+export function statusAt(state: MeetupState, now: Date): MeetupStatus {
+  const lapse = nextLapse(state);
+  return lapse && lapse.at <= now ? statusAt({ ...state, status: lapse.to }, now) : state.status;
+}
+
+export type Move = 'accept' | 'decline' | 'cancel' | 'reschedule' | 'result';
+
+interface Transition {
+  kinds: readonly MeetupKind[];
+  from: MeetupStatus;
+  move: Move;
+  /** `asked` is the side whose turn it is, and `asking` the other. */
+  by: 'asked' | 'asking' | 'either';
+  /** After a result, the two verdicts decide. */
+  to: MeetupStatus | 'by_verdicts';
+}
+
+const TRANSITIONS: readonly Transition[] = [
+  { kinds: MEETUP_KINDS, from: 'pending', move: 'accept', by: 'asked', to: 'accepted' },
+  { kinds: MEETUP_KINDS, from: 'pending', move: 'decline', by: 'asked', to: 'declined' },
+  { kinds: MEETUP_KINDS, from: 'pending', move: 'cancel', by: 'asking', to: 'cancelled' },
+  { kinds: MEETUP_KINDS, from: 'accepted', move: 'cancel', by: 'either', to: 'cancelled' },
+  { kinds: ['invite'], from: 'pending', move: 'reschedule', by: 'either', to: 'pending' },
+  { kinds: ['invite'], from: 'accepted', move: 'reschedule', by: 'either', to: 'pending' },
+  { kinds: ['challenge'], from: 'awaiting_result', move: 'result', by: 'either', to: 'by_verdicts' },
+  { kinds: ['challenge'], from: 'disputed', move: 'result', by: 'either', to: 'by_verdicts' },
+];
+
+type Position = Pick<MeetupState, 'kind' | 'status' | 'turn'>;
+export type MoveRefusal = `is_${MeetupStatus}` | 'not_your_turn' | 'decline_instead';
+
+const findTransition = ({ kind, status }: Position, move: Move) =>
+  TRANSITIONS.find((each) => each.kinds.includes(kind) && each.from === status && each.move === move);
+
+/** Why `side` may not make this move, or undefined if it may. */
+export function moveRefusal(position: Position, side: Side, move: Move): MoveRefusal | undefined {
+  const transition = findTransition(position, move);
+  if (!transition) return `is_${position.status}`;
+  if (transition.by === 'asked' && side !== position.turn) return 'not_your_turn';
+  return transition.by === 'asking' && side === position.turn ? 'decline_instead' : undefined;
+}
+
+/** The status that an allowed move leads to. For a result, `state` already holds the new verdict. */
+export function statusAfter(state: MeetupState, move: Move): MeetupStatus {
+  const to = findTransition(state, move)?.to ?? state.status;
+  if (to !== 'by_verdicts') return to;
+  if (!state.fromVerdict || !state.toVerdict) return 'awaiting_result';
+  return state.fromVerdict === state.toVerdict ? 'completed' : 'disputed';
+}
+
+/** The sides that can move it on. Either can settle a dispute. */
+export function awaitedSides({ status, turn, fromVerdict, toVerdict }: MeetupState): Side[] {
+  if (status === 'pending') return [turn];
+  if (status === 'awaiting_result') return SIDES.filter((side) => !(side === 'from' ? fromVerdict : toVerdict));
+  return status === 'disputed' ? [...SIDES] : [];
+}
+
+export const INBOX_TABS = ['incoming', 'outgoing', 'upcoming', 'past'] as const;
+export type InboxTab = (typeof INBOX_TABS)[number];
+
+/** A challenge that waits for its result stays under Upcoming, where its start puts it first. */
+export function inboxTabOf({ status, turn }: Position, side: Side): InboxTab {
+  if (status === 'pending') return turn === side ? 'incoming' : 'outgoing';
+  return isOpen(status) ? 'upcoming' : 'past';
+}

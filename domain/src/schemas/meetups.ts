@@ -1,0 +1,147 @@
+import Type, { type Static } from 'typebox';
+
+import type * as Rule from '../challengeRule';
+import { LIMITS } from '../limits';
+import {
+  ATTIRES,
+  FORMATS,
+  INBOX_TABS,
+  MEETUP_KINDS,
+  MEETUP_STATUSES,
+  SIDES,
+  TIME_LIMIT_MIN,
+  VERDICTS,
+} from '../meetups';
+import { AthleteSummary } from './athletes';
+import { Belt, Currency, Cursor, Id, Instant, Money, NewId, Nullable, OneOf, Point, Text, Whole } from './common';
+
+const PairReason = Type.Unsafe<Rule.PairReason>(
+  Type.Object({
+    code: OneOf(['belt_too_far_above', 'belt_too_far_below', 'self']),
+    challengerBelt: Type.Optional(Belt),
+    opponentBelt: Type.Optional(Belt),
+    allowedBelts: Type.Optional(Type.Array(Belt)),
+    unlockedAtBelt: Type.Optional(Belt),
+    opponentMayChallenge: Type.Optional(Type.Boolean()),
+  }),
+);
+
+export const Eligibility = Type.Object({ allowed: Type.Boolean(), reasons: Type.Array(PairReason) });
+export type Eligibility = Static<typeof Eligibility>;
+
+const Place = Type.Object({ ...Point.properties, label: Text(LIMITS.shortText) });
+const Rules = Type.Object({ timeLimitMin: Whole(TIME_LIMIT_MIN), attire: OneOf(ATTIRES), format: OneOf(FORMATS) });
+
+const TermsInput = Type.Object({
+  id: Type.Optional(NewId),
+  place: Place,
+  academyId: Type.Optional(Nullable(Id)),
+  startAt: Instant,
+  price: Money,
+  currency: Currency,
+});
+export type TermsInput = Static<typeof TermsInput>;
+
+export const InviteInput = Type.Object({
+  ...TermsInput.properties,
+  toId: Id,
+  durationMin: Whole(LIMITS.durationMin),
+  note: Type.Optional(Text(LIMITS.longText)),
+});
+export type InviteInput = Static<typeof InviteInput>;
+
+export const ChallengeInput = Type.Object({
+  ...TermsInput.properties,
+  opponentId: Id,
+  rules: Rules,
+  prize: Type.Optional(Nullable(Text(LIMITS.prize))),
+});
+export type ChallengeInput = Static<typeof ChallengeInput>;
+
+export const NewTime = Type.Object({ startAt: Instant });
+
+export const Acceptance = Type.Object({
+  startAt: Type.Optional(
+    Type.String({
+      format: 'date-time',
+      description: 'The start that was seen. If it has changed since, nothing is accepted.',
+    }),
+  ),
+});
+
+export const ResultInput = Type.Object({
+  winnerId: Nullable(Id),
+  method: Text(LIMITS.shortText),
+  note: Type.Optional(Text(LIMITS.longText)),
+});
+export type ResultInput = Static<typeof ResultInput>;
+
+const Result = Type.Object({
+  verdict: OneOf(VERDICTS),
+  winnerId: Nullable(Id),
+  method: Type.String(),
+  note: Type.String(),
+});
+export type Result = Static<typeof Result>;
+
+const shared = {
+  id: Id,
+  status: OneOf(MEETUP_STATUSES),
+  /** The reader's side, and the side that answers while it is pending. */
+  side: OneOf(SIDES),
+  turn: OneOf(SIDES),
+  /** Null once the other party has deleted their account. A sender's place goes with them. */
+  other: Nullable(AthleteSummary),
+  place: Nullable(Place),
+  academyId: Nullable(Id),
+  startAt: Instant,
+  price: Type.Number(),
+  currency: Type.String(),
+};
+
+export const Invite = Type.Object({
+  ...shared,
+  kind: OneOf(['invite']),
+  fromId: Nullable(Id),
+  toId: Nullable(Id),
+  durationMin: Type.Integer(),
+  note: Type.String(),
+  fromInstructor: Type.Boolean(),
+  rescheduled: Type.Boolean({ description: 'Pending again, with a new time.' }),
+});
+export type Invite = Static<typeof Invite>;
+
+export const Challenge = Type.Object({
+  ...shared,
+  kind: OneOf(['challenge']),
+  challengerId: Nullable(Id),
+  opponentId: Nullable(Id),
+  rules: Rules,
+  prize: Nullable(Type.String()),
+  reasons: Type.Array(PairReason, {
+    description: 'Why a pending challenge cannot be accepted after a change of belt.',
+  }),
+  resultByChallenger: Nullable(Result),
+  resultByOpponent: Nullable(Result),
+  winnerId: Nullable(Id),
+});
+export type Challenge = Static<typeof Challenge>;
+
+export type Meetup = Invite | Challenge;
+// One flat object serialises without the trial validation that a union needs.
+export const Meetup = Type.Unsafe<Meetup>(
+  Type.Object({
+    ...Type.Partial(Invite).properties,
+    ...Type.Partial(Challenge).properties,
+    ...shared,
+    kind: OneOf(MEETUP_KINDS),
+  }),
+);
+
+export const InboxQuery = Type.Object({ tab: Type.Optional(OneOf(INBOX_TABS)), cursor: Cursor });
+
+export const AwaitingCounts = Type.Object({
+  answers: Type.Integer({ description: 'Pending invites and challenges that you answer.' }),
+  results: Type.Integer({ description: 'Challenges that lack your result, or are disputed.' }),
+});
+export type AwaitingCounts = Static<typeof AwaitingCounts>;
