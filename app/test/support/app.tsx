@@ -5,10 +5,20 @@ import { readFileSync } from 'node:fs';
 import { navigationRef } from '@/navigation/navigationRef';
 import { store } from '@/store';
 import { beginSession, clearDevice } from '@/store/sessionActions';
+import { sleep } from '@/utils/timing';
 
 import { App } from '../../App';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// Replies come from a real server at times of their own, as they do on a phone, not inside act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+afterAll(async () => {
+  await store.dispatch(clearDevice());
+  // Lets the store's last batched update fire before Jest takes the timers away.
+  await sleep(150);
+});
 
 export const uniqueWord = () =>
   Array.from({ length: 8 }, () => 'bcdfghjklmnpqrstvz'[Math.floor(Math.random() * 18)]).join('');
