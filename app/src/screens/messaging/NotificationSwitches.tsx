@@ -1,0 +1,47 @@
+import { NOTIFICATION_TOPICS } from '@jiu-jitsu/domain/notifications';
+import type { AlertSwitches } from '@jiu-jitsu/domain/schemas/notifications';
+import { useTranslation } from 'react-i18next';
+
+import { switchAlerts, useAlertSwitchesQuery } from '@/api/notifications';
+import { WaitingBadge } from '@/components/Badge';
+import { ToggleField } from '@/components/form/ToggleField';
+import { Card } from '@/components/Layout';
+import { Loaded } from '@/components/States';
+import { Text } from '@/components/Text';
+import { useWithQueuedWrites, useWrite } from '@/hooks/useWrite';
+import { overlay, type Shown } from '@/store/outbox/defineWrite';
+
+const OVERLAYS = [
+  overlay<Shown<AlertSwitches>, Partial<AlertSwitches>>(switchAlerts, (switches, changes, isWaiting) => ({
+    ...switches,
+    ...changes,
+    isWaiting,
+  })),
+];
+
+/** The Notifications card of Settings. */
+export function NotificationSwitches() {
+  const { t } = useTranslation();
+  const query = useAlertSwitchesQuery();
+  const currentData = useWithQueuedWrites<Shown<AlertSwitches> | undefined>(query.currentData, OVERLAYS);
+  const { run } = useWrite(switchAlerts);
+
+  return (
+    <Card title={t('nav.notifications')} gap="xs">
+      <Text variant="caption">{t('notifications.switchesHint')}</Text>
+      <Loaded query={{ ...query, currentData }}>
+        {(switches) =>
+          NOTIFICATION_TOPICS.map((topic) => (
+            <ToggleField
+              key={topic}
+              label={t(`notifications.topics.${topic}`)}
+              value={switches[topic]}
+              onChange={(isOn) => void run({ [topic]: isOn })}
+            />
+          ))
+        }
+      </Loaded>
+      {currentData?.isWaiting && <WaitingBadge />}
+    </Card>
+  );
+}

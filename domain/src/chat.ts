@@ -1,0 +1,3 @@
+import { LIMITS } from './limits';
+
+export const MESSAGE_LENGTH = { min: 1, max: LIMITS.longText.max };
