@@ -10,7 +10,10 @@ export type Answer<Reply> = { data: Reply; error?: undefined } | { error: Failur
 export const isUnreachable = (failure: Failure) => failure.status === 0;
 
 /** Whether the same request may succeed later, unchanged. */
-export const isTemporary = ({ status }: Failure) => [0, 401, 408, 429].includes(status) || status >= 500;
+export function isTemporary({ status, code }: Failure): boolean {
+  // A daily limit is a 429 too, but waiting for it would hold up the whole queue.
+  return [0, 401, 408].includes(status) || status >= 500 || code === 'too_many_requests';
+}
 
 /** Narrows the `error` of a query, which may also be something that was thrown. */
 export function asFailure(error: unknown): Failure | undefined {

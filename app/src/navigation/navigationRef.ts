@@ -9,8 +9,8 @@ export function openLink({ name, params }: ScreenLink): void {
 }
 
 /** Starts afresh at one of the menu's screens. */
-export function openSection(name: ScreenName): void {
-  navigationRef.dispatch(CommonActions.reset({ routes: [{ name }] }));
+export function openSection(name: ScreenName, params?: ScreenLink['params']): void {
+  navigationRef.dispatch(CommonActions.reset({ routes: [{ name, params }] }));
 }
 
 /** A screen that was opened by its address has nothing behind it but home. */

@@ -19,7 +19,7 @@ export function WelcomeScreen() {
   const { t } = useTranslation();
   const signIn = useSignIn();
   const { failed, sentTo, busyStep } = signIn;
-  const outage = failed && isTemporary(failed.failure) && failed.failure.status !== 429 ? failed : null;
+  const outage = failed && isTemporary(failed.failure) ? failed : null;
   const problemOf = (step: 'send' | 'verify') =>
     !outage && failed?.step === step ? describeFailure(failed.failure) : undefined;
 
