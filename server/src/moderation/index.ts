@@ -1,3 +1,25 @@
-import type { Feature } from '../services';
+import { Report, ReportInput } from '@jiu-jitsu/domain/schemas/safety';
 
-export const moderation: Feature = { routes: [] };
+import { route } from '../http/route';
+import type { Feature } from '../services';
+import { fileReport, redactReports } from './reports';
+
+export { listReports, type ListedReport } from './reports';
+export { setSuspended } from './suspension';
+
+export const moderation: Feature = {
+  routes: [
+    route(
+      {
+        method: 'POST',
+        url: '/reports',
+        summary: 'Report someone to the operator; any id gets the same answer',
+        body: ReportInput,
+        reply: Report,
+        status: 201,
+      },
+      (context, { body }) => fileReport(context, body),
+    ),
+  ],
+  onAthleteDeleting: redactReports,
+};
