@@ -1,45 +1,93 @@
 import type { Region } from '@jiu-jitsu/domain/schemas/regions';
-import { useState } from 'react';
+import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
 
-import { useRegionSuggestionsQuery } from '@/api/regions';
+import { asFailure } from '@/api/failure';
+import { describeFailure } from '@/i18n/describe';
 
-import { ActionRow } from '../ActionRow';
+import { Button } from '../Button';
 import { Stack } from '../Layout';
+import { Notice } from '../Notice';
+import { LoadingRows } from '../States';
+import { Text } from '../Text';
 import type { FieldProps } from './Field';
-import { TextField } from './TextField';
+import { RegionSuggestions } from './RegionSuggestions';
+import { SearchField } from './SearchField';
+import { useRegionChoice } from './useRegionChoice';
 
 interface RegionFieldProps extends FieldProps {
   value: Region | null;
   onChange(region: Region | null): void;
   /** Suggests only cities. */
   kind?: 'city';
+  placeholder?: string;
   testID?: string;
 }
 
 export function RegionField({ value, onChange, kind, ...field }: RegionFieldProps) {
-  const [typed, setTyped] = useState('');
-  const isTyping = !value && typed.length >= 2;
-  const { data } = useRegionSuggestionsQuery({ q: typed, kind }, { skip: !isTyping });
+  const { t } = useTranslation();
+  const listId = useId();
+  const { typing, isOpen, query, suggestions, activeIndex, type, submit, pressKey } = useRegionChoice(
+    value,
+    onChange,
+    kind,
+  );
+  const hasList = Boolean(suggestions?.length);
+  const combobox = Platform.OS === 'web' && {
+    role: 'combobox' as const,
+    'aria-autocomplete': 'list',
+    'aria-expanded': hasList,
+    ...(hasList && { 'aria-controls': listId, 'aria-activedescendant': `${listId}-${activeIndex}` }),
+  };
+
+  function pick(region: Region): void {
+    Keyboard.dismiss();
+    onChange(region);
+  }
+
+  function below() {
+    if (suggestions?.length) {
+      return (
+        <RegionSuggestions
+          id={listId}
+          label={t('regionField.suggestions')}
+          regions={suggestions}
+          activeIndex={activeIndex}
+          onPick={pick}
+        />
+      );
+    }
+    if (suggestions) {
+      return (
+        <Text variant="caption" role="status" aria-live="polite">
+          {t('regionField.noMatch')}
+        </Text>
+      );
+    }
+    const failure = query.isFetching ? undefined : asFailure(query.error);
+    if (!failure) return <LoadingRows count={1} />;
+    return (
+      <Notice tone="danger" text={describeFailure(failure)}>
+        <Button kind="outline" icon="refresh-cw" label={t('common.retry')} onPress={query.refetch} />
+      </Notice>
+    );
+  }
+
   return (
-    <Stack gap="xxs">
-      <TextField
+    <Stack gap="xs">
+      <SearchField
         {...field}
-        value={value?.label ?? typed}
-        onChange={(text) => {
-          setTyped(text);
-          onChange(null);
-        }}
+        {...combobox}
+        typing={typing}
+        value={value?.label ?? typing.text}
+        onChange={type}
+        onClear={() => value && onChange(null)}
+        onSubmitEditing={submit}
+        onKeyPress={pressKey}
+        selectTextOnFocus={value !== null}
       />
-      {isTyping &&
-        data?.items.map((region) => (
-          <ActionRow
-            key={region.id}
-            icon="map-pin"
-            label={region.label}
-            testID="region-suggestion"
-            onPress={() => onChange(region)}
-          />
-        ))}
+      {isOpen && below()}
     </Stack>
   );
 }
