@@ -15,7 +15,8 @@ export function launchChromium() {
     .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
     .find(existsSync);
   if (!executablePath) throw new Error('The browser tests need Chromium on PATH');
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+  const loopbackOnly = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
+  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic', loopbackOnly] });
 }
 
 /** A browser's storage as it is after `athlete` has signed in. */
