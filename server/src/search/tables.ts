@@ -1,0 +1,27 @@
+/** One word of one athlete's name, on one shelf. docs/search.md describes the index. */
+export interface SearchEntryRow {
+  /** A `wordKey` or a `pairKey`. */
+  key: string;
+  /** How many parts the name has. Shorter names come first. */
+  size: number;
+  athleteId: string;
+  /** See `placeOf`. */
+  place: string;
+  /** Whether the name starts with this word. A region's list takes only these rows. */
+  leads: boolean;
+  /** The name's other words, between spaces. Null if they are too long to keep. */
+  rest: string | null;
+}
+
+/** A word that some name has, under one of its `typoKeys`. */
+export interface SearchTypoRow {
+  key: string;
+  word: string;
+}
+
+declare module '../db/database' {
+  interface Tables {
+    searchEntries: SearchEntryRow;
+    searchTypos: SearchTypoRow;
+  }
+}
