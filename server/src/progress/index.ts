@@ -1,3 +1,31 @@
+import { lockAthletes } from '../athletes/lookup';
 import type { Feature } from '../services';
+import { activityRoute } from './activity';
+import { fightRoutes } from './fights';
+import { keepRankChange, promotionRoutes } from './promotions';
+import { rankingRoute } from './ranking';
+import { sessionRoutes } from './sessions';
+import { skillsRoute } from './skills';
+import { recountScores } from './totals';
 
-export const progress: Feature = { routes: [] };
+export const progress: Feature = {
+  routes: [...sessionRoutes, activityRoute, skillsRoute, ...fightRoutes, rankingRoute, ...promotionRoutes],
+
+  async onAthleteSaved(context, athlete, before) {
+    await keepRankChange(context, athlete, before);
+    // The city, the visibility, the birth date and a suspension all bear on the rankings.
+    if (before) await recountScores(context.db, [athlete.id]);
+  },
+
+  async onAthleteDeleting({ db }, athlete) {
+    const removed = await db
+      .deleteFrom('ratings')
+      .where((row) => row.and({ raterId: athlete.id, oss: true }))
+      .returning('rateeId')
+      .execute();
+    const rateeIds = [...new Set(removed.map(({ rateeId }) => rateeId))];
+    if (rateeIds.length === 0) return;
+    await lockAthletes(db, rateeIds);
+    await recountScores(db, rateeIds);
+  },
+};

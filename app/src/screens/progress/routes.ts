@@ -9,6 +9,16 @@ declare module '@/navigation/types' {
     TrainingLog: undefined;
     Record: { id?: string } | undefined;
     Ranking: undefined;
+    NewSession: { inviteId?: string; draft?: string } | undefined;
+    EditSession: { id: string; draft?: string };
+    NewFight: { draft?: string } | undefined;
+    EditFight: { id: string; draft?: string };
+    Card360: { id: string; versus?: string };
+    Journey: { id: string };
+    NewPromotion: { draft?: string } | undefined;
+    EditPromotion: { id: string; draft?: string };
+    /** `id` is the invite's or the challenge's. */
+    Rate: { id: string };
   }
 }
 

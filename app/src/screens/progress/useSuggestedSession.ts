@@ -1,0 +1,18 @@
+import type { SuggestedSession } from '@jiu-jitsu/domain/schemas/training';
+
+import { logSession, useSuggestedSessionsQuery, type SessionEntry } from '@/api/training';
+import { useWithQueuedWrites } from '@/hooks/useWrite';
+import { overlay } from '@/store/outbox/defineWrite';
+
+const OVERLAYS = [
+  overlay<SuggestedSession[], SessionEntry>(logSession, (suggestions, { inviteId }) =>
+    suggestions.filter((suggestion) => suggestion.inviteId !== inviteId),
+  ),
+];
+
+/** The log entry that a completed invite offers, until it has been logged. */
+export function useSuggestedSession(inviteId: string | undefined) {
+  const query = useSuggestedSessionsQuery(undefined, { skip: !inviteId });
+  const suggestions = useWithQueuedWrites(query.currentData?.items, OVERLAYS);
+  return { isLoading: query.isLoading, suggestion: suggestions?.find((each) => each.inviteId === inviteId) };
+}

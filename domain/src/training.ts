@@ -1,0 +1,61 @@
+import { DAY_MS, isCalendarDate, isoWeekday, shiftDays, type CalendarDate } from './calendar';
+import type { Problem } from './problems';
+
+export const SESSION_TYPES = ['class', 'open_mat', 'sparring', 'drilling', 'private', 'competition', 'other'] as const;
+export type SessionType = (typeof SESSION_TYPES)[number];
+
+export const HEATMAP_WEEKS = 52;
+
+/** The dates that something in an athlete's past can have. `today` is the date in their city. */
+export interface Lifetime {
+  birthDate: CalendarDate;
+  today: CalendarDate;
+}
+
+export function checkPastDate(date: CalendarDate, { birthDate, today }: Lifetime): Problem | undefined {
+  if (date === '') return { code: 'required' };
+  if (!isCalendarDate(date)) return { code: 'invalid_date' };
+  if (date > today) return { code: 'date_in_future' };
+  return date < birthDate ? { code: 'date_before_birth' } : undefined;
+}
+
+/** Counts ISO weeks straight on, so that year ends and 53rd weeks need no care. 1970-01-01 was a Thursday. */
+export function weekNumber(date: CalendarDate): number {
+  return Math.floor((Date.parse(date) / DAY_MS + 3) / 7);
+}
+
+/** All that streaks need to be told on any later day. */
+export interface WeekRuns {
+  /** The `weekNumber` of the latest session. */
+  lastWeek: number | null;
+  /** How many weeks in a row end with that one. */
+  lastRun: number;
+  bestStreak: number;
+}
+
+export function weekRuns(dates: readonly CalendarDate[]): WeekRuns {
+  const runs: WeekRuns = { lastWeek: null, lastRun: 0, bestStreak: 0 };
+  for (const week of [...new Set(dates.map(weekNumber))].sort((a, b) => a - b)) {
+    runs.lastRun = runs.lastWeek === week - 1 ? runs.lastRun + 1 : 1;
+    runs.lastWeek = week;
+    runs.bestStreak = Math.max(runs.bestStreak, runs.lastRun);
+  }
+  return runs;
+}
+
+/** A week breaks a streak only once it is over. */
+export function streaksOn({ lastWeek, lastRun, bestStreak }: WeekRuns, today: CalendarDate) {
+  return { currentStreak: lastWeek !== null && lastWeek >= weekNumber(today) - 1 ? lastRun : 0, bestStreak };
+}
+
+/** The Monday on which the heatmap that ends with `today` starts. */
+export function heatmapStart(today: CalendarDate): CalendarDate {
+  return shiftDays(today, 1 - isoWeekday(today) - (HEATMAP_WEEKS - 1) * 7);
+}
+
+export const HEAT_LEVELS = [0, 1, 2, 3] as const;
+export type HeatLevel = (typeof HEAT_LEVELS)[number];
+
+export function heatLevel(sessions: number): HeatLevel {
+  return HEAT_LEVELS[sessions] ?? 3;
+}

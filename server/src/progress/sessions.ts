@@ -1,0 +1,70 @@
+import { CursorQuery, IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
+import { SessionChanges, SessionInput, TrainingSession } from '@jiu-jitsu/domain/schemas/training';
+import { checkPastDate } from '@jiu-jitsu/domain/training';
+
+import { newId } from '../db/ids';
+import { notFound, refuseProblems } from '../http/errors';
+import { route, type RequestContext } from '../http/route';
+import { byDate } from './byDate';
+import { lockViewer } from './lifetime';
+import type { SessionRow } from './tables';
+import { recountStreaks } from './totals';
+
+const present = (session: SessionRow): TrainingSession => ({ ...session, userId: session.athleteId });
+
+const ownSessions = ({ db, viewer }: RequestContext) =>
+  db.selectFrom('trainingSessions').selectAll().where('athleteId', '=', viewer.id);
+
+async function requireOwnSession(context: RequestContext, id: string): Promise<SessionRow> {
+  const session = await ownSessions(context).where('id', '=', id).executeTakeFirst();
+  if (!session) throw notFound();
+  return session;
+}
+
+const all = { url: '/training-sessions' };
+const one = { url: '/training-sessions/:id', params: IdParams };
+
+export const sessionRoutes = [
+  route(
+    { ...all, method: 'GET', summary: 'Your training log', query: CursorQuery, reply: Page(TrainingSession) },
+    async (context, { query }) => {
+      const sessions = await ownSessions(context).$call(byDate.from('trainingSessions', query.cursor)).execute();
+      return byDate.page(sessions, present);
+    },
+  ),
+  route(
+    { ...all, method: 'POST', summary: 'Log a session', body: SessionInput, reply: TrainingSession, status: 201 },
+    async (context, { body: { id = newId(), notes = '', inviteId = null, ...fields } }) => {
+      const { db, viewer } = context;
+      refuseProblems({ date: checkPastDate(fields.date, await lockViewer(context)) });
+
+      const session = { ...fields, id, athleteId: viewer.id, notes, inviteId, classId: null, classDate: null };
+      await db.insertInto('trainingSessions').values(session).execute();
+      await recountStreaks(db, viewer.id);
+      return present(session);
+    },
+  ),
+  route({ ...one, method: 'GET', summary: 'A session of yours', reply: TrainingSession }, async (context, { params }) =>
+    present(await requireOwnSession(context, params.id)),
+  ),
+  route(
+    { ...one, method: 'PATCH', summary: 'Change a session', body: SessionChanges, reply: TrainingSession },
+    async (context, { params, body }) => {
+      const lifetime = await lockViewer(context);
+      const before = await requireOwnSession(context, params.id);
+      const session = { ...before, ...body };
+      // A class in another time zone can be dated tomorrow, and must stay editable.
+      if (session.date !== before.date) refuseProblems({ date: checkPastDate(session.date, lifetime) });
+
+      await context.db.updateTable('trainingSessions').set(session).where('id', '=', session.id).execute();
+      await recountStreaks(context.db, session.athleteId);
+      return present(session);
+    },
+  ),
+  route({ ...one, method: 'DELETE', summary: 'Delete a session' }, async (context, { params }) => {
+    await lockViewer(context);
+    const { id, athleteId } = await requireOwnSession(context, params.id);
+    await context.db.deleteFrom('trainingSessions').where('id', '=', id).execute();
+    await recountStreaks(context.db, athleteId);
+  }),
+];
