@@ -2,15 +2,16 @@ import type { FastifyInstance } from 'fastify';
 
 import { createMailer } from './auth/mailer';
 import { authenticate } from './auth/sessions';
+import { connect } from './db/connect';
 import { migrate } from './db/migrate';
-import { openDatabase } from './db/open';
 import { FEATURES } from './features';
 import { buildApp } from './http/app';
 import { MIGRATIONS } from './migrations';
 import type { Services } from './services';
-import type { Settings } from './settings';
+import { OperatorError, type Settings } from './settings';
 
 const SWEEP_MS = 10_000;
+const GRACE_MS = 10_000;
 
 export interface RunningServer {
   app: FastifyInstance;
@@ -21,9 +22,9 @@ export interface RunningServer {
 
 /** Opens and migrates the configured database. The caller closes it. */
 export async function openServices(settings: Settings): Promise<Services> {
-  const database = await openDatabase(settings);
+  const database = await connect(settings);
   try {
-    await migrate(database.db, MIGRATIONS);
+    await database.db.transaction().execute((tx) => migrate(tx, MIGRATIONS));
   } catch (error) {
     await database.close();
     throw error;
@@ -37,15 +38,40 @@ export async function sweep(services: Services, onFailure: (error: unknown) => v
   }
 }
 
+async function listen(app: FastifyInstance, { port, host }: Settings): Promise<string> {
+  try {
+    return await app.listen({ port, host });
+  } catch (error) {
+    await app.close();
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    if (syscall !== 'listen' && syscall !== 'getaddrinfo') throw error;
+    if (code === 'EADDRINUSE') throw new OperatorError(`PORT ${port} is in use. Set PORT to another number.`);
+    if (code === 'EACCES') throw new OperatorError(`PORT ${port} needs privileges. Set PORT to a number above 1023.`);
+    throw new OperatorError(`HOST must be an address of this machine, not "${host}" (${code})`);
+  }
+}
+
+async function finishRequests(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection would stay open long after its last reply.
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const giveUp = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  try {
+    await app.close();
+  } finally {
+    clearInterval(closeIdle);
+    clearTimeout(giveUp);
+  }
+}
+
 export async function startServer(services: Services, settings: Settings): Promise<RunningServer> {
   const app = await buildApp(services, settings, authenticate);
-  const url = await app.listen({ port: settings.port, host: settings.host });
+  const url = await listen(app, settings);
+  // The stack only: a database error's other fields can hold a whole row.
+  const logFailure = (error: unknown) => app.log.error({ stack: (error as Error).stack }, 'Timed work failed');
 
   let sweeping: Promise<void> | null = null;
   const timer = setInterval(() => {
-    sweeping ??= sweep(services, (error) => app.log.error({ err: error }, 'Timed work failed')).finally(
-      () => (sweeping = null),
-    );
+    sweeping ??= sweep(services, logFailure).finally(() => (sweeping = null));
   }, SWEEP_MS);
 
   return {
@@ -53,7 +79,7 @@ export async function startServer(services: Services, settings: Settings): Promi
     url,
     async stop() {
       clearInterval(timer);
-      await Promise.all([app.close(), sweeping]);
+      await Promise.all([finishRequests(app), sweeping]);
     },
   };
 }

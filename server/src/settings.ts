@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 export interface Settings {
   port: number;
   host: string;
@@ -21,11 +23,33 @@ function readUrl(env: NodeJS.ProcessEnv, name: string, schemes: string[]): strin
   throw new OperatorError(`${name} must be a URL that starts with ${schemes.join(' or ')}`);
 }
 
+function readSmtpUrl(env: NodeJS.ProcessEnv): string | null {
+  const url = readUrl(env, 'SMTP_URL', ['smtp://', 'smtps://']);
+  if (url === null || (URL.canParse(url) && new URL(url).hostname)) return url;
+  throw new OperatorError('SMTP_URL must look like smtps://user:password@host:465, with the password percent-encoded');
+}
+
+function readMailFrom(value = ''): string {
+  if (value === '') return 'Jiu Jitsu Social <no-reply@localhost>';
+  if (/^([^\s<>@]+@[^\s<>@]+|[^\p{Cc}<>]*<[^\s<>@]+@[^\s<>@]+>)$/u.test(value)) return value;
+  throw new OperatorError(`MAIL_FROM must be an address, alone or as Name <address>, not "${value}"`);
+}
+
+function isProxyAddress(text: string): boolean {
+  if (['loopback', 'linklocal', 'uniquelocal'].includes(text)) return true;
+  const [, address = '', bits = '1'] = /^([^/]*)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  return isIP(address) !== 0 && Number(bits) <= (isIP(address) === 4 ? 32 : 128);
+}
+
 function readTrustProxy(value = ''): Settings['trustProxy'] {
   if (['', 'false', '0'].includes(value)) return false;
   // Trusting every hop would let a caller choose their own address.
   if (value === 'true') return 1;
-  return /^\d+$/.test(value) ? Number(value) : value;
+  if (/^\d+$/.test(value)) return Number(value);
+  if (value.split(',').every((each) => isProxyAddress(each.trim()))) return value;
+  throw new OperatorError(
+    `TRUST_PROXY must be a number of proxies, or their addresses with commas between, not "${value}"`,
+  );
 }
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
@@ -38,8 +62,8 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     host: env.HOST?.trim() || '127.0.0.1',
     dataDir: env.DATA_DIR || 'data',
     databaseUrl: readUrl(env, 'DATABASE_URL', ['postgres://', 'postgresql://']),
-    smtpUrl: readUrl(env, 'SMTP_URL', ['smtp://', 'smtps://']),
-    mailFrom: env.MAIL_FROM?.trim() || 'Jiu Jitsu Social <no-reply@localhost>',
+    smtpUrl: readSmtpUrl(env),
+    mailFrom: readMailFrom(env.MAIL_FROM?.trim()),
     trustProxy: readTrustProxy(env.TRUST_PROXY?.trim().toLowerCase()),
   };
 }

@@ -28,6 +28,8 @@ export async function seed(services: Services, count: number): Promise<void> {
 
     const world: World = { db, services, now: services.clock.now(), random: new Random(count), athletes: [] };
     await seedAthletes(world, count);
+    // Without statistics, the steps' joins would be planned for empty tables.
+    await sql`analyze accounts, athletes`.execute(db);
     for (const step of STEPS) await step(world);
   });
   await sql`vacuum analyze`.execute(services.database.db);

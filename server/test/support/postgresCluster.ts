@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -24,9 +24,12 @@ export function freePort() {
   });
 }
 
-/** A PostgreSQL of its own in a temporary folder, on loopback. */
-export async function startCluster(parameters = { fsync: 'off' }) {
-  const folder = mkdtempSync(join(tmpdir(), 'jiu-jitsu-postgres-'));
+/** A PostgreSQL of its own, on loopback. A `folder` that holds one already is started as it is. */
+export async function startCluster(
+  parameters = { fsync: 'off' },
+  folder = mkdtempSync(join(tmpdir(), 'jiu-jitsu-postgres-')),
+) {
+  mkdirSync(folder, { recursive: true });
   // PostgreSQL refuses to run as root.
   const idOf = (flag) => Number(execFileSync('id', [flag, 'postgres']));
   const user = process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : {};
@@ -44,9 +47,11 @@ export async function startCluster(parameters = { fsync: 'off' }) {
     .map(([name, value]) => `-c ${name}=${value}`)
     .join(' ');
   const start = () => run('pg_ctl', '-w', '-l', join(folder, 'log'), '-o', options, 'start');
-  const stop = () => run('pg_ctl', '-w', '-m', 'fast', 'stop');
+  const stop = (mode = 'fast') => run('pg_ctl', '-w', '-m', mode, 'stop');
 
-  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  if (!existsSync(join(folder, 'PG_VERSION'))) {
+    run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  }
   start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,

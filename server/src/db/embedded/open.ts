@@ -5,6 +5,7 @@ import { Worker } from 'node:worker_threads';
 import { CompiledQuery, sql } from 'kysely';
 
 import { builtFile } from '../../paths';
+import { OperatorError } from '../../settings';
 import { createDb, type Database, type Statement } from '../database';
 import { embeddedDialect } from './dialect';
 import { lockFolder } from './folderLock';
@@ -13,10 +14,12 @@ import type { WorkerMessage, WorkerRequest, WorkerRows } from './worker';
 
 const UPKEEP_MS = 15_000;
 
+export const embeddedFolder = (dataDir: string) => resolve(dataDir, 'postgres');
+
 export async function openEmbedded(dataDir: string | null): Promise<Database> {
   const unlock = dataDir === null ? () => {} : lockFolder(dataDir);
   const worker = new Worker(builtFile('embedded-worker.js'), {
-    workerData: dataDir === null ? null : resolve(dataDir, 'postgres'),
+    workerData: dataDir === null ? null : embeddedFolder(dataDir),
     execArgv: [],
   });
 
@@ -36,7 +39,9 @@ export async function openEmbedded(dataDir: string | null): Promise<Database> {
   // After the start a worker's error goes unheard on purpose: a server without its database must end.
   const failStart = (error: Error) => {
     unlock();
-    awaited.shift()?.reject(error);
+    awaited
+      .shift()
+      ?.reject(new OperatorError(`The database in DATA_DIR (${dataDir}) cannot be opened: ${error.message}`));
   };
   worker.once('error', failStart);
   await nextReply();
