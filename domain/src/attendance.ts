@@ -1,0 +1,38 @@
+import { MINUTE_MS } from './calendar';
+import { distanceKm, type Point } from './geo';
+
+export const ATTENDANCE_STATUSES = ['confirmed', 'checked_in', 'absent'] as const;
+export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
+
+export const CHECK_IN_MARGIN_MIN = 30;
+export const CHECK_IN_RADIUS_M = 100;
+
+/** Both instants are inside the window. */
+export interface CheckInWindow {
+  opensAt: string;
+  closesAt: string;
+}
+
+export function checkInWindow(start: Date, durationMin: number): CheckInWindow {
+  const after = (minutes: number) => new Date(start.getTime() + minutes * MINUTE_MS).toISOString();
+  return { opensAt: after(-CHECK_IN_MARGIN_MIN), closesAt: after(durationMin + CHECK_IN_MARGIN_MIN) };
+}
+
+export type WindowPhase = 'early' | 'open' | 'closed';
+
+export function windowPhase({ opensAt, closesAt }: CheckInWindow, now: Date): WindowPhase {
+  if (now < new Date(opensAt)) return 'early';
+  return now > new Date(closesAt) ? 'closed' : 'open';
+}
+
+export function attendanceStatus(isCheckedIn: boolean, window: CheckInWindow, now: Date): AttendanceStatus {
+  if (isCheckedIn) return 'checked_in';
+  return windowPhase(window, now) === 'closed' ? 'absent' : 'confirmed';
+}
+
+/** How many whole metres away a student is, if that is too far to check in. */
+export function metresTooFar(student: Point, academy: Point): number | null {
+  // To the millimetre first, so that rounding error does not refuse exactly 100 m.
+  const metres = Math.ceil(Math.round(distanceKm(student, academy) * 1e6) / 1000);
+  return metres > CHECK_IN_RADIUS_M ? metres : null;
+}

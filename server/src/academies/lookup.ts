@@ -1,0 +1,38 @@
+import { sql, type RawBuilder } from 'kysely';
+
+import { isHiddenMinor, visibleTo } from '../athletes/visibility';
+import { notFound } from '../http/errors';
+import type { RequestContext } from '../http/route';
+import type { Context } from '../services';
+import type { AcademyRow } from './tables';
+
+export async function requireAcademy({ db }: Context, id: string): Promise<AcademyRow> {
+  const academy = await db.selectFrom('academies').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!academy) throw notFound();
+  return academy;
+}
+
+/** The viewer's own academy. A write holds it until the commit, so that the owner's changes take turns. */
+export async function requireOwnAcademy({ db, viewer }: RequestContext, id: string): Promise<AcademyRow> {
+  const academy = await db
+    .selectFrom('academies')
+    .selectAll()
+    .where((row) => row.and({ id, ownerId: viewer.id }))
+    .$if(db.isTransaction, (query) => query.forNoKeyUpdate())
+    .executeTakeFirst();
+  if (!academy) throw notFound();
+  return academy;
+}
+
+/** Whether an academy's public pages may name the `athletes` row. They do not tell where a hidden minor trains. */
+export function mayBeNamed({ viewer, now }: RequestContext, academy: AcademyRow): RawBuilder<boolean> {
+  if (academy.ownerId === viewer.id) return visibleTo(viewer.id);
+  return sql<boolean>`(${visibleTo(viewer.id)} and (athletes.id = ${viewer.id} or not ${isHiddenMinor(now)}))`;
+}
+
+/** Orders `athletes` by name, with accented letters beside their plain ones, the same on both databases. */
+export const NAME_ORDER = sql<string>`(lower(normalize(athletes.display_name, nfd) collate "C"))`;
+
+export function comesAfterName([name, id]: [string, string]): RawBuilder<boolean> {
+  return sql<boolean>`(${NAME_ORDER}, athletes.id) > (${name}, ${id})`;
+}
