@@ -3,7 +3,8 @@ import { buildServer } from './buildServer';
 import { buildWeb } from './buildWeb';
 import { whenStale } from './whenStale';
 
-await whenStale('regions', ['scripts/buildRegions.ts', 'package-lock.json'], buildRegions);
+const regionSources = ['scripts/buildRegions.ts', 'scripts/regionNames.ts', 'server/src/regions/nameList.ts'];
+await whenStale('regions', [...regionSources, 'domain/src/names/fold.ts', 'package-lock.json'], buildRegions);
 await buildServer();
 if (process.argv[2] !== 'server') {
   await whenStale('web', ['app', 'domain/src', 'scripts/buildWeb.ts', 'package-lock.json'], buildWeb);

@@ -12,8 +12,6 @@ export interface RegionRecord {
   id: string;
   kind: Region['kind'];
   name: string;
-  /** A city's names in other languages. GeoNames does not say which is which. */
-  otherNames: string[];
   /** A state's name by two-letter language code. */
   translations: Record<string, string>;
   population: number;
