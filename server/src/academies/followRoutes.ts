@@ -2,7 +2,6 @@ import { AcademySummary } from '@jiu-jitsu/domain/schemas/academies';
 import { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
 import { CursorQuery, Id, IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
 import { sql } from 'kysely';
-import Type from 'typebox';
 
 import { isMinor, requireVisibleAthlete } from '../athletes/lookup';
 import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
@@ -10,9 +9,10 @@ import { visibleTo } from '../athletes/visibility';
 import { keysetPaging } from '../http/paging';
 import { route } from '../http/route';
 import { requireAcademy, requireOwnAcademy } from './lookup';
+import { NamePosition } from './nameOrder';
 import { selectSummaries, summarizeAcademy } from './present';
 
-const byName = keysetPaging(Type.Tuple([Type.String(), Id]));
+const byName = keysetPaging(NamePosition);
 // Large pages, because the app keeps the whole list for gyms with no signal.
 const byFollower = keysetPaging(Id, 250);
 

@@ -1,11 +1,13 @@
 import type { Feature } from '../services';
 import { academyRoutes } from './academyRoutes';
+import { attendanceRoutes } from './attendanceRoutes';
 import { releaseClassesOfFormerInstructors } from './classes';
 import { classRoutes } from './classRoutes';
+import { feeRoutes } from './feeRoutes';
 import { followRoutes } from './followRoutes';
 
 export const academies: Feature = {
-  routes: [...academyRoutes, ...followRoutes, ...classRoutes],
+  routes: [...academyRoutes, ...followRoutes, ...classRoutes, ...attendanceRoutes, ...feeRoutes],
 
   /** Neither of the two stays an instructor at an academy that the other owns. */
   async onBlocked(context, blockerId, blockedId) {

@@ -30,9 +30,3 @@ export function mayBeNamed({ viewer, now }: RequestContext, academy: AcademyRow)
   return sql<boolean>`(${visibleTo(viewer.id)} and (athletes.id = ${viewer.id} or not ${isHiddenMinor(now)}))`;
 }
 
-/** Orders `athletes` by name, with accented letters beside their plain ones, the same on both databases. */
-export const NAME_ORDER = sql<string>`(lower(normalize(athletes.display_name, nfd) collate "C"))`;
-
-export function comesAfterName([name, id]: [string, string]): RawBuilder<boolean> {
-  return sql<boolean>`(${NAME_ORDER}, athletes.id) > (${name}, ${id})`;
-}
