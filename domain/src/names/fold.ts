@@ -45,17 +45,27 @@ const ASCII_WORD = /^[a-z\d]*$/i;
 // The marks of Indic scripts and Thai are vowels, not accents. U+02B0 on are apostrophes; U+0640 only stretches.
 const KEPT = /(?![\u02B0-\u02FF\u0640])[\p{L}\p{N}\u0900-\u0EFF]/u;
 
-function foldLetter(letter: string): string {
-  let folded = REPLACEMENTS.get(letter);
-  if (folded === undefined) folded = KEPT.test(letter) ? letter : '';
-  return folded;
+function foldSlowly(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z\d]/gu, (letter) => REPLACEMENTS.get(letter) ?? (KEPT.test(letter) ? letter : ''));
 }
+
+// Normalizing is the slow step, and it works a character at a time. Only the 65,536 common ones are kept.
+const foldedCharacters = new Map<string, string>();
 
 /** The letters and digits of `text`, without what makes no difference to a search. */
 export function fold(text: string): string {
   if (ASCII_WORD.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^a-z\d]/gu, foldLetter);
+  let folded = '';
+  for (const character of text) {
+    let plain = foldedCharacters.get(character);
+    if (plain === undefined) {
+      plain = foldSlowly(character);
+      if (character.length === 1) foldedCharacters.set(character, plain);
+    }
+    folded += plain;
+  }
+  return folded;
 }

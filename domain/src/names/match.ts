@@ -43,28 +43,38 @@ function claimsFor(typed: string, spellings: Spelling[], tier: Tier): Claim[] {
     const length = isTyped ? typed.length : text.length;
     claims.push({ spelling, length, lastPart: firstPart + ends.findIndex((end) => end >= length) });
   }
-  return claims;
+  // In the index's order, so that a search meets an athlete first under the word that counts.
+  return claims.length > 1
+    ? claims.sort((a, b) => Number(a.spelling.text > b.spelling.text) - Number(a.spelling.text < b.spelling.text))
+    : claims;
 }
 
 const overlap = (a: Claim, b: Claim) => a.spelling.firstPart <= b.lastPart && b.spelling.firstPart <= a.lastPart;
 
+/** Adds one of each further word's options to `chosen`, so that none overlap. Says whether that can be done. */
+function choose(options: Claim[][], chosen: Claim[], budget: { tries: number }): boolean {
+  const next = options[chosen.length];
+  if (!next) return true;
+  for (const claim of next) {
+    if (--budget.tries < 0) return false;
+    if (chosen.some((other) => overlap(claim, other))) continue;
+    chosen.push(claim);
+    if (choose(options, chosen, budget)) return true;
+    chosen.pop();
+  }
+  return false;
+}
+
 /** Gives each typed word parts of its own, or null if there are not enough to go round. */
 function shareOut(words: string[], spellings: Spelling[], tier: Tier): Claim[] | null {
-  const options = words.map((word) => claimsFor(word, spellings, tier));
-  if (options.some((claims) => claims.length === 0)) return null;
-
-  let tries = 0;
-  function extend(chosen: Claim[]): Claim[] | null {
-    const next = options[chosen.length];
-    if (!next) return chosen;
-    for (const claim of next) {
-      if (++tries > MAX_TRIES) return null;
-      const complete = chosen.some((other) => overlap(claim, other)) ? null : extend([...chosen, claim]);
-      if (complete) return complete;
-    }
-    return null;
+  const options: Claim[][] = [];
+  for (const word of words) {
+    const claims = claimsFor(word, spellings, tier);
+    if (claims.length === 0) return null;
+    options.push(claims);
   }
-  return extend([]);
+  const chosen: Claim[] = [];
+  return choose(options, chosen, { tries: MAX_TRIES }) ? chosen : null;
 }
 
 /** The best way in which a name matches. The same name and query always give the same claims. */
@@ -72,8 +82,8 @@ export function matchName(name: string, readings: Readings): NameMatch | null {
   const parts = splitIntoParts(name);
   const spellings = spellingsOf(parts);
   for (const tier of TIERS) {
-    for (const [reading, words] of readings.entries()) {
-      const claims = shareOut(words, spellings, tier);
+    for (let reading = 0; reading < readings.length; reading++) {
+      const claims = shareOut(readings[reading] ?? [], spellings, tier);
       if (claims) return { tier, reading, claims, parts };
     }
   }

@@ -27,6 +27,12 @@ export function isOneTypoApart(typed: string, meant: string): boolean {
 export function typoKeys(word: string): string[] {
   if (!mayHoldTypo(word)) return [];
   const letters = [...word];
-  if (letters.length < MIN_TYPO_LETTERS) return [word];
-  return [...new Set([word, ...letters.map((_, left) => letters.filter((_, at) => at !== left).join(''))])];
+  const keys = [word];
+  if (letters.length < MIN_TYPO_LETTERS) return keys;
+  let start = 0;
+  for (const letter of letters) {
+    const key = word.slice(0, start) + word.slice((start += letter.length));
+    if (key !== keys[keys.length - 1]) keys.push(key);
+  }
+  return keys;
 }

@@ -26,12 +26,13 @@ const UNSPACED =
   '\\u1100-\\u11FF\\u3005-\\u3007\\u3041-\\u3096\\u309D-\\u309F\\u30A1-\\u30FA\\u30FC-\\u30FF\\u3131-\\u318E\\u31F0-\\u31FF' +
   '\\u3400-\\u4DBF\\u4E00-\\u9FFF\\uAC00-\\uD7A3\\uF900-\\uFAFF\\uFF66-\\uFF9D\\u{20000}-\\u{323AF}';
 const PART = new RegExp(
-  `([${UNSPACED}][\\u1160-\\u11FF\\uFF9E\\uFF9F\\p{M}]*)|(?:(?![${UNSPACED}\\u02B0-\\u02FF])[\\p{L}\\p{N}]\\p{M}*)+`,
+  `([${UNSPACED}][\\u1160-\\u11FF\\uFF9E\\uFF9F\\p{M}]*)|(?:[A-Za-z]|\\p{M}|(?![${UNSPACED}\\u02B0-\\u02FF])[\\p{L}\\p{N}])+`,
   'gu',
 );
 const PARTICLES = new Set(
   'al bin d da das de del della den der di do dos du el ibn la le mac mc o st ter van von عبد ابو'.split(' '),
 );
+const SPACE = /\s/;
 const ARABIC_ARTICLE = /^ال(?=...)/;
 /** Bounds what one name can add to the index. Real names stay far below it. */
 const MAX_SPELLINGS = 48;
@@ -41,29 +42,22 @@ export function splitIntoParts(text: string): Part[] {
   let wasUnspaced = false;
   PART.lastIndex = 0;
   for (let found = PART.exec(text); found; found = PART.exec(text)) {
-    const [source] = found;
+    const source = found[0];
     const folded = fold(source);
     if (!folded) continue;
+    const part = { source, offset: found.index, folded, continues: false, joins: false };
     const isUnspaced = found[1] !== undefined;
     const previous = parts[parts.length - 1];
-    let [continues, joins] = [false, false];
     if (previous && isUnspaced === wasUnspaced) {
       const gap = text.slice(previous.offset + previous.source.length, found.index);
       const areInitials = previous.folded.length === 1 && folded.length === 1;
-      continues = isUnspaced && gap === '';
-      joins = isUnspaced || areInitials || !/\s/.test(gap) || PARTICLES.has(previous.folded);
+      part.continues = isUnspaced && gap === '';
+      part.joins = isUnspaced || areInitials || !SPACE.test(gap) || PARTICLES.has(previous.folded);
     }
-    parts.push({ source, offset: found.index, folded, continues, joins });
+    parts.push(part);
     wasUnspaced = isUnspaced;
   }
   return parts;
-}
-
-/** The part at `first`, with those after it for as long as they are linked. */
-function runFrom(parts: Part[], first: number, link: 'continues' | 'joins'): Part[] {
-  let end = first + 1;
-  while (parts[end]?.[link]) end++;
-  return parts.slice(first, end);
 }
 
 /** The folded words of a text: split at every gap (`continues`), or with what belongs together as one (`joins`). */
@@ -79,31 +73,40 @@ function spell(pieces: string[], firstPart: number): Spelling {
   return { text, firstPart, ends };
 }
 
-function otherWritings(run: Part[]): string[][] {
-  const folded = run.map((part) => part.folded);
-  const [first = '', ...rest] = folded;
-  if (ARABIC_ARTICLE.test(first)) return [[first.replace(ARABIC_ARTICLE, ''), ...rest]];
-  if (!hasCyrillic(first)) return [];
-  const romanized = run.map(({ source }) => romanize(source));
-  return (romanized[0] ?? []).map((_, convention) => romanized.map((ways) => ways[convention] ?? ''));
+/** The part at `first`, with those after it for as long as they are linked. */
+function spellRun(parts: Part[], first: number, link: 'continues' | 'joins'): Spelling {
+  const pieces = [parts[first]?.folded ?? ''];
+  for (let next = parts[first + 1]; next?.[link]; next = parts[first + pieces.length]) pieces.push(next.folded);
+  return spell(pieces, first);
 }
 
-/** Every word under which a name is found. The first is the start of the name as it is written. */
+/** Other ways to write the parts that `written` spells: without the Arabic article, or in Latin letters. */
+function otherSpellings(written: Spelling, parts: Part[]): Spelling[] {
+  const { text, firstPart, ends } = written;
+  if (ARABIC_ARTICLE.test(parts[firstPart]?.folded ?? '')) {
+    return [{ text: text.slice(2), firstPart, ends: ends.map((end) => end - 2) }];
+  }
+  if (!hasCyrillic(text)) return [];
+  const romanized = parts.slice(firstPart, firstPart + ends.length).map(({ source }) => romanize(source));
+  const byConvention = (romanized[0] ?? []).map((_, at) =>
+    spell(
+      romanized.map((ways) => ways[at] ?? ''),
+      firstPart,
+    ),
+  );
+  return byConvention.filter(({ text }, at) => text && byConvention.findIndex((each) => each.text === text) === at);
+}
+
+/** Every word under which a name is found. */
 export function spellingsOf(parts: Part[]): Spelling[] {
-  const written: Spelling[] = [];
-  const others: Spelling[] = [];
+  const spellings: Spelling[] = [];
   parts.forEach((part, first) => {
-    const joined = runFrom(parts, first, 'joins');
-    const word = part.continues ? joined : runFrom(parts, first, 'continues');
-    for (const run of word.length === joined.length ? [word] : [word, joined]) {
-      const folded = run.map((each) => each.folded);
-      written.push(spell(folded, first));
-      for (const pieces of otherWritings(run)) {
-        const other = spell(pieces, first);
-        const isKnown = others.some(({ text, firstPart }) => text === other.text && firstPart === first);
-        if (other.text && !isKnown) others.push(other);
-      }
-    }
+    const joined = spellRun(parts, first, 'joins');
+    spellings.push(joined);
+    if (part.continues || joined.ends.length === 1) return;
+    const word = spellRun(parts, first, 'continues');
+    if (word.text !== joined.text) spellings.push(word);
   });
-  return written.concat(others).slice(0, MAX_SPELLINGS);
+  for (const written of spellings.slice()) spellings.push(...otherSpellings(written, parts));
+  return spellings.slice(0, MAX_SPELLINGS);
 }

@@ -1,11 +1,12 @@
-import { isWholeName, matchName, type Readings, type Tier } from '@jiu-jitsu/domain/names/match';
+import { isWholeName, matchName, type Readings } from '@jiu-jitsu/domain/names/match';
 import { isOneTypoApart, typoKeys } from '@jiu-jitsu/domain/names/typos';
 
 import type { SummaryRow } from '../athletes/summary';
 import type { RequestContext } from '../http/route';
 import { findCity, type RegionRecord } from '../regions/gazetteer';
-import { planListing, planTier, type Corrections, type Scan } from './plan';
+import { keyOf, planListing, planSearch, type Scan } from './plan';
 import { readIndex, type Candidate, type Position } from './readIndex';
+import type { Corrections } from './restFilter';
 import { scopesFor } from './scopes';
 
 export interface Search {
@@ -18,17 +19,16 @@ export interface Search {
 
 export interface Hit {
   athlete: SummaryRow;
-  tier: Tier;
+  nearMatch: boolean;
   position: Position;
 }
 
 /** The index only proposes. The matcher has the last word, and gives each athlete one place in the results. */
-function tierOf(candidate: Candidate, scan: Scan, readings: Readings): Tier | null {
-  if (!candidate.isVisible) return null;
-  if (readings.length === 0) return candidate.isHiddenMinor ? null : 'whole';
+function isHit(candidate: Candidate, { lookup }: Scan, readings: Readings): boolean {
+  if (!lookup) return true;
   const match = matchName(candidate.displayName, readings);
-  if (!match || scan.keyFor(match) !== candidate.key) return null;
-  return candidate.isHiddenMinor && !isWholeName(match) ? null : match.tier;
+  if (!match || keyOf(match, lookup) !== candidate.key) return false;
+  return !candidate.isHiddenMinor || isWholeName(match);
 }
 
 /** Adds to `hits` until there are enough. If the scans end first, gives the indexed words under `keys`. */
@@ -41,8 +41,9 @@ async function collect(context: RequestContext, search: Search, planned: Scan[],
     for (const candidate of candidates) {
       const scan = scans[candidate.scan] as Scan;
       after = [scan.name, candidate.key, candidate.size, candidate.id];
-      const tier = tierOf(candidate, scan, search.readings);
-      if (tier && hits.push({ athlete: candidate, tier, position: after }) === search.limit) return [];
+      if (!isHit(candidate, scan, search.readings)) continue;
+      hits.push({ athlete: candidate, nearMatch: scan.lookup?.tier === 'typo', position: after });
+      if (hits.length === search.limit) return [];
     }
     if (nearWords) return nearWords;
   }
@@ -66,10 +67,10 @@ export async function findAthletes(context: RequestContext, search: Search): Pro
   }
 
   const words = [...new Set(readings.flat())];
-  const asTyped = [...planTier(readings, 'whole', scopes), ...planTier(readings, 'prefix', scopes)];
+  const asTyped = planSearch(readings, ['whole', 'prefix'], scopes);
   const nearWords = await collect(context, search, asTyped, words.flatMap(typoKeys), hits);
   if (nearWords.length > 0) {
-    await collect(context, search, planTier(readings, 'typo', scopes, correctionsFor(words, nearWords)), [], hits);
+    await collect(context, search, planSearch(readings, ['typo'], scopes, correctionsFor(words, nearWords)), [], hits);
   }
   return hits;
 }

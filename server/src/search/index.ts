@@ -34,11 +34,12 @@ async function searchPage(context: RequestContext, query: SearchQuery): Promise<
   return paging.page(
     hits,
     ({ position }) => position,
-    ({ athlete, tier }) => ({
-      ...summarize(athlete, context.language),
-      challenge: eligibility(context.viewer, athlete),
-      nearMatch: tier === 'typo',
-    }),
+    // Several times quicker than a spread.
+    ({ athlete, nearMatch }) =>
+      Object.assign(summarize(athlete, context.language), {
+        challenge: eligibility(context.viewer, athlete),
+        nearMatch,
+      }),
   );
 }
 

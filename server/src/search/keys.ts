@@ -18,6 +18,9 @@ export const wordKey = (shelf: string, word: string) => `${shelf} ${word}`;
 export const pairShelf = (partner: string) => `+${String.fromCodePoint(partner.codePointAt(0) ?? 0)}`;
 export const pairKey = (word: string, partner: string) => `${pairShelf(partner)} ${word} ${partner}`;
 
+/** A region's list of its athletes is in the order of their names. */
+export const listKey = (shelf: string, name: string) => `@${shelf} ${name}`;
+
 /** A region as a path, which starts with the path of each region that holds it: `BR.27.3448439.` */
 export function placeOf({ id, kind, stateId, countryId }: RegionRecord): string {
   return kind === 'city' ? cityPlace({ cityId: id, stateId, countryId }) : `${id}.`;

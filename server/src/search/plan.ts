@@ -1,133 +1,136 @@
 import { TIERS, type NameMatch, type Readings, type Tier } from '@jiu-jitsu/domain/names/match';
 
-import { clip, LAST, pairKey, pairShelf, wordKey } from './keys';
+import { clip, LAST, listKey, pairKey, pairShelf, wordKey } from './keys';
+import { restFilter, type Corrections, type RestFilter } from './restFilter';
 import type { Scope } from './scopes';
 
-/** A range of the index, with what rows in it must also fit. It may let through more than matches, never less. */
-export interface Range {
-  from: string;
-  to: string;
-  keyLike?: string;
-  restLike?: string[];
-  restMatches?: string[];
-  minSize?: number;
-  leadsOnly?: boolean;
+/** The matches that a scan is for, and which of the typed words make its keys. */
+interface Lookup {
+  tier: Tier;
+  reading: number;
+  word: number;
+  /** With one, the keys are pairs. Without, they lie on `shelf`. */
+  partner: number | undefined;
+  shelf: string;
 }
 
-export interface Scan extends Range {
+interface KeyRange {
+  from: string;
+  to: string;
+  like?: string;
+}
+
+/** One stretch of the index. */
+export interface Scan {
   /** Results come in the order of their scans' names. A cursor holds one, so it tells nothing of other scans. */
   name: string;
   scope: Scope;
-  /** The one key under which this scan takes a match, so that nobody is listed twice. Null if it is another's. */
-  keyFor(match: NameMatch): string | null;
-}
-
-/** The indexed words that are one typo away from each typed word, and do not start with it. */
-export type Corrections = Map<string, string[]>;
-
-/** A word to look up: as it is, or as the start of one. */
-interface Term {
-  text: string;
-  isWhole: boolean;
+  keys: KeyRange;
+  rest?: RestFilter;
+  /** A region's list has none. */
+  lookup?: Lookup;
 }
 
 /** From this length on, few words start with the typed one. */
 const SELECTIVE_LETTERS = 4;
 
-/** The word to look up, then its partner. The last word is the likeliest to be unfinished. */
-function chooseLookups(words: string[]): number[] {
-  const weight = (at: number) => (words[at]?.length ?? 0) + (at < words.length - 1 ? 0 : -0.5);
-  const [longest = 0, second] = words.map((_, at) => at).sort((a, b) => weight(b) - weight(a));
-  if (second === undefined) return [longest];
-  const isFinished = longest === words.length - 1 && weight(second) >= 3;
-  return isFinished ? [second, longest] : [longest, second];
+const exactly = (key: string): KeyRange => ({ from: key, to: key });
+const startingWith = (key: string): KeyRange => ({ from: key, to: key + LAST });
+/** Without the word itself: `!` sorts after the space that ends a word, and before any letter. */
+const longerThan = (key: string, like?: string): KeyRange => ({ from: `${key}!`, to: key + LAST, like });
+
+/** The one key under which a lookup takes a match, so that nobody is listed twice. Null if the match is another's. */
+export function keyOf(match: NameMatch, { tier, reading, word, partner, shelf }: Lookup): string | null {
+  if (match.tier !== tier || match.reading !== reading) return null;
+  const claimed = (at: number) => clip(match.claims[at]?.spelling.text ?? '');
+  return partner === undefined ? wordKey(shelf, claimed(word)) : pairKey(claimed(word), claimed(partner));
 }
 
-/** What the rest of a name must hold. Words that share a start need as many words of the name. */
-function restFilter(words: string[], tier: Tier, corrections?: Corrections): Partial<Range> {
-  const correctionsOf = (word: string) => corrections?.get(word) ?? [];
-  const plain = words.filter((word) => correctionsOf(word).length === 0).map(clip);
-  const pattern = (word: string) =>
-    tier === 'whole' ? `% ${word} %` : `${`% ${word}`.repeat(plain.filter((each) => each.startsWith(word)).length)}%`;
-  const repeated = plain.filter((word, at) => tier === 'whole' && plain.indexOf(word) < at);
-  return {
-    restLike: [...new Set([...plain.map(pattern), ...repeated.map((word) => `% ${word} %${word} %`)])],
-    restMatches: words
-      .filter((word) => correctionsOf(word).length > 0)
-      .map((word) => ` (${clip(word)}|${correctionsOf(word).join(' |')} )`),
-  };
+/** The two longest words. The last one typed is the likeliest to be unfinished, so it goes second if it can. */
+function chooseWords(words: string[]): [word: number, partner: number | undefined] {
+  const lengthAt = (at: number) => words[at]?.length ?? 0;
+  const [longest = 0, second] = words.map((_, at) => at).sort((a, b) => lengthAt(b) - lengthAt(a));
+  const isBetterSecond = second !== undefined && longest === words.length - 1 && lengthAt(second) >= 3;
+  return isBetterSecond ? [second, longest] : [longest, second];
 }
 
-function wordRange(shelf: string, { text, isWhole }: Term): Range {
-  const key = wordKey(shelf, text);
-  return { from: key, to: isWhole ? key : key + LAST };
+/** A scan before it has a scope. `label` orders it among those of its tier and reading. */
+interface Stretch {
+  label: string;
+  keys: KeyRange;
+  /** The word and the partner of its lookup. */
+  by: [number, number | undefined];
 }
 
-/** The range for the word itself is exact. The one for longer words has to pick the partner out. */
-function pairRanges(word: Term, partner: Term): Range[] {
-  const key = pairKey(word.text, partner.text);
-  const itself = { from: key, to: partner.isWhole ? key : key + LAST };
-  if (word.isWhole) return [itself];
-  const { from, to } = wordRange(pairShelf(partner.text), word);
-  return [itself, { from: `${from}!`, to, keyLike: `% % ${partner.text}${partner.isWhole ? '' : '%'}` }];
+function wordStretches(words: string[], at: number, tier: Tier, shelf: string, corrections?: Corrections): Stretch[] {
+  const typed = words[at] ?? '';
+  const key = wordKey(shelf, clip(typed));
+  const stretch = (keys: KeyRange, label = ''): Stretch => ({ label, keys, by: [at, undefined] });
+  if (tier === 'whole') return [stretch(exactly(key))];
+  if (tier === 'typo')
+    return (corrections?.get(typed) ?? []).map((word) => stretch(exactly(wordKey(shelf, word)), word));
+  // A lone word's own key was the whole tier's, unless longer words are clipped to it.
+  const isCovered = words.length === 1 && clip(`${typed}.`).endsWith('.');
+  return [stretch(isCovered ? longerThan(key) : startingWith(key))];
+}
+
+function pairStretches(words: string[], by: [number, number], tier: Tier, corrections?: Corrections): Stretch[] {
+  const [word, partner] = [clip(words[by[0]] ?? ''), clip(words[by[1]] ?? '')];
+  if (tier === 'whole') return [{ label: '', keys: exactly(pairKey(word, partner)), by }];
+
+  const stretches: Stretch[] = [];
+  const correctionsAt = (at: number) => corrections?.get(words[at] ?? '') ?? [];
+  if (tier === 'prefix' || words.some((_, at) => !by.includes(at) && correctionsAt(at).length > 0)) {
+    stretches.push(
+      { label: '1', keys: startingWith(pairKey(word, partner)), by },
+      { label: '2', keys: longerThan(wordKey(pairShelf(partner), word), `% % ${partner}%`), by },
+    );
+  }
+  // A corrected word is known in full, so it leads the key, which makes the stretch exact.
+  for (const corrected of correctionsAt(by[1])) {
+    stretches.push({ label: `3 ${corrected}`, keys: startingWith(pairKey(corrected, word)), by: [by[1], by[0]] });
+  }
+  for (const corrected of correctionsAt(by[0])) {
+    stretches.push({ label: `4 ${corrected}`, keys: startingWith(pairKey(corrected, partner)), by });
+    for (const other of correctionsAt(by[1])) {
+      stretches.push({ label: `5 ${corrected} ${other}`, keys: exactly(pairKey(corrected, other)), by });
+    }
+  }
+  return stretches;
 }
 
 function planReading(words: string[], reading: number, tier: Tier, scope: Scope, corrections?: Corrections): Scan[] {
-  const [wordAt = 0, partnerAt] = chooseLookups(words);
-  const [word = '', partner = ''] = [words[wordAt], words[partnerAt ?? -1]];
-  const others = words.filter((_, at) => at !== wordAt);
-  const asTyped = (typed: string): Term => ({ text: clip(typed), isWhole: tier === 'whole' });
-  const termsFor = (typed: string) => [
-    asTyped(typed),
-    ...(corrections?.get(typed) ?? []).map((text) => ({ text, isWhole: true })),
-  ];
-
+  const [first, second] = chooseWords(words);
   // A city's own shelf is the shorter read when very many words start with the typed one.
-  const usesPairs = partner !== '' && !(scope.isCity && tier === 'prefix' && word.length < SELECTIVE_LETTERS);
-  const filter = words.length > (usesPairs ? 2 : 1) && {
-    ...restFilter(others, tier, corrections),
-    minSize: words.length,
-  };
-  const keyFor = (match: NameMatch) => {
-    if (match.tier !== tier || match.reading !== reading) return null;
-    const claimed = (at = 0) => clip(match.claims[at]?.spelling.text ?? '');
-    return usesPairs ? pairKey(claimed(wordAt), claimed(partnerAt)) : wordKey(scope.shelf, claimed(wordAt));
-  };
-  const hasTypoElsewhere = words.some(
-    (each, at) => at !== wordAt && at !== partnerAt && corrections?.get(each)?.length,
-  );
+  const prefersShelf = scope.isCity && tier === 'prefix' && (words[first]?.length ?? 0) < SELECTIVE_LETTERS;
+  const stretches =
+    second === undefined || prefersShelf
+      ? wordStretches(words, first, tier, scope.shelf, corrections)
+      : pairStretches(words, [first, second], tier, corrections);
 
-  const scans: Scan[] = [];
-  for (const wordTerm of termsFor(word)) {
-    for (const partnerTerm of termsFor(partner)) {
-      if (tier === 'typo' && !wordTerm.isWhole && !partnerTerm.isWhole && !hasTypoElsewhere) continue;
-      const ranges = usesPairs ? pairRanges(wordTerm, partnerTerm) : [wordRange(scope.shelf, wordTerm)];
-      const corrected = [wordTerm, partnerTerm].map(({ text, isWhole }) => (tier === 'typo' && isWhole ? text : ''));
-      for (const [at, range] of ranges.entries()) {
-        // The whole tier has had the word itself.
-        if (tier === 'prefix' && !partner && word === wordTerm.text && clip(`${word}_`) !== word) range.from += '!';
-        const name = `${TIERS.indexOf(tier)}${scope.rank}${reading} ${corrected.join(' ')} ${at}`;
-        scans.push({ ...range, ...filter, name, scope, keyFor });
-      }
-    }
-  }
-  return scans;
+  const filters: (RestFilter | undefined)[] = [];
+  const filterWithout = (word: number) => (filters[word] ??= restFilter(words.toSpliced(word, 1), tier, corrections));
+  return stretches.map(({ label, keys, by: [word, partner] }) => ({
+    name: `${TIERS.indexOf(tier)}${scope.rank}${reading} ${label}`,
+    scope,
+    keys,
+    rest: words.length > (partner === undefined ? 1 : 2) ? filterWithout(word) : undefined,
+    lookup: { tier, reading, word, partner, shelf: scope.shelf },
+  }));
 }
 
-/** The scans that find a tier's matches, in the order of the results. */
-export function planTier(readings: Readings, tier: Tier, scopes: Scope[], corrections?: Corrections): Scan[] {
-  return scopes
-    .flatMap((scope) => readings.flatMap((words, reading) => planReading(words, reading, tier, scope, corrections)))
-    .sort((a, b) => (a.name < b.name ? -1 : 1));
+/** The scans that find the matches of these tiers, in the order of the results. */
+export function planSearch(readings: Readings, tiers: Tier[], scopes: Scope[], corrections?: Corrections): Scan[] {
+  const scans: Scan[] = [];
+  for (const tier of tiers) {
+    for (const scope of scopes) {
+      readings.forEach((words, reading) => scans.push(...planReading(words, reading, tier, scope, corrections)));
+    }
+  }
+  return scans.sort((a, b) => (a.name < b.name ? -1 : 1));
 }
 
 /** The scans that list everyone, by name. */
 export function planListing(scopes: Scope[]): Scan[] {
-  return scopes.map((scope) => ({
-    ...wordRange(scope.shelf, { text: '', isWhole: false }),
-    leadsOnly: true,
-    name: String(scope.rank),
-    scope,
-    keyFor: () => null,
-  }));
+  return scopes.map((scope) => ({ name: String(scope.rank), scope, keys: startingWith(listKey(scope.shelf, '')) }));
 }

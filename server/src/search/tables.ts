@@ -1,14 +1,12 @@
-/** One word of one athlete's name, on one shelf. docs/search.md describes the index. */
+/** One way to find one athlete. docs/search.md describes the index. */
 export interface SearchEntryRow {
-  /** A `wordKey` or a `pairKey`. */
+  /** A `wordKey`, a `pairKey` or a `listKey`. */
   key: string;
   /** How many parts the name has. Shorter names come first. */
   size: number;
   athleteId: string;
   /** See `placeOf`. */
   place: string;
-  /** Whether the name starts with this word. A region's list takes only these rows. */
-  leads: boolean;
   /** The name's other words, between spaces. Null if they are too long to keep. */
   rest: string | null;
 }
