@@ -1,3 +1,4 @@
+import { buildMap } from './buildMap';
 import { buildRegions } from './buildRegions';
 import { buildServer } from './buildServer';
 import { buildWeb } from './buildWeb';
@@ -5,6 +6,11 @@ import { whenStale } from './whenStale';
 
 const regionSources = ['scripts/buildRegions.ts', 'scripts/regionNames.ts', 'server/src/regions/nameList.ts'];
 await whenStale('regions', [...regionSources, 'domain/src/names/fold.ts', 'package-lock.json'], buildRegions);
+await whenStale(
+  'map',
+  ['scripts/buildMap.ts', 'domain/src/outlines.ts', 'domain/src/mapFrame.ts', 'package-lock.json'],
+  buildMap,
+);
 await buildServer();
 if (process.argv[2] !== 'server') {
   await whenStale('web', ['app', 'domain/src', 'scripts/buildWeb.ts', 'package-lock.json'], buildWeb);

@@ -13,7 +13,7 @@ interface AvatarProps {
   size?: number;
 }
 
-function initials(name: string): string {
+export function initials(name: string): string {
   const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
   return [words[0], words.length > 1 ? words.at(-1) : '']
     .map((word) => characters(word ?? '')[0] ?? '')

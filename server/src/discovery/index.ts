@@ -1,3 +1,115 @@
-import type { Feature } from '../services';
+import { SKIP_DAYS } from '@jiu-jitsu/domain/deck';
+import { bearing, roundKm } from '@jiu-jitsu/domain/directions';
+import { distanceKm } from '@jiu-jitsu/domain/geo';
+import { LIMITS } from '@jiu-jitsu/domain/limits';
+import { Id, IdParams, Page, Point, Text } from '@jiu-jitsu/domain/schemas/common';
+import {
+  Backdrop,
+  Box,
+  DeckCard,
+  DeckQuery,
+  Directions,
+  MapPin,
+  MapQuery,
+  PlaceMatch,
+  SpotPage,
+  SpotQuery,
+} from '@jiu-jitsu/domain/schemas/discovery';
+import { Region } from '@jiu-jitsu/domain/schemas/regions';
+import Type from 'typebox';
 
-export const discovery: Feature = { routes: [] };
+import { route } from '../http/route';
+import { presentRegion } from '../regions/gazetteer';
+import type { Feature } from '../services';
+import { ownPosition, refuseUpsideDown } from './area';
+import { backdropOf } from './backdrop';
+import { moveInCells } from './cells';
+import { dealCards, skipAthlete } from './deck';
+import { nearestCity } from './nearestCity';
+import { findPins } from './pins';
+import { followedAcademies, searchPlaces } from './places';
+import { listSpot } from './spot';
+
+const mapRoutes = [
+  route(
+    { method: 'GET', url: '/map', summary: 'Pins and clusters in a box', query: MapQuery, reply: Page(MapPin) },
+    async (context, { query }) => {
+      refuseUpsideDown(query);
+      return { items: await findPins(context, query), nextCursor: null };
+    },
+  ),
+  route(
+    { method: 'GET', url: '/map/spot', summary: 'Who shares one spot', query: SpotQuery, reply: SpotPage },
+    (context, { query }) => {
+      refuseUpsideDown(query);
+      return listSpot(context, query);
+    },
+  ),
+  route(
+    { method: 'GET', url: '/map/backdrop', summary: 'Outlines and towns in a box', query: Box, reply: Backdrop },
+    async (_context, { query }) => {
+      refuseUpsideDown(query);
+      return backdropOf(query);
+    },
+  ),
+];
+
+const deckRoutes = [
+  route(
+    { method: 'GET', url: '/deck', summary: 'Athletes, nearest first', query: DeckQuery, reply: Page(DeckCard) },
+    (context, { query }) => dealCards(context, query),
+  ),
+  route(
+    { method: 'PUT', url: '/deck/skips/:id', summary: `Skip an athlete for ${SKIP_DAYS} days`, params: IdParams },
+    (context, { params }) => skipAthlete(context, params.id),
+  ),
+];
+
+const placeRoutes = [
+  route(
+    {
+      method: 'GET',
+      url: '/places',
+      summary: 'Academies and regions that match typed text',
+      query: Type.Object({ q: Text({ min: 0, max: LIMITS.searchText.max }) }),
+      reply: Page(PlaceMatch),
+    },
+    async (context, { query }) => ({ items: await searchPlaces(context, query.q), nextCursor: null }),
+  ),
+  route(
+    {
+      method: 'GET',
+      url: '/places/followed',
+      summary: 'The academies that you follow, or that you and a partner both do',
+      query: Type.Object({ partnerId: Type.Optional(Id) }),
+      reply: Page(PlaceMatch),
+    },
+    async (context, { query }) => ({ items: await followedAcademies(context, query.partnerId), nextCursor: null }),
+  ),
+  route(
+    { method: 'GET', url: '/places/nearest-city', summary: 'The city nearest to a point', query: Point, reply: Region },
+    async ({ language }, { query }) => presentRegion(nearestCity(query), language),
+  ),
+  route(
+    {
+      method: 'GET',
+      url: '/places/directions',
+      summary: 'Distance and bearing to a point, from your saved position or else your city',
+      query: Point,
+      reply: Directions,
+    },
+    async (context, { query }) => {
+      const from = await ownPosition(context);
+      return { distanceKm: roundKm(distanceKm(from, query)), bearing: bearing(from, query) };
+    },
+  ),
+];
+
+export const discovery: Feature = {
+  routes: [...mapRoutes, ...deckRoutes, ...placeRoutes],
+  onAthleteSaved: ({ db }, athlete, before) => moveInCells(db, before, athlete),
+  onAthleteDeleting: ({ db }, athlete) => moveInCells(db, athlete, null),
+  async sweep({ db, now }) {
+    await db.deleteFrom('skips').where('endsAt', '<=', now).execute();
+  },
+};

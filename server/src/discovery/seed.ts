@@ -1,3 +1,6 @@
 import type { World } from '../seed/world';
+import { recountCells } from './cells';
 
-export async function seedDiscovery(_world: World): Promise<void> {}
+export function seedDiscovery({ db }: World): Promise<void> {
+  return recountCells(db);
+}

@@ -1,0 +1,95 @@
+import { frameOf, repeatNear, type FlatPoint, type Frame } from '@jiu-jitsu/domain/mapFrame';
+import { unpackOutline, type Outline } from '@jiu-jitsu/domain/outlines';
+import type { Backdrop } from '@jiu-jitsu/domain/schemas/discovery';
+import { Fragment, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+
+import { fonts } from '@/constants/theme';
+import { roughWorld } from '@/generated/roughWorld';
+
+import { frameSeen, type Camera, type Size } from './camera';
+import { builtUpPath, gridPath, landPaths, placeNames } from './drawing';
+import { mapColors } from './palette';
+
+interface MapDrawingProps {
+  camera: Camera;
+  size: Size;
+  /** The server's detail for some box, drawn over the rough world that the app carries. */
+  backdrop: Backdrop | undefined;
+  /** Where markers stand, for names to keep clear of. */
+  markers: FlatPoint[];
+}
+
+const ROUGH_LAND = roughWorld.land.map(unpackOutline);
+
+/** The part of `seen` that `frame` covers, if any. */
+function overlap(seen: Frame, frame: Frame): Frame | undefined {
+  const middle = (frame.left + frame.right) / 2;
+  const shift = repeatNear(middle, (seen.left + seen.right) / 2) - middle;
+  const isWholeWidth = frame.right - frame.left >= 1;
+  const part = {
+    left: isWholeWidth ? seen.left : Math.max(seen.left, frame.left + shift),
+    top: Math.max(seen.top, frame.top),
+    right: isWholeWidth ? seen.right : Math.min(seen.right, frame.right + shift),
+    bottom: Math.min(seen.bottom, frame.bottom),
+  };
+  return part.left < part.right && part.top < part.bottom ? part : undefined;
+}
+
+export function MapDrawing({ camera, size, backdrop, markers }: MapDrawingProps) {
+  const detail = useMemo(() => backdrop?.land.map(unpackOutline) ?? [], [backdrop]);
+  const seen = frameSeen(camera, size);
+  const detailed = backdrop && overlap(seen, frameOf(backdrop.box));
+  const isAllDetailed = detailed && Object.entries(seen).every(([side, at]) => detailed[side as keyof Frame] === at);
+  const towns = detailed ? backdrop.towns : roughWorld.towns;
+
+  function layer(outlines: Outline[], frame: Frame) {
+    const { fill, edge } = landPaths(outlines, frame, camera, size);
+    return (
+      <>
+        <Rect
+          x={(frame.left - seen.left) * camera.worldSize}
+          y={(frame.top - seen.top) * camera.worldSize}
+          width={(frame.right - frame.left) * camera.worldSize}
+          height={(frame.bottom - frame.top) * camera.worldSize}
+          fill={mapColors.sea}
+        />
+        <Path d={fill} fill={mapColors.land} testID="map-land" />
+        <Path d={edge} fill="none" stroke={mapColors.coast} strokeWidth={0.8} strokeLinejoin="round" />
+      </>
+    );
+  }
+
+  return (
+    <View aria-hidden style={styles.drawing}>
+      <Svg width={size.width} height={size.height}>
+        {!isAllDetailed && layer(ROUGH_LAND, seen)}
+        {detailed && layer(detail, detailed)}
+        <Path d={builtUpPath(towns, camera, size)} fill={mapColors.town} />
+        <Path d={gridPath(camera, size)} stroke={mapColors.grid} />
+        {placeNames(towns, markers, camera, size).map(({ name, x, y, isMajor }, at) => {
+          const text = {
+            x,
+            y: y + 4,
+            textAnchor: 'middle',
+            fontFamily: isMajor ? fonts.heading : fonts.body,
+            fontSize: isMajor ? 13 : 11,
+          } as const;
+          return (
+            <Fragment key={at}>
+              <Text {...text} stroke={mapColors.land} strokeWidth={3} strokeLinejoin="round">
+                {name}
+              </Text>
+              <Text {...text} fill={mapColors.name}>
+                {name}
+              </Text>
+            </Fragment>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' } });

@@ -1,0 +1,78 @@
+import type { Belt } from '@jiu-jitsu/domain/belts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { beltColors, colors, radii, tones } from '@/constants/theme';
+
+import { initials } from '../Avatar';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { FLOATING_SHADOW } from './palette';
+
+export function AthleteFace({ name, belt }: { name: string; belt: Belt }) {
+  const isLight = belt === 'white';
+  return (
+    <View style={[styles.face, { backgroundColor: beltColors[belt] }, isLight && { borderColor: colors.muted }]}>
+      <Text variant="action" allowFontScaling={false} style={[styles.words, isLight && { color: colors.text }]}>
+        {initials(name)}
+      </Text>
+    </View>
+  );
+}
+
+/** An academy, or whatever place the map is about. */
+export function PlaceFace({ icon = 'home' }: { icon?: IconName }) {
+  return (
+    <View style={[styles.face, styles.place]}>
+      <Icon name={icon} size={16} color={colors.onFill} />
+    </View>
+  );
+}
+
+export function ClusterFace({ count, hasAcademy }: { count: number; hasAcademy: boolean }) {
+  const { t } = useTranslation();
+  // Four digits are all that fit.
+  const words = count > 9999 ? t('map.thousands', { value: Math.floor(count / 1000) }) : String(count);
+  const width = count < 10 ? 32 : count < 100 ? 36 : 42;
+  return (
+    <View style={[styles.face, styles.cluster, { width, height: width }]}>
+      <Text variant="action" tone="brand" allowFontScaling={false} style={{ fontSize: words.length > 3 ? 11 : 13 }}>
+        {words}
+      </Text>
+      {hasAcademy && (
+        <View style={styles.academyMark}>
+          <Icon name="home" size={9} color={colors.onFill} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function HereFace() {
+  return (
+    <View style={styles.halo}>
+      <View style={[styles.face, styles.here]} />
+    </View>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill } as const;
+
+const styles = StyleSheet.create({
+  face: { ...centred, width: 34, height: 34, borderWidth: 2, borderColor: colors.page, boxShadow: FLOATING_SHADOW },
+  words: { color: colors.onFill, fontSize: 11 },
+  place: { backgroundColor: tones.success.solid, borderRadius: radii.sm },
+  cluster: { backgroundColor: tones.warning.tint, borderColor: tones.warning.solid },
+  academyMark: {
+    ...centred,
+    position: 'absolute',
+    top: -3,
+    end: -3,
+    width: 14,
+    height: 14,
+    borderRadius: 4,
+    backgroundColor: tones.success.solid,
+  },
+  halo: { ...centred, width: 44, height: 44, backgroundColor: 'rgba(26, 35, 126, 0.14)' },
+  here: { width: 16, height: 16, backgroundColor: tones.info.solid },
+});

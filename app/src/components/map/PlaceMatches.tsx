@@ -1,0 +1,48 @@
+import type { PlaceMatch } from '@jiu-jitsu/domain/schemas/discovery';
+import { useTranslation } from 'react-i18next';
+
+import { usePlaceMatchesQuery } from '@/api/discovery';
+import { asFailure } from '@/api/failure';
+
+import { ActionRow } from '../ActionRow';
+import { Stack } from '../Layout';
+import { FailureNotice } from '../Notice';
+import { LoadingRows } from '../States';
+import { Text } from '../Text';
+import { frameAround, KM_ACROSS } from './camera';
+
+interface PlaceRowsProps {
+  places: readonly PlaceMatch[];
+  onPick(place: PlaceMatch): void;
+}
+
+export const frameOfPlace = ({ kind, location }: PlaceMatch) =>
+  frameAround(location, KM_ACROSS[kind === 'academy' ? 'street' : kind]);
+
+export function PlaceRows({ places, onPick }: PlaceRowsProps) {
+  return (
+    <Stack gap="xxs">
+      {places.map((place) => (
+        <ActionRow
+          key={`${place.kind} ${place.id}`}
+          icon={place.kind === 'academy' ? 'home' : 'map-pin'}
+          tone={place.kind === 'academy' ? 'success' : undefined}
+          label={place.name}
+          detail={place.regionLabel === place.name ? undefined : place.regionLabel}
+          testID="place-option"
+          onPress={() => onPick(place)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+/** The academies and regions that match `text`. */
+export function PlaceMatches({ text, onPick }: { text: string; onPick(place: PlaceMatch): void }) {
+  const { t } = useTranslation();
+  const { data, error } = usePlaceMatchesQuery(text);
+  if (error) return <FailureNotice failure={asFailure(error)} />;
+  if (!data) return <LoadingRows count={2} />;
+  if (data.items.length === 0) return <Text variant="caption">{t('place.noMatch')}</Text>;
+  return <PlaceRows places={data.items} onPick={onPick} />;
+}

@@ -1,0 +1,45 @@
+import { allowedVisibilities } from '@jiu-jitsu/domain/profile';
+import type { ProfileChanges } from '@jiu-jitsu/domain/schemas/athletes';
+import { useTranslation } from 'react-i18next';
+
+import { changeProfile } from '@/api/athletes';
+import { Button } from '@/components/Button';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { Card, Row } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useHome } from '@/hooks/useHome';
+import { useLocate } from '@/hooks/useLocate';
+import { useMe } from '@/hooks/useMe';
+import { useWrite } from '@/hooks/useWrite';
+import { showToast } from '@/components/Toasts';
+
+export function LocationSettings() {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { city } = useHome();
+  const { run } = useWrite(changeProfile);
+  const change = (changes: ProfileChanges) => run({ changes });
+  const { locate, isLocating, hasFailed } = useLocate((location) => {
+    showToast({ text: t('location.updated'), tone: 'success' });
+    return change({ location });
+  });
+
+  return (
+    <Card title={t('location.title')}>
+      <ChoiceField
+        label={t('location.visibility')}
+        hint={t(`location.meaning.${me.locationVisibility}`)}
+        options={allowedVisibilities(me.isMinor).map((value) => ({ value, label: t(`location.choice.${value}`) }))}
+        value={me.locationVisibility}
+        onChange={(locationVisibility) => change({ locationVisibility })}
+      />
+      <Text>{me.location ? t('location.saved') : t('location.none', { city: city.name })}</Text>
+      {hasFailed && <Notice tone="warning" text={t('map.locateFailed')} />}
+      <Row wraps>
+        <Button kind="outline" icon="crosshair" label={t('location.update')} isBusy={isLocating} onPress={locate} />
+        {me.location && <Button kind="text" label={t('location.remove')} onPress={() => change({ location: null })} />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import Type, { type Static } from 'typebox';
+
+import { AthleteSummary, Style } from './athletes';
+import { Belt, Cursor, Id, Latitude, Longitude, Nullable, OneOf, Page, Point } from './common';
+
+export const Box = Type.Object({ west: Longitude, south: Latitude, east: Longitude, north: Latitude });
+
+const Belts = Type.Optional(Type.Array(Belt, { maxItems: 20 }));
+
+export const MapFilters = Type.Object({
+  only: Type.Optional(OneOf(['athletes', 'academies'])),
+  belt: Belts,
+});
+export type MapFilters = Static<typeof MapFilters>;
+
+export const MapQuery = Type.Object({
+  ...Box.properties,
+  ...MapFilters.properties,
+  columns: Type.Optional(
+    Type.Number({ minimum: 1, maximum: 1000, description: 'How many pins fit side by side across the box.' }),
+  ),
+});
+export type MapQuery = Static<typeof MapQuery>;
+
+export const MapPin = Type.Object({
+  kind: OneOf(['athlete', 'academy', 'cluster']),
+  location: Point,
+  id: Type.Optional(Id),
+  name: Type.Optional(Type.String()),
+  belt: Type.Optional(Belt),
+  count: Type.Optional(Type.Integer({ description: 'The athletes and academies in a cluster.' })),
+  academyCount: Type.Optional(Type.Integer()),
+  bounds: Type.Optional(Box),
+});
+export type MapPin = Static<typeof MapPin>;
+
+export const PlaceMatch = Type.Object({
+  id: Id,
+  kind: OneOf(['academy', 'city', 'state', 'country']),
+  name: Type.String(),
+  regionLabel: Type.String(),
+  location: Point,
+});
+export type PlaceMatch = Static<typeof PlaceMatch>;
+
+export const SpotQuery = Type.Object({ ...Box.properties, ...MapFilters.properties, cursor: Cursor });
+export type SpotQuery = Static<typeof SpotQuery>;
+
+export const SpotPage = Type.Object({
+  ...Page(AthleteSummary).properties,
+  academies: Type.Array(PlaceMatch, { description: 'On the first page only.' }),
+});
+export type SpotPage = Static<typeof SpotPage>;
+
+export const Town = Type.Object({ name: Type.String(), location: Point, population: Type.Integer() });
+export type Town = Static<typeof Town>;
+
+export const Backdrop = Type.Object({
+  box: Box,
+  land: Type.Array(Type.Array(Type.Integer()), {
+    description: 'Country outlines as x, y steps on a Mercator square of 2^22, each from the point before.',
+  }),
+  towns: Type.Array(Town, { description: 'The largest first.' }),
+});
+export type Backdrop = Static<typeof Backdrop>;
+
+const Bound = Type.Optional(Type.Number());
+
+export const DeckQuery = Type.Object({
+  belt: Belts,
+  minWeightKg: Bound,
+  maxWeightKg: Bound,
+  minAge: Bound,
+  maxAge: Bound,
+  style: Type.Optional(Style),
+  cursor: Cursor,
+});
+export type DeckQuery = Static<typeof DeckQuery>;
+
+export const DeckCard = Type.Object({
+  ...AthleteSummary.properties,
+  weightKg: Type.Number(),
+  style: Style,
+  age: Nullable(Type.Integer({ description: 'Null under 18.' })),
+  distanceKm: Type.Number(),
+});
+export type DeckCard = Static<typeof DeckCard>;
+
+export const Directions = Type.Object({
+  distanceKm: Type.Number(),
+  bearing: Type.Integer({ description: 'Degrees clockwise from north.' }),
+});
+export type Directions = Static<typeof Directions>;

@@ -1,0 +1,37 @@
+import type { Belt } from '@jiu-jitsu/domain/belts';
+import type { Point } from '@jiu-jitsu/domain/geo';
+import { longitudeRanges, type Box } from '@jiu-jitsu/domain/mapFrame';
+import { sql, type RawBuilder } from 'kysely';
+
+import { givenPosition } from '../athletes/row';
+import { visibleTo } from '../athletes/visibility';
+import { findAthlete } from '../athletes/lookup';
+import { notFound, refuseProblems } from '../http/errors';
+import type { RequestContext } from '../http/route';
+import { findCity } from '../regions/gazetteer';
+
+export function refuseUpsideDown({ south, north }: Box): void {
+  refuseProblems({ south: south > north ? { code: 'too_large', limit: north } : undefined });
+}
+
+export function insideBox(box: Box, lat: string, lng: string): RawBuilder<boolean> {
+  const ranges = longitudeRanges(box).map(([from, to]) => sql`${sql.ref(lng)} between ${from} and ${to}`);
+  return sql<boolean>`(${sql.ref(lat)} between ${box.south} and ${box.north} and (${sql.join(ranges, sql` or `)}))`;
+}
+
+export function hasBelt(belts: Belt[] | undefined): RawBuilder<boolean> {
+  return belts?.length ? sql<boolean>`belt in (${sql.join([...new Set(belts)])})` : sql<boolean>`true`;
+}
+
+/** The athletes whom the map and the deck may show to `viewerId`. */
+export function discoverableBy(viewerId: string): RawBuilder<boolean> {
+  return sql<boolean>`(athletes.shown_lat is not null and athletes.id <> ${viewerId} and ${visibleTo(viewerId)})`;
+}
+
+/** Where the viewer's distances start. Only they get what is computed from it, so it is not snapped. */
+export async function ownPosition({ db, viewer }: RequestContext): Promise<Point> {
+  const athlete = await findAthlete(db, viewer.id);
+  const position = athlete && (givenPosition(athlete) ?? findCity(athlete.cityId)?.location);
+  if (!position) throw notFound();
+  return position;
+}
