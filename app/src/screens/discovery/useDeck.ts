@@ -1,0 +1,44 @@
+import type { DeckFilters } from '@jiu-jitsu/domain/deck';
+import type { DeckCard } from '@jiu-jitsu/domain/schemas/discovery';
+import { useEffect, useState } from 'react';
+
+import { skipAthlete, useDeckInfiniteQuery } from '@/api/discovery';
+import { useItems } from '@/components/PagedList';
+import { showFailure } from '@/components/Toasts';
+import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { useWithQueuedWrites, useWrite } from '@/hooks/useWrite';
+import { overlay } from '@/store/outbox/defineWrite';
+
+const CARDS_IN_HAND = 6;
+const OVERLAYS = [
+  overlay<DeckCard[], { id: string }>(skipAthlete, (cards, { id }) => cards.filter((card) => card.id !== id)),
+];
+
+export function useDeck(filters: DeckFilters) {
+  const query = useDeckInfiniteQuery(filters);
+  const { submit } = useWrite(skipAthlete);
+  const isBlocked = useIsBlocked();
+  // Those dealt with on this visit. Someone who was met, unlike someone skipped, is there again the next time.
+  const [doneIds, setDoneIds] = useState<readonly string[]>([]);
+  const cards = useWithQueuedWrites(useItems(query), OVERLAYS).filter(
+    ({ id }) => !isBlocked(id) && !doneIds.includes(id),
+  );
+
+  const { hasNextPage, isFetching, error, fetchNextPage, currentData } = query;
+  const needsMore = cards.length < CARDS_IN_HAND && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (needsMore) void fetchNextPage();
+  }, [needsMore, fetchNextPage, currentData]);
+
+  const putAway = (id: string) => setDoneIds((ids) => [...ids, id]);
+
+  async function skip(id: string): Promise<void> {
+    putAway(id);
+    const outcome = await submit({ id });
+    if (outcome.state !== 'refused' || outcome.failure.status === 404) return;
+    showFailure(outcome.failure);
+    setDoneIds((ids) => ids.filter((each) => each !== id));
+  }
+
+  return { query, cards, skip, putAway };
+}

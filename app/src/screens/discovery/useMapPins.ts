@@ -1,0 +1,35 @@
+import type { MapFilters, MapPin } from '@jiu-jitsu/domain/schemas/discovery';
+import { useMemo } from 'react';
+
+import { useMapPinsQuery, type ViewCopy } from '@/api/discovery';
+import { boxToLoad } from '@/components/map/request';
+import { MARKER_SIZE } from '@/components/map/surface';
+import { useLastOnline } from '@/components/map/useLastOnline';
+import type { MapCamera } from '@/components/map/useMapCamera';
+import { useIsBlocked } from '@/hooks/useIsBlocked';
+
+const MARGIN = 0.1;
+const PIN_PITCH = MARKER_SIZE + 8;
+
+/** Offline, the pins on show may have been read with other filters. */
+function passes({ kind, belt }: MapPin, { only, belt: belts }: MapFilters): boolean {
+  if (kind === 'academy') return only !== 'athletes';
+  return kind === 'cluster' || (only !== 'academies' && (!belts?.length || belts.some((each) => each === belt)));
+}
+
+/** The pins in and around the view. The last ones stay while the next load. */
+export function useMapPins({ viewport, hasMoved, isMeasured }: MapCamera, filters: MapFilters) {
+  const isFiltered = filters.only !== undefined || !!filters.belt?.length;
+  const copy: ViewCopy = hasMoved || isFiltered ? 'latest' : 'home';
+  const columns = Math.max(1, Math.floor((viewport.width * (1 + 2 * MARGIN)) / PIN_PITCH));
+  const request = useLastOnline({ ...boxToLoad(viewport, MARGIN), ...filters, columns, copy });
+  const query = useMapPinsQuery(request, { skip: !isMeasured });
+  const isBlocked = useIsBlocked();
+  const pins = useMemo(
+    () =>
+      query.data?.items.filter((pin) => passes(pin, filters) && !(pin.kind === 'athlete' && isBlocked(pin.id ?? ''))) ??
+      [],
+    [query.data, filters, isBlocked],
+  );
+  return { query, pins, isFiltered };
+}
