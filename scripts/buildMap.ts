@@ -10,9 +10,11 @@ import type { BackdropFile } from '../server/src/discovery/backdrop';
 
 const MIN_TOWN_POPULATION = 3000;
 const BUNDLED_TOWNS = 120;
+/** About 20 km. Repeated steps compress well, which the app's download needs. */
+const toRoughGrid = (value: number) => Math.round(value * 2048) / 2048;
 const GONE = new Set(['PPLH', 'PPLQ', 'PPLW']);
 
-/** The source's rings jump at the 180th meridian. These run on past it, and Antarctica closes at the foot. */
+/** The source's rings jump at the 180th meridian. These run on past it, and Antarctica closes far below the square. */
 function flatRing(positions: Position[]): Ring {
   const ring: Ring = [];
   for (const [lng = 0, lat = 0] of positions) {
@@ -20,15 +22,15 @@ function flatRing(positions: Position[]): Ring {
     ring.push(x + Math.round((ring.at(-2) ?? x) - x), y);
   }
   const [first = 0, last = 0] = [ring[0], ring.at(-2)];
-  return Math.abs(last - first) > 0.5 ? [...ring, last, 1, first, 1] : ring;
+  return Math.abs(last - first) > 0.5 ? [...ring, last, 2, first, 2] : ring;
 }
 
-function countryRings(scale: '110m' | '50m' | '10m', tolerance = 0): number[][] {
+function countryRings(scale: '110m' | '50m' | '10m', round = (value: number) => value): number[][] {
   const atlas = JSON.parse(readFileSync(`node_modules/world-atlas/countries-${scale}.json`, 'utf8'));
   const countries = feature(atlas, atlas.objects.countries) as unknown as FeatureCollection<Polygon | MultiPolygon>;
   return countries.features
     .flatMap(({ geometry }) => (geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat()))
-    .map((positions) => packRing(thinRing(flatRing(positions), tolerance)))
+    .map((positions) => packRing(thinRing(flatRing(positions).map(round), 0)))
     .filter((ring) => ring.length >= 6);
 }
 
@@ -45,7 +47,7 @@ function readTowns(): BackdropFile['towns'] {
 }
 
 export function buildMap(): void {
-  const [coarse, towns] = [countryRings('110m', 0.0012), readTowns()];
+  const [coarse, towns] = [countryRings('110m', toRoughGrid), readTowns()];
   const backdrop: BackdropFile = { coarse, medium: countryRings('50m'), fine: countryRings('10m'), towns };
   writeFileSync('dist/map.json.gz', gzipSync(JSON.stringify(backdrop)));
 

@@ -13,7 +13,7 @@ interface AvatarProps {
   size?: number;
 }
 
-export function initials(name: string): string {
+function initials(name: string): string {
   const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
   return [words[0], words.length > 1 ? words.at(-1) : '']
     .map((word) => characters(word ?? '')[0] ?? '')

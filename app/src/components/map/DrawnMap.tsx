@@ -22,7 +22,7 @@ export function DrawnMap(props: SurfaceProps) {
   const gestures = useMapGestures(surface, props);
   const { data: backdrop } = useBackdropQuery(useLastOnline({ ...boxToLoad(viewport, BACKDROP_MARGIN), copy }));
   const shown = markers
-    .map((marker) => ({ marker, ...pixelOf(marker.location, camera, size) }))
+    .map((marker) => ({ ...marker, ...pixelOf(marker.location, camera, size) }))
     .filter(({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height);
 
   return (
@@ -39,7 +39,7 @@ export function DrawnMap(props: SurfaceProps) {
         style={[styles.surface, Platform.OS === 'web' ? onMove && IN_BROWSER : styles.leftToRight]}
       >
         <MapDrawing camera={camera} size={size} backdrop={backdrop} markers={shown} />
-        {shown.map(({ marker: { key, face, label, onPress }, x, y }) => {
+        {shown.map(({ key, face, label, onPress, x, y }) => {
           const style = [styles.marker, { transform: [{ translateX: x }, { translateY: y }] }];
           return onPress ? (
             <Touchable key={key} aria-label={label} onPress={onPress} testID="map-pin" style={style}>

@@ -1,15 +1,15 @@
-import { frameOf, repeatNear, type FlatPoint, type Frame } from '@jiu-jitsu/domain/mapFrame';
+import { frameOf, repeatNear, type Frame } from '@jiu-jitsu/domain/mapFrame';
 import { unpackOutline, type Outline } from '@jiu-jitsu/domain/outlines';
 import type { Backdrop } from '@jiu-jitsu/domain/schemas/discovery';
-import { Fragment, useMemo } from 'react';
+import { Fragment, useId, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 
-import { fonts } from '@/constants/theme';
+import { colors, fonts } from '@/constants/theme';
 import { roughWorld } from '@/generated/roughWorld';
 
 import { frameSeen, type Camera, type Size } from './camera';
-import { builtUpPath, gridPath, landPaths, placeNames } from './drawing';
+import { builtUpDiscs, gridPath, landPaths, placeNames, type DrawnMarker } from './drawing';
 import { mapColors } from './palette';
 
 interface MapDrawingProps {
@@ -18,10 +18,15 @@ interface MapDrawingProps {
   /** The server's detail for some box, drawn over the rough world that the app carries. */
   backdrop: Backdrop | undefined;
   /** Where markers stand, for names to keep clear of. */
-  markers: FlatPoint[];
+  markers: DrawnMarker[];
 }
 
 const ROUGH_LAND = roughWorld.land.map(unpackOutline);
+const NAME_STYLES = {
+  city: { fontFamily: fonts.heading, fontSize: 13, fill: mapColors.name },
+  caption: { fontFamily: fonts.strong, fontSize: 11, fill: colors.text },
+  town: { fontFamily: fonts.body, fontSize: 11, fill: mapColors.name },
+};
 
 /** The part of `seen` that `frame` covers, if any. */
 function overlap(seen: Frame, frame: Frame): Frame | undefined {
@@ -44,7 +49,9 @@ export function MapDrawing({ camera, size, backdrop, markers }: MapDrawingProps)
   const isAllDetailed = detailed && Object.entries(seen).every(([side, at]) => detailed[side as keyof Frame] === at);
   const towns = detailed ? backdrop.towns : roughWorld.towns;
 
-  function layer(outlines: Outline[], frame: Frame) {
+  const id = useId().replace(/\W/g, '');
+
+  function layer(name: string, outlines: Outline[], frame: Frame) {
     const { fill, edge } = landPaths(outlines, frame, camera, size);
     return (
       <>
@@ -55,7 +62,17 @@ export function MapDrawing({ camera, size, backdrop, markers }: MapDrawingProps)
           height={(frame.bottom - frame.top) * camera.worldSize}
           fill={mapColors.sea}
         />
-        <Path d={fill} fill={mapColors.land} testID="map-land" />
+        <Path d={fill} fill={mapColors.land} />
+        <Defs>
+          <ClipPath id={id + name}>
+            <Path d={fill} />
+          </ClipPath>
+        </Defs>
+        <G clipPath={`url(#${id}${name})`}>
+          {builtUpDiscs(towns, camera, size).map(({ x, y, radius }, at) => (
+            <Circle key={at} cx={x} cy={y} r={radius} fill={`url(#${id}town)`} />
+          ))}
+        </G>
         <Path d={edge} fill="none" stroke={mapColors.coast} strokeWidth={0.8} strokeLinejoin="round" />
       </>
     );
@@ -64,26 +81,23 @@ export function MapDrawing({ camera, size, backdrop, markers }: MapDrawingProps)
   return (
     <View aria-hidden style={styles.drawing}>
       <Svg width={size.width} height={size.height}>
-        {!isAllDetailed && layer(ROUGH_LAND, seen)}
-        {detailed && layer(detail, detailed)}
-        <Path d={builtUpPath(towns, camera, size)} fill={mapColors.town} />
+        <Defs>
+          <RadialGradient id={`${id}town`}>
+            <Stop offset={0.2} stopColor={mapColors.town} />
+            <Stop offset={1} stopColor={mapColors.town} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        {!isAllDetailed && layer('rough', ROUGH_LAND, seen)}
+        {detailed && layer('detail', detail, detailed)}
         <Path d={gridPath(camera, size)} stroke={mapColors.grid} />
-        {placeNames(towns, markers, camera, size).map(({ name, x, y, isMajor }, at) => {
-          const text = {
-            x,
-            y: y + 4,
-            textAnchor: 'middle',
-            fontFamily: isMajor ? fonts.heading : fonts.body,
-            fontSize: isMajor ? 13 : 11,
-          } as const;
+        {placeNames(towns, markers, camera, size).map(({ text, x, y, rank }, at) => {
+          const props = { x, y: y + 4, textAnchor: 'middle', ...NAME_STYLES[rank] } as const;
           return (
             <Fragment key={at}>
-              <Text {...text} stroke={mapColors.land} strokeWidth={3} strokeLinejoin="round">
-                {name}
+              <Text {...props} stroke={mapColors.land} strokeWidth={3} strokeLinejoin="round">
+                {text}
               </Text>
-              <Text {...text} fill={mapColors.name}>
-                {name}
-              </Text>
+              <Text {...props}>{text}</Text>
             </Fragment>
           );
         })}

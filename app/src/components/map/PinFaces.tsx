@@ -1,21 +1,17 @@
 import type { Belt } from '@jiu-jitsu/domain/belts';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { beltColors, colors, radii, tones } from '@/constants/theme';
 
-import { initials } from '../Avatar';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { FLOATING_SHADOW } from './palette';
 
-export function AthleteFace({ name, belt }: { name: string; belt: Belt }) {
+export function AthleteFace({ belt }: { belt: Belt }) {
   const isLight = belt === 'white';
   return (
     <View style={[styles.face, { backgroundColor: beltColors[belt] }, isLight && { borderColor: colors.muted }]}>
-      <Text variant="action" allowFontScaling={false} style={[styles.words, isLight && { color: colors.text }]}>
-        {initials(name)}
-      </Text>
+      <Icon name="user" size={17} color={isLight ? colors.text : colors.onFill} />
     </View>
   );
 }
@@ -29,11 +25,8 @@ export function PlaceFace({ icon = 'home' }: { icon?: IconName }) {
   );
 }
 
-export function ClusterFace({ count, hasAcademy }: { count: number; hasAcademy: boolean }) {
-  const { t } = useTranslation();
-  // Four digits are all that fit.
-  const words = count > 9999 ? t('map.thousands', { value: Math.floor(count / 1000) }) : String(count);
-  const width = count < 10 ? 32 : count < 100 ? 36 : 42;
+export function ClusterFace({ words, hasAcademy }: { words: string; hasAcademy: boolean }) {
+  const width = words.length < 2 ? 32 : words.length < 3 ? 36 : 42;
   return (
     <View style={[styles.face, styles.cluster, { width, height: width }]}>
       <Text variant="action" tone="brand" allowFontScaling={false} style={{ fontSize: words.length > 3 ? 11 : 13 }}>
@@ -60,7 +53,6 @@ const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: 
 
 const styles = StyleSheet.create({
   face: { ...centred, width: 34, height: 34, borderWidth: 2, borderColor: colors.page, boxShadow: FLOATING_SHADOW },
-  words: { color: colors.onFill, fontSize: 11 },
   place: { backgroundColor: tones.success.solid, borderRadius: radii.sm },
   cluster: { backgroundColor: tones.warning.tint, borderColor: tones.warning.solid },
   academyMark: {

@@ -13,10 +13,8 @@ export interface Camera extends FlatPoint {
 
 const EQUATOR_KM = 40_075;
 /** About 60 cm a pixel. */
-export const LARGEST_WORLD = 2 ** 26;
+const LARGEST_WORLD = 2 ** 26;
 export const KM_ACROSS = { street: 2.5, city: 20, state: 400, country: 2000 } as const;
-
-export const smallestWorld = ({ width }: Size) => width;
 
 /** How many kilometres the world's width stands for at a flat `y`. */
 export const worldKmAt = (y: number) => EQUATOR_KM / Math.cosh((0.5 - y) * 2 * Math.PI);
@@ -30,7 +28,7 @@ export function frameAround(point: Point, km: number): Frame {
 
 /** Keeps the zoom within its limits, and the map from sliding off past a pole. */
 export function limited({ x, y, worldSize: wanted }: Camera, size: Size): Camera {
-  const worldSize = clamp(wanted, smallestWorld(size), LARGEST_WORLD);
+  const worldSize = clamp(wanted, size.width, LARGEST_WORLD);
   const margin = Math.min(0.5, size.height / 2 / worldSize);
   return { x: x - Math.floor(x), y: clamp(y, margin, 1 - margin), worldSize };
 }

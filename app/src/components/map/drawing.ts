@@ -6,8 +6,8 @@ import { frameSeen, pixelOf, roundStep, worldKmAt, type Camera, type Size } from
 import { MARKER_SIZE } from './surface';
 
 const GRID_PIXELS = 130;
-const NAME_HEIGHT = 18;
-const PEOPLE_PER_SQUARE_KM = 9000;
+const NAME_HEIGHT = 14;
+const PEOPLE_PER_SQUARE_KM = 3500;
 
 /** SVG paths for the land within `frame`, and for its coasts and borders without the cuts along the frame. */
 export function landPaths(outlines: readonly Outline[], frame: Frame, camera: Camera, size: Size) {
@@ -43,42 +43,53 @@ export function gridPath(camera: Camera, size: Size): string {
 }
 
 /** A disc for each town, as large as its people would fill. They run together into a city's rough shape. */
-export function builtUpPath(towns: readonly Town[], camera: Camera, size: Size): string {
+export function builtUpDiscs(towns: readonly Town[], camera: Camera, size: Size) {
   const pixelsPerKm = camera.worldSize / worldKmAt(camera.y);
   return towns
-    .map(({ location, population }) => {
-      const radius = Math.sqrt(Math.min(population, 600_000) / PEOPLE_PER_SQUARE_KM / Math.PI) * pixelsPerKm;
-      if (radius < 3) return '';
-      const { x, y } = pixelOf(location, camera, size);
-      return `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
-    })
-    .join('');
+    .map(({ location, population }) => ({
+      ...pixelOf(location, camera, size),
+      radius: Math.sqrt(population / PEOPLE_PER_SQUARE_KM / Math.PI) * pixelsPerKm,
+    }))
+    .filter(({ radius }) => radius > 4 && radius < 4 * size.width);
 }
 
-export interface TownName extends FlatPoint {
-  name: string;
-  isMajor: boolean;
+export interface DrawnMarker extends FlatPoint {
+  caption?: string;
 }
 
-/** The largest towns first, each at its place or just off it, wherever no marker or other name is. */
-export function placeNames(towns: readonly Town[], markers: FlatPoint[], camera: Camera, size: Size): TownName[] {
+export interface Name extends FlatPoint {
+  text: string;
+  rank: 'city' | 'caption' | 'town';
+}
+
+/** Where a name may stand, in pixels below its place, the best first. */
+const SHIFTS = { city: [0, 16, -16, 30, -30, 48, -48, 66, -66], caption: [28], town: [0, 16, -16, 30, -30] };
+const HALF_LETTER = { city: 4.2, caption: 3.2, town: 3.2 };
+
+/** Large cities, then the markers' captions, then smaller towns, each wherever no marker or other name is. */
+export function placeNames(towns: readonly Town[], markers: DrawnMarker[], camera: Camera, size: Size): Name[] {
+  const places = towns.map(({ name, location, population }): Name => ({
+    ...pixelOf(location, camera, size),
+    text: name,
+    rank: population >= 1_000_000 ? 'city' : 'town',
+  }));
+  const wanted = [
+    ...places.filter(({ rank }) => rank === 'city'),
+    ...markers.flatMap(({ x, y, caption }): Name[] => (caption ? [{ x, y, text: caption, rank: 'caption' }] : [])),
+    ...places.filter(({ rank }) => rank === 'town'),
+  ];
+
   const taken = markers.map(({ x, y }) => ({ x, y, across: MARKER_SIZE / 2 - 4, down: MARKER_SIZE / 2 - 4 }));
-  const names: TownName[] = [];
-  for (const { name, location, population } of towns) {
-    const { x, y: exactY } = pixelOf(location, camera, size);
-    const isMajor = population >= 1_000_000;
-    const [across, down] = [name.length * (isMajor ? 4.2 : 3.3), NAME_HEIGHT / 2];
-    if (x < across || x > size.width - across || exactY < down || exactY > size.height - down) continue;
-    const y = [0, 16, -16, 30, -30]
-      .map((shift) => exactY + shift)
-      .find((each) =>
-        taken.every(
-          (other) => Math.abs(other.x - x) > other.across + across || Math.abs(other.y - each) > other.down + down,
-        ),
-      );
-    if (y === undefined) continue;
-    taken.push({ x, y, across: across + 14, down: down + 12 });
-    names.push({ name, x, y, isMajor });
-  }
-  return names;
+  return wanted.flatMap((name) => {
+    const { x, text, rank } = name;
+    const [across, down] = [text.length * HALF_LETTER[rank], NAME_HEIGHT / 2];
+    if (x < across || x > size.width - across || name.y < down || name.y > size.height - down) return [];
+    const isFree = (y: number) =>
+      taken.every((other) => Math.abs(other.x - x) > other.across + across || Math.abs(other.y - y) > other.down + down);
+    const y = SHIFTS[rank].map((shift) => name.y + shift).find(isFree);
+    if (y === undefined) return [];
+    const margin = rank === 'caption' ? 0 : 10;
+    taken.push({ x, y, across: across + margin, down: down + margin });
+    return [{ ...name, y }];
+  });
 }

@@ -1,9 +1,9 @@
 export const mapColors = {
   sea: '#D9E7EE',
   land: '#F8F5F0',
-  town: '#EFE7DC',
+  town: '#EEE4D6',
   coast: '#B9AAA1',
-  grid: 'rgba(109, 76, 65, 0.09)',
+  grid: 'rgba(109, 76, 65, 0.12)',
   name: '#6D5A52',
 } as const;
 

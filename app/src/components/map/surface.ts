@@ -14,6 +14,8 @@ export interface MapMarker {
   key: string;
   location: Point;
   face: ReactElement;
+  /** Our own map writes it under the marker, where there is room. */
+  caption?: string;
   /** With both of these, the marker is a button. */
   label?: string;
   onPress?(): void;

@@ -2,7 +2,7 @@ import type { Frame } from '@jiu-jitsu/domain/mapFrame';
 import { useEffect, useMemo, useState } from 'react';
 import { Dimensions, type LayoutChangeEvent } from 'react-native';
 
-import { cameraFitting, frameSeen, type Camera, type Size } from './camera';
+import { cameraFitting, frameSeen, limited, type Camera, type Size } from './camera';
 import type { Viewport } from './surface';
 
 const REST_MS = 150;
@@ -33,7 +33,9 @@ export function useMapCamera(opening: Frame) {
     measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
       // A screen lower in the stack has no size in a browser.
       if (layout.width === 0 || layout.height === 0) return;
-      if (layout.width !== measured?.width || layout.height !== measured.height) setMeasured(layout);
+      if (layout.width === measured?.width && layout.height === measured.height) return;
+      setMeasured(layout);
+      setMoved((camera) => camera && limited(camera, layout));
     },
   };
 }

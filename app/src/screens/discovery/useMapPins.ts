@@ -21,7 +21,9 @@ function passes({ kind, belt }: MapPin, { only, belt: belts }: MapFilters): bool
 export function useMapPins({ viewport, hasMoved, isMeasured }: MapCamera, filters: MapFilters) {
   const isFiltered = filters.only !== undefined || !!filters.belt?.length;
   const copy: ViewCopy = hasMoved || isFiltered ? 'latest' : 'home';
-  const columns = Math.max(1, Math.floor((viewport.width * (1 + 2 * MARGIN)) / PIN_PITCH));
+  // A box is never wider than the world, so a view of all of it has no margin.
+  const pixels = viewport.width * Math.min(1 + 2 * MARGIN, 1 / (viewport.frame.right - viewport.frame.left));
+  const columns = Math.max(1, Math.floor(pixels / PIN_PITCH));
   const request = useLastOnline({ ...boxToLoad(viewport, MARGIN), ...filters, columns, copy });
   const query = useMapPinsQuery(request, { skip: !isMeasured });
   const isBlocked = useIsBlocked();

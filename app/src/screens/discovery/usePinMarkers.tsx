@@ -13,30 +13,25 @@ export function usePinMarkers(pins: readonly MapPin[], onPress: (pin: MapPin) =>
   const beltName = useBeltName();
 
   function look({ kind, name = '', belt = 'white', count = 0, academyCount = 0 }: MapPin) {
-    if (kind === 'academy') return { label: t('map.academyPin', { name }), face: <PlaceFace /> };
+    if (kind === 'academy') return { label: t('map.academyPin', { name }), caption: name, face: <PlaceFace /> };
     if (kind === 'athlete') {
-      return {
-        label: t('map.athletePin', { name, belt: beltName(belt) }),
-        face: <AthleteFace name={name} belt={belt} />,
-      };
+      const label = t('map.athletePin', { name, belt: beltName(belt) });
+      return { label, caption: name.split(' ')[0], face: <AthleteFace belt={belt} /> };
     }
+    // Four digits are all that fit.
+    const total = count > 9999 ? t('map.thousands', { value: Math.floor(count / 1000) }) : String(count);
     return {
-      label: t('map.cluster', { athletes: number(count - academyCount), academies: number(academyCount) }),
-      face: <ClusterFace count={count} hasAcademy={academyCount > 0} />,
+      label: t('map.cluster', { total, athletes: number(count - academyCount), academies: number(academyCount) }),
+      face: <ClusterFace words={total} hasAcademy={academyCount > 0} />,
     };
   }
 
   return [...pins]
     .sort((a, b) => b.location.lat - a.location.lat)
     .map((pin) => {
-      const { label, face } = look(pin);
       const { id, location } = pin;
-      return {
-        key: `${id ?? `${location.lat} ${location.lng}`} ${label}`,
-        location,
-        label,
-        face,
-        onPress: () => onPress(pin),
-      };
+      const shown = look(pin);
+      const key = `${id ?? `${location.lat} ${location.lng}`} ${shown.label}`;
+      return { ...shown, key, location, onPress: () => onPress(pin) };
     });
 }

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Badge } from '@/components/Badge';
 import { motionMs, space } from '@/constants/theme';
+
+import type { PileProps } from './StillPile';
 
 interface SwipeCardProps {
   /** Cards below the top one are only drawn, which loads their photos. */
@@ -16,12 +18,13 @@ interface SwipeCardProps {
   children: ReactNode;
 }
 
+const CARDS_DRAWN = 3;
 const DECISIVE_PIXELS = 100;
 /** A flick counts for as far as it would travel in this time. */
 const FLICK_SECONDS = 0.08;
 const OFF_SCREEN = 600;
 
-export function SwipeCard({ isOnTop, onLeft, onRight, children }: SwipeCardProps) {
+function SwipeCard({ isOnTop, onLeft, onRight, children }: SwipeCardProps) {
   const { t } = useTranslation();
   const x = useSharedValue(0);
 
@@ -67,6 +70,21 @@ export function SwipeCard({ isOnTop, onLeft, onRight, children }: SwipeCardProps
         </Animated.View>
       </Animated.View>
     </GestureDetector>
+  );
+}
+
+export function SwipePile({ cards, renderCard, onLeft, onRight }: PileProps) {
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      {cards
+        .slice(0, CARDS_DRAWN)
+        .reverse()
+        .map((card) => (
+          <SwipeCard key={card.id} isOnTop={card === cards[0]} onLeft={() => onLeft(card)} onRight={() => onRight(card)}>
+            {renderCard(card)}
+          </SwipeCard>
+        ))}
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,1 +1,0 @@
-export { Deck } from './Deck';

@@ -1,0 +1,1 @@
+export { SwipePile as Pile } from './SwipePile';

@@ -1,0 +1,135 @@
+import { expect, test } from 'vitest';
+
+import { CITIES, serverForTests } from '../server/test/support/testServer';
+import { browserForTests, checkScreen, seeText } from './support/browser';
+
+const server = serverForTests();
+const browser = browserForTests(server);
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const topCard = (page) => page.getByTestId('deck-card').innerText();
+
+async function drag(page, target, across) {
+  const { x, y, width, height } = await target.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + across, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('acceptance check 3: with purple and 70–80 kg, the deck shows only matching cards, then the empty message', async () => {
+  const near = (displayName, belt, weightKg, north) =>
+    server.athlete({
+      displayName,
+      belt,
+      weightKg,
+      region: CITIES.tokyo,
+      location: { lat: 35.69 + north, lng: 139.69 },
+    });
+  const rita = await near('Rita Prado', 'blue', 60, 0);
+  await near('Bia Azul', 'blue', 75, 0.01);
+  await near('Paulo Pesado', 'purple', 80.5, 0.02);
+  await near('Marta Roxa', 'purple', 70, 0.03);
+  const kenji = await near('Kenji Mori', 'purple', 80, 0.04);
+
+  const page = await browser.open(rita, '/deck');
+  await expect.poll(() => topCard(page)).toContain('Bia Azul');
+  await page.getByTestId('deck-filters').click();
+  await page.getByRole('checkbox', { name: 'Purple belt' }).click();
+  await page.getByLabel('Weight from (kg)').fill('70');
+  await page.getByLabel('Weight up to (kg)').fill('60');
+  await button(page, 'Show athletes').click();
+  await seeText(page, 'The lowest allowed is 70.');
+  await checkScreen(page, 'deck-filters');
+  await page.getByLabel('Weight up to (kg)').fill('80,0');
+  await button(page, 'Show athletes').click();
+  await expect.poll(() => topCard(page)).toContain('Marta Roxa');
+  await checkScreen(page, 'deck');
+
+  await drag(page, page.getByTestId('deck-card'), -170);
+  await expect.poll(() => topCard(page)).toContain('Kenji Mori');
+  await expect
+    .poll(async () => (await rita.get('/deck?belt=purple&maxWeightKg=80')).body.items.map(({ id }) => id))
+    .toEqual([kenji.id]);
+
+  await drag(page, page.getByTestId('deck-card'), 170);
+  await button(page, 'Invite to train').waitFor();
+  await checkScreen(page, 'deck-meet');
+  await button(page, 'Challenge').click();
+  await page.waitForURL(`**/athletes/${kenji.id}/challenge`);
+  await button(page, 'Back').click();
+  await seeText(page, 'No athletes match — widen filters.');
+  await checkScreen(page, 'deck-empty');
+});
+
+test('the map opens on the chosen city, moves by mouse and keyboard, opens pins, and keeps them offline', async () => {
+  const at = (displayName, belt, lat, lng) => server.athlete({ displayName, belt, location: { lat, lng } });
+  const rita = await server.athlete();
+  const rui = await at('Rui Costa', 'brown', -23.5, -46.66);
+  await at('Ana Lima', 'blue', -23.6, -46.6);
+  await at('Caio Reis', 'white', -23.601, -46.601);
+  await rui.post('/academies', {
+    name: 'Tatame Paulista',
+    description: '',
+    location: { lat: -23.57, lng: -46.68 },
+    region: CITIES.saoPaulo,
+  });
+
+  const page = await browser.open(rita);
+  const ruiPin = button(page, 'Rui Costa, Brown belt');
+  const academyPin = button(page, 'Academy: Tatame Paulista');
+  await ruiPin.waitFor();
+  await seeText(page, 'São Paulo');
+  await checkScreen(page, 'map');
+
+  await button(page, 'Group of 2. Athletes: 2. Academies: 0.').click();
+  await seeText(page, 'Caio Reis');
+  await checkScreen(page, 'map-spot');
+  await button(page, 'Close').click();
+  await page.getByRole('checkbox', { name: 'Academies' }).click();
+  await ruiPin.waitFor({ state: 'detached' });
+  await academyPin.waitFor();
+  await page.getByRole('checkbox', { name: 'Academies' }).click();
+  await ruiPin.waitFor();
+
+  const ruiX = async () => Math.round((await ruiPin.boundingBox()).x);
+  const start = await ruiX();
+  await drag(page, ruiPin, 60);
+  await expect.poll(ruiX).toBe(start + 60);
+  await page.getByTestId('drawn-map').press('ArrowRight');
+  await expect.poll(ruiX).toBe(start - 20);
+  expect(new URL(page.url()).pathname).toBe('/');
+  const scale = await page.getByTestId('map-scale').innerText();
+  await page.mouse.wheel(0, 300);
+  await expect.poll(() => page.getByTestId('map-scale').innerText()).not.toBe(scale);
+  await ruiPin.press('Enter');
+  await page.waitForURL(`**/athletes/${rui.id}`);
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/');
+  await page.getByTestId('offline-banner').waitFor();
+  await ruiPin.waitFor();
+  await academyPin.waitFor();
+  await checkScreen(page, 'map-offline');
+});
+
+test('the map centres on the device, finds places, and shows both sides of the 180th meridian', async () => {
+  const rita = await server.athlete();
+  await server.athlete({ displayName: 'West Side', location: { lat: -16.8, lng: 179.96 } });
+  await server.athlete({ displayName: 'East Side', location: { lat: -16.8, lng: -179.96 } });
+  const page = await browser.open(rita, '/', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: -16.8, longitude: 179.999 },
+  });
+  const west = await button(page, 'West Side, White belt').boundingBox();
+  const east = await button(page, 'East Side, White belt').boundingBox();
+  expect(east.x - west.x).toBeGreaterThan(100);
+
+  await button(page, 'Go to a place').click();
+  await page.getByTestId('place-search').fill('reykjavik');
+  await page.getByTestId('place-option').filter({ hasText: 'Iceland' }).first().waitFor();
+  await checkScreen(page, 'map-find');
+  await page.getByTestId('place-option').first().click();
+  await seeText(page, 'No one here yet.');
+  await seeText(page, 'Kópavogur');
+  await checkScreen(page, 'map-empty');
+});
