@@ -13,7 +13,12 @@ import { CITIES, serverForTests } from './support/testServer';
 const server = serverForTests();
 const WORLD = { west: -180, south: -90, east: 180, north: 90 };
 
-const around = ({ lat, lng }, reach) => ({ west: lng - reach, south: lat - reach, east: lng + reach, north: lat + reach });
+const around = ({ lat, lng }, reach) => ({
+  west: lng - reach,
+  south: lat - reach,
+  east: lng + reach,
+  north: lat + reach,
+});
 const address = (path, query) => `${path}?${new URLSearchParams(query)}`;
 const idsOf = (items) => items.map(({ id }) => id);
 const headCount = (pins) => pins.reduce((sum, { count = 1 }) => sum + count, 0);
@@ -27,7 +32,7 @@ async function items(viewer, path, query = {}) {
 
 async function allPages(viewer, path, query) {
   const found = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const { body } = await viewer.get(`${address(path, query)}&cursor=${cursor}`);
     found.push(...body.items);
     cursor = body.nextCursor;
@@ -46,7 +51,12 @@ beforeAll(async () => {
 });
 
 const onMap = () =>
-  server.db.selectFrom('athletes').selectAll().where('shownLat', 'is not', null).where('suspended', '=', false).execute();
+  server.db
+    .selectFrom('athletes')
+    .selectAll()
+    .where('shownLat', 'is not', null)
+    .where('suspended', '=', false)
+    .execute();
 
 describe('the map', () => {
   test('shows exact and approximate athletes and academies, and neither the hidden nor the viewer', async () => {
@@ -124,7 +134,8 @@ describe('the map', () => {
 
   test('answers any possible box, with pins inside it only', async () => {
     const viewer = await server.athlete();
-    const degrees = (most) => fc.oneof(fc.double({ min: -most, max: most, noNaN: true }), fc.integer({ min: -most, max: most }));
+    const degrees = (most) =>
+      fc.oneof(fc.double({ min: -most, max: most, noNaN: true }), fc.integer({ min: -most, max: most }));
     await fc.assert(
       fc.asyncProperty(degrees(180), degrees(180), degrees(90), degrees(90), async (west, east, one, other) => {
         const box = { west, east, south: Math.min(one, other), north: Math.max(one, other) };
@@ -187,7 +198,8 @@ describe('privacy', () => {
     await Promise.all(
       movers.map((mover, each) => mover.patch('/me', { belt: 'blue', location: { lat: -30, lng: -40 - each * 20 } })),
     );
-    const cells = () => server.db.selectFrom('mapCells').selectAll().orderBy('level').orderBy('x').orderBy('y').orderBy('belt').execute();
+    const cells = () =>
+      server.db.selectFrom('mapCells').selectAll().orderBy('level').orderBy('x').orderBy('y').orderBy('belt').execute();
     const kept = await cells();
     await recountCells(server.db);
     expect(kept).toEqual(await cells());
@@ -198,7 +210,13 @@ describe('the deck', () => {
   test('deals every match once, nearest first', async () => {
     const home = { lat: 64, lng: -170 };
     const viewer = await at(home.lat, home.lng);
-    const query = [['belt', 'purple'], ['belt', 'black'], ['minWeightKg', 70], ['maxWeightKg', 95.5], ['style', 'gi']];
+    const query = [
+      ['belt', 'purple'],
+      ['belt', 'black'],
+      ['minWeightKg', 70],
+      ['maxWeightKg', 95.5],
+      ['style', 'gi'],
+    ];
     const cards = await allPages(viewer, '/deck', query);
     const km = ({ shownLat, shownLng }) => distanceKm(home, { lat: shownLat, lng: shownLng });
     const expected = (await onMap())
@@ -212,7 +230,8 @@ describe('the deck', () => {
 
   test('takes ages from each athlete’s own city, and treats under 18 as one band', async () => {
     const viewer = await server.athlete();
-    const born = (birthDate, region) => server.athlete({ weightKg: 201, birthDate, region, locationVisibility: 'approximate' });
+    const born = (birthDate, region) =>
+      server.athlete({ weightKg: 201, birthDate, region, locationVisibility: 'approximate' });
     // It is already 7 January in Tokyo.
     const thirty = await born('1997-01-07', CITIES.tokyo);
     const twentyNine = await born('1997-01-07', CITIES.rio);

@@ -9,7 +9,7 @@ const GRID_PIXELS = 130;
 const NAME_HEIGHT = 14;
 const PEOPLE_PER_SQUARE_KM = 3500;
 
-/** SVG paths for the land within `frame`, and for its coasts and borders without the cuts along the frame. */
+/** SVG paths for the land within `frame`, and for its coasts and borders less the cuts along the frame and the 180th meridian. */
 export function landPaths(outlines: readonly Outline[], frame: Frame, camera: Camera, size: Size) {
   const { left, top } = frameSeen(camera, size);
   let [fill, edge] = ['', ''];
@@ -18,7 +18,7 @@ export function landPaths(outlines: readonly Outline[], frame: Frame, camera: Ca
       const [x = 0, y = 0] = [ring[at % ring.length], ring[(at + 1) % ring.length]];
       const point = `${((x - left) * camera.worldSize).toFixed(1)} ${((y - top) * camera.worldSize).toFixed(1)}`;
       const isCut =
-        (x === ring[at - 2] && (x === frame.left || x === frame.right)) ||
+        (x === ring[at - 2] && (x === frame.left || x === frame.right || Number.isInteger(x))) ||
         (y === ring[at - 1] && (y === frame.top || y === frame.bottom));
       fill += (at === 0 ? 'M' : 'L') + point;
       edge += (at === 0 || isCut ? 'M' : 'L') + point;
@@ -64,6 +64,8 @@ export interface Name extends FlatPoint {
 
 /** Where a name may stand, in pixels below its place, the best first. */
 const SHIFTS = { city: [0, 16, -16, 30, -30, 48, -48, 66, -66], caption: [28], town: [0, 16, -16, 30, -30] };
+/** Any farther off, and a name would seem to belong to another place. */
+const FARTHEST_SHIFT_KM = 100;
 const HALF_LETTER = { city: 4.2, caption: 3.2, town: 3.2 };
 
 /** Large cities, then the markers' captions, then smaller towns, each wherever no marker or other name is. */
@@ -79,14 +81,20 @@ export function placeNames(towns: readonly Town[], markers: DrawnMarker[], camer
     ...places.filter(({ rank }) => rank === 'town'),
   ];
 
+  const farthestShift = (FARTHEST_SHIFT_KM * camera.worldSize) / worldKmAt(camera.y);
   const taken = markers.map(({ x, y }) => ({ x, y, across: MARKER_SIZE / 2 - 4, down: MARKER_SIZE / 2 - 4 }));
   return wanted.flatMap((name) => {
     const { x, text, rank } = name;
     const [across, down] = [text.length * HALF_LETTER[rank], NAME_HEIGHT / 2];
     if (x < across || x > size.width - across || name.y < down || name.y > size.height - down) return [];
     const isFree = (y: number) =>
-      taken.every((other) => Math.abs(other.x - x) > other.across + across || Math.abs(other.y - y) > other.down + down);
-    const y = SHIFTS[rank].map((shift) => name.y + shift).find(isFree);
+      taken.every(
+        (other) => Math.abs(other.x - x) > other.across + across || Math.abs(other.y - y) > other.down + down,
+      );
+    const y = SHIFTS[rank]
+      .filter((shift) => rank === 'caption' || Math.abs(shift) <= farthestShift)
+      .map((shift) => name.y + shift)
+      .find(isFree);
     if (y === undefined) return [];
     const margin = rank === 'caption' ? 0 : 10;
     taken.push({ x, y, across: across + margin, down: down + margin });

@@ -80,7 +80,12 @@ export function SwipePile({ cards, renderCard, onLeft, onRight }: PileProps) {
         .slice(0, CARDS_DRAWN)
         .reverse()
         .map((card) => (
-          <SwipeCard key={card.id} isOnTop={card === cards[0]} onLeft={() => onLeft(card)} onRight={() => onRight(card)}>
+          <SwipeCard
+            key={card.id}
+            isOnTop={card === cards[0]}
+            onLeft={() => onLeft(card)}
+            onRight={() => onRight(card)}
+          >
             {renderCard(card)}
           </SwipeCard>
         ))}
