@@ -15,7 +15,7 @@ export interface Statement {
 export interface Database {
   db: Db;
   /** Runs a hot read that is planned once a connection. Never call it inside a transaction. */
-  runPrepared<Row>(statement: Statement, values: unknown[]): Promise<Row[]>;
+  runPrepared<Row>(statement: Statement, values: string[]): Promise<Row[]>;
   /** Hears `pg_notify` from every server. `onGap` is called when some may have been missed. */
   listen(channel: string, onPayload: (payload: string) => void, onGap: () => void): Promise<void>;
   close(): Promise<void>;

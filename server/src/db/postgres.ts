@@ -1,7 +1,8 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-import { createDb, VALUE_PARSERS, type Database, type Statement } from './database';
+import { createDb, type Database } from './database';
+import { parserFor, runPrepared } from './preparedRead';
 
 const RELISTEN_MS = 500;
 
@@ -12,7 +13,7 @@ export function openPostgres(connectionString: string): Database {
     keepAlive: true,
     // Compiling a plan takes longer than any of our queries runs.
     options: '-c jit=off -c timezone=UTC',
-    types: { getTypeParser: (id: number) => VALUE_PARSERS[id] ?? pg.types.getTypeParser(id) } as pg.CustomTypesConfig,
+    types: { getTypeParser: parserFor } as pg.CustomTypesConfig,
   };
   const pool = new pg.Pool({ ...config, max: 10, idleTimeoutMillis: 600_000 });
   // A dropped connection fails its own query; unheard, the event would end the process.
@@ -39,8 +40,7 @@ export function openPostgres(connectionString: string): Database {
 
   return {
     db: createDb(new PostgresDialect({ pool })),
-    runPrepared: async <Row>(statement: Statement, values: unknown[]) =>
-      (await pool.query({ ...statement, values })).rows as Row[],
+    runPrepared: (statement, values) => runPrepared(pool, statement, values),
     listen,
     async close() {
       closed = true;
