@@ -3,6 +3,8 @@ import { isWholeName, matchName, readQuery, TIERS } from '@jiu-jitsu/domain/name
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { findAthlete } from '../src/athletes/lookup';
+import { writeAthlete } from '../src/athletes/save';
 import { bruteForceMatch } from './support/bruteForce';
 import { CASES, NAMES } from './support/nameCases';
 import { buildSearchWorld, REGIONS, storeAthletes, typedFrom } from './support/searchWorld';
@@ -38,6 +40,7 @@ describe('matching', () => {
   test.each([
     ['the longest name in Han', Array.from({ length: 80 }, (_, at) => String.fromCodePoint(0x20000 + at)).join('')],
     ['the longest name in Hangul', Array.from({ length: 80 }, (_, at) => String.fromCharCode(0xad00 + at)).join('')],
+    ['a name heaped with accents', `Z${'\u0316\u0317\u0318\u0319\u031c\u031d'.repeat(2)}`.repeat(60)],
     ['forty words', 'й '.repeat(40).trim()],
     ['ligatures that unfold', 'ﷺ'.repeat(80)],
   ])('%s is stored and found', async (_, displayName) => {
@@ -93,6 +96,23 @@ describe('results', () => {
     expect(await namesFound(viewer, { q: 'newnaem' })).toEqual(['Gaspar Newname']);
     expect(await namesFound(viewer, { q: 'gaspar', region: 'BR' })).toEqual([]);
     expect(await namesFound(viewer, { region: 'DE.02' })).toEqual(['Gaspar Newname']);
+  });
+
+  test('so do a promotion, hiding, a suspension and its end', async () => {
+    const athlete = await server.athlete({ displayName: 'Iara Quelé', birthDate: '2011-03-01' });
+    const found = async () => (await search(viewer, { q: 'quele' })).body.items;
+    await athlete.patch('/me', { belt: 'blue', stripes: 3, locationVisibility: 'approximate' });
+    expect(await found()).toMatchObject([{ belt: 'blue', stripes: 3 }]);
+
+    const context = { db: server.db, now: server.clock.now(), services: server.services };
+    const row = await findAthlete(server.db, athlete.id);
+    await writeAthlete(context, { ...row, suspended: true }, row);
+    expect(await found()).toEqual([]);
+    await writeAthlete(context, row, { ...row, suspended: true });
+    expect(await found()).toHaveLength(1);
+
+    await athlete.patch('/me', { locationVisibility: 'hidden' });
+    expect(await found()).toEqual([]);
   });
 
   test('a word leaves the index with its last bearer', async () => {

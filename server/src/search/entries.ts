@@ -4,13 +4,14 @@ import { sql } from 'kysely';
 
 import type { AthleteRow } from '../athletes/tables';
 import type { Db } from '../db/database';
+import { writeCard } from './card';
 import { cityPlace, clip, listKey, pairKey, WORLD, wordKey } from './keys';
 import type { SearchTypoRow } from './tables';
 
-export type Indexed = Pick<AthleteRow, 'id' | 'displayName' | 'cityId' | 'stateId' | 'countryId'>;
-
 /** An index row may hold 2,700 bytes. */
-const MAX_REST_LENGTH = 400;
+const MAX_REST_LENGTH = 300;
+// Control characters, which no name holds.
+const [NEXT_FIELD, NEXT_LINE] = ['\x1f', '\n'];
 
 export function wordsIn(displayName: string): string[] {
   return spellingsOf(splitIntoParts(displayName)).map(({ text }) => text);
@@ -20,13 +21,15 @@ export function typoRows(words: Iterable<string>): SearchTypoRow[] {
   return [...new Set(words)].flatMap((word) => typoKeys(word).map((key) => ({ key, word })));
 }
 
-/** An athlete's entries as lines of `keys;size;id;place;rest`. The keys of one line share its other columns. */
-function entryLines(athlete: Indexed): string[] {
+/** An athlete's entries as lines of delimited text. The keys of one line share its other columns. */
+export function entryLines(athlete: AthleteRow): string[] {
+  if (athlete.suspended) return [];
   const parts = splitIntoParts(athlete.displayName);
   const spellings = spellingsOf(parts).map(({ text, firstPart }) => ({ text: clip(text), firstPart }));
   const regions = [athlete.countryId, athlete.stateId, athlete.cityId].filter((region) => region !== null);
-  const shared = `${parts.length};${athlete.id};${cityPlace(athlete)}`;
-  const line = (keys: string[], rest = '') => `${keys.join(',')};${shared};${rest}`;
+  const hiddenUntil = athlete.locationVisibility === 'hidden' ? athlete.adultAt.toISOString() : '';
+  const shared = [parts.length, athlete.id, cityPlace(athlete), writeCard(athlete), hiddenUntil].join(NEXT_FIELD);
+  const line = (keys: string[], rest = '') => [keys.join(','), rest, shared].join(NEXT_FIELD);
 
   const wordLines = [...new Set(spellings.map(({ text }) => text))].map((word) => {
     const others = spellings
@@ -41,21 +44,22 @@ function entryLines(athlete: Indexed): string[] {
   return [...wordLines, line(regions.map((region) => listKey(region, name)))];
 }
 
-/** The athletes' entries as a subquery. They travel as delimited text, the quickest form for PostgreSQL to read. */
-function entryRows(athletes: Indexed[]) {
+/** The athletes' entries as a subquery. Delimited text is the quickest form for PostgreSQL to read. */
+function entryRows(athletes: AthleteRow[]) {
   return sql`(
-    select string_to_table(field[1], ',') as key, field[2]::smallint as size, field[3] as athlete_id,
-           field[4] as place, nullif(field[5], '') as rest
-    from string_to_table(${athletes.flatMap(entryLines).join('|')}, '|') as line, string_to_array(line, ';') as field)`;
+    select string_to_table(field[1], ',') as key, field[2] as rest, field[3]::smallint as size, field[4] as athlete_id,
+           field[5] as place, field[6] as card, field[7]::timestamptz as hidden_until
+    from string_to_table(${athletes.flatMap(entryLines).join(NEXT_LINE)}, ${NEXT_LINE}) as line,
+         string_to_array(line, ${NEXT_FIELD}, '') as field)`;
 }
 
-export async function addEntries(db: Db, athletes: Indexed[]): Promise<void> {
+export async function addEntries(db: Db, athletes: AthleteRow[]): Promise<void> {
   await sql`
-    insert into search_entries (key, size, athlete_id, place, rest)
+    insert into search_entries (key, rest, size, athlete_id, place, card, hidden_until)
     select * from ${entryRows(athletes)} as entry`.execute(db);
 }
 
-export async function removeEntries(db: Db, athlete: Indexed): Promise<void> {
+export async function removeEntries(db: Db, athlete: AthleteRow): Promise<void> {
   const size = splitIntoParts(athlete.displayName).length;
   await sql`
     delete from search_entries

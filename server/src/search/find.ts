@@ -26,7 +26,7 @@ export interface Hit {
 /** The index only proposes. The matcher has the last word, and gives each athlete one place in the results. */
 function isHit(candidate: Candidate, { lookup }: Scan, readings: Readings): boolean {
   if (!lookup) return true;
-  const match = matchName(candidate.displayName, readings);
+  const match = matchName(candidate.athlete.displayName, readings);
   if (!match || keyOf(match, lookup) !== candidate.key) return false;
   return !candidate.isHiddenMinor || isWholeName(match);
 }
@@ -40,9 +40,9 @@ async function collect(context: RequestContext, search: Search, planned: Scan[],
     const { candidates, nearWords } = await readIndex(context, { scans, after, typoKeys: keys, round });
     for (const candidate of candidates) {
       const scan = scans[candidate.scan] as Scan;
-      after = [scan.name, candidate.key, candidate.size, candidate.id];
+      after = [scan.name, candidate.key, candidate.size, candidate.athlete.id];
       if (!isHit(candidate, scan, search.readings)) continue;
-      hits.push({ athlete: candidate, nearMatch: scan.lookup?.tier === 'typo', position: after });
+      hits.push({ athlete: candidate.athlete, nearMatch: scan.lookup?.tier === 'typo', position: after });
       if (hits.length === search.limit) return [];
     }
     if (nearWords) return nearWords;

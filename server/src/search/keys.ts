@@ -29,3 +29,5 @@ export function placeOf({ id, kind, stateId, countryId }: RegionRecord): string 
 export function cityPlace(city: { cityId: string; stateId: string | null; countryId: string }): string {
   return `${city.stateId ?? city.countryId}.${city.cityId}.`;
 }
+
+export const cityIdIn = (place: string) => place.slice(place.lastIndexOf('.', place.length - 2) + 1, -1);

@@ -31,9 +31,6 @@ export interface Scan {
   lookup?: Lookup;
 }
 
-/** From this length on, few words start with the typed one. */
-const SELECTIVE_LETTERS = 4;
-
 const exactly = (key: string): KeyRange => ({ from: key, to: key });
 const startingWith = (key: string): KeyRange => ({ from: key, to: key + LAST });
 /** Without the word itself: `!` sorts after the space that ends a word, and before any letter. */
@@ -101,8 +98,8 @@ function pairStretches(words: string[], by: [number, number], tier: Tier, correc
 
 function planReading(words: string[], reading: number, tier: Tier, scope: Scope, corrections?: Corrections): Scan[] {
   const [first, second] = chooseWords(words);
-  // A city's own shelf is the shorter read when very many words start with the typed one.
-  const prefersShelf = scope.isCity && tier === 'prefix' && (words[first]?.length ?? 0) < SELECTIVE_LETTERS;
+  // Few people in one city share a word, so its shelf is a shorter read than the whole world's pairs.
+  const prefersShelf = scope.isCity && tier !== 'typo';
   const stretches =
     second === undefined || prefersShelf
       ? wordStretches(words, first, tier, scope.shelf, corrections)

@@ -24,7 +24,7 @@ export async function seedSearch({ db, athletes }: Pick<World, 'db' | 'athletes'
   }
   await sending;
 
-  const names = new Set(athletes.map(({ displayName }) => displayName));
+  const names = new Set(athletes.filter(({ suspended }) => !suspended).map(({ displayName }) => displayName));
   await bulkInsert(db, 'searchTypos', typoRows([...names].flatMap(wordsIn)));
   for (const { definition } of rows) await sql.raw(definition).execute(db);
 }

@@ -9,6 +9,10 @@ export interface SearchEntryRow {
   place: string;
   /** The name's other words, between spaces. Null if they are too long to keep. */
   rest: string | null;
+  /** What a result shows. See `writeCard`. */
+  card: string;
+  /** The 18th birthday of an athlete who is hidden. Until then only their whole name finds them. */
+  hiddenUntil: Date | null;
 }
 
 /** A word that some name has, under one of its `typoKeys`. */

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
+import type { AthleteRow } from '../athletes/tables';
 import type { Db } from '../db/database';
-import { addEntries, removeEntries, typoRows, wordsIn, type Indexed } from './entries';
+import { addEntries, entryLines, removeEntries, typoRows, wordsIn } from './entries';
 import { WORLD, wordKey } from './keys';
 import type { SearchTypoRow } from './tables';
 
@@ -32,10 +33,14 @@ async function updateTypos(tx: Db, before: string[], after: string[]): Promise<v
   `.execute(tx);
 }
 
+const indexedWords = (athlete: AthleteRow | null) =>
+  athlete && !athlete.suspended ? wordsIn(athlete.displayName) : [];
+
 /** Keeps the index true, in the transaction that saves or deletes the athlete. Null stands for no athlete. */
-export async function reindex(tx: Db, before: Indexed | null, after: Indexed | null): Promise<void> {
-  if (before?.displayName === after?.displayName && before?.cityId === after?.cityId) return;
+export async function reindex(tx: Db, before: AthleteRow | null, after: AthleteRow | null): Promise<void> {
+  const [was, is] = [before, after].map((athlete) => (athlete ? entryLines(athlete).join() : ''));
+  if (was === is) return;
   if (before) await removeEntries(tx, before);
   if (after) await addEntries(tx, [after]);
-  await updateTypos(tx, wordsIn(before?.displayName ?? ''), wordsIn(after?.displayName ?? ''));
+  await updateTypos(tx, indexedWords(before), indexedWords(after));
 }
