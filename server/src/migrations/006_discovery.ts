@@ -10,7 +10,7 @@ create index on skips (ends_at);
 
 -- How many athletes of a belt stand in a square of 2^level degrees. The sums are in millionths of a degree.
 create table map_cells (
-  level smallint not null,
+  level integer not null,
   x integer not null,
   y integer not null,
   belt belt not null,
