@@ -13,6 +13,9 @@ export const ACADEMY_LIMITS = {
   confirmDaysAhead: 366,
 } as const;
 
+/** Monday to Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 /** An academy's name or a class's title. */
 export function checkTitle(title: string): Problem | undefined {
   return checkText(tidyLine(title), LIMITS.shortText);

@@ -1,4 +1,5 @@
 import { shiftDays, type CalendarDate } from './calendar';
+import type { Fee, FeeTotal } from './schemas/fees';
 
 /** A month, `YYYY-MM`. It sorts as text. */
 export type Period = string;
@@ -34,7 +35,21 @@ export function changeablePeriods(today: CalendarDate): [Period, Period] {
   return [periodOf(today), shiftMonths(periodOf(today), 1)];
 }
 
-/** Adds in whole cents, so that the sum is exact. */
-export function addAmounts(first: number, second: number): number {
-  return (Math.round(first * 100) + Math.round(second * 100)) / 100;
+export function feeId(academyId: string, memberId: string, period: Period): string {
+  return `${academyId}:${memberId}:${period}`;
+}
+
+type Counted = Pick<Fee, 'amount' | 'currency' | 'status'>;
+
+/** The totals once the fees `before` have become those `after`. It adds in whole cents, so the sums are exact. */
+export function retotal(totals: FeeTotal[], before: Counted[], after: Counted[]): FeeTotal[] {
+  const byCurrency = new Map(totals.map((total) => [total.currency, total]));
+  function count({ amount, currency, status }: Counted, sign: 1 | -1): void {
+    const total = byCurrency.get(currency) ?? { currency, paid: 0, due: 0, overdue: 0 };
+    const cents = Math.round(total[status] * 100) + sign * Math.round(amount * 100);
+    byCurrency.set(currency, { ...total, [status]: cents / 100 });
+  }
+  for (const fee of before) count(fee, -1);
+  for (const fee of after) count(fee, 1);
+  return [...byCurrency.values()];
 }

@@ -68,8 +68,10 @@ function requireOpen(lesson: Lesson, at: Date): void {
   const phase = windowPhase(lesson, at);
   const minutes = CHECK_IN_MARGIN_MIN;
   const extra = { values: { minutes } };
-  if (phase === 'early') throw new ApiError(422, 'too_early', `Check-in opens ${minutes} minutes before the class.`, extra);
-  if (phase === 'closed') throw new ApiError(422, 'too_late', `Check-in closed ${minutes} minutes after the class.`, extra);
+  if (phase === 'early')
+    throw new ApiError(422, 'too_early', `Check-in opens ${minutes} minutes before the class.`, extra);
+  if (phase === 'closed')
+    throw new ApiError(422, 'too_late', `Check-in closed ${minutes} minutes after the class.`, extra);
 }
 
 async function requireLessonNotOver({ db, now }: Context, weekly: ClassAtAcademy, date: CalendarDate): Promise<Lesson> {
@@ -78,7 +80,11 @@ async function requireLessonNotOver({ db, now }: Context, weekly: ClassAtAcademy
   return lesson;
 }
 
-export async function confirm(context: RequestContext, weekly: ClassAtAcademy, date: CalendarDate): Promise<Attendance> {
+export async function confirm(
+  context: RequestContext,
+  weekly: ClassAtAcademy,
+  date: CalendarDate,
+): Promise<Attendance> {
   const limit = ACADEMY_LIMITS.confirmDaysAhead;
   if (date > shiftDays(dateIn(weekly.timeZone, context.now), limit)) {
     throw new ApiError(422, 'too_far_ahead', `A class can be confirmed ${limit} days ahead.`, { values: { limit } });

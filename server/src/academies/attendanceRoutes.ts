@@ -25,7 +25,13 @@ export const attendanceRoutes = [
     async (context, { params, body }) => confirm(context, await requireClass(context.db, params.id), body.date),
   ),
   route(
-    { method: 'POST', url: '/classes/:id/withdraw', summary: 'Withdraw a confirmation', params: IdParams, body: OnDate },
+    {
+      method: 'POST',
+      url: '/classes/:id/withdraw',
+      summary: 'Withdraw a confirmation',
+      params: IdParams,
+      body: OnDate,
+    },
     async (context, { params, body }) => withdraw(context, await requireClass(context.db, params.id), body.date),
   ),
   route(

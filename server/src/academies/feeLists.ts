@@ -3,6 +3,7 @@ import { dateIn, type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import {
   changeablePeriods,
   dueDate,
+  feeId,
   periodOf,
   shiftMonths,
   unpaidStatus,
@@ -36,7 +37,7 @@ type Owed = FeeTermsRow & { endedBefore: Period | null; paidAt: Date | null };
 function presentFee(owed: Owed, period: Period, today: CalendarDate): Fee {
   const { academyId, memberId, amount, currency, dueDay, paidAt, endedBefore } = owed;
   return {
-    id: `${academyId}:${memberId}:${period}`,
+    id: feeId(academyId, memberId, period),
     academyId,
     memberId,
     period,

@@ -29,4 +29,3 @@ export function mayBeNamed({ viewer, now }: RequestContext, academy: AcademyRow)
   if (academy.ownerId === viewer.id) return visibleTo(viewer.id);
   return sql<boolean>`(${visibleTo(viewer.id)} and (athletes.id = ${viewer.id} or not ${isHiddenMinor(now)}))`;
 }
-
