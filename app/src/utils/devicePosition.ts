@@ -15,10 +15,9 @@ export async function devicePosition({ ask = false, precise = false } = {}): Pro
   try {
     const { granted } = await (ask ? requestForegroundPermissionsAsync() : getForegroundPermissionsAsync());
     if (!granted) return null;
-    const fix = await Promise.race([
-      getCurrentPositionAsync({ accuracy: precise ? Accuracy.High : Accuracy.Balanced }),
-      sleep(FIX_TIMEOUT_MS),
-    ]);
+    // In a browser, expo-location accepts a fix of any age unless `maximumAge` says otherwise.
+    const options = { accuracy: precise ? Accuracy.High : Accuracy.Balanced, maximumAge: 0 };
+    const fix = await Promise.race([getCurrentPositionAsync(options), sleep(FIX_TIMEOUT_MS)]);
     return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : null;
   } catch {
     return null;
