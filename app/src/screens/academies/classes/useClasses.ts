@@ -1,0 +1,85 @@
+import { attendanceStatus } from '@jiu-jitsu/domain/attendance';
+import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
+import type { RosterEntry, ScheduledLesson, WeeklyClass } from '@jiu-jitsu/domain/schemas/classes';
+import { useMemo } from 'react';
+
+import {
+  addClass,
+  changeClass,
+  removeClass,
+  setConfirmed,
+  tickStudent,
+  useRosterInfiniteQuery,
+  useScheduleQuery,
+  useWeeklyClassesQuery,
+  type LessonKey,
+} from '@/api/classes';
+import { useItems } from '@/components/PagedList';
+import { useWithQueuedWrites } from '@/hooks/useWrite';
+import { overlay, upsertById, type Shown } from '@/store/outbox/defineWrite';
+
+import { useEveryPage } from '../useFollowers';
+
+type Lessons = Shown<ScheduledLesson>[];
+type Classes = Shown<WeeklyClass>[];
+type Students = Shown<RosterEntry>[];
+const NONE: never[] = [];
+
+const isSameLesson = (first: LessonKey, second: LessonKey) =>
+  first.classId === second.classId && first.date === second.date;
+
+const ON_LESSONS = [
+  overlay(setConfirmed, (lessons: Lessons, change, isWaiting): Lessons => {
+    const ownStatus = change.isConfirmed ? 'confirmed' : null;
+    return lessons.map((lesson) =>
+      isSameLesson(lesson, change) && lesson.ownStatus !== 'checked_in' ? { ...lesson, ownStatus, isWaiting } : lesson,
+    );
+  }),
+  // Only the server can date a class, so until it has the change, the lessons to come are just marked.
+  ...[changeClass, removeClass].map((write) =>
+    overlay(write, (lessons: Lessons, { id }, isWaiting) =>
+      lessons.map((lesson) =>
+        lesson.classId === id && new Date(lesson.startAt) > new Date() ? { ...lesson, isWaiting } : lesson,
+      ),
+    ),
+  ),
+];
+
+export function useLessons(academyId: string, from?: CalendarDate) {
+  const query = useScheduleQuery({ academyId, from });
+  return { query, lessons: useWithQueuedWrites<Lessons>(query.currentData?.items ?? NONE, ON_LESSONS) };
+}
+
+const ON_CLASSES = [
+  ...[addClass, changeClass].map((write) =>
+    overlay(write, (classes: Classes, weekly, isWaiting) => upsertById(classes, { ...weekly, isWaiting })),
+  ),
+  overlay(removeClass, (classes: Classes, removed) => classes.filter(({ id }) => id !== removed.id)),
+];
+
+export function useWeeklyClasses(academyId: string) {
+  const query = useWeeklyClassesQuery(academyId);
+  const classes = useWithQueuedWrites<Classes>(query.currentData?.items ?? NONE, ON_CLASSES)
+    .filter((weekly) => weekly.academyId === academyId)
+    .sort((first, second) => first.weekday - second.weekday || first.startTime.localeCompare(second.startTime));
+  return { query, classes };
+}
+
+export function useRoster(classId: string, date: CalendarDate) {
+  const query = useRosterInfiniteQuery({ classId, date });
+  useEveryPage(query);
+  const lesson = query.currentData?.pages[0]?.lesson;
+  const overlays = useMemo(
+    () => [
+      overlay(tickStudent, (students: Students, { student, isPresent, ...ticked }, isWaiting) => {
+        if (!lesson || !isSameLesson(lesson, ticked)) return students;
+        const hasConfirmed = students.some(({ id, hasConfirmed }) => id === student.id && hasConfirmed);
+        if (!isPresent && !hasConfirmed) return students.filter(({ id }) => id !== student.id);
+        const status = attendanceStatus(isPresent, lesson, new Date());
+        return upsertById(students, { ...student, hasConfirmed, status, isWaiting });
+      }),
+    ],
+    [lesson],
+  );
+  return { query, lesson, students: useWithQueuedWrites<Students>(useItems(query), overlays) };
+}

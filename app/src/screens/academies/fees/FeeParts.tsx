@@ -1,0 +1,68 @@
+import { FEE_STATUSES, type Period } from '@jiu-jitsu/domain/fees';
+import type { Fee, FeeTotal } from '@jiu-jitsu/domain/schemas/fees';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge, WaitingBadge } from '@/components/Badge';
+import { Row, Stack } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { radii, space, tones } from '@/constants/theme';
+import { useFormat, type Format } from '@/i18n/format';
+import type { Shown } from '@/store/outbox/defineWrite';
+
+export const FEE_TONES = { paid: 'success', due: 'warning', overdue: 'danger' } as const;
+
+export const monthName = (format: Format, period: Period) =>
+  format.date(`${period}-01`, { month: 'long', year: 'numeric' });
+export const dueDayName = (format: Format, { dueDate }: Fee) =>
+  format.date(dueDate, { day: 'numeric', month: 'short' });
+
+export function FeeBadges({ fee }: { fee: Shown<Fee> }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xxs" wraps>
+      <Badge tone={FEE_TONES[fee.status]} label={t(`fees.status.${fee.status}`)} />
+      {fee.isLast && <Badge label={t('fees.lastMonth')} />}
+      {fee.isWaiting && <WaitingBadge />}
+    </Row>
+  );
+}
+
+export function AmountAndDay({ fee }: { fee: Fee }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Text>
+      {t('fees.amountDue', { amount: format.money(fee.amount, fee.currency), date: dueDayName(format, fee) })}
+    </Text>
+  );
+}
+
+export function FeeTotals({ totals }: { totals: FeeTotal[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return totals.length === 0 ? null : (
+    <Row gap="xs" testID="fee-totals" style={styles.tiles}>
+      {FEE_STATUSES.map((status) => {
+        const tone = FEE_TONES[status];
+        return (
+          <Stack key={status} gap="xxs" grows accessible style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+            <Text variant="label" tone={tone}>
+              {t(`fees.status.${status}`)}
+            </Text>
+            {totals.map((total) => (
+              <Text key={total.currency} variant="action" tone={tone}>
+                {format.money(total[status], total.currency)}
+              </Text>
+            ))}
+          </Stack>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: { padding: space.sm, borderRadius: radii.md },
+});
