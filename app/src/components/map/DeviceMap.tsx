@@ -9,14 +9,17 @@ import { frameSeen, type Camera, type Size } from './camera';
 import { MARKER_SIZE, type MapMarker, type SurfaceProps } from './surface';
 
 const FACE_DRAWN_MS = 600;
+/** A region of half the world or more could be read either way round. */
+const WIDEST_REGION = 179;
 
 function regionOf(camera: Camera, size: Size): Region {
   const { north, south } = boxOf(frameSeen(camera, size));
+  const { lat, lng } = unflatten(camera);
   return {
-    latitude: (north + south) / 2,
-    longitude: unflatten(camera).lng,
-    latitudeDelta: north - south,
-    longitudeDelta: (360 * size.width) / camera.worldSize,
+    latitude: lat,
+    longitude: lng,
+    latitudeDelta: 2 * Math.min(north - lat, lat - south),
+    longitudeDelta: Math.min(WIDEST_REGION, (360 * size.width) / camera.worldSize),
   };
 }
 
@@ -24,6 +27,11 @@ function cameraOf({ latitude, longitude, longitudeDelta }: Region, size: Size): 
   // Android reports a view across the 180th meridian as negative.
   const degrees = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
   return { ...flatten({ lat: latitude, lng: longitude }), worldSize: (360 * size.width) / degrees };
+}
+
+function looksAlike(one: Camera, other: Camera): boolean {
+  const pixelsApart = Math.hypot(one.x - other.x, one.y - other.y) * one.worldSize;
+  return pixelsApart < 2 && Math.abs(one.worldSize / other.worldSize - 1) < 0.05;
 }
 
 const DeviceMarker = memo(function DeviceMarker({ marker }: { marker: MapMarker }) {
@@ -63,8 +71,11 @@ export function DeviceMap({ label, camera, size, markers, onMove, onTap }: Surfa
 
   function report(region: Region): void {
     if (!isReady || region.longitudeDelta === 0) return;
-    reported.current = cameraOf(region, size);
-    onMove?.(reported.current);
+    const seen = cameraOf(region, size);
+    // The map also reports arriving where it was sent, which is nobody's move.
+    if (looksAlike(seen, camera)) return;
+    reported.current = seen;
+    onMove?.(seen);
   }
 
   function tap({ nativeEvent: { coordinate } }: MapPressEvent): void {

@@ -50,7 +50,7 @@ export function builtUpDiscs(towns: readonly Town[], camera: Camera, size: Size)
       ...pixelOf(location, camera, size),
       radius: Math.sqrt(population / PEOPLE_PER_SQUARE_KM / Math.PI) * pixelsPerKm,
     }))
-    .filter(({ radius }) => radius > 4 && radius < 4 * size.width);
+    .filter(({ radius }) => radius > 4);
 }
 
 export interface DrawnMarker extends FlatPoint {

@@ -26,6 +26,16 @@ function gripOf({ nativeEvent }: GestureResponderEvent) {
   };
 }
 
+function findMiddle(view: View | null, onFound: (middle: FlatPoint) => void): void {
+  if (Platform.OS === 'web') {
+    // In a browser `measure` answers later, which a quick tap does not wait for.
+    const { x, y, width, height } = (view as unknown as HTMLElement).getBoundingClientRect();
+    onFound({ x: x + window.scrollX + width / 2, y: y + window.scrollY + height / 2 });
+  } else {
+    view?.measure((_x, _y, width, height, x, y) => onFound({ x: x + width / 2, y: y + height / 2 }));
+  }
+}
+
 /** Drag, pinch and tap everywhere; in a browser also the wheel, a double click and the keyboard. */
 export function useMapGestures(surface: RefObject<View | null>, { camera, size, onMove, onTap }: SurfaceProps) {
   const middleOnPage = useRef(MIDDLE);
@@ -67,9 +77,7 @@ export function useMapGestures(surface: RefObject<View | null>, { camera, size, 
   function begin(event: GestureResponderEvent): boolean {
     const grip = gripOf(event);
     touch.current = { grip, camera, hasMoved: grip.fingers > 1 };
-    surface.current?.measure((_x, _y, width, height, pageX, pageY) => {
-      middleOnPage.current = { x: pageX + width / 2, y: pageY + height / 2 };
-    });
+    findMiddle(surface.current, (middle) => (middleOnPage.current = middle));
     return false;
   }
 
@@ -80,11 +88,14 @@ export function useMapGestures(surface: RefObject<View | null>, { camera, size, 
   }
 
   function move(event: GestureResponderEvent): void {
-    if (!touch.current || !hasLeftTap(event)) return;
+    if (!touch.current) return;
     const [from, to] = [touch.current.grip, gripOf(event)];
-    if (from.fingers !== to.fingers) touch.current = { grip: to, camera, hasMoved: true };
-    else
-      onMove?.(dragged(touch.current.camera, size, fromMiddle(from), fromMiddle(to), from.gap ? to.gap / from.gap : 1));
+    if (from.fingers !== to.fingers) {
+      touch.current = { grip: to, camera, hasMoved: true };
+    } else if (hasLeftTap(event)) {
+      const factor = from.gap > 0 ? to.gap / from.gap : 1;
+      onMove?.(dragged(touch.current.camera, size, fromMiddle(from), fromMiddle(to), factor));
+    }
   }
 
   function end(): void {
@@ -97,6 +108,7 @@ export function useMapGestures(surface: RefObject<View | null>, { camera, size, 
     onMoveShouldSetResponderCapture: (event) => event.nativeEvent.touches.length > 0 && hasLeftTap(event),
     // True keeps a scrolling sheet on Android from taking the drag.
     onResponderGrant: () => true,
+    onResponderStart: move,
     onResponderMove: move,
     onResponderRelease: end,
     onResponderTerminationRequest: () => false,
