@@ -133,3 +133,23 @@ test('the map centres on the device, finds places, and shows both sides of the 1
   await seeText(page, 'Kópavogur');
   await checkScreen(page, 'map-empty');
 });
+
+test('two fingers zoom the map, and a tap on a cluster parts it', async () => {
+  const region = CITIES.munich;
+  const rita = await server.athlete({ region });
+  const at = (displayName, lng) => server.athlete({ displayName, region, location: { lat: 48.14, lng } });
+  await Promise.all([at('Uwe West', 11.57), at('Eva Ost', 11.58)]);
+  const page = await browser.open(rita, '/', { hasTouch: true });
+  await button(page, 'Group of 2. Athletes: 2. Academies: 0.').tap();
+  const [west, east] = [button(page, 'Uwe West, White belt'), button(page, 'Eva Ost, White belt')];
+  const gap = async () => (await east.boundingBox()).x - (await west.boundingBox()).x;
+  const before = await gap();
+
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...xs) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x, id) => ({ x, y: 300, id })) });
+  await touch('touchStart', 95, 295);
+  for (const step of [20, 35, 50]) await touch('touchMove', 95 + step, 295 - step);
+  await touch('touchEnd');
+  await expect.poll(gap).toBeCloseTo(before / 2, 0);
+});

@@ -47,7 +47,10 @@ export function MapDrawing({ camera, size, backdrop, markers }: MapDrawingProps)
   const seen = frameSeen(camera, size);
   const detailed = backdrop && overlap(seen, frameOf(backdrop.box));
   const isAllDetailed = detailed && Object.entries(seen).every(([side, at]) => detailed[side as keyof Frame] === at);
-  const towns = detailed ? backdrop.towns : roughWorld.towns;
+  const known = detailed ? backdrop.towns : [];
+  const towns = isAllDetailed
+    ? known
+    : [...roughWorld.towns.filter(({ name }) => known.every((town) => town.name !== name)), ...known];
 
   const id = useId().replace(/\W/g, '');
 

@@ -21,7 +21,7 @@ export function AthleteCard({ card }: { card: DeckCard }) {
     <View style={styles.card}>
       <View aria-hidden style={styles.picture}>
         <View style={[styles.ring, { borderColor: beltColors[belt] }]}>
-          <Avatar name={displayName} photoUrl={null} size={140} />
+          <Avatar name={displayName} photoUrl={null} size={112} />
         </View>
         {photoUrl && (
           <Image source={photoAddress(photoUrl, 'large')} alt="" draggable={false} style={StyleSheet.absoluteFill} />

@@ -128,6 +128,6 @@ export function DeckScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flexGrow: 1, width: '100%', maxWidth: 460, alignSelf: 'center', gap: space.sm, padding: space.md },
-  pile: { flex: 1, minHeight: 340, maxHeight: 620 },
+  pile: { flex: 1, minHeight: 290, maxHeight: 620 },
   reversed: { flexDirection: 'row-reverse' },
 });
