@@ -25,7 +25,7 @@ export interface Hit {
 
 /** The index only proposes. The matcher has the last word, and gives each athlete one place in the results. */
 function isHit(candidate: Candidate, { lookup }: Scan, readings: Readings): boolean {
-  if (!lookup) return true;
+  if (!lookup || (lookup.isProof && !candidate.isHiddenMinor)) return true;
   const match = matchName(candidate.athlete.displayName, readings);
   if (!match || keyOf(match, lookup) !== candidate.key) return false;
   return !candidate.isHiddenMinor || isWholeName(match);

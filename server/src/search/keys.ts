@@ -12,6 +12,9 @@ export function clip(word: string): string {
   return word.length <= KEY_LETTERS ? word : [...word].slice(0, KEY_LETTERS).join('');
 }
 
+/** Whether longer words can share this one's key. */
+export const mayBeClipped = (word: string) => word.length >= KEY_LETTERS;
+
 export const wordKey = (shelf: string, word: string) => `${shelf} ${word}`;
 
 /** Leading with the partner's initial keeps the range short when neither word is typed in full. */

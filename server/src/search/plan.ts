@@ -1,6 +1,6 @@
 import { TIERS, type NameMatch, type Readings, type Tier } from '@jiu-jitsu/domain/names/match';
 
-import { clip, LAST, listKey, pairKey, pairShelf, wordKey } from './keys';
+import { clip, LAST, listKey, mayBeClipped, pairKey, pairShelf, wordKey } from './keys';
 import { restFilter, type Corrections, type RestFilter } from './restFilter';
 import type { Scope } from './scopes';
 
@@ -12,6 +12,8 @@ interface Lookup {
   /** With one, the keys are pairs. Without, they lie on `shelf`. */
   partner: number | undefined;
   shelf: string;
+  /** Whether the key alone proves the match: one word, typed in full. */
+  isProof: boolean;
 }
 
 interface KeyRange {
@@ -30,6 +32,10 @@ export interface Scan {
   /** A region's list has none. */
   lookup?: Lookup;
 }
+
+const LARGE_CITY = 2_000_000;
+/** From this length on, few words start with the typed one. */
+const SELECTIVE_LETTERS = 4;
 
 const exactly = (key: string): KeyRange => ({ from: key, to: key });
 const startingWith = (key: string): KeyRange => ({ from: key, to: key + LAST });
@@ -67,7 +73,7 @@ function wordStretches(words: string[], at: number, tier: Tier, shelf: string, c
   if (tier === 'typo')
     return (corrections?.get(typed) ?? []).map((word) => stretch(exactly(wordKey(shelf, word)), word));
   // A lone word's own key was the whole tier's, unless longer words are clipped to it.
-  const isCovered = words.length === 1 && clip(`${typed}.`).endsWith('.');
+  const isCovered = words.length === 1 && !mayBeClipped(typed);
   return [stretch(isCovered ? longerThan(key) : startingWith(key))];
 }
 
@@ -96,15 +102,21 @@ function pairStretches(words: string[], by: [number, number], tier: Tier, correc
   return stretches;
 }
 
+/** Whether a word on the scope's own shelf is likely a shorter read than its pairs, which span the whole world. */
+function isShelfShort({ cityPopulation }: Scope, word: string, tier: Tier): boolean {
+  if (cityPopulation === undefined) return false;
+  return cityPopulation < LARGE_CITY || (tier === 'prefix' && word.length < SELECTIVE_LETTERS);
+}
+
 function planReading(words: string[], reading: number, tier: Tier, scope: Scope, corrections?: Corrections): Scan[] {
   const [first, second] = chooseWords(words);
-  // Few people in one city share a word, so its shelf is a shorter read than the whole world's pairs.
-  const prefersShelf = scope.isCity && tier !== 'typo';
+  const prefersShelf = tier !== 'typo' && isShelfShort(scope, words[first] ?? '', tier);
   const stretches =
     second === undefined || prefersShelf
       ? wordStretches(words, first, tier, scope.shelf, corrections)
       : pairStretches(words, [first, second], tier, corrections);
 
+  const isProof = tier === 'whole' && reading === 0 && words.length === 1 && !mayBeClipped(words[0] ?? '');
   const filters: (RestFilter | undefined)[] = [];
   const filterWithout = (word: number) => (filters[word] ??= restFilter(words.toSpliced(word, 1), tier, corrections));
   return stretches.map(({ label, keys, by: [word, partner] }) => ({
@@ -112,7 +124,7 @@ function planReading(words: string[], reading: number, tier: Tier, scope: Scope,
     scope,
     keys,
     rest: words.length > (partner === undefined ? 1 : 2) ? filterWithout(word) : undefined,
-    lookup: { tier, reading, word, partner, shelf: scope.shelf },
+    lookup: { tier, reading, word, partner, shelf: scope.shelf, isProof },
   }));
 }
 

@@ -1,11 +1,12 @@
-import type { City, RegionRecord } from '../regions/gazetteer';
+import { isCity, type City, type RegionRecord } from '../regions/gazetteer';
 import { placeOf, WORLD } from './keys';
 
 /** Where a scan looks. */
 export interface Scope {
   rank: number;
   shelf: string;
-  isCity: boolean;
+  /** Only for a city. */
+  cityPopulation?: number;
   /** What the place of its athletes starts with. */
   place: string;
   /** The city that an earlier scope has covered. */
@@ -17,13 +18,13 @@ export function scopesFor(ownCity: City | undefined, region: RegionRecord | unde
   const all: Scope = {
     rank: 1,
     shelf: region?.id ?? WORLD,
-    isCity: region?.kind === 'city',
+    cityPopulation: isCity(region) ? region.population : undefined,
     place: region ? placeOf(region) : '',
   };
   const ownPlace = ownCity && placeOf(ownCity);
-  if (!ownCity || all.isCity || !ownPlace?.startsWith(all.place)) return [all];
+  if (!ownCity || isCity(region) || !ownPlace?.startsWith(all.place)) return [all];
   return [
-    { rank: 0, shelf: ownCity.id, isCity: true, place: ownPlace },
+    { rank: 0, shelf: ownCity.id, cityPopulation: ownCity.population, place: ownPlace },
     { ...all, exceptPlace: ownPlace },
   ];
 }

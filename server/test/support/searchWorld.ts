@@ -9,6 +9,7 @@ import { seedSearch } from '../../src/search/seed';
 import { Random } from '../../src/seed/random';
 import { CITIES } from './testServer';
 
+// Smaller cities are searched in another way than the largest.
 const CAMPINAS = '3467865';
 const HOMES = [CITIES.saoPaulo, CITIES.rio, CAMPINAS, CITIES.tokyo];
 export const REGIONS = ['BR', 'BR.27', 'JP', 'DE', ...HOMES];
