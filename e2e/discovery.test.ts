@@ -153,3 +153,14 @@ test('two fingers zoom the map, and a tap on a cluster parts it', async () => {
   await touch('touchEnd');
   await expect.poll(gap).toBeCloseTo(before / 2, 0);
 });
+
+test('a click in the point picker brings what was clicked under the pin', async () => {
+  const page = await browser.open(await server.athlete(), '/academies/new');
+  await page.getByTestId('point-field').click();
+  const map = page.getByRole('dialog').getByTestId('drawn-map');
+  const townX = async () => (await map.getByText('São Paulo').last().boundingBox()).x;
+  const before = await townX();
+  const { width, height } = await map.boundingBox();
+  await map.click({ position: { x: width / 2 - 40, y: height / 2 + 30 } });
+  await expect.poll(async () => Math.abs((await townX()) - before - 40)).toBeLessThan(3);
+});

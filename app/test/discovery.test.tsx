@@ -1,0 +1,97 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Provider } from 'react-redux';
+
+import { PlaceField } from '@/components/form/PlaceField';
+import { MeContext } from '@/hooks/useMe';
+import { LocationSettings } from '@/screens/discovery/LocationSettings';
+import { store } from '@/store';
+
+import { createAthlete, openApp, uniqueWord } from './support/app';
+
+// Both presets share one server, so each has a stretch of ocean to itself.
+const LNG = Platform.OS === 'ios' ? -20 : -120;
+const at = (lat, profile = {}) => createAthlete({ location: { lat, lng: LNG }, ...profile });
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+/** One part by itself, for a signed-in athlete. */
+async function openPart(athlete, part) {
+  await openApp(athlete);
+  screen.unmount();
+  render(
+    <Provider store={store}>
+      <MeContext value={athlete.user}>{part}</MeContext>
+    </Provider>,
+  );
+}
+
+test('the map is the device’s own on iOS and ours on Android without a key, and a pin opens the profile', async () => {
+  const name = `Rui ${uniqueWord()}`;
+  await at(-40.02, { displayName: name, belt: 'brown', weightKg: 91 });
+  await openApp(await at(-40));
+  fireEvent(await screen.findByTestId('map'), 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
+
+  expect(await screen.findByTestId(Platform.OS === 'ios' ? 'device-map' : 'drawn-map')).toBeOnTheScreen();
+  fireEvent.press(await screen.findByLabelText(`${name}, Brown belt`));
+  expect(await screen.findByText('91 kg')).toBeOnTheScreen();
+});
+
+test('the deck skips by button, and a swipe to the right shows whether a challenge is allowed', async () => {
+  await at(-50.01, { displayName: 'Bia Nearest' });
+  const next = await at(-50.02, { displayName: 'Marta Next', belt: 'blue' });
+  const rita = await at(-50);
+  await openApp(rita, 'Deck');
+
+  await press('Skip Bia Nearest for 7 days');
+  await screen.findByRole('button', { name: 'Meet Marta Next' });
+  await waitFor(async () => expect((await rita.api.get('/deck')).data.items[0].id).toBe(next.id));
+
+  act(() => fireGestureHandler(getByGestureTestId('deck-swipe'), [{ translationX: 0 }, { translationX: 160 }]));
+  expect(await screen.findByRole('button', { name: 'Invite to train' })).toBeOnTheScreen();
+  expect(screen.getByText('Open to challenge')).toBeOnTheScreen();
+});
+
+test('settings change the visibility, and update and remove the position', async () => {
+  const rita = await at(-60);
+  const saved = (fields) => waitFor(async () => expect((await rita.api.get('/me')).data).toMatchObject(fields));
+  await openPart(rita, <LocationSettings />);
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Hidden' }));
+  await saved({ locationVisibility: 'hidden' });
+  await press('Use my current position');
+  await screen.findByText(/Your location is not available/);
+
+  requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  getCurrentPositionAsync.mockResolvedValueOnce({ coords: { latitude: -23.5, longitude: -46.6 } });
+  await press('Use my current position');
+  await saved({ location: { lat: -23.5, lng: -46.6 } });
+  await press('Remove my position');
+  await saved({ location: null });
+});
+
+test('a place is a followed academy, one’s own city, or a named point', async () => {
+  const rita = await createAthlete();
+  const location = { lat: -23.5, lng: -46.6 };
+  const gym = (
+    await rita.api.post('/academies', { name: 'Tatame', description: '', location, region: rita.user.region })
+  ).data;
+  await rita.api.put(`/academies/${gym.id}/follow`, {});
+  const onChange = jest.fn();
+  await openPart(rita, <PlaceField label="Place" value={null} onChange={onChange} />);
+  async function choose(option) {
+    fireEvent.press(screen.getByTestId('place-field'));
+    fireEvent.press(await screen.findByText(option));
+  }
+
+  await choose('Tatame');
+  expect(onChange).toHaveBeenLastCalledWith({ ...location, label: 'Tatame', academyId: gym.id });
+  const centre = rita.user.regions[0].location;
+  await choose('São Paulo');
+  expect(onChange).toHaveBeenLastCalledWith({ ...centre, label: 'São Paulo' });
+  await choose('Choose on the map');
+  fireEvent.changeText(screen.getByLabelText('Name or address'), ' Praça  da Sé ');
+  await press('Use this place');
+  expect(onChange).toHaveBeenLastCalledWith({ ...centre, label: 'Praça da Sé' });
+});
