@@ -1,5 +1,5 @@
-import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
+import type { SearchResult } from '@jiu-jitsu/domain/schemas/search';
 
 import { baseApi, BY_CURSOR } from './baseApi';
 
@@ -11,7 +11,7 @@ export interface SearchTerms {
 
 export const { useSearchInfiniteQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    search: build.infiniteQuery<Page<AthleteSummary>, SearchTerms, string>({
+    search: build.infiniteQuery<Page<SearchResult>, SearchTerms, string>({
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg: { q, region }, pageParam }) => ({
         url: '/search',

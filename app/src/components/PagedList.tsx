@@ -1,6 +1,6 @@
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -27,6 +27,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rend
   renderRow(item: Item, index: number): ReactElement;
   header?: ReactElement;
   empty: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 const Gap = () => <View style={styles.gap} />;

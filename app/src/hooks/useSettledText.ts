@@ -23,10 +23,11 @@ export function useSettledText(initial = '') {
     return () => clearTimeout(timer);
   }, [text]);
 
-  /** Sets the text and settles it with no wait: for Enter, the clear button and a recent search. */
+  /** Sets the text and settles it with no wait, as Enter does. Gives what it settled as. */
   const settle = useCallback((next: string) => {
     setText(next);
     setSettled(searchable(next));
+    return searchable(next);
   }, []);
 
   const problem = checkText(tidyLine(text), LIMITS.searchText);

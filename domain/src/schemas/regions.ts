@@ -11,3 +11,9 @@ export const Region = Type.Object({
   timeZone: Nullable(Type.String()),
 });
 export type Region = Static<typeof Region>;
+
+export const RegionDetails = Type.Object({
+  ...Region.properties,
+  wider: Type.Array(Region, { description: 'The regions that it lies in, smallest first.' }),
+});
+export type RegionDetails = Static<typeof RegionDetails>;

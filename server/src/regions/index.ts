@@ -1,12 +1,12 @@
 import { LIMITS } from '@jiu-jitsu/domain/limits';
 import { IdParams, OneOf, Page, Text } from '@jiu-jitsu/domain/schemas/common';
-import { Region } from '@jiu-jitsu/domain/schemas/regions';
+import { Region, RegionDetails } from '@jiu-jitsu/domain/schemas/regions';
 import Type from 'typebox';
 
 import { notFound } from '../http/errors';
 import { route } from '../http/route';
 import type { Feature } from '../services';
-import { allRegions, presentRegion } from './gazetteer';
+import { presentRegion, regionChain } from './gazetteer';
 import { suggestRegions } from './suggest';
 
 export const regions: Feature = {
@@ -26,11 +26,18 @@ export const regions: Feature = {
       }),
     ),
     route(
-      { method: 'GET', url: '/regions/:id', summary: 'One region', access: 'account', params: IdParams, reply: Region },
+      {
+        method: 'GET',
+        url: '/regions/:id',
+        summary: 'One region',
+        access: 'account',
+        params: IdParams,
+        reply: RegionDetails,
+      },
       async ({ language }, { params }) => {
-        const region = allRegions().get(params.id);
+        const [region, ...wider] = regionChain(params.id).map((each) => presentRegion(each, language));
         if (!region) throw notFound();
-        return presentRegion(region, language);
+        return { ...region, wider };
       },
     ),
   ],

@@ -47,7 +47,7 @@ export function useRegionChoice(value: Region | null, onChange: (region: Region 
       const { key, isComposing } = event.nativeEvent as { key: string; isComposing?: boolean };
       // An input method uses these keys for its own candidates.
       if (!isOpen || isComposing) return;
-      if (key === 'Escape') return typing.settle('');
+      if (key === 'Escape') typing.settle('');
       const step = ARROW_STEPS[key];
       if (!step || !suggestions?.length) return;
       event.preventDefault();

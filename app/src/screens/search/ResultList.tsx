@@ -1,0 +1,49 @@
+import type { SearchResult } from '@jiu-jitsu/domain/schemas/search';
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+import { PagedList } from '@/components/PagedList';
+import type { AthleteSearch } from '@/hooks/useAthleteSearch';
+
+import { NoMatch } from './NoMatch';
+import { rememberSearch } from './recentSearches';
+import { ResultRow } from './ResultRow';
+import type { SearchForm } from './useSearchForm';
+
+interface ResultListProps {
+  form: SearchForm;
+  search: AthleteSearch;
+}
+
+export function ResultList({ form, search: { query, athletes, answered } }: ResultListProps) {
+  const navigation = useNavigation();
+  const list = useRef<FlashListRef<SearchResult>>(null);
+  const { region } = form;
+  const q = answered?.q ?? '';
+
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [q, answered?.region]);
+
+  const open = useCallback(
+    ({ id }: SearchResult) => {
+      Keyboard.dismiss();
+      if (q || region) rememberSearch({ q, region, openedIds: [id] });
+      navigation.navigate('Athlete', { id });
+    },
+    [navigation, q, region],
+  );
+
+  return (
+    <PagedList
+      ref={list}
+      query={query}
+      items={athletes}
+      renderRow={(athlete) => <ResultRow athlete={athlete} q={q} onOpen={open} />}
+      empty={<NoMatch form={form} />}
+      // In a browser any scroll would count as a drag, and take the focus from the field.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      testID="search-results"
+    />
+  );
+}
