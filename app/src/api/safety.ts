@@ -39,6 +39,7 @@ export const reportPerson = defineWrite<ReportInput, Report>({
   request: (data) => ({ method: 'POST', url: '/reports', data }),
   invalidates: [],
   typedText: ({ reason }) => reason,
+  reopen: ({ targetId }) => ({ name: 'Report', params: { id: targetId } }),
 });
 
 export const deleteAccount = defineWrite<void>({

@@ -5,6 +5,7 @@ import { messagingScreens } from '@/screens/messaging/routes';
 import { outboxScreens } from '@/screens/outbox/routes';
 import { profileScreens } from '@/screens/profile/routes';
 import { progressScreens } from '@/screens/progress/routes';
+import { safetyScreens } from '@/screens/safety/routes';
 import { searchScreens } from '@/screens/search/routes';
 import { settingsScreens } from '@/screens/settings/routes';
 
@@ -18,6 +19,7 @@ export const SCREENS: ScreenTable = {
   ...outboxScreens,
   ...profileScreens,
   ...progressScreens,
+  ...safetyScreens,
   ...searchScreens,
   ...settingsScreens,
 };

@@ -1,0 +1,63 @@
+import { checkText } from '@jiu-jitsu/domain/problems';
+import { REPORT_REASON } from '@jiu-jitsu/domain/reports';
+import { useTranslation } from 'react-i18next';
+
+import { useAthleteQuery } from '@/api/athletes';
+import { reportPerson } from '@/api/safety';
+import { AthleteRow } from '@/components/AthleteRow';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { ToggleField } from '@/components/form/ToggleField';
+import { FailureNotice, Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/Toasts';
+import { useForm } from '@/hooks/useForm';
+import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWrite } from '@/hooks/useWrite';
+import type { ScreenProps } from '@/navigation/types';
+
+import { useBlock } from './useBlock';
+
+export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
+  const { t } = useTranslation();
+  const { submit, isBusy, draft } = useWrite(reportPerson, params.draft);
+  const form = useForm({ reason: draft?.reason ?? '', blocksToo: false });
+  const leave = useLeaveGuard(form.values.reason.trim() !== '');
+  const block = useBlock();
+  const isBlocked = useIsBlocked()(params.id);
+  const profile = useAthleteQuery(params.id);
+  const athlete = isBlocked || profile.error ? undefined : profile.currentData;
+
+  async function send(): Promise<void> {
+    const { reason, blocksToo } = form.values;
+    if (!form.check({ reason: checkText(reason, REPORT_REASON) })) return;
+    const outcome = await submit({ targetId: params.id, reason });
+    if (outcome.state === 'refused') return form.refuse(outcome.failure);
+    showToast(
+      outcome.state === 'saved' ? { text: t('safety.reportSent'), tone: 'success' } : { text: t('outbox.queued') },
+    );
+    if (blocksToo) void block(params.id, athlete?.displayName);
+    leave();
+  }
+
+  return (
+    <Screen
+      title={t('safety.reportTitle')}
+      width="form"
+      footer={
+        <>
+          <FailureNotice failure={form.failure} />
+          <Button icon="send" label={t('safety.sendReport')} isBusy={isBusy} onPress={send} />
+        </>
+      }
+    >
+      {athlete && <AthleteRow athlete={athlete} />}
+      <TextField multiline label={t('safety.reason')} hint={t('safety.reasonHint')} {...form.field('reason')} />
+      {!isBlocked && (
+        <ToggleField label={t('safety.blockToo')} hint={t('safety.blockBody')} {...form.field('blocksToo')} />
+      )}
+      <Notice text={t('safety.reportNotice')} />
+    </Screen>
+  );
+}

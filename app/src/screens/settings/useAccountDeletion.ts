@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Failure } from '@/api/failure';
+import { deleteAccount } from '@/api/safety';
+import { confirm } from '@/components/ConfirmDialog';
+import { showToast } from '@/components/Toasts';
+import type { Thunk } from '@/store';
+import { useStoreDispatch } from '@/store/hooks';
+import { discardWrites } from '@/store/outbox/flush';
+import { submitWrite } from '@/store/outbox/submit';
+import { clearDevice } from '@/store/sessionActions';
+
+const deleteEverywhere = (): Thunk<Promise<Failure | null>> => async (dispatch, getState) => {
+  // Read first: a request that meets the dead token signs out, and that leaves the stored queue behind.
+  const { outbox } = getState();
+  const outcome = await dispatch(submitWrite(deleteAccount, undefined));
+  if (outcome.state === 'refused') return outcome.failure;
+  await dispatch(clearDevice());
+  await dispatch(discardWrites(outbox));
+  return null;
+};
+
+/** Asks, then deletes the account and clears the device. It also works before onboarding. */
+export function useAccountDeletion() {
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const [isBusy, setIsBusy] = useState(false);
+  const [failure, setFailure] = useState<Failure | null>(null);
+
+  async function askAndDelete(): Promise<Failure | null> {
+    const body = t('settings.deleteBody');
+    if (!(await confirm({ title: t('settings.deleteTitle'), body, action: t('settings.deleteAccount') }))) return null;
+    const refusal = await dispatch(deleteEverywhere());
+    if (!refusal) showToast({ text: t('settings.deleted'), tone: 'success' });
+    return refusal;
+  }
+
+  async function start(): Promise<void> {
+    setFailure(null);
+    setIsBusy(true);
+    setFailure(await askAndDelete());
+    setIsBusy(false);
+  }
+
+  return { start, isBusy, failure };
+}
