@@ -1,3 +1,105 @@
-import type { World } from '../seed/world';
+import { DAY_MS, HOUR_MS } from '@jiu-jitsu/domain/calendar';
+import { mayChallenge, teaches } from '@jiu-jitsu/domain/challengeRule';
+import { ATTIRES, endOf, FORMATS, type MeetupKind, type MeetupStatus } from '@jiu-jitsu/domain/meetups';
+import { currencyOf } from '@jiu-jitsu/domain/money';
 
-export async function seedMeetups(_world: World): Promise<void> {}
+import { isMinor } from '../athletes/lookup';
+import type { AthleteRow } from '../athletes/tables';
+import { bulkInsert } from '../db/bulkInsert';
+import { findCity } from '../regions/gazetteer';
+import type { World } from '../seed/world';
+import { STARTING_COLUMNS } from './row';
+import { dueAtOf } from './status';
+import type { MeetupRow } from './tables';
+
+const MOST_MEETUPS = 150_000;
+const NOTES = ['Light rounds and some guard retention?', 'Bring a gi, I want to drill passing.', 'Open mat?', ''];
+
+/** Its kind, its status, and in how many days it starts. */
+type Plan = [MeetupKind, MeetupStatus, number];
+
+/** What the first athlete finds: something in every tab, then a history. */
+const SHOWCASE: Plan[] = [
+  ['challenge', 'pending', 3],
+  ['invite', 'pending', 2],
+  ['invite', 'pending', 4],
+  ['challenge', 'pending', 6],
+  ['invite', 'accepted', 2],
+  ['challenge', 'accepted', 5],
+  ['challenge', 'awaiting_result', -1],
+  ['challenge', 'disputed', -2],
+  ['invite', 'declined', -6],
+  ...Array.from({ length: 18 }, (_, at): Plan => [at % 2 ? 'challenge' : 'invite', 'completed', -2 - at * at]),
+];
+
+function madeUpMeetup({ random, now }: World, from: AthleteRow, to: AthleteRow, [wanted, planned, days]: Plan) {
+  const kind = mayChallenge(from.belt, to.belt) ? wanted : 'invite';
+  const status = kind === 'invite' && ['awaiting_result', 'disputed'].includes(planned) ? 'completed' : planned;
+  const city = findCity(from.cityId);
+  const startAt = new Date(Math.floor(now.getTime() / HOUR_MS) * HOUR_MS + days * DAY_MS);
+  const meetup: MeetupRow = {
+    ...STARTING_COLUMNS,
+    id: random.id(),
+    kind,
+    status,
+    fromId: from.id,
+    toId: to.id,
+    placeLat: city?.location.lat ?? null,
+    placeLng: city?.location.lng ?? null,
+    placeLabel: city?.name ?? '',
+    academyId: null,
+    startAt,
+    durationMin: random.pick(kind === 'invite' ? [60, 90, 120] : [5, 6, 8, 10]),
+    price: teaches(from) && random.chance(0.3) ? 50 : 0,
+    currency: currencyOf(from.countryId),
+    fromInstructor: teaches(from),
+    dueAt: null,
+    createdAt: new Date(Math.min(now.getTime(), startAt.getTime()) - 2 * DAY_MS),
+  };
+  if (kind === 'invite') meetup.note = random.pick(NOTES);
+  else Object.assign(meetup, { attire: random.pick(ATTIRES), format: random.pick(FORMATS) });
+
+  if (kind === 'challenge' && (status === 'completed' || status === 'disputed')) {
+    const verdict = random.chance(0.1) ? 'draw' : random.pick(['from', 'to'] as const);
+    const method = verdict === 'draw' ? 'decision' : meetup.format === 'points' ? 'points' : 'submission';
+    const [fromVerdict, toVerdict] = status === 'completed' ? [verdict, verdict] : ['from', 'to'];
+    Object.assign(meetup, { fromVerdict, toVerdict, fromMethod: method, toMethod: method });
+  }
+  return { ...meetup, completedAt: status === 'completed' ? endOf(meetup) : null, dueAt: dueAtOf(meetup) };
+}
+
+function* madeUpMeetups(world: World): Generator<MeetupRow> {
+  const { random, now } = world;
+  const adults = world.athletes.filter((athlete) => !isMinor(athlete, now));
+  const [first] = adults;
+  if (!first) return;
+  const byCity = new Map<string, AthleteRow[]>();
+  for (const athlete of adults) {
+    if (!byCity.has(athlete.cityId)) byCity.set(athlete.cityId, []);
+    byCity.get(athlete.cityId)?.push(athlete);
+  }
+
+  const nearFirst = [...new Set([...(byCity.get(first.cityId) ?? []), ...adults.slice(0, 100)])]
+    .filter((other) => other !== first && mayChallenge(first.belt, other.belt) && mayChallenge(other.belt, first.belt))
+    .slice(0, 12);
+  for (const [at, plan] of SHOWCASE.entries()) {
+    const other = nearFirst[at % nearFirst.length];
+    if (other) yield at % 4 < 2 ? madeUpMeetup(world, other, first, plan) : madeUpMeetup(world, first, other, plan);
+  }
+
+  for (let made = 0; made < Math.min(MOST_MEETUPS, adults.length * 2); made++) {
+    const neighbours = byCity.get(random.pick(adults).cityId) ?? [];
+    // A few regulars in each city meet most often, so that rankings and radars fill.
+    const [from, to] = [random.pickSkewed(neighbours), random.pickSkewed(neighbours)];
+    if (from === to || from === first || to === first) continue;
+    const kind = random.chance(0.5) ? 'invite' : 'challenge';
+    const plan: Plan = random.chance(0.95)
+      ? [kind, 'completed', -random.between(1, 360)]
+      : [kind, random.pick(['pending', 'accepted'] as const), random.between(2, 21)];
+    yield madeUpMeetup(world, from, to, plan);
+  }
+}
+
+export function seedMeetups(world: World): Promise<void> {
+  return bulkInsert(world.db, 'meetups', madeUpMeetups(world));
+}

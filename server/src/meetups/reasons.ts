@@ -1,0 +1,69 @@
+import {
+  isBeltReason,
+  needsSharedAcademy,
+  type sendingReasons,
+  type Reason,
+  type Sender,
+} from '@jiu-jitsu/domain/challengeRule';
+
+import { isMinor, lockAthletes } from '../athletes/lookup';
+import type { AthleteRow } from '../athletes/tables';
+import { ApiError, notFound } from '../http/errors';
+import type { Context } from '../services';
+import type { MeetupRow } from './tables';
+
+const MESSAGES = {
+  self: 'You cannot invite or challenge yourself.',
+  price_under_18: 'Athletes under 18 cannot set a price.',
+  prize_under_18: 'Athletes under 18 cannot offer a prize.',
+  price_needs_instructor: 'Only instructors and black belts can set a price.',
+  academy_required: 'An adult and an athlete under 18 can meet only at an academy that both follow.',
+  start_in_past: 'The start must be in the future.',
+};
+
+const messageOf = (reason: Reason) =>
+  isBeltReason(reason)
+    ? `A ${reason.challengerBelt} belt can challenge these belts: ${reason.allowedBelts.join(', ')}. The opponent is a ${reason.opponentBelt} belt.`
+    : MESSAGES[reason.code];
+
+export function refuseReasons(reasons: Reason[]): void {
+  if (reasons.length > 0) throw new ApiError(422, 'not_eligible', reasons.map(messageOf).join(' '), { reasons });
+}
+
+export interface Parties {
+  sender: AthleteRow;
+  recipient: AthleteRow;
+}
+
+/** Holds both until the commit, so that no belt change, block or deletion can slip in after the checks. */
+export async function lockParties({ db }: Context, fromId: string, toId: string): Promise<Parties> {
+  const athletes = await lockAthletes(db, [fromId, toId]);
+  const [sender, recipient] = [fromId, toId].map((id) => athletes.find((athlete) => athlete.id === id));
+  if (!sender || !recipient) throw notFound();
+  return { sender, recipient };
+}
+
+async function bothFollow({ db }: Context, academyId: string | null, athleteIds: string[]): Promise<boolean> {
+  if (academyId === null) return false;
+  const follows = await db
+    .selectFrom('follows')
+    .select('athleteId')
+    .where('academyId', '=', academyId)
+    .where('athleteId', 'in', athleteIds)
+    .execute();
+  return follows.length === athleteIds.length;
+}
+
+/** Gathers what the domain's rule needs, and throws a 422 with the reasons that `rule` finds. */
+export async function enforce(
+  context: Context,
+  rule: typeof sendingReasons,
+  parties: Parties,
+  meetup: Pick<MeetupRow, 'kind' | 'price' | 'prize' | 'startAt' | 'academyId'>,
+): Promise<void> {
+  const withAge = (athlete: AthleteRow): Sender => ({ ...athlete, isMinor: isMinor(athlete, context.now) });
+  const [sender, recipient] = [withAge(parties.sender), withAge(parties.recipient)];
+  const isAtSharedAcademy =
+    needsSharedAcademy(sender, recipient) && (await bothFollow(context, meetup.academyId, [sender.id, recipient.id]));
+  refuseReasons(rule(meetup.kind, sender, recipient, { ...meetup, isAtSharedAcademy }, context.now));
+}
