@@ -85,7 +85,7 @@ test('an admin with no signal ticks a student and adds a walk-in, which count af
   await follower(gym, { displayName: 'Álvaro Reis' });
   const admin = await browser.open(gym.owner, gym.path);
   await seeText(admin, 'Checked in: 0 of 2');
-  await admin.waitForLoadState('networkidle');
+  await admin.waitForFunction(() => Object.values(localStorage).some((saved) => saved.includes('Álvaro Reis')));
 
   await admin.context().setOffline(true);
   await press(admin, 'Check-in list');

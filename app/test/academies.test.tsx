@@ -7,7 +7,10 @@ import { createAthlete, openApp } from './support/app';
 const GYM = { lat: 64.14, lng: -21.9 };
 // It keeps UTC all year, so a class that starts now is easy to write down.
 const REYKJAVIK = '3413829';
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+
+async function press(name) {
+  fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+}
 
 async function academyWithStudent() {
   const [owner, student] = [await createAthlete({ displayName: 'Otávio Brandão' }), await createAthlete()];

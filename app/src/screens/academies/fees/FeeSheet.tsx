@@ -10,10 +10,14 @@ import { FailureNotice } from '@/components/Notice';
 import { Sheet } from '@/components/Overlay';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormat } from '@/i18n/format';
+import { sleep } from '@/utils/timing';
 
 import { FeeFields } from './FeeFields';
 import { monthName } from './FeeParts';
 import { useFeeForm } from './useFeeForm';
+
+// iOS shows one modal at a time, so the confirmation waits for the sheet to go.
+const SHEET_FADE_MS = 350;
 
 interface FeeSheetProps {
   fee: MemberFee;
@@ -34,6 +38,7 @@ export function FeeSheet({ fee, today, onClose }: FeeSheetProps) {
   async function end() {
     const { from } = form.values;
     onClose();
+    await sleep(SHEET_FADE_MS);
     const body = t('fees.endBody', { month: monthName(format, from === fee.period ? firstUnpaid : from) });
     if (await confirm({ title: t('fees.endTitle', { name }), body, action: t('fees.end') })) {
       await ending.run({ fee, from });
