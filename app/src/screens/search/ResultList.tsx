@@ -1,7 +1,6 @@
 import type { SearchResult } from '@jiu-jitsu/domain/schemas/search';
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { PagedList } from '@/components/PagedList';
@@ -10,6 +9,7 @@ import type { AthleteSearch } from '@/hooks/useAthleteSearch';
 import { NoMatch } from './NoMatch';
 import { rememberSearch } from './recentSearches';
 import { ResultRow } from './ResultRow';
+import { useKeptScroll } from './useKeptScroll';
 import type { SearchForm } from './useSearchForm';
 
 interface ResultListProps {
@@ -19,11 +19,9 @@ interface ResultListProps {
 
 export function ResultList({ form, search: { query, athletes, answered } }: ResultListProps) {
   const navigation = useNavigation();
-  const list = useRef<FlashListRef<SearchResult>>(null);
   const { region } = form;
   const q = answered?.q ?? '';
-
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [q, answered?.region]);
+  const scroll = useKeptScroll<SearchResult>(JSON.stringify(answered ?? null));
 
   const open = useCallback(
     ({ id }: SearchResult) => {
@@ -36,7 +34,7 @@ export function ResultList({ form, search: { query, athletes, answered } }: Resu
 
   return (
     <PagedList
-      ref={list}
+      {...scroll}
       query={query}
       items={athletes}
       renderRow={(athlete) => <ResultRow athlete={athlete} q={q} onOpen={open} />}

@@ -14,6 +14,7 @@ import { useSignOut } from '@/hooks/useSignOut';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/types';
 
+import { LocationSettings } from '../discovery/LocationSettings';
 import { NotificationSwitches } from '../messaging/NotificationSwitches';
 import { useAccountDeletion } from './useAccountDeletion';
 
@@ -34,6 +35,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
         <Text variant="caption">{t('settings.translationsNote')}</Text>
       </Card>
+      <LocationSettings />
       <NotificationSwitches />
       <Card gap="xxs">
         <ActionRow
