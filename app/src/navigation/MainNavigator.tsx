@@ -10,6 +10,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { colors, radii, space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { LiveUpdates } from '@/screens/messaging/LiveUpdates';
+import { KeepTrainingCached } from '@/screens/progress/training/KeepTrainingCached';
 
 import { BottomBar } from './BottomBar';
 import { Menu } from './Menu';
@@ -61,6 +62,7 @@ export function MainNavigator() {
         {!isDesktop && <BottomBar current={section} />}
       </SafeAreaView>
       <LiveUpdates />
+      <KeepTrainingCached />
     </NavigationContainer>
   );
 }

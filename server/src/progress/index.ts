@@ -4,12 +4,21 @@ import { activityRoute } from './activity';
 import { fightRoutes } from './fights';
 import { keepRankChange, promotionRoutes } from './promotions';
 import { rankingRoute } from './ranking';
+import { ratingRoutes } from './ratings';
 import { sessionRoutes } from './sessions';
 import { skillsRoute } from './skills';
 import { recountScores } from './totals';
 
 export const progress: Feature = {
-  routes: [...sessionRoutes, activityRoute, skillsRoute, ...fightRoutes, rankingRoute, ...promotionRoutes],
+  routes: [
+    ...sessionRoutes,
+    activityRoute,
+    ...ratingRoutes,
+    skillsRoute,
+    ...fightRoutes,
+    rankingRoute,
+    ...promotionRoutes,
+  ],
 
   async onAthleteSaved(context, athlete, before) {
     await keepRankChange(context, athlete, before);

@@ -1,11 +1,14 @@
+import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { CursorQuery, IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
-import { SessionChanges, SessionInput, TrainingSession } from '@jiu-jitsu/domain/schemas/training';
+import { SessionChanges, SessionInput, SuggestedSession, TrainingSession } from '@jiu-jitsu/domain/schemas/training';
 import { checkPastDate } from '@jiu-jitsu/domain/training';
 
 import { newId } from '../db/ids';
-import { notFound, refuseProblems } from '../http/errors';
+import { ApiError, notFound, refuseProblems } from '../http/errors';
 import { route, type RequestContext } from '../http/route';
+import { requireMeetup } from '../meetups/lookup';
 import { byDate } from './byDate';
+import { completedMeetups } from './completedMeetups';
 import { lockViewer } from './lifetime';
 import type { SessionRow } from './tables';
 import { recountStreaks } from './totals';
@@ -19,6 +22,14 @@ async function requireOwnSession(context: RequestContext, id: string): Promise<S
   const session = await ownSessions(context).where('id', '=', id).executeTakeFirst();
   if (!session) throw notFound();
   return session;
+}
+
+async function refuseUnlessLoggable(context: RequestContext, inviteId: string): Promise<void> {
+  const { kind, status } = await requireMeetup(context, inviteId);
+  if (kind !== 'invite' || status !== 'completed') throw notFound();
+  if (await ownSessions(context).where('inviteId', '=', inviteId).executeTakeFirst()) {
+    throw new ApiError(409, 'already_logged', 'This invite is already in your training log.');
+  }
 }
 
 const all = { url: '/training-sessions' };
@@ -37,6 +48,7 @@ export const sessionRoutes = [
     async (context, { body: { id = newId(), notes = '', inviteId = null, ...fields } }) => {
       const { db, viewer } = context;
       refuseProblems({ date: checkPastDate(fields.date, await lockViewer(context)) });
+      if (inviteId) await refuseUnlessLoggable(context, inviteId);
 
       const session = { ...fields, id, athleteId: viewer.id, notes, inviteId, classId: null, classDate: null };
       await db.insertInto('trainingSessions').values(session).execute();
@@ -67,4 +79,22 @@ export const sessionRoutes = [
     await context.db.deleteFrom('trainingSessions').where('id', '=', id).execute();
     await recountStreaks(context.db, athleteId);
   }),
+  route(
+    {
+      method: 'GET',
+      url: '/suggested-sessions',
+      summary: 'Log entries for your completed invites',
+      reply: Page(SuggestedSession),
+    },
+    async (context) => {
+      const logged = ownSessions(context).clearSelect().select('inviteId').where('inviteId', 'is not', null);
+      const invites = await completedMeetups(context)
+        .select(['meetups.id as inviteId', 'startAt', 'durationMin'])
+        .where('kind', '=', 'invite')
+        .where('meetups.id', 'not in', logged)
+        .execute();
+      const items = invites.map((invite) => ({ ...invite, date: dateIn(context.viewer.timeZone, invite.startAt) }));
+      return { items, nextCursor: null };
+    },
+  ),
 ];

@@ -7,14 +7,14 @@ import { Row } from '@/components/Layout';
 
 import { RateButton } from './RateButton';
 import { useOpenRatings } from './useOpenRatings';
-import { useSuggestedSession } from './useSuggestedSession';
+import { useSuggestedSession } from './training/useSuggestedSession';
 
 /** What is left to do after a completed invite or challenge. All that are on screen share the same two requests. */
 export function AfterMeetupActions({ sourceType, sourceId }: Pick<OpenRating, 'sourceType' | 'sourceId'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rating = useOpenRatings().ratings.find((each) => each.sourceId === sourceId);
-  const { suggestion } = useSuggestedSession(sourceType === 'invite' ? sourceId : undefined);
+  const suggestion = useSuggestedSession(sourceType === 'invite' ? sourceId : undefined);
   if (!rating && !suggestion) return null;
 
   return (

@@ -1,8 +1,14 @@
 import type { ScreenTable } from '@/navigation/types';
 
+import { JourneyScreen } from './journey/JourneyScreen';
+import { EditPromotionScreen, NewPromotionScreen } from './journey/PromotionScreens';
 import { RankingScreen } from './RankingScreen';
-import { RecordScreen } from './RecordScreen';
-import { TrainingLogScreen } from './TrainingLogScreen';
+import { EditFightScreen, NewFightScreen } from './record/FightScreens';
+import { RecordScreen } from './record/RecordScreen';
+import { Card360Screen } from './skills/Card360Screen';
+import { RateScreen } from './skills/RateScreen';
+import { EditSessionScreen, NewSessionScreen } from './training/SessionScreens';
+import { TrainingLogScreen } from './training/TrainingLogScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
@@ -26,4 +32,13 @@ export const progressScreens: ScreenTable = {
   TrainingLog: { path: 'training', component: TrainingLogScreen },
   Record: { path: 'record', component: RecordScreen },
   Ranking: { path: 'ranking', component: RankingScreen },
+  NewSession: { path: 'training/new', component: NewSessionScreen },
+  EditSession: { path: 'training/:id/edit', component: EditSessionScreen },
+  NewFight: { path: 'record/new', component: NewFightScreen },
+  EditFight: { path: 'record/:id/edit', component: EditFightScreen },
+  Card360: { path: 'athletes/:id/card', component: Card360Screen },
+  Journey: { path: 'athletes/:id/journey', component: JourneyScreen },
+  NewPromotion: { path: 'promotions/new', component: NewPromotionScreen },
+  EditPromotion: { path: 'promotions/:id/edit', component: EditPromotionScreen },
+  Rate: { path: 'rate/:id', component: RateScreen },
 };

@@ -14,5 +14,5 @@ const OVERLAYS = [
 export function useSuggestedSession(inviteId: string | undefined) {
   const query = useSuggestedSessionsQuery(undefined, { skip: !inviteId });
   const suggestions = useWithQueuedWrites(query.currentData?.items, OVERLAYS);
-  return { isLoading: query.isLoading, suggestion: suggestions?.find((each) => each.inviteId === inviteId) };
+  return suggestions?.find((each) => each.inviteId === inviteId);
 }

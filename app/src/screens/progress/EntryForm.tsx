@@ -1,0 +1,90 @@
+import type { Problems } from '@jiu-jitsu/domain/problems';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/ConfirmDialog';
+import { Card } from '@/components/Layout';
+import { FailureNotice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { ErrorState, LoadingRows } from '@/components/States';
+import type { Form } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWrite } from '@/hooks/useWrite';
+import type { Write } from '@/store/outbox/defineWrite';
+
+interface Removal {
+  write: Write<{ id: string }>;
+  id: string;
+  /** What will be lost. */
+  body: string;
+}
+
+interface EntryFormProps<Values extends object, Entry> {
+  form: Form<Values>;
+  /** Its label is the screen's title. */
+  write: Write<Entry, unknown>;
+  draftKey?: string;
+  entry: Entry;
+  problems: Problems<keyof Values & string>;
+  removal?: Removal;
+  children: ReactNode;
+}
+
+function RemoveButton({ write, id, body, onRemoved }: Removal & { onRemoved(): void }) {
+  const label = useTranslation().t(write.label) as string;
+  const { run, isBusy } = useWrite(write);
+  async function remove() {
+    if ((await confirm({ title: label, body, action: label })) && (await run({ id }))) onRemoved();
+  }
+  return <Button kind="danger" icon="trash-2" label={label} isBusy={isBusy} onPress={remove} />;
+}
+
+/** The screen that adds, edits or deletes a session, a fight or a promotion. */
+export function EntryForm<Values extends object, Entry>(props: EntryFormProps<Values, Entry>) {
+  const { form, write, draftKey, entry, problems, removal, children } = props;
+  const { t } = useTranslation();
+  const { submit, isBusy } = useWrite(write, draftKey);
+  const leave = useLeaveGuard(form.isDirty);
+
+  async function save() {
+    if (!form.check(problems)) return;
+    const outcome = await submit(entry);
+    if (outcome.state === 'refused') form.refuse(outcome.failure);
+    else leave();
+  }
+
+  return (
+    <Screen
+      title={t(write.label) as string}
+      width="form"
+      footer={
+        <>
+          <FailureNotice failure={form.failure} />
+          <Button label={t('common.save')} isBusy={isBusy} onPress={save} />
+        </>
+      }
+    >
+      <Card>{children}</Card>
+      {removal && <RemoveButton {...removal} onRemoved={() => leave()} />}
+    </Screen>
+  );
+}
+
+interface EntryPendingProps {
+  title: string;
+  query: { error?: unknown; isFetching: boolean; refetch(): unknown };
+}
+
+/** Stands in for a form whose entry has not been read, or is gone. */
+export function EntryPending({ title, query }: EntryPendingProps) {
+  return (
+    <Screen title={title} width="form">
+      {query.isFetching ? (
+        <LoadingRows />
+      ) : (
+        <ErrorState error={query.error ?? { status: 404 }} onRetry={query.refetch} />
+      )}
+    </Screen>
+  );
+}

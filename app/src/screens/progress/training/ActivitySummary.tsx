@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { asFailure, isUnreachable } from '@/api/failure';
+import { useActivityQuery } from '@/api/training';
+import { Row, Stack } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
+import { Loaded } from '@/components/States';
+
+import { Heatmap } from '../charts/Heatmap';
+import { Figure } from '../Figures';
+import { useOwnActivity, type ShownActivity } from './useTraining';
+
+function ActivitySummary({ today, days, currentStreak, bestStreak }: ShownActivity) {
+  const { t } = useTranslation();
+  return (
+    <Stack>
+      <Row gap="xs" wraps>
+        <Figure
+          tone="success"
+          label={t('training.currentStreak')}
+          value={t('training.weeks', { count: currentStreak })}
+        />
+        <Figure label={t('training.bestStreak')} value={t('training.weeks', { count: bestStreak })} />
+      </Row>
+      <Heatmap today={today} days={days} />
+    </Stack>
+  );
+}
+
+export function OwnActivity() {
+  const { t } = useTranslation();
+  const { query, activity } = useOwnActivity();
+  const failure = asFailure(query.error);
+  if (query.currentData || !failure || !isUnreachable(failure)) {
+    return <Loaded query={query}>{() => <ActivitySummary {...activity} />}</Loaded>;
+  }
+  return (
+    <>
+      <ActivitySummary {...activity} />
+      <Notice tone="warning" text={t('training.notLoaded')} />
+    </>
+  );
+}
+
+export function AthleteActivity({ athleteId }: { athleteId: string }) {
+  return <Loaded query={useActivityQuery(athleteId)}>{(activity) => <ActivitySummary {...activity} />}</Loaded>;
+}
