@@ -119,3 +119,6 @@ export function inboxTabOf({ status, turn }: Position, side: Side): InboxTab {
   if (status === 'pending') return turn === side ? 'incoming' : 'outgoing';
   return isOpen(status) ? 'upcoming' : 'past';
 }
+
+/** The methods that the result form offers. The API takes any short text. */
+export const RESULT_METHODS = ['submission', 'points', 'decision', 'disqualification', 'forfeit'] as const;

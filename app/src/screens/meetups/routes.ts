@@ -1,17 +1,19 @@
 import type { ScreenTable } from '@/navigation/types';
 
-import { ChallengeScreen } from './ChallengeScreen';
 import { ChallengeEditorScreen } from './ChallengeEditorScreen';
 import { InboxScreen } from './InboxScreen';
-import { InviteScreen } from './InviteScreen';
 import { InviteEditorScreen } from './InviteEditorScreen';
+import { ChallengeScreen, InviteScreen } from './MeetupScreen';
+import { ResultScreen } from './ResultScreen';
+import type { CarriedTerms } from './termsForm';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
     Inbox: { tab?: string } | undefined;
     ChallengeEditor: { id: string; draft?: string };
-    InviteEditor: { id: string; draft?: string };
+    InviteEditor: { id: string; draft?: string } & CarriedTerms;
     Challenge: { id: string };
+    ChallengeResult: { id: string };
     Invite: { id: string };
   }
 }
@@ -21,5 +23,6 @@ export const meetupsScreens: ScreenTable = {
   ChallengeEditor: { path: 'athletes/:id/challenge', component: ChallengeEditorScreen },
   InviteEditor: { path: 'athletes/:id/invite', component: InviteEditorScreen },
   Challenge: { path: 'challenges/:id', component: ChallengeScreen },
+  ChallengeResult: { path: 'challenges/:id/result', component: ResultScreen },
   Invite: { path: 'invites/:id', component: InviteScreen },
 };

@@ -1,3 +1,24 @@
+import { inboxTabOf } from '@jiu-jitsu/domain/meetups';
+import type { AwaitingCounts } from '@jiu-jitsu/domain/schemas/meetups';
+
+import { moveMeetup, useAwaitingCountsQuery, type MoveInput } from '@/api/meetups';
+import { useWithQueuedWrites } from '@/hooks/useWrite';
+import { overlay } from '@/store/outbox/defineWrite';
+
+const NONE: AwaitingCounts = { answers: 0, results: 0 };
+const OVERLAYS = [
+  overlay<AwaitingCounts, MoveInput>(moveMeetup, (counts, { meetup }, isWaiting) =>
+    isWaiting && inboxTabOf(meetup, meetup.side) === 'incoming'
+      ? { ...counts, answers: Math.max(0, counts.answers - 1) }
+      : counts,
+  ),
+];
+
+export function useAwaitingCounts(): AwaitingCounts {
+  return useWithQueuedWrites(useAwaitingCountsQuery().data ?? NONE, OVERLAYS);
+}
+
 export function useAwaitingCount(): number {
-  return 0;
+  const { answers, results } = useAwaitingCounts();
+  return answers + results;
 }

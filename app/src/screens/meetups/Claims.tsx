@@ -1,0 +1,34 @@
+import type { Challenge, Result } from '@jiu-jitsu/domain/schemas/meetups';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Stack } from '@/components/Layout';
+import { Text } from '@/components/Text';
+
+import { resultsOf } from './meetupState';
+import { methodName } from './methodName';
+
+/** The results that the two have given so far. */
+export function Claims({ challenge }: { challenge: Challenge }) {
+  const { t } = useTranslation();
+  const { own, theirs } = resultsOf(challenge);
+  const name = challenge.other?.displayName ?? t('record.deletedAthlete');
+  if (!own && !theirs) return null;
+
+  function claim(label: string, { verdict, method, note }: Result) {
+    const outcome =
+      verdict === 'draw' ? t('result.draw') : t(verdict === challenge.side ? 'result.youWon' : 'result.theyWon', { name });
+    return (
+      <Stack gap="xxs">
+        <Text variant="label">{label}</Text>
+        <Text variant="strong">{[outcome, methodName(method)].filter(Boolean).join(' · ')}</Text>
+        {note ? <Text>{note}</Text> : null}
+      </Stack>
+    );
+  }
+  return (
+    <Card>
+      {own && claim(t('result.yours'), own)}
+      {theirs && claim(t('result.theirs', { name }), theirs)}
+    </Card>
+  );
+}

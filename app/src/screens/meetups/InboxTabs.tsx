@@ -1,0 +1,57 @@
+import { INBOX_TABS, type InboxTab } from '@jiu-jitsu/domain/meetups';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { colors, space, TOUCH_SIZE } from '@/constants/theme';
+import { SectionCount } from '@/navigation/SectionCount';
+
+interface InboxTabsProps {
+  current: InboxTab;
+  counts: Partial<Record<InboxTab, number>>;
+  onChange(tab: InboxTab): void;
+}
+
+export function InboxTabs({ current, counts, onChange }: InboxTabsProps) {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {INBOX_TABS.map((tab) => {
+        const [name, count, isCurrent] = [t(`inbox.tabs.${tab}`), counts[tab] ?? 0, tab === current];
+        return (
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-selected={isCurrent}
+            aria-label={count > 0 ? t('nav.withCount', { name, value: count }) : name}
+            onPress={() => onChange(tab)}
+            style={[styles.tab, isCurrent && styles.current]}
+          >
+            <Text variant="action" style={[styles.name, { color: isCurrent ? colors.text : colors.brandDeep }]}>
+              {name}
+            </Text>
+            <SectionCount count={count} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
+  tab: {
+    flexGrow: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+    paddingHorizontal: space.xxs,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.line,
+  },
+  current: { borderBottomColor: colors.brand },
+  name: { fontSize: 13 },
+});

@@ -1,7 +1,0 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/Screen';
-
-export function InviteScreen() {
-  return <Screen title={useTranslation().t('app.name')}>{null}</Screen>;
-}

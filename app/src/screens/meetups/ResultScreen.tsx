@@ -1,0 +1,85 @@
+import { LIMITS } from '@jiu-jitsu/domain/limits';
+import { moveRefusal, otherSide, RESULT_METHODS } from '@jiu-jitsu/domain/meetups';
+import { checkText } from '@jiu-jitsu/domain/problems';
+import type { Challenge } from '@jiu-jitsu/domain/schemas/meetups';
+import { useTranslation } from 'react-i18next';
+
+import { submitResult } from '@/api/meetups';
+import { Button } from '@/components/Button';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { TextField } from '@/components/form/TextField';
+import { Card } from '@/components/Layout';
+import { FailureNotice, Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Loaded } from '@/components/States';
+import { useForm } from '@/hooks/useForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWrite } from '@/hooks/useWrite';
+import type { ScreenProps } from '@/navigation/types';
+
+import { Claims } from './Claims';
+import { OtherParty } from './MeetupParts';
+import { resultsOf } from './meetupState';
+import { methodName } from './methodName';
+import { useMeetup } from './useMeetup';
+
+const checkChosen = (value: string | null) => (value ? undefined : { code: 'unknown_choice' });
+
+function ResultForm({ challenge, onDone }: { challenge: Challenge; onDone(): void }) {
+  const { t } = useTranslation();
+  const { id, side, other } = challenge;
+  const { own } = resultsOf(challenge);
+  const { submit, isBusy } = useWrite(submitResult);
+  const form = useForm({ verdict: own?.verdict ?? null, method: own?.method ?? '', note: own?.note ?? '' });
+  const leave = useLeaveGuard(form.isDirty);
+  const refusal = moveRefusal(challenge, side, 'result');
+
+  async function send() {
+    const { verdict, method, note } = form.values;
+    const problems = { verdict: checkChosen(verdict), method: checkChosen(method), note: checkText(note, LIMITS.longText) };
+    if (!form.check(problems) || !verdict) return;
+    const winnerId = { from: challenge.challengerId, to: challenge.opponentId, draw: null }[verdict];
+    const outcome = await submit({ id, winnerId, method, note });
+    if (outcome.state === 'refused') form.refuse(outcome.failure);
+    else leave(onDone);
+  }
+
+  return (
+    <>
+      <OtherParty meetup={challenge} />
+      <Claims challenge={challenge} />
+      <Card>
+        <ChoiceField
+          label={t('result.winner')}
+          options={[
+            { value: side, label: t('meetup.you') },
+            { value: otherSide(side), label: other?.displayName ?? t('record.deletedAthlete') },
+            { value: 'draw', label: t('result.draw') },
+          ]}
+          {...form.field('verdict')}
+        />
+        <ChoiceField
+          label={t('record.method')}
+          options={RESULT_METHODS.map((value) => ({ value, label: methodName(value) }))}
+          {...form.field('method')}
+        />
+        <TextField label={t('meetup.note')} multiline {...form.field('note')} />
+        <Notice text={t('result.howItCounts')} />
+      </Card>
+      <FailureNotice failure={refusal ? { status: 409, code: refusal } : form.failure} />
+      <Button label={t('result.submit')} disabled={Boolean(refusal)} isBusy={isBusy} onPress={send} />
+    </>
+  );
+}
+
+export function ResultScreen({ route: { params }, navigation }: ScreenProps<'ChallengeResult'>) {
+  const { t } = useTranslation();
+  const showChallenge = () => navigation.popTo('Challenge', { id: params.id });
+  return (
+    <Screen title={t('result.title')} width="form">
+      <Loaded query={useMeetup({ kind: 'challenge', id: params.id })}>
+        {(meetup) => meetup.kind === 'challenge' && <ResultForm challenge={meetup} onDone={showChallenge} />}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { otherSide, statusAfter, type MeetupState } from '@jiu-jitsu/domain/meetups';
+import type { Challenge, Meetup } from '@jiu-jitsu/domain/schemas/meetups';
+
+import { moveMeetup, sendChallenge, sendInvite, type MoveInput } from '@/api/meetups';
+import { overlay, upsertById, type Shown } from '@/store/outbox/defineWrite';
+
+export type ShownMeetup = Shown<Meetup>;
+
+/** A reply in the shape that the domain's rules take. */
+export function stateOf(meetup: Meetup): MeetupState {
+  const challenge = meetup.kind === 'challenge' ? meetup : undefined;
+  return {
+    ...meetup,
+    startAt: new Date(meetup.startAt),
+    durationMin: meetup.kind === 'invite' ? meetup.durationMin : meetup.rules.timeLimitMin,
+    fromVerdict: challenge?.resultByChallenger?.verdict ?? null,
+    toVerdict: challenge?.resultByOpponent?.verdict ?? null,
+  };
+}
+
+export function resultsOf({ side, resultByChallenger, resultByOpponent }: Challenge) {
+  return side === 'from'
+    ? { own: resultByChallenger, theirs: resultByOpponent }
+    : { own: resultByOpponent, theirs: resultByChallenger };
+}
+
+function afterMove({ meetup, move, startAt = meetup.startAt }: MoveInput): Meetup {
+  const status = statusAfter(stateOf(meetup), move);
+  if (meetup.kind === 'challenge') return { ...meetup, status, reasons: [] };
+  const rescheduled = move === 'reschedule';
+  return { ...meetup, status, startAt, rescheduled, turn: rescheduled ? otherSide(meetup.side) : meetup.turn };
+}
+
+const show = (meetups: ShownMeetup[], meetup: Meetup, isWaiting: boolean) =>
+  upsertById<ShownMeetup>(meetups, { ...meetup, isWaiting });
+
+/** Adds every meetup that has a queued write, so filter the result. */
+export const MEETUP_OVERLAYS = [
+  overlay(sendInvite, show),
+  overlay(sendChallenge, show),
+  overlay<ShownMeetup[], MoveInput>(moveMeetup, (meetups, input, isWaiting) => show(meetups, afterMove(input), isWaiting)),
+];

@@ -1,0 +1,115 @@
+import { isBeltReason, sendingReasons, type Reason } from '@jiu-jitsu/domain/challengeRule';
+import type { MeetupKind } from '@jiu-jitsu/domain/meetups';
+import { checkPrice, parsePrice } from '@jiu-jitsu/domain/money';
+import { checkPresent, type Problems } from '@jiu-jitsu/domain/problems';
+import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
+import type { Meetup } from '@jiu-jitsu/domain/schemas/meetups';
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
+
+import { useAthleteQuery } from '@/api/athletes';
+import { asFailure } from '@/api/failure';
+import { useHomeCurrency } from '@/components/form/MoneyFields';
+import { useForm } from '@/hooks/useForm';
+import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMe } from '@/hooks/useMe';
+import { useWrite } from '@/hooks/useWrite';
+import { useLanguage } from '@/i18n';
+import { useFormat } from '@/i18n/format';
+import { openSection } from '@/navigation/navigationRef';
+import type { Write } from '@/store/outbox/defineWrite';
+
+import { checkStart, readStart, startValues, type TermsValues } from './termsForm';
+import { NOT_AVAILABLE } from './useMeetup';
+import { useSeenBefore } from './useSeenBefore';
+
+export type Recipient = AthleteSummary & { isMinor?: boolean };
+
+/** The athlete's profile, or until it loads, the row or card that they were opened from. */
+function useRecipient(id: string, drafted?: Recipient | null) {
+  const { currentData, error, refetch } = useAthleteQuery(id);
+  const seen = useSeenBefore<Recipient>(id, 'belt');
+  const isUnavailable = useIsBlocked()(id) || asFailure(error)?.status === 404;
+  const recipient: Recipient | undefined = currentData ?? seen ?? drafted ?? undefined;
+  return isUnavailable ? { error: NOT_AVAILABLE, refetch } : { currentData: recipient, error, refetch };
+}
+
+type SharedFields = Omit<Meetup, 'kind'>;
+
+interface EditorSpec<Values, Sent> {
+  kind: MeetupKind;
+  write: Write<Sent, Sent>;
+  params: { id: string; draft?: string };
+  /** The kind's own fields, and any shared ones to start with. */
+  initial(draft: Sent | undefined): Values & Partial<TermsValues>;
+  check(values: Values): Problems;
+  build(values: Values, shared: SharedFields): Sent;
+}
+
+/** What the two editors share: the recipient, the terms, the rule's reasons and sending. */
+export function useEditor<Values extends object, Sent extends Meetup>(spec: EditorSpec<Values, Sent>) {
+  const me = useMe();
+  const language = useLanguage();
+  const format = useFormat();
+  const homeCurrency = useHomeCurrency();
+  const { submit, isBusy, draft } = useWrite(spec.write, spec.params.draft);
+  const recipientQuery = useRecipient(spec.params.id, draft?.other);
+  const recipient = recipientQuery.currentData;
+  const [id] = useState(nanoid);
+  const form = useForm<TermsValues & Values & { prize?: string }>(() => ({
+    place: draft?.place ? { ...draft.place, academyId: draft.academyId } : null,
+    ...(draft ? startValues(draft.startAt) : { date: '', time: '' }),
+    price: draft?.price ? format.typedNumber(draft.price) : '',
+    currency: draft?.currency ?? homeCurrency,
+    ...spec.initial(draft),
+  }));
+  const leave = useLeaveGuard(form.isDirty && recipient !== undefined);
+  const { values } = form;
+  const price = parsePrice(values.price, language);
+  const startAt = readStart(values);
+
+  function reasonsAt(now: Date): Reason[] {
+    if (!recipient) return [];
+    // Only the server knows whom the other follows, and an empty place or time has its own problem.
+    const isAtSharedAcademy = !values.place || Boolean(values.place.academyId);
+    const terms = { price: price ?? 0, prize: values.prize?.trim(), startAt: startAt ?? new Date(NaN), isAtSharedAcademy };
+    return sendingReasons(spec.kind, me, recipient, terms, now);
+  }
+
+  const [pressedAt, setPressedAt] = useState<Date | null>(null);
+  const known = reasonsAt(pressedAt ?? new Date(0));
+  const refused = (form.failure && 'reasons' in form.failure ? form.failure.reasons : undefined) ?? [];
+  const reasons = [...(refused as Reason[]), ...known];
+
+  async function send(): Promise<void> {
+    const now = new Date();
+    setPressedAt(now);
+    const { place, currency } = values;
+    const problems = { place: checkPresent(place), ...checkStart(values), price: checkPrice(price), ...spec.check(values) };
+    if (!form.check(problems as typeof form.problems) || reasonsAt(now).length > 0) return;
+    if (!recipient || !place || !startAt || price === null) return;
+
+    const { academyId = null, ...spot } = place;
+    const terms = { place: spot, academyId, startAt: startAt.toISOString(), price, currency };
+    const outcome = await submit(
+      spec.build(values, { id, status: 'pending', side: 'from', turn: 'to', other: recipient, ...terms }),
+    );
+    if (outcome.state === 'refused') form.refuse(outcome.failure);
+    else leave(() => openSection('Inbox', { tab: 'outgoing' }));
+  }
+
+  return {
+    form,
+    recipientQuery,
+    /** The reason that disables Send. */
+    pairReason: reasons.find((reason) => isBeltReason(reason) || reason.code === 'self'),
+    /** The codes to show beside their fields, once Send has been pressed. */
+    shownCodes: pressedAt ? reasons.map(({ code }) => code) : [],
+    send,
+    isBusy,
+    leave,
+  };
+}
+
+export type Editor = Omit<ReturnType<typeof useEditor<object, Meetup>>, 'leave'>;

@@ -1,0 +1,23 @@
+import type { Meetup } from '@jiu-jitsu/domain/schemas/meetups';
+import { useMemo } from 'react';
+
+import { asFailure } from '@/api/failure';
+import { useMeetupQuery, type MeetupAddress } from '@/api/meetups';
+import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { useWithQueuedWrites } from '@/hooks/useWrite';
+
+import { MEETUP_OVERLAYS, type ShownMeetup } from './meetupState';
+import { useSeenBefore } from './useSeenBefore';
+
+export const NOT_AVAILABLE = { status: 404, code: 'not_found' };
+
+/** One meetup with its queued writes, as a query for `Loaded`. */
+export function useMeetup(address: MeetupAddress) {
+  const { currentData, error, refetch } = useMeetupQuery(address);
+  const seen = useSeenBefore<Meetup>(address.id, 'turn');
+  const read = asFailure(error)?.status === 404 ? undefined : (currentData ?? seen);
+  const stored = useMemo((): ShownMeetup[] => (read ? [read] : []), [read]);
+  const meetup = useWithQueuedWrites(stored, MEETUP_OVERLAYS).find(({ id }) => id === address.id);
+  if (useIsBlocked()(meetup?.other?.id ?? '')) return { error: NOT_AVAILABLE, refetch };
+  return { currentData: meetup, error: meetup ? undefined : error, refetch };
+}
