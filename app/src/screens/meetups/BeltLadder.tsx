@@ -27,12 +27,22 @@ export function BeltLadder({ reason, challengerName, opponentName }: BeltLadderP
       {HIGHEST_FIRST.map((belt) => {
         const isInRange = reason.allowedBelts.includes(belt);
         return (
-          <Row key={belt} role="listitem" accessible testID={`rung-${belt}`} style={[styles.rung, isInRange && styles.inRange]}>
+          <Row
+            key={belt}
+            role="listitem"
+            accessible
+            testID={`rung-${belt}`}
+            style={[styles.rung, isInRange && styles.inRange]}
+          >
             <BeltBar belt={belt} />
             <Stack grows style={styles.words}>
               <Text variant="strong">{beltName(belt)}</Text>
               <Row gap="xxs">
-                <Icon name={isInRange ? 'check' : 'lock'} size={13} color={isInRange ? tones.success.ink : colors.muted} />
+                <Icon
+                  name={isInRange ? 'check' : 'lock'}
+                  size={13}
+                  color={isInRange ? tones.success.ink : colors.muted}
+                />
                 <Text variant="caption" tone={isInRange ? 'success' : undefined}>
                   {t(isInRange ? 'rule.inRange' : 'rule.outOfRange')}
                 </Text>
@@ -50,7 +60,12 @@ export function BeltLadder({ reason, challengerName, opponentName }: BeltLadderP
 }
 
 const styles = StyleSheet.create({
-  rung: { paddingHorizontal: space.xs, paddingVertical: space.xxs, borderRadius: radii.sm, backgroundColor: colors.field },
+  rung: {
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.field,
+  },
   inRange: { backgroundColor: tones.success.tint },
   words: { gap: 0 },
   marker: { maxWidth: '38%' },

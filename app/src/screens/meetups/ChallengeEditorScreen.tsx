@@ -59,7 +59,8 @@ export function ChallengeEditorScreen({ route: { params }, navigation }: ScreenP
   });
   const { form, pairReason } = editor;
   const { prize } = form.values;
-  const inviteInstead = () => editor.leave(() => navigation.replace('InviteEditor', { id: params.id, ...carryTerms(form.values) }));
+  const inviteInstead = () =>
+    editor.leave(() => navigation.replace('InviteEditor', { id: params.id, ...carryTerms(form.values) }));
 
   return (
     <EditorFrame kind="challenge" editor={editor}>

@@ -16,7 +16,9 @@ export function Claims({ challenge }: { challenge: Challenge }) {
 
   function claim(label: string, { verdict, method, note }: Result) {
     const outcome =
-      verdict === 'draw' ? t('result.draw') : t(verdict === challenge.side ? 'result.youWon' : 'result.theyWon', { name });
+      verdict === 'draw'
+        ? t('result.draw')
+        : t(verdict === challenge.side ? 'result.youWon' : 'result.theyWon', { name });
     return (
       <Stack gap="xxs">
         <Text variant="label">{label}</Text>

@@ -69,7 +69,12 @@ export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>) {
       <Stack gap="xs">
         <InboxTabs current={tab} counts={{ incoming: answers, upcoming: results }} onChange={showTab} />
         {results > 0 && tab !== 'upcoming' && (
-          <ActionRow icon="award" tone="warning" label={t('inbox.resultsWaiting', { count: results })} onPress={() => showTab('upcoming')} />
+          <ActionRow
+            icon="award"
+            tone="warning"
+            label={t('inbox.resultsWaiting', { count: results })}
+            onPress={() => showTab('upcoming')}
+          />
         )}
       </Stack>
       <PagedList

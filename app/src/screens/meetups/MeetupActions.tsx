@@ -17,7 +17,13 @@ export function MeetupActions({ athlete }: { athlete: PublicProfile }) {
       <EligibilityBadge opponent={athlete} />
       <Row gap="xs" wraps>
         <Button icon="send" label={t('meetup.invite')} onPress={open('InviteEditor')} style={styles.button} />
-        <Button kind="outline" icon="zap" label={t('challenge.action')} onPress={open('ChallengeEditor')} style={styles.button} />
+        <Button
+          kind="outline"
+          icon="zap"
+          label={t('challenge.action')}
+          onPress={open('ChallengeEditor')}
+          style={styles.button}
+        />
       </Row>
     </Stack>
   );

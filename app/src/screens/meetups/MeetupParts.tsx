@@ -39,7 +39,11 @@ export function MeetupBadges({ meetup }: { meetup: ShownMeetup }) {
 
 export function OtherParty({ meetup: { other }, onPress }: { meetup: Meetup; onPress?(): void }) {
   const { t } = useTranslation();
-  return other ? <AthleteRow athlete={other} onPress={onPress} /> : <Text variant="strong">{t('record.deletedAthlete')}</Text>;
+  return other ? (
+    <AthleteRow athlete={other} onPress={onPress} />
+  ) : (
+    <Text variant="strong">{t('record.deletedAthlete')}</Text>
+  );
 }
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
@@ -57,7 +61,9 @@ export function MeetupFacts({ meetup }: { meetup: Meetup }) {
   const format = useFormat();
   const challenge = meetup.kind === 'challenge' ? meetup : undefined;
   const minutes = t('common.minutes', { value: format.number(stateOf(meetup).durationMin) });
-  const rules = challenge ? [t(`styles.${challenge.rules.attire}`), t(`challenge.formats.${challenge.rules.format}`)] : [];
+  const rules = challenge
+    ? [t(`styles.${challenge.rules.attire}`), t(`challenge.formats.${challenge.rules.format}`)]
+    : [];
   return (
     <Stack gap="xxs">
       <Fact icon="calendar" text={format.instant(meetup.startAt)} />
@@ -76,7 +82,8 @@ function turnKey(meetup: Meetup) {
     if (meetup.reasons.length > 0) return 'beltChanged';
     if (meetup.status === 'disputed') return 'disputed';
     if (meetup.status === 'awaiting_result') return isOwnTurn ? 'yourResult' : 'theirResult';
-    if (meetup.status === 'completed') return own?.verdict === 'draw' ? 'drawn' : own?.verdict === meetup.side ? 'won' : 'lost';
+    if (meetup.status === 'completed')
+      return own?.verdict === 'draw' ? 'drawn' : own?.verdict === meetup.side ? 'won' : 'lost';
   }
   if (meetup.status !== 'pending') return undefined;
   return isOwnTurn ? 'yourAnswer' : 'theirAnswer';

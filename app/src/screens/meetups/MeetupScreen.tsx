@@ -45,7 +45,12 @@ function MeetupDetails({ meetup }: { meetup: ShownMeetup }) {
         <TurnLine meetup={meetup} />
         {deadline && <Text variant="caption">{t('result.deadline', { when: format.instant(deadline.at) })}</Text>}
         <MoveButtons meetup={meetup} onProposeTime={() => setIsRescheduling(true)} />
-        <Button kind="text" icon="message-circle" label={t('meetup.chat')} onPress={() => navigation.navigate('Chat', { id })} />
+        <Button
+          kind="text"
+          icon="message-circle"
+          label={t('meetup.chat')}
+          onPress={() => navigation.navigate('Chat', { id })}
+        />
       </Card>
       {reason && other && (
         <BeltReasonCard

@@ -56,9 +56,15 @@ export function MoveButtons({ meetup, onProposeTime }: MoveButtonsProps) {
           style={styles.button}
         />
       )}
-      {may('decline') && <Button kind="outline" label={t('meetup.decline')} onPress={() => end('decline')} style={styles.button} />}
-      {may('reschedule') && <Button kind="outline" label={t('meetup.proposeTime')} onPress={onProposeTime} style={styles.button} />}
-      {may('cancel') && <Button kind="danger" label={t(`meetup.cancel.${kind}`)} onPress={() => end('cancel')} style={styles.button} />}
+      {may('decline') && (
+        <Button kind="outline" label={t('meetup.decline')} onPress={() => end('decline')} style={styles.button} />
+      )}
+      {may('reschedule') && (
+        <Button kind="outline" label={t('meetup.proposeTime')} onPress={onProposeTime} style={styles.button} />
+      )}
+      {may('cancel') && (
+        <Button kind="danger" label={t(`meetup.cancel.${kind}`)} onPress={() => end('cancel')} style={styles.button} />
+      )}
     </Row>
   );
 }

@@ -36,7 +36,11 @@ function ResultForm({ challenge, onDone }: { challenge: Challenge; onDone(): voi
 
   async function send() {
     const { verdict, method, note } = form.values;
-    const problems = { verdict: checkChosen(verdict), method: checkChosen(method), note: checkText(note, LIMITS.longText) };
+    const problems = {
+      verdict: checkChosen(verdict),
+      method: checkChosen(method),
+      note: checkText(note, LIMITS.longText),
+    };
     if (!form.check(problems) || !verdict) return;
     const winnerId = { from: challenge.challengerId, to: challenge.opponentId, draw: null }[verdict];
     const outcome = await submit({ id, winnerId, method, note });

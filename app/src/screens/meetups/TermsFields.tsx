@@ -70,7 +70,12 @@ export function PriceSection({ editor, children }: SectionProps) {
     <Card>
       {/* A price typed before the right to set one was lost stays in view, to be removed. */}
       {(maySetPrice(useMe()) || values.price !== '') && (
-        <MoneyFields label={t('meetup.price')} hint={t('meetup.priceHint')} amount={field('price')} currency={field('currency')} />
+        <MoneyFields
+          label={t('meetup.price')}
+          hint={t('meetup.priceHint')}
+          amount={field('price')}
+          currency={field('currency')}
+        />
       )}
       <FieldReason editor={editor} code="price_under_18" onRemove={removePrice} />
       <FieldReason editor={editor} code="price_needs_instructor" onRemove={removePrice} />

@@ -38,5 +38,7 @@ const show = (meetups: ShownMeetup[], meetup: Meetup, isWaiting: boolean) =>
 export const MEETUP_OVERLAYS = [
   overlay(sendInvite, show),
   overlay(sendChallenge, show),
-  overlay<ShownMeetup[], MoveInput>(moveMeetup, (meetups, input, isWaiting) => show(meetups, afterMove(input), isWaiting)),
+  overlay<ShownMeetup[], MoveInput>(moveMeetup, (meetups, input, isWaiting) =>
+    show(meetups, afterMove(input), isWaiting),
+  ),
 ];

@@ -73,7 +73,12 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
     if (!recipient) return [];
     // Only the server knows whom the other follows, and an empty place or time has its own problem.
     const isAtSharedAcademy = !values.place || Boolean(values.place.academyId);
-    const terms = { price: price ?? 0, prize: values.prize?.trim(), startAt: startAt ?? new Date(NaN), isAtSharedAcademy };
+    const terms = {
+      price: price ?? 0,
+      prize: values.prize?.trim(),
+      startAt: startAt ?? new Date(NaN),
+      isAtSharedAcademy,
+    };
     return sendingReasons(spec.kind, me, recipient, terms, now);
   }
 
@@ -86,7 +91,12 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
     const now = new Date();
     setPressedAt(now);
     const { place, currency } = values;
-    const problems = { place: checkPresent(place), ...checkStart(values), price: checkPrice(price), ...spec.check(values) };
+    const problems = {
+      place: checkPresent(place),
+      ...checkStart(values),
+      price: checkPrice(price),
+      ...spec.check(values),
+    };
     if (!form.check(problems as typeof form.problems) || reasonsAt(now).length > 0) return;
     if (!recipient || !place || !startAt || price === null) return;
 
