@@ -43,5 +43,6 @@ export function OwnActivity() {
 }
 
 export function AthleteActivity({ athleteId }: { athleteId: string }) {
-  return <Loaded query={useActivityQuery(athleteId)}>{(activity) => <ActivitySummary {...activity} />}</Loaded>;
+  const query = useActivityQuery(athleteId);
+  return <Loaded query={query}>{(activity) => <ActivitySummary {...activity} />}</Loaded>;
 }
