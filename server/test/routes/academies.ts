@@ -1,0 +1,102 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns';
+
+import { aboutSomeone } from './accounts';
+import { forAnyone, forOwner, forUnblocked } from './example';
+import { CITY, GYM, made } from './scene';
+
+const ACADEMY = { name: 'Tatame Azul', description: 'Open mat on Sundays.', location: GYM, region: CITY };
+const FEE = { amount: 149.9, currency: 'BRL', dueDay: 10 };
+
+const local = (scene, pattern) => format(new TZDate(scene.now(), 'America/Sao_Paulo'), pattern);
+const today = (scene) => local(scene, 'yyyy-MM-dd');
+
+/** A class that starts now, so its check-in is open. */
+const classNow = (scene) => ({
+  title: 'Fundamentals',
+  weekday: Number(local(scene, 'i')),
+  startTime: local(scene, 'HH:mm'),
+  durationMin: 60,
+  instructorId: scene.owner.id,
+});
+
+/** The owner's academy, where the partner teaches, follows and pays. */
+const academy = (scene) =>
+  scene.once('academy', async () => {
+    const id = await scene.create('/academies', { ...ACADEMY, instructorIds: [scene.partner.id] });
+    await made(scene.partner.put(`/academies/${id}/follow`));
+    await made(scene.owner.post(`/academies/${id}/fees`, { ...FEE, memberIds: [scene.partner.id] }));
+    return id;
+  });
+
+const newClass = async (scene) => scene.create(`/academies/${await academy(scene)}/classes`, classNow(scene));
+
+async function confirmedClass(scene) {
+  const id = await newClass(scene);
+  await made(scene.partner.post(`/classes/${id}/confirm`, { date: today(scene) }));
+  return id;
+}
+
+const atAcademy =
+  (more = () => ({})) =>
+  async (scene) => {
+    await scene.once('class', () => confirmedClass(scene));
+    const { params, ...rest } = await more(scene);
+    return { params: { id: await academy(scene), ...params }, ...rest };
+  };
+
+const atNewClass = (more) => async (scene) => {
+  const { params, ...rest } = more(scene);
+  return { params: { id: await confirmedClass(scene), ...params }, ...rest };
+};
+
+const asStudent = (scene) => ({ by: scene.partner, body: { date: today(scene) } });
+const payment = (scene) => ({ params: { memberId: scene.partner.id, period: local(scene, 'yyyy-MM') } });
+
+export const ACADEMY_EXAMPLES = {
+  'POST /academies': forAnyone(async (scene) => ({ by: await scene.newcomer(), body: ACADEMY })),
+  'GET /me/academies': forAnyone(atAcademy()),
+  'GET /academies/{id}': forAnyone(atAcademy()),
+  'PATCH /academies/{id}': forOwner(atAcademy(() => ({ body: { description: 'No-gi on Fridays.' } }))),
+  'DELETE /academies/{id}': forOwner(async (scene) => ({ params: { id: await scene.create('/academies', ACADEMY) } })),
+  'PUT /academies/{id}/follow': forAnyone(atAcademy()),
+  'DELETE /academies/{id}/follow': forAnyone(atAcademy()),
+  'GET /users/{id}/academies': forUnblocked(aboutSomeone),
+  'GET /academies/{id}/followers': forOwner(atAcademy()),
+
+  'GET /academies/{id}/classes': forAnyone(atAcademy()),
+  'GET /academies/{id}/schedule': forAnyone(atAcademy()),
+  'POST /academies/{id}/classes': forOwner(atAcademy((scene) => ({ body: classNow(scene) }))),
+  'PUT /classes/{id}': forOwner(atNewClass((scene) => ({ body: { ...classNow(scene), title: 'Advanced' } }))),
+  'DELETE /classes/{id}': forOwner(atNewClass(() => ({}))),
+
+  'POST /classes/{id}/confirm': forAnyone(async (scene) => ({
+    params: { id: await newClass(scene) },
+    ...asStudent(scene),
+  })),
+  'POST /classes/{id}/withdraw': forAnyone(atNewClass(asStudent)),
+  'POST /classes/{id}/check-in': forAnyone(
+    atNewClass((scene) => ({ by: scene.partner, body: { date: today(scene), location: GYM } })),
+  ),
+  'PUT /classes/{id}/attendance/{userId}': forOwner(
+    atNewClass((scene) => ({ params: { userId: scene.partner.id }, body: { date: today(scene), isPresent: true } })),
+  ),
+  'GET /classes/{id}/attendance': forOwner(async (scene) => ({
+    params: { id: await scene.once('class', () => confirmedClass(scene)) },
+    query: { date: today(scene) },
+  })),
+
+  'GET /academies/{id}/fees': forOwner(atAcademy()),
+  'GET /academies/{id}/my-fees': forAnyone(atAcademy(({ partner }) => ({ by: partner }))),
+  'POST /academies/{id}/fees': forOwner(atAcademy(({ partner }) => ({ body: { ...FEE, memberIds: [partner.id] } }))),
+  'POST /academies/{id}/fees/{memberId}/end': forOwner(
+    atAcademy(async (scene) => {
+      const [id, member] = [await academy(scene), await scene.newcomer()];
+      await made(member.put(`/academies/${id}/follow`));
+      await made(scene.owner.post(`/academies/${id}/fees`, { ...FEE, memberIds: [member.id] }));
+      return { params: { memberId: member.id }, body: {} };
+    }),
+  ),
+  'PUT /academies/{id}/fees/{memberId}/payments/{period}': forOwner(atAcademy(payment)),
+  'DELETE /academies/{id}/fees/{memberId}/payments/{period}': forOwner(atAcademy(payment)),
+};

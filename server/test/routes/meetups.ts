@@ -1,0 +1,73 @@
+import { HOUR_MS } from '@jiu-jitsu/domain/calendar';
+import { SKILLS } from '@jiu-jitsu/domain/ratings';
+
+import { aboutSomeone } from './accounts';
+import { forAnyone, forOwner, forUnblocked } from './example';
+import { GYM, made, PRIVATE_TEXT } from './scene';
+
+const terms = (scene) => ({
+  place: { ...GYM, label: PRIVATE_TEXT },
+  startAt: scene.inDays(2),
+  price: 0,
+  currency: 'BRL',
+});
+const invite = (scene) => ({ ...terms(scene), toId: scene.partner.id, durationMin: 60, note: PRIVATE_TEXT });
+const challenge = (scene) => ({
+  ...terms(scene),
+  opponentId: scene.partner.id,
+  rules: { timeLimitMin: 5, attire: 'gi', format: 'points' },
+});
+const INPUTS = { '/invites': invite, '/challenges': challenge };
+
+const sent = (scene, path) => scene.create(path, INPUTS[path](scene));
+const kept = (path) => async (scene) => ({ params: { id: await scene.once(path, () => sent(scene, path)) } });
+const asSender = (path) => async (scene) => ({ params: { id: await sent(scene, path) } });
+const asReceiver = (path) => async (scene) => ({ params: { id: await sent(scene, path) }, by: scene.partner });
+
+/** Accepted, then moved to two hours ago. */
+async function held(scene, path) {
+  const id = await sent(scene, path);
+  await made(scene.partner.post(`${path}/${id}/accept`));
+  const startAt = new Date(scene.now().getTime() - 2 * HOUR_MS);
+  await scene.db.updateTable('meetups').set({ startAt }).where('id', '=', id).execute();
+  return id;
+}
+
+const SCORES = Object.fromEntries(SKILLS.map((skill) => [skill, 7]));
+
+async function afterTraining(scene) {
+  await scene.once('training', () => held(scene, '/invites'));
+  return {};
+}
+
+const answers = (path) => ({
+  [`POST ${path}`]: forUnblocked((scene) => ({ body: INPUTS[path](scene) })),
+  [`GET ${path}/{id}`]: forOwner(kept(path)),
+  [`POST ${path}/{id}/accept`]: forOwner(asReceiver(path)),
+  [`POST ${path}/{id}/decline`]: forOwner(asReceiver(path)),
+  [`POST ${path}/{id}/cancel`]: forOwner(asSender(path)),
+});
+
+export const MEETUP_EXAMPLES = {
+  'GET /inbox': forAnyone(async (scene) => {
+    await kept('/invites')(scene);
+    return { query: { tab: 'outgoing' } };
+  }),
+  'GET /inbox/awaiting': forAnyone(),
+  'GET /users/{id}/eligibility': forUnblocked(aboutSomeone),
+  ...answers('/invites'),
+  ...answers('/challenges'),
+  'POST /invites/{id}/reschedule': forOwner(async (scene) => ({
+    ...(await asReceiver('/invites')(scene)),
+    body: { startAt: scene.inDays(3) },
+  })),
+  'PUT /challenges/{id}/result': forOwner(async (scene) => ({
+    params: { id: await held(scene, '/challenges') },
+    body: { winnerId: scene.owner.id, method: 'points' },
+  })),
+  'GET /suggested-sessions': forAnyone(afterTraining),
+  'GET /ratings/open': forAnyone(afterTraining),
+  'POST /ratings': forOwner(async (scene) => ({
+    body: { sourceType: 'invite', sourceId: await held(scene, '/invites'), scores: SCORES, oss: true },
+  })),
+};
