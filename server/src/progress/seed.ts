@@ -44,34 +44,39 @@ async function seedFromMeetups({ db, now }: World): Promise<void> {
       and completed_at < ${now}::timestamptz - make_interval(days => ${RATING_DAYS})`.execute(db);
 }
 
-async function seedLogs({ db, now, random, athletes }: World): Promise<void> {
-  const logs = athletes.slice(0, ATHLETES_WITH_LOGS).map(({ id: athleteId, timeZone }, index) => {
+function* madeUpSessions({ now, random, athletes }: World) {
+  for (const [index, { id: athleteId, timeZone }] of athletes.slice(0, ATHLETES_WITH_LOGS).entries()) {
     const today = dateIn(timeZone, now);
     const keenness = index === 0 ? 0.4 : random.fraction() * 0.3;
-    const sessions = [];
     for (let daysAgo = index === 0 ? 700 : random.between(0, 365); daysAgo > 0; daysAgo--) {
       while (random.chance(keenness)) {
-        sessions.push({
+        yield {
           id: random.id(),
           athleteId,
           date: shiftDays(today, -daysAgo),
           durationMin: random.pick([60, 75, 90]),
           type: random.pickSkewed(TYPES),
           notes: random.pick(NOTES),
-        });
+        };
       }
     }
-    return { sessions, totals: { athleteId, ...weekRuns(sessions.map(({ date }) => date)) } };
-  });
-  await bulkInsert(
-    db,
-    'trainingSessions',
-    logs.flatMap(({ sessions }) => sessions),
-  );
+  }
+}
+
+async function seedLogs(world: World): Promise<void> {
+  const { db } = world;
+  await bulkInsert(db, 'trainingSessions', madeUpSessions(world));
+  await sql`
+    insert into training_sessions (id, athlete_id, date, duration_min, type, notes, class_id, class_date)
+    select md5(athlete_id || class_id || date), athlete_id, date, duration_min, 'class', '', class_id, date
+    from attendance join lessons using (class_id, date) where checked_in_at is not null`.execute(db);
+
+  const { rows } = await sql<{ athleteId: string; dates: string[] }>`
+    select athlete_id, array_agg(date::text) as dates from training_sessions group by athlete_id`.execute(db);
   await bulkInsert(
     db,
     'progressTotals',
-    logs.map(({ totals }) => totals),
+    rows.map(({ athleteId, dates }) => ({ athleteId, ...weekRuns(dates) })),
   );
 }
 
