@@ -11,7 +11,7 @@ export type LiveEvent =
 /** The answer to a write that was sent as a frame: what its REST route would have given. */
 export interface ReplyFrame {
   type: 'reply';
-  key: string;
+  key?: string;
   status: number;
   body: unknown;
 }

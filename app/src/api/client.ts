@@ -1,6 +1,6 @@
 import type { ErrorDetail } from '@jiu-jitsu/domain/schemas/common';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { create, isCancel, type AxiosRequestConfig } from 'axios';
 import { Platform } from 'react-native';
 
 import { currentLanguage } from '@/i18n';
@@ -22,29 +22,42 @@ export function setToken(next: string | null): void {
   token = next;
 }
 
+const PROBE_TIMEOUT_MS = 5000;
+const UNREACHABLE: Answer<never> = { error: { status: 0, code: 'unreachable' } };
+
+type Dispatch = (action: UnknownAction) => unknown;
+
+/** Reads a reply, of either transport. One that is not in our format comes from a proxy or a Wi-Fi portal. */
+export function answerOf<Reply>(status: number, body: unknown): Answer<Reply> {
+  if (status === 204) return { data: body as Reply };
+  if (typeof body !== 'object') return UNREACHABLE;
+  if (status < 300) return { data: body as Reply };
+  const detail = (body as { error?: ErrorDetail } | null)?.error;
+  return detail?.code ? { error: { ...detail, status } } : UNREACHABLE;
+}
+
 /** Makes a request and never throws. Its fate tells the store whether the server is reachable. */
-export async function send<Reply>(
-  dispatch: (action: UnknownAction) => unknown,
-  config: AxiosRequestConfig,
-): Promise<Answer<Reply>> {
+export async function send<Reply>(dispatch: Dispatch, config: AxiosRequestConfig): Promise<Answer<Reply>> {
   const sentToken = token;
   const headers = {
     'Accept-Language': currentLanguage(),
     ...(token && { Authorization: `Bearer ${token}` }),
     ...config.headers,
   };
+  let answer: Answer<Reply> = UNREACHABLE;
   try {
-    const { data } = await client.request<Reply>({ ...config, headers });
-    dispatch(reachabilityChanged(true));
-    return { data };
+    const { status, data } = await client.request({ ...config, headers, validateStatus: null });
+    answer = answerOf(status, data);
   } catch (error) {
-    if (isCancel(error)) return { error: { status: 0, code: 'unreachable' } };
-    const response = isAxiosError<{ error?: ErrorDetail } | undefined>(error) ? error.response : undefined;
-    const detail = response?.data?.error;
-    // A reply that is not in our format comes from a proxy or a Wi-Fi portal, not from the server.
-    dispatch(reachabilityChanged(Boolean(detail?.code)));
-    if (!response || !detail?.code) return { error: { status: 0, code: 'unreachable' } };
-    if (response.status === 401 && sentToken === token && !config.headers?.Authorization) dispatch(tokenRejected());
-    return { error: { ...detail, status: response.status } };
+    if (isCancel(error)) return UNREACHABLE;
   }
+  dispatch(reachabilityChanged(answer !== UNREACHABLE));
+  const usedSessionToken = sentToken !== null && sentToken === token && !config.headers?.Authorization;
+  if (answer.error?.status === 401 && usedSessionToken) dispatch(tokenRejected());
+  return answer;
+}
+
+/** Finds out quickly whether the server answers. */
+export async function probe(dispatch: Dispatch): Promise<void> {
+  await send(dispatch, { url: '/health', timeout: PROBE_TIMEOUT_MS });
 }

@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+/** How to fetch a reply again, and the tags that outdate it. */
+export interface Source {
+  read: { url: string; params?: object };
+  tags: string[];
+}
+type Entry<Reply = unknown> = [storedAt: number, reply: Reply, source?: Source | null];
+
 const PREFIX = 'cache/';
 // Android gives AsyncStorage 6 MB in all and 2 MB an entry, and the queue must always find room.
 const TOTAL_CHARACTERS = 1_200_000;
@@ -12,7 +19,7 @@ let total = 0;
 function drop(key: string): Promise<void> {
   total -= entries.has(key) ? key.length + (entries.get(key)?.length ?? 0) : 0;
   entries.delete(key);
-  return AsyncStorage.removeItem(key);
+  return AsyncStorage.removeItem(key).catch(() => {});
 }
 
 function keep(key: string, text: string): void {
@@ -20,7 +27,7 @@ function keep(key: string, text: string): void {
   total += key.length + text.length;
 }
 
-// An entry is `[storedAt, reply]`, so its text sorts by age.
+// An entry starts with its time, so its text sorts by age.
 export async function loadReadCache(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX) && !entries.has(key));
   const stored = keys.length > 0 ? [...(await AsyncStorage.multiGet(keys))] : [];
@@ -29,12 +36,20 @@ export async function loadReadCache(): Promise<void> {
 
 export function cachedReply<Reply>(address: string): Reply | undefined {
   const text = entries.get(PREFIX + address);
-  return text === undefined ? undefined : (JSON.parse(text) as [number, Reply])[1];
+  return text === undefined ? undefined : (JSON.parse(text) as Entry<Reply>)[1];
 }
 
-export function cacheReply(address: string, reply: unknown): void {
+/** The sources of the replies stored by `instant` under any of `tags`, newest first. */
+export function outdatedSources(tags: readonly string[], instant: number): Source[] {
+  return [...entries.values()].reverse().flatMap((text) => {
+    const [storedAt, , source] = JSON.parse(text) as Entry;
+    return source?.tags.some((tag) => tags.includes(tag)) && storedAt <= instant ? [source] : [];
+  });
+}
+
+export function cacheReply(address: string, reply: unknown, source?: Source): void {
   const key = PREFIX + address;
-  const text = JSON.stringify([Date.now(), reply]);
+  const text = JSON.stringify([Date.now(), reply, source]);
   void drop(key);
   if (text.length > ENTRY_CHARACTERS) return;
   keep(key, text);

@@ -1,21 +1,20 @@
 import type { Middleware } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/api/baseApi';
-import { send, tokenRejected } from '@/api/client';
+import { probe, tokenRejected } from '@/api/client';
 import { backoffMs, sleep } from '@/utils/timing';
 
 import type { RootState, Thunk } from '.';
 import { flushOutbox } from './outbox/flush';
+import { oneAtATime } from './oneAtATime';
 import { finishSignOut, leaveSession, storeSession } from './sessionActions';
 
-const PROBE_TIMEOUT_MS = 5000;
-
-const probeUntilOnline = (): Thunk => async (dispatch, getState) => {
+const probeUntilOnline = oneAtATime(async (dispatch, getState) => {
   for (let attempt = 0; !getState().connection.isOnline; attempt++) {
     await sleep(backoffMs(attempt));
-    await send(dispatch, { url: '/health', timeout: PROBE_TIMEOUT_MS });
+    await probe(dispatch);
   }
-};
+});
 
 /** What follows from a change of connection or session, whichever request caused it. */
 export const reactions: Middleware = (store) => (next) => (action) => {
@@ -25,7 +24,7 @@ export const reactions: Middleware = (store) => (next) => (action) => {
   const after = store.getState() as RootState;
 
   if (tokenRejected.match(action)) dispatch(leaveSession());
-  if (after.session !== before.session) void storeSession(after.session);
+  if (after.session !== before.session) storeSession(after.session).catch(() => {});
   if (before.connection.isOnline && !after.connection.isOnline) dispatch(probeUntilOnline());
   if (!before.connection.isOnline && after.connection.isOnline) {
     dispatch(flushOutbox());

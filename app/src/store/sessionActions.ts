@@ -37,7 +37,8 @@ export const restoreSession = (): Thunk => async (dispatch) => {
   const [token, stored] = await Promise.all([
     secureStorage.get(TOKEN_KEY),
     AsyncStorage.getItem(SESSION_KEY),
-    loadReadCache(),
+    // Without its offline copies the app still works.
+    loadReadCache().catch(() => {}),
   ]);
   const session = stored ? (JSON.parse(stored) as Session) : null;
   if (token && session?.accountId) await dispatch(resume(token, session.accountId, session.user));

@@ -1,7 +1,7 @@
 export const messaging = `
 create table messages (
   id text collate "C" primary key,
-  thread_id text collate "C" not null,
+  thread_id text collate "C" not null references meetups on delete cascade,
   position integer not null,
   sender_id text collate "C" not null references athletes on delete cascade,
   body text not null check (body <> ''),

@@ -1,7 +1,73 @@
+import type { Notification } from '@jiu-jitsu/domain/schemas/notifications';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { markRead, useNotificationsInfiniteQuery } from '@/api/notifications';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Row, Stack } from '@/components/Layout';
+import { PagedList, useItems } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/States';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { radii, space } from '@/constants/theme';
+import { useWrite } from '@/hooks/useWrite';
+import { useFormat } from '@/i18n/format';
+import { openLink } from '@/navigation/navigationRef';
+
+import { linkOf, wordsOf } from './subject';
+import { useShownNotifications, useUnreadCount } from './useUnreadCount';
+
+function NotificationRow({ notification }: { notification: Notification }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { actor, isRead, createdAt } = notification;
+  return (
+    <Touchable onPress={() => openLink(linkOf(notification))} style={styles.row}>
+      <Row>
+        <Avatar name={actor.displayName} photoUrl={actor.photoUrl} />
+        <Stack gap="xxs" grows>
+          <Text variant={isRead ? 'body' : 'strong'}>{wordsOf(notification)}</Text>
+          <Text variant="caption">{format.instant(createdAt)}</Text>
+        </Stack>
+        {!isRead && <Badge tone="info" label={t('notifications.new')} />}
+      </Row>
+    </Touchable>
+  );
+}
 
 export function NotificationsScreen() {
-  return <Screen title={useTranslation().t('app.name')}>{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useNotificationsInfiniteQuery();
+  const items = useShownNotifications(useItems(query));
+  const unreadCount = useUnreadCount();
+  const { run } = useWrite(markRead);
+  const [newest] = items;
+
+  return (
+    <Screen title={t('nav.notifications')} width="form" isFixed>
+      <PagedList
+        query={query}
+        items={items}
+        renderRow={(item) => <NotificationRow notification={item} />}
+        header={
+          newest && unreadCount > 0 ? (
+            <Button
+              kind="outline"
+              icon="check"
+              label={t('notifications.markAllRead')}
+              onPress={() => void run({ upTo: newest.position })}
+            />
+          ) : undefined
+        }
+        empty={<EmptyState icon="bell" title={t('notifications.empty')} body={t('notifications.emptyBody')} />}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.xs, borderRadius: radii.md },
+});

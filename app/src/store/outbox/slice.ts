@@ -9,6 +9,8 @@ export interface WriteRequest {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   data?: object;
+  /** The same write as a socket frame, which is tried first. */
+  frame?: { type: string } & Record<string, unknown>;
 }
 
 /** A write as the device stores it. It holds all that sending needs, so any later release can send it. */
@@ -27,6 +29,8 @@ export interface QueuedWrite {
   /** A `sent` write keeps showing until the reads that it outdated are fresh. */
   state: 'waiting' | 'sent' | 'refused';
   failure?: Failure;
+  /** Sent after its screen had stopped waiting, so the screens that it changes may be closed by now. */
+  wasDelayed?: boolean;
 }
 
 export const outboxSlice = createSlice({

@@ -16,6 +16,7 @@ export function saveWrite(write: QueuedWrite): Promise<void> {
   return AsyncStorage.setItem(storageKey(write), JSON.stringify(write));
 }
 
+/** Oldest first: if the app is closed midway, no write is left to hide a later one's effect. */
 export async function removeWrites(writes: QueuedWrite[]): Promise<void> {
-  await Promise.all(writes.map((write) => AsyncStorage.removeItem(storageKey(write))));
+  for (const write of writes) await AsyncStorage.removeItem(storageKey(write));
 }

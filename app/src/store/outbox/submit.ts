@@ -7,7 +7,7 @@ import { forgetReplies } from '@/api/readCache';
 
 import type { Thunk } from '..';
 import type { Write } from './defineWrite';
-import { awaitedWrites, flushOutbox, type Outcome } from './flush';
+import { outcomeOf, type Outcome } from './flush';
 import { writeStored, type QueuedWrite } from './slice';
 import { saveWrite } from './storage';
 
@@ -19,7 +19,7 @@ function nextKey(queued: QueuedWrite[]): string {
   return `${String(lastPosition).padStart(15, '0')}-${nanoid()}`;
 }
 
-async function store(write: QueuedWrite): Promise<void> {
+async function storeNow(write: QueuedWrite): Promise<void> {
   try {
     await saveWrite(write);
   } catch {
@@ -27,6 +27,15 @@ async function store(write: QueuedWrite): Promise<void> {
     await forgetReplies();
     await saveWrite(write);
   }
+}
+
+let lastStore: Promise<unknown> = Promise.resolve();
+
+/** In turns, or a later write could be stored, and so sent, before an earlier one. */
+function store(write: QueuedWrite): Promise<void> {
+  const stored = lastStore.then(() => storeNow(write));
+  lastStore = stored.catch(() => {});
+  return stored;
 }
 
 /** The one path of every write. Online, it resolves with the server's answer; otherwise as `waiting`. */
@@ -69,10 +78,7 @@ export const submitWrite =
       return { state: 'refused', failure: { status: 0, code: 'device_storage_full' } };
     }
 
+    if (getState().session.accountId !== accountId) return { state: 'waiting' };
     dispatch(writeStored(queued));
-    if (!getState().connection.isOnline) return { state: 'waiting' };
-    return new Promise((resolve) => {
-      awaitedWrites.set(key, resolve as (outcome: Outcome<unknown>) => void);
-      void dispatch(flushOutbox());
-    });
+    return dispatch(outcomeOf<Reply>(key));
   };

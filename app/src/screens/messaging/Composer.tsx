@@ -1,0 +1,51 @@
+import { MESSAGE_LENGTH } from '@jiu-jitsu/domain/chat';
+import { checkText } from '@jiu-jitsu/domain/problems';
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { sendMessage } from '@/api/chat';
+import { IconButton } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMe } from '@/hooks/useMe';
+import { useWrite } from '@/hooks/useWrite';
+import { describeFailure, describeProblem } from '@/i18n/describe';
+
+export function Composer({ threadId }: { threadId: string }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { submit } = useWrite(sendMessage);
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const body = text.trim();
+  useLeaveGuard(body !== '');
+
+  async function send(): Promise<void> {
+    const found = checkText(body, MESSAGE_LENGTH);
+    setProblem(found && describeProblem(found));
+    if (found) return;
+    setText('');
+    const outcome = await submit({ id: nanoid(), threadId, senderId: me.id, body, sentAt: new Date().toISOString() });
+    if (outcome.state !== 'refused') return;
+    setProblem(describeFailure(outcome.failure));
+    setText((typedSince) => [body, typedSince].filter(Boolean).join('\n'));
+  }
+
+  return (
+    <TextField
+      label={t('chat.message')}
+      value={text}
+      onChange={setText}
+      problem={problem}
+      multiline
+      style={styles.input}
+      trailing={<IconButton icon="send" label={t('chat.send')} disabled={body === ''} onPress={send} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 48, maxHeight: 140 },
+});

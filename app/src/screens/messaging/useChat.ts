@@ -1,0 +1,38 @@
+import type { Thread } from '@jiu-jitsu/domain/schemas/chat';
+import { useMemo } from 'react';
+
+import { sendMessage, useMessagesInfiniteQuery, useThreadQuery, type OutgoingMessage } from '@/api/chat';
+import { asFailure } from '@/api/failure';
+import { useItems } from '@/components/PagedList';
+import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { useWithQueuedWrites } from '@/hooks/useWrite';
+import { useStoreSelector } from '@/store/hooks';
+import { overlay, type Shown } from '@/store/outbox/defineWrite';
+
+export type ShownMessage = Shown<OutgoingMessage>;
+
+/** A thread and its messages, newest first, with those that are still queued. */
+export function useChat(id: string) {
+  const threadQuery = useThreadQuery(id);
+  const query = useMessagesInfiniteQuery(id);
+  const isBlocked = useIsBlocked();
+  const overlays = useMemo(
+    () => [
+      overlay<ShownMessage[], OutgoingMessage>(sendMessage, (shown, message, isWaiting) =>
+        message.threadId !== id || shown.some((each) => each.id === message.id)
+          ? shown
+          : [{ ...message, isWaiting }, ...shown],
+      ),
+    ],
+    [id],
+  );
+  const messages = useWithQueuedWrites<ShownMessage[]>(useItems(query), overlays);
+  // An invite or challenge written offline has a chat before the server knows of it.
+  const isUnsent = useStoreSelector(({ outbox }) =>
+    outbox.some(({ state, request }) => state !== 'refused' && (request.data as Partial<Thread>)?.id === id),
+  );
+
+  const thread = threadQuery.currentData;
+  const isUnknown = !isUnsent && asFailure(threadQuery.error)?.status === 404;
+  return { thread, query, messages, isUnsent, isGone: isUnknown || isBlocked(thread?.partner?.id ?? '') };
+}

@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+
+import { chatBetween } from '../server/test/support/socket';
+import { serverForTests } from '../server/test/support/testServer';
+import { browserForTests, checkScreen, seeText } from './support/browser';
+
+const server = serverForTests();
+const browser = browserForTests(server);
+
+async function say(page, text) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByRole('article').getByText(text).waitFor();
+}
+
+test('a chat is live, outlasts a stalled socket, and closes at a block', async () => {
+  const { rita, bia, threadId, messages } = await chatBetween(server, server.clock.now());
+  const page = await browser.open(bia, '/notifications');
+  await seeText(page, 'Rita Prado invited you to train.');
+  await checkScreen(page, 'notifications');
+  await rita.post(messages, { body: 'Bring a gi' });
+  await page.getByTestId('toast').getByText('Rita Prado sent you a message.').click();
+  await seeText(page, 'Bring a gi');
+  expect(page.url()).toContain(threadId);
+  await say(page, 'Will do');
+
+  await page.context().setOffline(true);
+  await say(page, 'On my way');
+  await say(page, 'Nearly there');
+  await page.getByTestId('offline-banner').waitFor();
+  await checkScreen(page, 'chat');
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await rita.get(messages)).body.items.map(({ body }) => body))
+    .toEqual(['Nearly there', 'On my way', 'Will do', 'Bring a gi']);
+  await rita.post(messages, { body: 'See you' });
+  await seeText(page, 'See you');
+  await expect.poll(() => page.getByRole('article').count()).toBe(5);
+
+  await rita.put(`/blocks/${bia.id}`);
+  await seeText(page, 'Not available');
+  expect(await page.getByRole('article').count()).toBe(0);
+});
