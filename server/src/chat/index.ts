@@ -53,18 +53,6 @@ export const chat: Feature = {
     ),
   ],
 
-  // Also the chats of finished meetups close, and no other event tells of those.
-  async onBlocked(context, blockerId, blockedId) {
-    const shared = await context.db
-      .selectFrom('meetups')
-      .select('id')
-      .where('fromId', 'in', [blockerId, blockedId])
-      .where('toId', 'in', [blockerId, blockedId])
-      .limit(1)
-      .executeTakeFirst();
-    if (shared) await publish(context, [blockerId, blockedId], { type: 'resync' });
-  },
-
   // Their messages go by cascade; the devices of those who read them are told to read again.
   async onAthleteDeleting(context, { id }) {
     const readers = await context.db
