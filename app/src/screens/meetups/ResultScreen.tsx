@@ -11,7 +11,7 @@ import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/Layout';
 import { FailureNotice, Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { Loaded } from '@/components/States';
+import { ErrorState, Loaded } from '@/components/States';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useWrite } from '@/hooks/useWrite';
@@ -21,7 +21,7 @@ import { Claims } from './Claims';
 import { OtherParty } from './MeetupParts';
 import { resultsOf } from './meetupState';
 import { methodName } from './methodName';
-import { useMeetup } from './useMeetup';
+import { NOT_AVAILABLE, useMeetup } from './useMeetup';
 
 const checkChosen = (value: string | null) => (value ? undefined : { code: 'unknown_choice' });
 
@@ -49,7 +49,16 @@ function ResultForm({ challenge, onDone }: { challenge: Challenge; onDone(): voi
   }
 
   return (
-    <>
+    <Screen
+      title={t('result.title')}
+      width="form"
+      footer={
+        <>
+          <FailureNotice failure={refusal ? { status: 409, code: refusal } : form.failure} />
+          <Button label={t('result.submit')} disabled={Boolean(refusal)} isBusy={isBusy} onPress={send} />
+        </>
+      }
+    >
       <OtherParty meetup={challenge} />
       <Claims challenge={challenge} />
       <Card>
@@ -70,20 +79,20 @@ function ResultForm({ challenge, onDone }: { challenge: Challenge; onDone(): voi
         <TextField label={t('meetup.note')} multiline {...form.field('note')} />
         <Notice text={t('result.howItCounts')} />
       </Card>
-      <FailureNotice failure={refusal ? { status: 409, code: refusal } : form.failure} />
-      <Button label={t('result.submit')} disabled={Boolean(refusal)} isBusy={isBusy} onPress={send} />
-    </>
+    </Screen>
   );
 }
 
 export function ResultScreen({ route: { params }, navigation }: ScreenProps<'ChallengeResult'>) {
   const { t } = useTranslation();
-  const showChallenge = () => navigation.popTo('Challenge', { id: params.id });
+  const query = useMeetup({ kind: 'challenge', id: params.id });
+  const meetup = query.currentData;
+  if (meetup?.kind === 'challenge') {
+    return <ResultForm challenge={meetup} onDone={() => navigation.popTo('Challenge', { id: params.id })} />;
+  }
   return (
     <Screen title={t('result.title')} width="form">
-      <Loaded query={useMeetup({ kind: 'challenge', id: params.id })}>
-        {(meetup) => meetup.kind === 'challenge' && <ResultForm challenge={meetup} onDone={showChallenge} />}
-      </Loaded>
+      <Loaded query={query}>{() => <ErrorState error={NOT_AVAILABLE} onRetry={query.refetch} />}</Loaded>
     </Screen>
   );
 }

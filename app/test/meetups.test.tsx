@@ -1,0 +1,38 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { createAthlete, openApp } from './support/app';
+
+test('the editor explains a belt reason in words, and offers an invite instead', async () => {
+  const [rita, rui] = await Promise.all([createAthlete(), createAthlete({ displayName: 'Rui', belt: 'black' })]);
+  await openApp(rita, 'ChallengeEditor', { id: rui.id });
+
+  expect(await screen.findByTestId('challenge-reason')).toHaveTextContent(
+    'As a white belt you can challenge white, blue and purple belts. Rui is a black belt.',
+  );
+  expect(screen.getByTestId('challenge-send')).toBeDisabled();
+  expect(screen.getByTestId('rung-white')).toHaveTextContent(/In range.*You/);
+  expect(screen.getByTestId('rung-black')).toHaveTextContent(/Out of range.*Rui/);
+  expect(within(screen.getByTestId('unlocking-belt')).getByText('Blue belt')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Invite to train' }));
+  expect(await screen.findByTestId('invite-send')).toBeEnabled();
+});
+
+test('a challenge is accepted from the inbox', async () => {
+  const [rita, rui] = await Promise.all([createAthlete(), createAthlete({ displayName: 'Rui' })]);
+  const { data } = await rui.api.post('/challenges', {
+    opponentId: rita.id,
+    rules: { timeLimitMin: 6, attire: 'no_gi', format: 'submission_only' },
+    place: { lat: -23.55, lng: -46.63, label: 'Ibirapuera mats' },
+    startAt: new Date(Date.now() + 86_400_000).toISOString(),
+    price: 0,
+    currency: 'BRL',
+  });
+  await openApp(rita, 'Inbox');
+
+  expect(await screen.findByText('6 min · No-gi · Submission only')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Accept' }));
+  await waitFor(async () => expect((await rui.api.get(`/challenges/${data.id}`)).data.status).toBe('accepted'));
+  fireEvent.press(screen.getByRole('tab', { name: 'Upcoming' }));
+  expect(await screen.findByText('Accepted')).toBeOnTheScreen();
+});
