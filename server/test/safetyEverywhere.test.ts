@@ -17,6 +17,7 @@ const { openAcademy, addClass } = academyHelpers(server);
 const START = '2027-01-06T18:00:00Z';
 const TODAY = '2027-01-06';
 const SKILLS = ['technique', 'guard', 'sweeps', 'takedowns', 'submissions', 'passing', 'escapes', 'conditioning'];
+const messagesOf = (id) => `/threads/${id}/messages`;
 
 /** Makes a write as the app does, with a key, so that its reply is stored too. */
 async function write(athlete, method, path, body?) {
@@ -55,6 +56,8 @@ async function shareEverything(displayName, secret) {
   const pending = await challenge(other, one, 72);
   for (const { id } of [trained, upcoming]) await write(other, 'post', `/invites/${id}/accept`);
   for (const { id } of fights) await write(other, 'post', `/challenges/${id}/accept`);
+  await write(one, 'post', messagesOf(upcoming.id), { body: secret });
+  await write(other, 'post', messagesOf(upcoming.id), { body: 'See you there' });
 
   server.clock.advance(4 * HOUR_MS);
   await server.sweep();
@@ -86,7 +89,7 @@ async function shareEverything(displayName, secret) {
     await write(student, 'post', `${lesson}/check-in`, { date: TODAY, location: GYM });
   }
   await write(gym.owner, 'post', `${gym.path}/fees`, { memberIds: [one.id], amount: 200, currency: 'BRL', dueDay: 5 });
-  return { one, other, gym, pending, photoIds: [portrait.id, gymPhoto.id] };
+  return { one, other, gym, upcoming, pending, photoIds: [portrait.id, gymPhoto.id] };
 }
 
 /** The tables in which any row holds `text`, in any column and any case. */
@@ -105,7 +108,7 @@ async function tablesHolding(text) {
 }
 
 test('a block hides the pair from each other on every route that shows people', async () => {
-  const { one: bia, other: rui, gym, pending } = await shareEverything('Bia Matos', 'Oss');
+  const { one: bia, other: rui, gym, upcoming, pending } = await shareEverything('Bia Matos', 'Oss');
   const lists = [
     '/search?q=matos',
     `/search?region=${CITIES.saoPaulo}`,
@@ -134,8 +137,13 @@ test('a block hides the pair from each other on every route that shows people', 
     expect(await listsShowing(viewer, person)).toEqual([]);
     const nobody = await viewer.get('/users/nobody');
     const pages = ['', '/eligibility', '/skills', '/activity', '/promotions', '/fights', '/academies'];
-    const paths = [...pages.map((page) => `/users/${person.id}${page}`), `/challenges/${pending.id}`];
+    const paths = [
+      ...pages.map((page) => `/users/${person.id}${page}`),
+      `/challenges/${pending.id}`,
+      messagesOf(upcoming.id),
+    ];
     for (const path of paths) expect(await viewer.get(path), path).toEqual(nobody);
+    expect(await viewer.post(messagesOf(upcoming.id), { body: 'Hello?' })).toEqual(nobody);
     expect((await viewer.get('/me')).body).toMatchObject({ wins: 1, losses: 1 });
   }
 
