@@ -42,6 +42,10 @@ test('acceptance check 1: a new user signs in by code and onboards, then sees a 
   await seeText(page, '<b>Rita</b> Prado');
   await seeText(page, 'White belt');
   await seeText(page, '72.5 kg');
+  await seeText(page, /^0 fights$/);
+  const heatmap = page.getByRole('img', { name: '0 sessions in the last 52 weeks', exact: true });
+  await heatmap.getByTestId('heat-0').first().waitFor();
+  expect(await heatmap.getByTestId(/heat-[123]/).count()).toBe(0);
   expect(new URL(page.url()).pathname).toBe('/profile');
   await checkScreen(page, 'profile-new');
 });

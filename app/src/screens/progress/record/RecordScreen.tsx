@@ -15,6 +15,7 @@ import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
 import type { Shown } from '@/store/outbox/defineWrite';
 
+import { methodName } from '../../meetups/methodName';
 import { AthleteGate } from '../AthleteGate';
 import { EntryCard } from '../EntryCard';
 import { Tally } from '../Figures';
@@ -30,7 +31,7 @@ function FightCard({ fight, isOwn }: { fight: Shown<ShownFight>; isOwn: boolean 
   const { id, challengeId, opponentId, result, date, event } = fight;
   const isNamed = !challengeId || (opponentId && !isBlocked(opponentId));
   const unnamed = t(fight.isOpponentUnder18 ? 'profile.under18' : 'record.deletedAthlete');
-  const method = fight.method;
+  const method = challengeId ? methodName(fight.method) : fight.method;
 
   return (
     <EntryCard

@@ -1,0 +1,113 @@
+import { expect, test } from 'vitest';
+
+import { bodyOf, logSession, meetupsOn, rate } from '../server/test/support/progress';
+import { serverForTests } from '../server/test/support/testServer';
+import { browserForTests, checkScreen, seeText } from './support/browser';
+
+const server = serverForTests();
+const browser = browserForTests(server);
+const { trained, beat } = meetupsOn(server);
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const seeFigure = (page, name) => page.getByRole('group', { name, exact: true }).waitFor();
+
+async function withThreeWeeks() {
+  const rita = await server.athlete();
+  for (const date of ['2026-12-16', '2026-12-23', '2026-12-30']) await bodyOf(logSession(rita, date));
+  return rita;
+}
+
+test('acceptance check 9: three weeks in a row make a streak of 3, and a session this week makes it 4', async () => {
+  const page = await browser.open(await withThreeWeeks(), '/training');
+  await seeFigure(page, 'Current streak: 3 weeks');
+  await press(page, 'Log a session');
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-07');
+  await press(page, 'Save');
+  await seeText(page, 'Choose today or an earlier date.');
+  await checkScreen(page, 'session-form');
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-05');
+  await press(page, 'Save');
+  await seeFigure(page, 'Current streak: 4 weeks');
+  await checkScreen(page, 'training-log');
+});
+
+test('acceptance check 12: a session logged offline appears at once, and syncs on reconnecting', async () => {
+  const rita = await withThreeWeeks();
+  const page = await browser.open(rita, '/record');
+  await seeText(page, 'No fights yet');
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/activity')));
+  await page.context().setOffline(true);
+  await press(page, 'Menu');
+  await press(page, 'Training log');
+  await press(page, 'Log a session');
+  await page.getByLabel('Notes').fill('Basement mat, no signal');
+  await press(page, 'Save');
+  const row = page.getByTestId('session').filter({ hasText: 'Basement mat, no signal' });
+  await row.getByText('Waiting to send').waitFor();
+  await seeFigure(page, 'Current streak: 4 weeks');
+  await seeText(page, '4 sessions in the last 52 weeks');
+
+  await page.context().setOffline(false);
+  await row.getByText('Waiting to send').waitFor({ state: 'detached' });
+  expect((await bodyOf(rita.get('/training-sessions'))).items).toHaveLength(4);
+  await seeText(page, '4 sessions in the last 52 weeks');
+  expect(await row.count()).toBe(1);
+});
+
+test('acceptance check 8: a third rating puts the mean of the three on the radar', async () => {
+  const [rita, rui] = [await server.athlete(), await server.athlete({ displayName: 'Rui Vale' })];
+  for (const guard of [4, 8]) await bodyOf(rate(rui, await trained(rita, rui), { guard }));
+  await trained(rita, rui);
+  const page = await browser.open(rui, `/athletes/${rita.id}`);
+  await page.getByRole('img', { name: /Guard not enough ratings/ }).waitFor();
+
+  await press(page, 'Rate');
+  const guard = page.getByRole('slider', { name: 'Guard' });
+  await guard.click({ position: { x: (await guard.boundingBox()).width - 10, y: 20 } });
+  await guard.press('ArrowLeft');
+  await page.getByRole('switch', { name: 'Give Oss' }).click();
+  await checkScreen(page, 'rate');
+  await press(page, 'Send rating');
+  await page.getByRole('img', { name: /Guard 7,/ }).waitFor();
+  await seeFigure(page, 'Oss: 1');
+  expect(await page.getByRole('button', { name: 'Rate', exact: true }).count()).toBe(0);
+
+  await press(page, 'Open Card 360');
+  await press(page, 'Compare with another athlete');
+  await page.getByTestId('picker-name').fill('rui');
+  await page.getByTestId('picker-result').filter({ hasText: 'Rui Vale' }).click();
+  await page.getByRole('img', { name: /Guard 7,.*Rui Vale: Technique not enough/ }).waitFor();
+  await checkScreen(page, 'card-360');
+});
+
+test('a win shows in the record and the ranking; fights and promotions are added and changed', async () => {
+  const [rita, rui] = [await server.athlete({ belt: 'blue' }), await server.athlete({ displayName: 'Rui Vale' })];
+  await beat(rita, rui);
+  const page = await browser.open(rita, '/record');
+  await press(page, 'Log a fight');
+  await page.getByLabel('Opponent').fill('Ana Luz');
+  await page.getByLabel('Method').fill('Armbar');
+  await checkScreen(page, 'fight-form');
+  await press(page, 'Save');
+  const logged = page.getByTestId('fight').filter({ hasText: 'Ana Luz' });
+  await logged.waitFor();
+  await seeText(page, 'Rui Vale');
+  await checkScreen(page, 'record');
+  await logged.click();
+  await press(page, 'Delete fight');
+  await page.getByTestId('confirm').click();
+  await expect.poll(async () => (await rita.get(`/users/${rita.id}/fights`)).body.items).toHaveLength(1);
+
+  await page.waitForURL('/record');
+  await page.goto('/ranking');
+  await page.getByRole('radio', { name: 'Wins' }).click();
+  await seeText(page, 'Your position: 1');
+  await checkScreen(page, 'ranking');
+
+  await page.goto(`/athletes/${rita.id}/journey`);
+  await press(page, 'Add an earlier promotion');
+  await page.getByLabel('Date', { exact: true }).fill('2024-11-01');
+  await checkScreen(page, 'promotion-form');
+  await press(page, 'Save');
+  await seeText(page, '2 years · 2 months');
+  await checkScreen(page, 'belt-journey');
+});
