@@ -159,6 +159,7 @@ test('rankings put the earlier of a tie first, and leave out the blocked, the su
   const [early, late, loser] = await athletes(3, { region: CITIES.munich });
   const minor = await server.athlete({ region: CITIES.munich, birthDate: '2011-01-01' });
   const [first, second] = [await beat(early, loser), await beat(late, loser)];
+  server.clock.advance(1000);
   await giveWin(minor.id);
   for (const source of [second, first]) {
     await bodyOf(rate(loser, source, { oss: true }));
