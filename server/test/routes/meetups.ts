@@ -40,6 +40,13 @@ async function afterTraining(scene) {
   return {};
 }
 
+const thread = (scene) =>
+  scene.once('thread', async () => {
+    const id = await sent(scene, '/invites');
+    await made(scene.partner.post(`/threads/${id}/messages`, { body: PRIVATE_TEXT }));
+    return { params: { id } };
+  });
+
 const answers = (path) => ({
   [`POST ${path}`]: forUnblocked((scene) => ({ body: INPUTS[path](scene) })),
   [`GET ${path}/{id}`]: forOwner(kept(path)),
@@ -70,4 +77,7 @@ export const MEETUP_EXAMPLES = {
   'POST /ratings': forOwner(async (scene) => ({
     body: { sourceType: 'invite', sourceId: await held(scene, '/invites'), scores: SCORES, oss: true },
   })),
+  'GET /threads/{id}': forOwner(thread),
+  'GET /threads/{id}/messages': forOwner(thread),
+  'POST /threads/{id}/messages': forOwner(async (scene) => ({ ...(await thread(scene)), body: { body: 'Oss!' } })),
 };
