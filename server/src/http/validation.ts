@@ -54,6 +54,7 @@ function problemOf({ keyword, schema, data }: ErrorObject): Problem | undefined 
 
 function findUnstorable(value: unknown, path: string): string | undefined {
   if (typeof value === 'string') return UNSTORABLE.test(value) ? path : undefined;
+  if (typeof value === 'number') return Number.isFinite(value) ? undefined : path;
   if (typeof value !== 'object' || value === null) return undefined;
   for (const [key, inner] of Object.entries(value)) {
     const found = findUnstorable(inner, path ? `${path}.${key}` : key);
@@ -72,7 +73,7 @@ export function compileCheck(schema: object, source: 'body' | 'address' = 'body'
       throw invalidInput({ [path.join('.') || source]: problemOf(failure) });
     }
     const unstorable = findUnstorable(value, '');
-    if (unstorable) throw invalidInput({ [unstorable]: { code: 'invalid_characters' } });
+    if (unstorable !== undefined) throw invalidInput({ [unstorable]: { code: 'invalid_characters' } });
   };
 }
 
