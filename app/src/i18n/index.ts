@@ -7,7 +7,7 @@ import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
 import { loadTranslations } from './loadTranslations';
-import type { en } from './locales/en';
+import type en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

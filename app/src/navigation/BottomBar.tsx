@@ -52,13 +52,13 @@ export function BottomBar({ current }: { current: string | undefined }) {
           >
             <View style={[styles.icon, isCurrent && styles.current]}>
               <Icon name={section.icon} color={color} />
-              <View style={styles.count}>
-                <SectionCount count={count} />
-              </View>
             </View>
             <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, { color }]}>
               {name}
             </Text>
+            <View style={styles.count}>
+              <SectionCount count={count} />
+            </View>
           </Touchable>
         );
       })}
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
   icon: { paddingHorizontal: space.md, paddingVertical: space.xxs, borderRadius: radii.pill },
   current: { backgroundColor: tones.brand.tint },
-  count: { position: 'absolute', top: -2, end: 2 },
+  count: { position: 'absolute', top: 4, start: '56%' },
   name: { fontFamily: fonts.strong, fontSize: 11, lineHeight: 16 },
 });

@@ -18,7 +18,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
       },
     },
   });
-  await app.register(staticFiles, { root: builtFile('web'), serve: false, preCompressed: true, suppressWarning: true });
+  await app.register(staticFiles, { root: builtFile('web'), serve: false, preCompressed: true });
 
   app.setNotFoundHandler(() => Promise.reject(notFound()));
   app.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, (request, reply) => {
