@@ -203,3 +203,22 @@ test('the editor agrees with the table on all 25 pairings', async () => {
     await page.close();
   }
 });
+
+test('an invite written offline arrives once, after a lost reply and a restart', async () => {
+  const [rui, bia] = await pair();
+  const page = await browser.open(rui, `/athletes/${bia.id}/invite`);
+  await fillTerms(page);
+  await page.context().setOffline(true);
+  await page.getByTestId('invite-send').click();
+  await seeText(page, 'Waiting to send');
+  expect(await outgoing(rui)).toEqual([]);
+
+  await page.route('**/api/v1/invites', (route) => route.fetch().then(() => route.abort()));
+  await page.context().setOffline(false);
+  await expect.poll(() => outgoing(rui)).toHaveLength(1);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await page.goto('/unsent');
+  await seeText(page, 'Everything is sent');
+  expect(await outgoing(rui)).toHaveLength(1);
+});
