@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
@@ -13,4 +13,6 @@ export async function buildServer(): Promise<void> {
     target: 'node20',
     external: Object.keys(dependencies),
   });
+  // The server expects this folder, also where its tests skip the web build.
+  mkdirSync('dist/web', { recursive: true });
 }
