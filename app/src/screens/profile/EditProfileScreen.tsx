@@ -2,9 +2,8 @@ import type { OwnProfile } from '@jiu-jitsu/domain/schemas/athletes';
 import { useTranslation } from 'react-i18next';
 
 import { changeProfile } from '@/api/athletes';
-import { Button } from '@/components/Button';
+import { FormFooter } from '@/components/form/FormFooter';
 import { Card } from '@/components/Layout';
-import { FailureNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -66,12 +65,7 @@ export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>) {
     <Screen
       title={t('profile.edit')}
       width="form"
-      footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Button label={t('common.save')} isBusy={isBusy} disabled={upload.progress !== null} onPress={save} />
-        </>
-      }
+      footer={<FormFooter failure={form.failure} isBusy={isBusy} disabled={upload.progress !== null} onPress={save} />}
     >
       <Card>
         <IdentityFields form={form} upload={upload} />

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useAthleteQuery } from '@/api/athletes';
 import { reportPerson } from '@/api/safety';
 import { AthleteRow } from '@/components/AthleteRow';
-import { Button } from '@/components/Button';
+import { FormFooter } from '@/components/form/FormFooter';
 import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
-import { FailureNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toasts';
 import { useForm } from '@/hooks/useForm';
@@ -46,10 +46,7 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
       title={t('safety.reportTitle')}
       width="form"
       footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Button icon="send" label={t('safety.sendReport')} isBusy={isBusy} onPress={send} />
-        </>
+        <FormFooter failure={form.failure} icon="send" label={t('safety.sendReport')} isBusy={isBusy} onPress={send} />
       }
     >
       {athlete && <AthleteRow athlete={athlete} />}
