@@ -280,6 +280,22 @@ describe('places', () => {
     expect(await items(viewer, '/places', { q: '%%' })).toEqual([]);
   });
 
+  test('search folds academies’ names as it does athletes’, follows a rename, and puts the followed first', async () => {
+    const viewer = await at(50, 20);
+    const near = await academy(viewer, 'Łódź Jiu-Jitsu', { lat: 51, lng: 19 });
+    const far = await academy(viewer, 'Борьба O’Dea Jiu Jitsu Łódź', { lat: 10, lng: 10 });
+    const found = async (q) => idsOf((await items(viewer, '/places', { q })).filter(({ kind }) => kind === 'academy'));
+    expect(await found('lodz jitsu')).toEqual([near.id, far.id]);
+    expect(await found('jiujitsu lod')).toEqual([near.id]);
+    expect(await found("borba o'dea")).toEqual([far.id]);
+    expect(await found('lodz:* | !(a) & \\ ŉ ъ')).toEqual([]);
+
+    await viewer.put(`/academies/${far.id}/follow`);
+    expect(await found('lodz')).toEqual([far.id, near.id]);
+    await viewer.patch(`/academies/${far.id}`, { name: '東京柔術' });
+    expect([await found('lodz'), await found('柔術')]).toEqual([[near.id], [far.id]]);
+  });
+
   test('followed academies narrow to those that a partner follows too', async () => {
     const [viewer, partner] = [await server.athlete(), await server.athlete()];
     const gyms = [await academy(viewer, 'Alfa', { lat: 1, lng: 1 }), await academy(viewer, 'Beta', { lat: 1, lng: 1 })];

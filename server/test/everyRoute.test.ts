@@ -1,13 +1,17 @@
 import { MINUTE_MS } from '@jiu-jitsu/domain/calendar';
+import { LIMITS } from '@jiu-jitsu/domain/limits';
+import { CLOSE_CODES } from '@jiu-jitsu/domain/realtime';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { notFound } from '../src/http/errors';
 import { Random } from '../src/seed/random';
 import { EXAMPLES } from './routes';
 import { operationsOf, pathOf } from './routes/example';
-import { malformations, toJson } from './routes/malformed';
+import { malformations, spoilers, toJson } from './routes/malformed';
 import { createScene, made, newcomer, PERSON, PRIVATE_TEXT } from './routes/scene';
-import { apiClient, serverForTests } from './support/testServer';
+import { apiClient } from './support/apiClient';
+import { chatBetween, openSocket } from './support/socket';
+import { serverForTests } from './support/testServer';
 
 // The OpenAPI document calls a cursor a string. This learns what each route expects inside it.
 const cursors = vi.hoisted(() => ({ lastSchema: undefined }));
@@ -116,5 +120,40 @@ describe.each(Object.entries(EXAMPLES))('%s', (route, { audience, make }) => {
       valid = await make(scene);
     }
     expect(failures).toEqual([]);
+  });
+});
+
+describe('the socket', () => {
+  test('answers a malformed frame with a refusal, or closes with the code for one', async () => {
+    const { rita, threadId } = await chatBetween(server, server.clock.now());
+    const text = { type: 'string' };
+    const schema = { type: 'object', properties: { type: text, key: text, threadId: text, id: text, body: text } };
+    const valid = { type: 'message:send', threadId, body: 'Oss' };
+    const frames = spoilers(schema, new Random(10)).map(({ spoil }) => toJson(spoil(valid)));
+
+    const failures = [];
+    for (const frame of [...frames, '', '{"type":', '[]', '{"type":"constructor"}']) {
+      const socket = await openSocket(server.url, rita);
+      const { status, closed } = await socket.answerTo(frame);
+      if (!(status < 500) && closed !== CLOSE_CODES.badFrame)
+        failures.push(`${frame.slice(0, 80)}: ${status ?? closed}`);
+      await socket.close();
+    }
+    expect(failures).toEqual([]);
+  });
+
+  test('closes on an oversize frame, and on anything but an athlete’s token first', async () => {
+    const signedIn = await openSocket(server.url, await newcomer(host));
+    expect(await signedIn.answerTo('x'.repeat(LIMITS.jsonBytes + 1))).toEqual({ closed: 1009 });
+
+    const notOnboarded = await newcomer(host, null);
+    const firstFrames = [
+      { type: 'ping' },
+      ...[undefined, 'unknown', notOnboarded.token].map((token) => ({ type: 'auth', token })),
+    ];
+    for (const frame of firstFrames) {
+      const socket = await openSocket(server.url, null);
+      expect(await socket.answerTo(JSON.stringify(frame))).toEqual({ closed: CLOSE_CODES.signedOut });
+    }
   });
 });

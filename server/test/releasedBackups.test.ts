@@ -30,9 +30,14 @@ test.each(backups)('%s restores, and its people find what they had', async (name
   const env = clusterUrl ? { DATABASE_URL: await createDatabase(clusterUrl) } : { DATA_DIR: scratchFolder() };
   expect(await runCommand(['restore', file], env)).toMatchObject({ code: 0 });
 
-  const first = await (await startServerProcess(env)).signIn('athlete1@example.com');
+  const server = await startServerProcess(env);
+  const first = await server.signIn('athlete1@example.com');
   const { display_name: displayName, belt } = rowsOf(file, 'athletes').find(({ id }) => id === first.id);
-  expect((await first.get('/me')).body).toMatchObject({ displayName, belt });
+  const { body: profile } = await first.get('/me');
+  expect(profile).toMatchObject({ displayName, belt });
+
+  const photo = await fetch(new URL(profile.photoUrl, server.url));
+  expect(`\\x${Buffer.from(await photo.arrayBuffer()).toString('hex')}`).toBe(rowsOf(file, 'photos')[0].large);
 
   const session = rowsOf(file, 'training_sessions').find((row) => row.athlete_id === first.id);
   expect((await first.get(`/training-sessions/${session.id}`)).body).toMatchObject({

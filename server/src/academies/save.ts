@@ -9,6 +9,7 @@ import type { RequestContext } from '../http/route';
 import { claimPhoto, deletePhotos } from '../photos/store';
 import { findCity } from '../regions/gazetteer';
 import { releaseClassesOfFormerInstructors } from './classes';
+import { nameWordsOf } from './nameWords';
 import { photoIdsOf } from './present';
 import type { AcademyRow } from './tables';
 
@@ -18,6 +19,7 @@ function columnsOf({ name, description = '', location, region }: AcademyInput) {
   if (!city) throw invalidInput({ region: { code: 'not_a_city' } });
   return {
     name: tidyLine(name),
+    nameWords: nameWordsOf(name),
     description: description.trim(),
     ...location,
     cityId: city.id,

@@ -3,6 +3,7 @@ import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import { findCity } from '../regions/gazetteer';
 import type { World } from '../seed/world';
+import { nameWordsOf } from './nameWords';
 import { madeUpClasses, seedAttendance, seedFees } from './seedHistory';
 import type { AcademyRow } from './tables';
 
@@ -26,13 +27,15 @@ const idsOf = (athletes: AthleteRow[]) => athletes.map(({ id }) => id);
 function madeUpTeam({ random }: World, owner: AthleteRow, followers: AthleteRow[]): Team {
   const city = findCity(owner.cityId);
   if (!city) throw new Error(`Unknown city ${owner.cityId}`);
+  const name = `${random.pick(EMBLEMS)} ${random.pick(KINDS)} ${city.name}`;
   const near = (degrees: number) => degrees + (random.fraction() - random.fraction()) * 0.05;
   const teachers = followers.filter((each) => each !== owner && (each.belt === 'black' || each.isInstructor));
   return {
     academy: {
       id: random.id(),
       ownerId: owner.id,
-      name: `${random.pick(EMBLEMS)} ${random.pick(KINDS)} ${city.name}`,
+      name,
+      nameWords: nameWordsOf(name),
       description: DESCRIPTION,
       lat: near(city.location.lat),
       lng: near(city.location.lng),

@@ -5,6 +5,8 @@ export interface AcademyRow {
   id: string;
   ownerId: string;
   name: string;
+  /** See `nameWordsOf`. */
+  nameWords: string;
   description: string;
   lat: number;
   lng: number;

@@ -2,8 +2,9 @@ import type { Language } from '@jiu-jitsu/domain/languages';
 import { LIMITS } from '@jiu-jitsu/domain/limits';
 import type { PlaceMatch } from '@jiu-jitsu/domain/schemas/discovery';
 import { tidyLine } from '@jiu-jitsu/domain/text';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 
+import { isNamedLike } from '../academies/nameWords';
 import type { AcademyRow } from '../academies/tables';
 import { requireVisibleAthlete } from '../athletes/lookup';
 import type { Db } from '../db/database';
@@ -36,23 +37,29 @@ export async function followedAcademies(context: RequestContext, partnerId?: str
   return rows.map((row) => presentAcademy(row, context.language));
 }
 
-const folded = (text: RawBuilder<string>) =>
-  sql`lower(regexp_replace(normalize(${text}, nfkd), '[\u0300-\u036f]', '', 'g'))`;
+/** The followed first, then the nearest. */
+async function suggestAcademies(context: RequestContext, typed: string) {
+  const isNamed = isNamedLike(typed);
+  if (!isNamed) return [];
+  const { lat, lng } = await ownPosition(context);
+  const nearest = academyPlaces(context.db)
+    .where(isNamed)
+    .orderBy(sql`point(lng, lat) <-> point(${lng}, ${lat})`)
+    .limit(ACADEMIES_SUGGESTED);
+  const [followed, all] = await Promise.all([
+    nearest.where(followedBy(context.viewer.id)).execute(),
+    nearest.execute(),
+  ]);
+  const others = all.filter(({ id }) => !followed.some((academy) => academy.id === id));
+  return [...followed, ...others].slice(0, ACADEMIES_SUGGESTED);
+}
 
-/** Academies with every typed word in their name, the followed and then the nearest first; then regions. */
+/** The academies that match typed text, then the regions. */
 export async function searchPlaces(context: RequestContext, typed: string): Promise<PlaceMatch[]> {
-  const { db, viewer, language } = context;
+  const { language } = context;
   const text = tidyLine(typed);
   if (text.length < LIMITS.searchText.min) return [];
-  const { lat, lng } = await ownPosition(context);
-  const academies = await academyPlaces(db)
-    .where(({ and }) =>
-      and(text.split(' ').map((word) => sql<boolean>`strpos(${folded(sql`name`)}, ${folded(sql`${word}::text`)}) > 0`)),
-    )
-    .orderBy(followedBy(viewer.id), 'desc')
-    .orderBy(sql`(lat - ${lat}) ^ 2 + (lng - ${lng}) ^ 2`)
-    .limit(ACADEMIES_SUGGESTED)
-    .execute();
+  const academies = await suggestAcademies(context, text);
   const regions = suggestRegions(text)
     .slice(0, REGIONS_SUGGESTED)
     .map((region) => presentRegion(region, language));

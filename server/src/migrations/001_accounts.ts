@@ -94,6 +94,7 @@ create table academies (
   id text collate "C" primary key,
   owner_id text collate "C" not null references athletes on delete cascade,
   name text not null check (name <> ''),
+  name_words tsvector not null,
   description text not null,
   lat latitude not null,
   lng longitude not null,

@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 
 import { newId } from '../../src/db/ids';
+import { apiClient } from './apiClient';
 import { spawnServer } from './command';
-import { apiClient, PROFILE } from './testServer';
+import { PROFILE } from './testServer';
 
 /** A folder that is removed when the test ends. */
 export function scratchFolder() {

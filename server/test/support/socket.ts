@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { expect, onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 
-/** A signed-in socket that keeps every frame that it gets. */
-export async function openSocket(url, { token }) {
+/** A socket that keeps every frame that it gets. It signs in, unless `athlete` is null. */
+export async function openSocket(url, athlete) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/api/v1/socket`);
   onTestFinished(() => socket.terminate());
   const frames = [];
@@ -16,10 +16,22 @@ export async function openSocket(url, { token }) {
     await expect.poll(() => all(type).length).toBeGreaterThanOrEqual(count);
     return all(type);
   }
+  /** Sends `text` as it stands, and gives the next reply, or `{ closed }` with the close code. */
+  function answerTo(text) {
+    socket.send(text);
+    return new Promise((resolve) => {
+      socket.on('message', () => frames.at(-1).type === 'reply' && resolve(frames.at(-1)));
+      void closed.then((code) => resolve({ closed: code }));
+    });
+  }
+
   await once(socket, 'open');
-  send({ type: 'auth', token });
-  await heard('ready');
-  return { send, all, heard, closed };
+  if (athlete) {
+    send({ type: 'auth', token: athlete.token });
+    await Promise.race([once(socket, 'message'), closed]);
+    expect(frames[0]).toEqual({ type: 'ready' });
+  }
+  return { send, answerTo, all, heard, closed, close: () => (socket.close(), closed) };
 }
 
 /** Two athletes with a pending invite, and the address of its messages. */

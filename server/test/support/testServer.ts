@@ -3,6 +3,7 @@ import { afterAll, beforeAll, expect, inject } from 'vitest';
 import { newId } from '../../src/db/ids';
 import { openServices, startServer, sweep } from '../../src/server';
 import { readSettings } from '../../src/settings';
+import { apiClient } from './apiClient';
 import { createDatabase } from './postgresCluster';
 
 export const CITIES = {
@@ -32,32 +33,6 @@ function settableClock(start) {
     now,
     set: (instant) => void (fixed = new Date(instant)),
     advance: (ms) => void (fixed = new Date(now().getTime() + ms)),
-  };
-}
-
-/** Calls the API at `url`. Each method gives `{ status, body }`. */
-export function apiClient(url, token) {
-  const call = (method) => async (path, body, headers) => {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${url}/api/v1${path}`, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-      body: isJson ? JSON.stringify(body) : body,
-    });
-    const text = await response.text();
-    return { status: response.status, body: text ? JSON.parse(text) : undefined };
-  };
-  return {
-    token,
-    get: call('GET'),
-    post: call('POST'),
-    put: call('PUT'),
-    patch: call('PATCH'),
-    delete: call('DELETE'),
   };
 }
 
