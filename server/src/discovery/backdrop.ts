@@ -1,11 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-
 import { flatten, frameOf, padded, repeatNear, type Box, type FlatPoint, type Frame } from '@jiu-jitsu/domain/mapFrame';
 import { clipOutlines, packRing, thinRing, unpackOutline } from '@jiu-jitsu/domain/outlines';
 import type { Backdrop, Town } from '@jiu-jitsu/domain/schemas/discovery';
 
-import { builtFile } from '../paths';
+import { readBuiltJson } from '../paths';
 
 export interface BackdropFile {
   coarse: number[][];
@@ -20,7 +17,7 @@ const TOWN_SQUARES = 14;
 const OUTLINE_STEPS = 500;
 
 function load() {
-  const file = JSON.parse(gunzipSync(readFileSync(builtFile('map.json.gz'))).toString()) as BackdropFile;
+  const file = readBuiltJson<BackdropFile>('map.json.gz');
   return {
     coarse: file.coarse.map(unpackOutline),
     medium: file.medium.map(unpackOutline),

@@ -1,11 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-
 import type { Point } from '@jiu-jitsu/domain/geo';
 import { LANGUAGES, type Language } from '@jiu-jitsu/domain/languages';
 import type { Region } from '@jiu-jitsu/domain/schemas/regions';
 
-import { builtFile } from '../paths';
+import { readBuiltJson } from '../paths';
 
 /** A country (`BR`), state (`BR.27`) or city (`3448439`), under its GeoNames code. */
 export interface RegionRecord {
@@ -34,7 +31,7 @@ let regionsById: Map<string, RegionRecord> | undefined;
 /** The bundled list, which never changes while the server runs: areas, then cities from the largest down. */
 export function allRegions(): ReadonlyMap<string, RegionRecord> {
   if (!regionsById) {
-    const records = JSON.parse(gunzipSync(readFileSync(builtFile('regions.json.gz'))).toString()) as RegionRecord[];
+    const records = readBuiltJson<RegionRecord[]>('regions.json.gz');
     regionsById = new Map(records.map((record) => [record.id, record]));
   }
   return regionsById;

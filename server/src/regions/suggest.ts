@@ -1,11 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-
 import { splitIntoParts, wordsOf } from '@jiu-jitsu/domain/names/words';
 
-import { builtFile } from '../paths';
 import { allRegions, regionChain, type RegionRecord } from './gazetteer';
-import { hanReading, MARKS, REGION_NAMES_FILE, type RegionNames } from './nameList';
+import { namesOf, namesThatMayStartWith } from './nameIndex';
+import { hanReading, MARKS } from './nameList';
 
 const SUGGESTIONS = 10;
 const MAX_NAME_WORDS = 8;
@@ -17,16 +14,6 @@ const WEIGHTS = { wholeName: 50, wholeAlias: 5, name: 1, code: 1, alias: 0.05, t
 interface Suggestion {
   region: RegionRecord;
   weight: number;
-}
-
-let namesById: Map<string, RegionNames> | undefined;
-
-function regionNames(): Map<string, RegionNames> {
-  if (!namesById) {
-    const list = JSON.parse(gunzipSync(readFileSync(builtFile(REGION_NAMES_FILE))).toString()) as RegionNames[];
-    namesById = new Map(list.map((names) => [names.id, names]));
-  }
-  return namesById;
 }
 
 /** What a line holds if `key` matches it, with the weight of each. */
@@ -50,7 +37,7 @@ function waysToMatch(key: string, mustBeWhole: boolean): [text: string, weight: 
 function areNamedBy(words: string[], [holder, ...wider]: RegionRecord[]): boolean {
   if (words.length === 0) return true;
   if (!holder) return false;
-  const line = regionNames().get(holder.id)?.line ?? '';
+  const line = namesOf(holder.id)?.line ?? '';
   const namesHolder = (count: number) => {
     const key = words.slice(0, count).join('');
     const ending = count < words.length ? ' ' : '';
@@ -69,7 +56,7 @@ function suggestionsFor(name: string, holders: string[]): Suggestion[] {
   if (reading) for (const [text, weight] of waysToMatch(reading, isPlaced)) ways.push([text, weight * WEIGHTS.bySound]);
 
   const found = new Map<string, Suggestion>();
-  for (const { id, line } of regionNames().values()) {
+  for (const { id, line } of [name, reading].flatMap((key) => (key ? namesThatMayStartWith(key) : []))) {
     if (!line.includes(name) && !(reading && line.includes(reading))) continue;
     const [, weight] = ways.find(([text]) => line.includes(text)) ?? [];
     const region = allRegions().get(id);
@@ -78,7 +65,7 @@ function suggestionsFor(name: string, holders: string[]): Suggestion[] {
   }
 
   for (const state of found.values()) {
-    const city = found.get(regionNames().get(state.region.id)?.namesake ?? '');
+    const city = found.get(namesOf(state.region.id)?.namesake ?? '');
     if (city) city.weight = Math.max(city.weight, state.weight + 1);
   }
   return [...found.values()].sort((a, b) => b.weight - a.weight);
