@@ -1,6 +1,7 @@
 import { DAY_MS } from '@jiu-jitsu/domain/calendar';
 import { expect, test } from 'vitest';
 
+import { setSuspended } from '../src/moderation/suspension';
 import { chatBetween, openSocket } from './support/socket';
 import { serverForTests } from './support/testServer';
 
@@ -51,6 +52,7 @@ test('a switched-off kind is listed but does not alert, and reading clears the r
 test.each([
   ['sign-out', (rita) => rita.post('/auth/sign-out')],
   ['deletion', (rita) => rita.delete('/me')],
+  ['suspension', (rita) => setSuspended(server.services, rita.id, true)],
   ['expiry', () => (server.clock.advance(31 * DAY_MS), server.sweep())],
 ])('a socket ends at its token’s %s', async (_cause, end) => {
   const rita = await server.athlete();

@@ -1,3 +1,5 @@
+import type { Expression } from 'kysely';
+
 import type { Db } from '../db/database';
 import { notFound } from '../http/errors';
 import type { RequestContext } from '../http/route';
@@ -24,7 +26,7 @@ export async function requireVisibleAthlete({ db, viewer }: RequestContext, id: 
  * Holds the athletes until the transaction ends. Profile changes, blocks and deletions take this
  * lock too, so whatever is read after it stays true until the commit.
  */
-export function lockAthletes(tx: Db, ids: string[]): Promise<AthleteRow[]> {
+export function lockAthletes(tx: Db, ids: string[] | Expression<string>): Promise<AthleteRow[]> {
   return tx.selectFrom('athletes').selectAll().where('id', 'in', ids).orderBy('id').forNoKeyUpdate().execute();
 }
 

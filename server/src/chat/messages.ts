@@ -36,10 +36,14 @@ export async function listMessages(context: RequestContext, threadId: string, cu
   return paging.page(rows, (row) => row.position, present);
 }
 
+/** Nobody, unless the viewer is one of them. */
+const partiesOf = (threadId: string, viewerId: string) =>
+  sql<string>`(select unnest(array[from_id, to_id]) from meetups where id = ${threadId} and ${viewerId} in (from_id, to_id))`;
+
 export async function sendMessage(context: RequestContext, threadId: string, input: MessageInput): Promise<Message> {
   const { db, now, viewer } = context;
   // The lock puts the pair's messages in one order, and keeps a block from passing between check and write.
-  await lockAthletes(db, [viewer.id, (await requireMeetup(context, threadId)).otherId ?? viewer.id]);
+  await lockAthletes(db, partiesOf(threadId, viewer.id));
   const { otherId } = await requireMeetup(context, threadId);
   if (otherId === null) throw new ApiError(409, 'chat_closed', 'The other athlete deleted their account.');
 

@@ -5,7 +5,6 @@ import type { UnreadNotifications } from '@jiu-jitsu/domain/schemas/notification
 import { publish } from '../realtime/publish';
 import type { Context } from '../services';
 import { notificationsOf, presentNotification } from './inbox';
-import { alertSwitches } from './switches';
 
 /** Ids only: the reader's device words it, in its own language and with today's names. */
 export interface PushPayload {
@@ -37,18 +36,28 @@ export function pushService(context: Context): PushService {
     },
 
     async notify(athleteId, { kind, subjectId, actorId }) {
+      const isMuted = db
+        .selectFrom('mutedTopics')
+        .select('topic')
+        .where((row) => row.and({ athleteId, topic: topicOf(kind) }));
       // A chat keeps one line in the inbox, however many messages it has.
-      if (kind === 'message') {
-        await db
-          .deleteFrom('notifications')
-          .where((row) => row.and({ athleteId, subjectId, kind }))
-          .execute();
-      }
-      // What is switched off is listed as read, so it neither alerts nor counts.
-      const isRead = !(await alertSwitches(db, athleteId))[topicOf(kind)];
-      await db
+      const inbox =
+        kind === 'message'
+          ? db.with('replaced', (query) =>
+              query.deleteFrom('notifications').where((row) => row.and({ athleteId, subjectId, kind })),
+            )
+          : db;
+      await inbox
         .insertInto('notifications')
-        .values({ athleteId, kind, subjectId, actorId, isRead, createdAt: now })
+        // What is switched off is listed as read, so it neither alerts nor counts.
+        .values(({ exists }) => ({
+          athleteId,
+          kind,
+          subjectId,
+          actorId,
+          isRead: exists(isMuted).$castTo<boolean>(),
+          createdAt: now,
+        }))
         .execute();
       await publish(context, [athleteId], { type: 'notification:update' });
     },
