@@ -296,15 +296,13 @@ describe('places', () => {
     expect([await found('lodz'), await found('柔術')]).toEqual([[near.id], [far.id]]);
   });
 
-  test('followed academies narrow to those that a partner follows too', async () => {
+  test('followed academies are the asker’s own, and tell nothing of a partner’s', async () => {
     const [viewer, partner] = [await server.athlete(), await server.athlete()];
     const gyms = [await academy(viewer, 'Alfa', { lat: 1, lng: 1 }), await academy(viewer, 'Beta', { lat: 1, lng: 1 })];
     for (const { id } of gyms) await viewer.put(`/academies/${id}/follow`);
     await partner.put(`/academies/${gyms[1].id}/follow`);
     expect(idsOf(await items(viewer, '/places/followed'))).toEqual(idsOf(gyms));
-    expect(idsOf(await items(viewer, '/places/followed', { partnerId: partner.id }))).toEqual([gyms[1].id]);
-    await partner.put(`/blocks/${viewer.id}`);
-    expect((await viewer.get(`/places/followed?partnerId=${partner.id}`)).status).toBe(404);
+    expect(idsOf(await items(partner, '/places/followed'))).toEqual([gyms[1].id]);
   });
 
   test('a point has a nearest city, a distance and a bearing', async () => {

@@ -2,7 +2,7 @@ import { SKIP_DAYS } from '@jiu-jitsu/domain/deck';
 import { bearing, roundKm } from '@jiu-jitsu/domain/directions';
 import { distanceKm } from '@jiu-jitsu/domain/geo';
 import { LIMITS } from '@jiu-jitsu/domain/limits';
-import { Id, IdParams, Page, Point, Text } from '@jiu-jitsu/domain/schemas/common';
+import { IdParams, Page, Point, Text } from '@jiu-jitsu/domain/schemas/common';
 import {
   Backdrop,
   Box,
@@ -80,11 +80,10 @@ const placeRoutes = [
     {
       method: 'GET',
       url: '/places/followed',
-      summary: 'The academies that you follow, or that you and a partner both do',
-      query: Type.Object({ partnerId: Type.Optional(Id) }),
+      summary: 'The academies that you follow',
       reply: Page(PlaceMatch),
     },
-    async (context, { query }) => ({ items: await followedAcademies(context, query.partnerId), nextCursor: null }),
+    async (context) => ({ items: await followedAcademies(context), nextCursor: null }),
   ),
   route(
     { method: 'GET', url: '/places/nearest-city', summary: 'The city nearest to a point', query: Point, reply: Region },

@@ -6,7 +6,6 @@ import { sql } from 'kysely';
 
 import { isNamedLike } from '../academies/nameWords';
 import type { AcademyRow } from '../academies/tables';
-import { requireVisibleAthlete } from '../athletes/lookup';
 import type { Db } from '../db/database';
 import type { RequestContext } from '../http/route';
 import { presentRegion, regionLabel } from '../regions/gazetteer';
@@ -29,12 +28,9 @@ export function presentAcademy(
 const followedBy = (athleteId: string) =>
   sql<boolean>`id in (select academy_id from follows where athlete_id = ${athleteId})`;
 
-/** The academies that the viewer follows; with `partnerId`, those that both do. */
-export async function followedAcademies(context: RequestContext, partnerId?: string): Promise<PlaceMatch[]> {
-  let query = academyPlaces(context.db).where(followedBy(context.viewer.id));
-  if (partnerId) query = query.where(followedBy((await requireVisibleAthlete(context, partnerId)).id));
-  const rows = await query.orderBy('name').limit(FOLLOWED_OFFERED).execute();
-  return rows.map((row) => presentAcademy(row, context.language));
+export async function followedAcademies({ db, viewer, language }: RequestContext): Promise<PlaceMatch[]> {
+  const rows = await academyPlaces(db).where(followedBy(viewer.id)).orderBy('name').limit(FOLLOWED_OFFERED).execute();
+  return rows.map((row) => presentAcademy(row, language));
 }
 
 /** The followed first, then the nearest. */

@@ -11,7 +11,7 @@ export const DISCOVERY_EXAMPLES = {
   'GET /deck': forAnyone(() => ({ query: { belt: 'black' } })),
   'PUT /deck/skips/{id}': forUnblocked(({ partner }) => ({ params: { id: partner.id } })),
   'GET /places': forAnyone(() => ({ query: { q: 'tatame' } })),
-  'GET /places/followed': forUnblocked(({ partner }) => ({ query: { partnerId: partner.id } })),
+  'GET /places/followed': forAnyone(() => ({})),
   'GET /places/nearest-city': forAnyone(() => ({ query: GYM })),
   'GET /places/directions': forAnyone(() => ({ query: GYM })),
 };
