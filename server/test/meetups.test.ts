@@ -78,7 +78,16 @@ describe('the rule', () => {
     const follow = `/academies/${academyId}/follow`;
     await adult.put(follow);
     expect(codes(await invite(adult, minor, { academyId }))).toEqual(['academy_required']);
+    expect((await minor.get('/inbox')).body.items).toEqual([]);
+
+    // A send that fails anyway answers alike, whether or not the minor follows.
+    const { id } = (await invite(adult, await server.athlete())).body;
+    const failing = () =>
+      Promise.all([{ startAt: inHours(0) }, { id }].map((fault) => invite(adult, minor, { academyId, ...fault })));
+    const before = await failing();
     await minor.put(follow);
+    expect(await failing()).toEqual(before);
+
     const sent = await invite(adult, minor, { academyId });
     expect(sent.body.place).toEqual({ ...location, label: 'Lotus' });
     await adult.delete(follow);

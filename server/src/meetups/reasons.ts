@@ -43,8 +43,9 @@ export async function lockParties({ db }: Context, fromId: string, toId: string)
   return { sender, recipient };
 }
 
-async function bothFollow({ db }: Context, academyId: string | null, athleteIds: string[]): Promise<boolean> {
+async function allFollow({ db }: Context, academyId: string | null, athletes: AthleteRow[]): Promise<boolean> {
   if (academyId === null) return false;
+  const athleteIds = athletes.map(({ id }) => id);
   const follows = await db
     .selectFrom('follows')
     .select('athleteId')
@@ -60,10 +61,11 @@ export async function enforce(
   rule: typeof sendingReasons,
   parties: Parties,
   meetup: Pick<MeetupRow, 'kind' | 'price' | 'prize' | 'startAt' | 'academyId'>,
+  mustFollow = [parties.sender, parties.recipient],
 ): Promise<void> {
   const withAge = (athlete: AthleteRow): Sender => ({ ...athlete, isMinor: isMinor(athlete, context.now) });
   const [sender, recipient] = [withAge(parties.sender), withAge(parties.recipient)];
   const isAtSharedAcademy =
-    needsSharedAcademy(sender, recipient) && (await bothFollow(context, meetup.academyId, [sender.id, recipient.id]));
+    needsSharedAcademy(sender, recipient) && (await allFollow(context, meetup.academyId, mustFollow));
   refuseReasons(rule(meetup.kind, sender, recipient, { ...meetup, isAtSharedAcademy }, context.now));
 }

@@ -5,7 +5,7 @@ import { checkText } from '@jiu-jitsu/domain/problems';
 import type { TermsInput } from '@jiu-jitsu/domain/schemas/meetups';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 
-import { requireVisibleAthlete } from '../athletes/lookup';
+import { isMinor, requireVisibleAthlete } from '../athletes/lookup';
 import { newId } from '../db/ids';
 import { ApiError, invalidInput, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
@@ -71,11 +71,14 @@ export async function sendMeetup(
     createdAt: context.now,
     ...details,
   };
-  await enforce(context, sendingReasons, parties, meetup);
+  // A minor's follow is checked last of all, so that it is learned only by a send that they see.
+  const isToMinor = isMinor(parties.recipient, context.now);
+  await enforce(context, sendingReasons, parties, meetup, isToMinor ? [parties.sender] : undefined);
   await context.db
     .insertInto('meetups')
     .values({ ...meetup, dueAt: dueAtOf(meetup) })
     .execute();
+  if (isToMinor) await enforce(context, sendingReasons, parties, meetup);
   await announce(context, meetup, `${meetup.kind}_received`, ['to']);
   return meetup.id;
 }
