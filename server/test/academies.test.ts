@@ -83,6 +83,21 @@ describe('the academy page', () => {
     expect((await teen.get(`/users/${teen.id}/academies`)).body.items).toHaveLength(1);
   });
 
+  test('the 21st academy of one athlete, and the 201st class of one academy, are refused', async () => {
+    const gym = await openAcademy();
+    const another = () => gym.owner.post('/academies', { name: 'Annex', location: GYM, region: CITIES.saoPaulo });
+    for (let owned = 1; owned < 20; owned++) expect((await another()).status).toBe(201);
+    expect((await another()).body.error).toMatchObject({ code: 'too_many_academies', values: { limit: 20 } });
+
+    const classes = Array.from({ length: 199 }, (_, at) => ({ ...EVENING, id: `${gym.id}${at}`, academyId: gym.id }));
+    await server.db.insertInto('classes').values(classes).execute();
+    const last = await addClass(gym);
+    const { error } = (await gym.owner.post(`${gym.path}/classes`, EVENING)).body;
+    expect(error).toMatchObject({ code: 'too_many_classes', values: { limit: 200 } });
+    await gym.owner.delete(last);
+    await addClass(gym);
+  });
+
   test('nobody but the owner edits it, ticks its list or sees another person’s fee', async () => {
     const coach = await server.athlete();
     const gym = await openAcademy({ instructorIds: [coach.id] });
@@ -392,5 +407,16 @@ describe('the made-up academy', () => {
     const [{ classId, date }] = (await owner.get(`${path}/schedule?from=2026-12-28`)).body.items;
     const { items } = (await owner.get(`/classes/${classId}/attendance?date=${date}`)).body;
     expect(items.map(({ status }) => status)).toContain('checked_in');
+    const logged = await seeded.db
+      .selectFrom('trainingSessions')
+      .select('id')
+      .where('classId', 'is not', null)
+      .execute();
+    const visits = await seeded.db
+      .selectFrom('attendance')
+      .select('date')
+      .where('checkedInAt', 'is not', null)
+      .execute();
+    expect(logged).toHaveLength(visits.length);
   });
 });
