@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@jiu-jitsu/domain/calendar';
+import { dateIn, DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { mayChallenge, teaches } from '@jiu-jitsu/domain/challengeRule';
 import { ATTIRES, endOf, FORMATS, type MeetupKind, type MeetupStatus } from '@jiu-jitsu/domain/meetups';
 import { currencyOf } from '@jiu-jitsu/domain/money';
@@ -7,12 +7,14 @@ import { isMinor } from '../athletes/lookup';
 import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import { findCity } from '../regions/gazetteer';
+import { instantAt } from '../regions/localTime';
 import type { World } from '../seed/world';
 import { STARTING_COLUMNS } from './row';
 import { dueAtOf } from './status';
 import type { MeetupRow } from './tables';
 
 const MOST_MEETUPS = 150_000;
+const START_TIMES = ['10:00', '12:30', '18:00', '19:30'];
 const NOTES = ['Light rounds and some guard retention?', 'Bring a gi, I want to drill passing.', 'Open mat?', ''];
 
 /** Its kind, its status, and in how many days it starts. */
@@ -36,7 +38,7 @@ function madeUpMeetup({ random, now }: World, from: AthleteRow, to: AthleteRow, 
   const kind = mayChallenge(from.belt, to.belt) ? wanted : 'invite';
   const status = kind === 'invite' && ['awaiting_result', 'disputed'].includes(planned) ? 'completed' : planned;
   const city = findCity(from.cityId);
-  const startAt = new Date(Math.floor(now.getTime() / HOUR_MS) * HOUR_MS + days * DAY_MS);
+  const startAt = instantAt(from.timeZone, shiftDays(dateIn(from.timeZone, now), days), random.pick(START_TIMES));
   const meetup: MeetupRow = {
     ...STARTING_COLUMNS,
     id: random.id(),
