@@ -16,7 +16,6 @@ export type BySkill<Value> = Record<Skill, Value>;
 export const SCORE_RANGE = { min: 1, max: 10 } as const;
 export const RATING_DAYS = 14;
 export const MEAN_MONTHS = 12;
-/** With fewer, a mean would give away what one person said. */
 export const RATINGS_FOR_A_MEAN = 3;
 
 export function bySkill<Value>(valueOf: (skill: Skill) => Value): BySkill<Value> {
