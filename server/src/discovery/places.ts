@@ -38,16 +38,12 @@ async function suggestAcademies(context: RequestContext, typed: string) {
   const isNamed = isNamedLike(typed);
   if (!isNamed) return [];
   const { lat, lng } = await ownPosition(context);
-  const nearest = academyPlaces(context.db)
+  return academyPlaces(context.db)
     .where(isNamed)
+    .orderBy(followedBy(context.viewer.id), 'desc')
     .orderBy(sql`point(lng, lat) <-> point(${lng}, ${lat})`)
-    .limit(ACADEMIES_SUGGESTED);
-  const [followed, all] = await Promise.all([
-    nearest.where(followedBy(context.viewer.id)).execute(),
-    nearest.execute(),
-  ]);
-  const others = all.filter(({ id }) => !followed.some((academy) => academy.id === id));
-  return [...followed, ...others].slice(0, ACADEMIES_SUGGESTED);
+    .limit(ACADEMIES_SUGGESTED)
+    .execute();
 }
 
 /** The academies that match typed text, then the regions. */

@@ -28,7 +28,5 @@ create index athletes_by_build on athletes (belt, weight_kg, birth_date)
   include (id, adult_at, style, shown_lat, shown_lng) where shown_lat is not null and not suspended;
 
 create index academies_by_position on academies (lat, lng);
--- Place search reads the first for a rare word, and the second, nearest first, for a common one.
 create index academies_by_name on academies using gin (name_words) with (fastupdate = off);
-create index academies_by_nearness on academies using gist (point(lng, lat));
 `;
