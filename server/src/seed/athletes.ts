@@ -19,6 +19,9 @@ const ADULT_VISIBILITIES: Visibility[] = [
   'hidden',
 ];
 
+/** The first athlete's academy is made of the accounts that follow theirs. */
+const FIRST_NEIGHBOURS = 121;
+
 function madeUpAthlete({ random, now }: World, today: string, citiesOf: Map<string, City[]>): AthleteRow {
   const { displayName, countryId } = madeUpPerson(random);
   const cities = citiesOf.get(countryId) ?? [];
@@ -46,6 +49,17 @@ function madeUpAthlete({ random, now }: World, today: string, citiesOf: Map<stri
   };
 }
 
+/** Puts adults of the busiest city in front, so that the first account has company all around. */
+function busiestCityFirst(athletes: AthleteRow[]): AthleteRow[] {
+  const counts = new Map<string, number>();
+  for (const { cityId } of athletes) counts.set(cityId, (counts.get(cityId) ?? 0) + 1);
+  const [[busiest] = []] = [...counts].sort((a, b) => b[1] - a[1]);
+  // Those under 18 are all hidden.
+  const leads = (athlete: AthleteRow) => athlete.cityId === busiest && athlete.locationVisibility !== 'hidden';
+  const front = new Set(athletes.filter(leads).slice(0, FIRST_NEIGHBOURS));
+  return [...front, ...athletes.filter((athlete) => !front.has(athlete))];
+}
+
 export async function seedAthletes(world: World, count: number): Promise<void> {
   const citiesOf = new Map<string, City[]>();
   for (const city of [...allRegions().values()].filter(isCity)) {
@@ -53,7 +67,7 @@ export async function seedAthletes(world: World, count: number): Promise<void> {
     citiesOf.get(city.countryId)?.push(city);
   }
   const today = dateIn('UTC', world.now);
-  world.athletes = Array.from({ length: count }, () => madeUpAthlete(world, today, citiesOf));
+  world.athletes = busiestCityFirst(Array.from({ length: count }, () => madeUpAthlete(world, today, citiesOf)));
 
   await bulkInsert(
     world.db,
