@@ -16,6 +16,9 @@ export interface LessonKey {
   date: CalendarDate;
 }
 
+export const isSameLesson = (first: LessonKey, second: LessonKey) =>
+  first.classId === second.classId && first.date === second.date;
+
 export const { useWeeklyClassesQuery, useScheduleQuery, useRosterInfiniteQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     weeklyClasses: build.query<Page<WeeklyClass>, string>({

@@ -2,9 +2,8 @@ import type { Meetup } from '@jiu-jitsu/domain/schemas/meetups';
 import { useTranslation } from 'react-i18next';
 
 import { moveMeetup } from '@/api/meetups';
-import { Button } from '@/components/Button';
-import { FailureNotice } from '@/components/Notice';
-import { Sheet } from '@/components/Overlay';
+import { FormFooter } from '@/components/form/FormFooter';
+import { FormSheet } from '@/components/FormSheet';
 import { useForm } from '@/hooks/useForm';
 import { useWrite } from '@/hooks/useWrite';
 
@@ -26,10 +25,9 @@ export function NewTimeSheet({ meetup, onClose }: { meetup: Meetup; onClose(): v
   }
 
   return (
-    <Sheet title={t('meetup.proposeTime')} onClose={onClose}>
+    <FormSheet title={t('meetup.proposeTime')} isDirty={form.isDirty} onClose={onClose}>
       <StartFields date={form.field('date')} time={form.field('time')} />
-      <FailureNotice failure={form.failure} />
-      <Button label={t('meetup.propose')} isBusy={isBusy} onPress={propose} />
-    </Sheet>
+      <FormFooter failure={form.failure} label={t('meetup.propose')} isBusy={isBusy} onPress={propose} />
+    </FormSheet>
   );
 }

@@ -5,11 +5,11 @@ import type { Challenge } from '@jiu-jitsu/domain/schemas/meetups';
 import { useTranslation } from 'react-i18next';
 
 import { submitResult } from '@/api/meetups';
-import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
+import { FormFooter } from '@/components/form/FormFooter';
 import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/Layout';
-import { FailureNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ErrorState, Loaded } from '@/components/States';
 import { useForm } from '@/hooks/useForm';
@@ -53,10 +53,13 @@ function ResultForm({ challenge, onDone }: { challenge: Challenge; onDone(): voi
       title={t('result.title')}
       width="form"
       footer={
-        <>
-          <FailureNotice failure={refusal ? { status: 409, code: refusal } : form.failure} />
-          <Button label={t('result.submit')} disabled={Boolean(refusal)} isBusy={isBusy} onPress={send} />
-        </>
+        <FormFooter
+          failure={refusal ? { status: 409, code: refusal } : form.failure}
+          label={t('result.submit')}
+          disabled={Boolean(refusal)}
+          isBusy={isBusy}
+          onPress={send}
+        />
       }
     >
       <OtherParty meetup={challenge} />

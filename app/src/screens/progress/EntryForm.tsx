@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/ConfirmDialog';
+import { FormFooter } from '@/components/form/FormFooter';
 import { Card } from '@/components/Layout';
-import { FailureNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ErrorState, LoadingRows } from '@/components/States';
 import type { Form } from '@/hooks/useForm';
@@ -58,12 +58,7 @@ export function EntryForm<Values extends object, Entry>(props: EntryFormProps<Va
     <Screen
       title={t(write.label) as string}
       width="form"
-      footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Button label={t('common.save')} isBusy={isBusy} onPress={save} />
-        </>
-      }
+      footer={<FormFooter failure={form.failure} isBusy={isBusy} onPress={save} />}
     >
       <Card>{children}</Card>
       {removal && <RemoveButton {...removal} onRemoved={() => leave()} />}

@@ -14,10 +14,11 @@ import { addClass, changeClass, removeClass } from '@/api/classes';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/ConfirmDialog';
 import { DateTimeField } from '@/components/form/DateTimeField';
+import { FormFooter } from '@/components/form/FormFooter';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/Layout';
-import { FailureNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loaded } from '@/components/States';
 import { useForm } from '@/hooks/useForm';
@@ -106,12 +107,7 @@ function ClassEditor(props: ClassEditorProps) {
     <Screen
       title={t(weekly ? 'classes.edit' : 'classes.add')}
       width="form"
-      footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Button label={t('common.save')} isBusy={isBusy} onPress={save} />
-        </>
-      }
+      footer={<FormFooter failure={form.failure} isBusy={isBusy} onPress={save} />}
     >
       <Card>
         <TextField label={t('classes.title')} {...form.field('title')} />

@@ -21,7 +21,8 @@ interface LessonActionsProps {
   isToday: boolean;
 }
 
-export function StudentActions({ lesson: { classId, date, title, ownStatus }, isToday }: LessonActionsProps) {
+export function StudentActions({ lesson, isToday, isOpen }: LessonActionsProps & { isOpen: boolean }) {
+  const { classId, date, title, ownStatus } = lesson;
   const { t } = useTranslation();
   const confirmation = useWrite(setConfirmed);
   const arrival = useWrite(checkIn);
@@ -50,6 +51,7 @@ export function StudentActions({ lesson: { classId, date, title, ownStatus }, is
         />
         {isToday && (
           <Button
+            kind={isOpen ? 'filled' : 'outline'}
             icon="map-pin"
             label={t('attendance.checkIn')}
             isBusy={isCheckingIn}

@@ -17,7 +17,7 @@ import type { Shown } from '@/store/outbox/defineWrite';
 import { AttendanceBadge } from './AttendanceBadge';
 import { useClassWords } from './classWords';
 import { AdminActions, StudentActions } from './LessonActions';
-import { useLessons } from './useClasses';
+import { useLessons } from './useLessons';
 
 const NEXT_COUNT = 3;
 
@@ -37,7 +37,7 @@ function LessonCard({ academy, isOwner, lesson, now }: AcademyProps & { lesson: 
     if (isOwner) return <AdminActions academyId={academy.id} lesson={lesson} isToday={isToday} />;
     if (lesson.ownStatus === 'checked_in') return null;
     if (phase === 'closed') return <Text variant="caption">{t('errors.class_over')}</Text>;
-    return <StudentActions lesson={lesson} isToday={isToday} />;
+    return <StudentActions lesson={lesson} isToday={isToday} isOpen={phase === 'open'} />;
   }
 
   return (
@@ -65,7 +65,7 @@ export function Lessons({ from, next, ...props }: AcademyProps & { from?: Calend
   const { t } = useTranslation();
   const words = useClassWords();
   const now = useNow();
-  const { query, lessons } = useLessons(props.academy.id, from);
+  const { query, lessons } = useLessons(props.academy, from);
   const shown = next ? lessons.filter((lesson) => windowPhase(lesson, now) !== 'closed').slice(0, next) : lessons;
 
   return (

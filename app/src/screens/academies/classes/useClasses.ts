@@ -1,18 +1,16 @@
 import { attendanceStatus } from '@jiu-jitsu/domain/attendance';
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
-import type { RosterEntry, ScheduledLesson, WeeklyClass } from '@jiu-jitsu/domain/schemas/classes';
+import type { RosterEntry, WeeklyClass } from '@jiu-jitsu/domain/schemas/classes';
 import { useMemo } from 'react';
 
 import {
   addClass,
   changeClass,
+  isSameLesson,
   removeClass,
-  setConfirmed,
   tickStudent,
   useRosterInfiniteQuery,
-  useScheduleQuery,
   useWeeklyClassesQuery,
-  type LessonKey,
 } from '@/api/classes';
 import { useItems } from '@/components/PagedList';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
@@ -20,35 +18,9 @@ import { overlay, upsertById, type Shown } from '@/store/outbox/defineWrite';
 
 import { useEveryPage } from '../useFollowers';
 
-type Lessons = Shown<ScheduledLesson>[];
 type Classes = Shown<WeeklyClass>[];
 type Students = Shown<RosterEntry>[];
 const NONE: never[] = [];
-
-const isSameLesson = (first: LessonKey, second: LessonKey) =>
-  first.classId === second.classId && first.date === second.date;
-
-const ON_LESSONS = [
-  overlay(setConfirmed, (lessons: Lessons, change, isWaiting): Lessons => {
-    const ownStatus = change.isConfirmed ? 'confirmed' : null;
-    return lessons.map((lesson) =>
-      isSameLesson(lesson, change) && lesson.ownStatus !== 'checked_in' ? { ...lesson, ownStatus, isWaiting } : lesson,
-    );
-  }),
-  // Only the server can date a class, so until it has the change, the lessons to come are just marked.
-  ...[changeClass, removeClass].map((write) =>
-    overlay(write, (lessons: Lessons, { id }, isWaiting) =>
-      lessons.map((lesson) =>
-        lesson.classId === id && new Date(lesson.startAt) > new Date() ? { ...lesson, isWaiting } : lesson,
-      ),
-    ),
-  ),
-];
-
-export function useLessons(academyId: string, from?: CalendarDate) {
-  const query = useScheduleQuery({ academyId, from });
-  return { query, lessons: useWithQueuedWrites<Lessons>(query.currentData?.items ?? NONE, ON_LESSONS) };
-}
 
 const ON_CLASSES = [
   ...[addClass, changeClass].map((write) =>

@@ -4,11 +4,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { FormFooter } from '@/components/form/FormFooter';
 import { PointField } from '@/components/form/PointField';
 import { RegionField } from '@/components/form/RegionField';
 import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/Layout';
-import { FailureNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { usePhotoUpload } from '@/hooks/usePhotoUpload';
 import type { ScreenProps } from '@/navigation/types';
@@ -32,12 +32,7 @@ function AcademyEditor({ academy, draftKey }: { academy?: Academy; draftKey?: st
     <Screen
       title={t(academy ? 'academy.edit' : 'academy.create')}
       width="form"
-      footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Button label={t('common.save')} isBusy={isBusy} disabled={upload.progress !== null} onPress={save} />
-        </>
-      }
+      footer={<FormFooter failure={form.failure} isBusy={isBusy} disabled={upload.progress !== null} onPress={save} />}
     >
       <Card>
         <TextField label={t('academy.name')} autoCapitalize="words" {...form.field('name')} />

@@ -4,9 +4,9 @@ import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { FormFooter } from '@/components/form/FormFooter';
 import { SearchField } from '@/components/form/SearchField';
 import { Card, Row, Stack } from '@/components/Layout';
-import { FailureNotice } from '@/components/Notice';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
@@ -69,12 +69,7 @@ function FeeEditor({ academy, draftKey }: { academy: Academy; draftKey?: string 
       title={t('fees.add')}
       width="form"
       isFixed
-      footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Button label={t('common.save')} isBusy={isBusy} onPress={async () => (await save()) && leave()} />
-        </>
-      }
+      footer={<FormFooter failure={form.failure} isBusy={isBusy} onPress={async () => (await save()) && leave()} />}
     >
       <PagedList
         query={query}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ratePartner } from '@/api/ratings';
 import { AthleteRow } from '@/components/AthleteRow';
-import { Button } from '@/components/Button';
+import { FormFooter } from '@/components/form/FormFooter';
 import { ToggleField } from '@/components/form/ToggleField';
 import { Card } from '@/components/Layout';
-import { FailureNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loaded } from '@/components/States';
 import { showToast } from '@/components/Toasts';
@@ -38,12 +38,7 @@ function RateForm({ sourceType, sourceId, partner }: OpenRating) {
     <Screen
       title={t('rating.title')}
       width="form"
-      footer={
-        <>
-          <FailureNotice failure={form.failure} />
-          <Button label={t('rating.send')} isBusy={isBusy} onPress={send} />
-        </>
-      }
+      footer={<FormFooter failure={form.failure} label={t('rating.send')} isBusy={isBusy} onPress={send} />}
     >
       <AthleteRow athlete={partner} />
       <Notice text={t('rating.hint')} />
