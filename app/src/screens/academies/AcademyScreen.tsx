@@ -7,11 +7,13 @@ import { ActionRow } from '@/components/ActionRow';
 import { AthleteRow } from '@/components/AthleteRow';
 import { Badge, WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
 import { Card, Row, Stack } from '@/components/Layout';
 import { PlaceView } from '@/components/map/PlaceView';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/types';
@@ -24,6 +26,7 @@ import { WithAcademy } from './WithAcademy';
 function Introduction({ academy }: { academy: Shown<Academy> }) {
   const { t } = useTranslation();
   const { run } = useWrite(setFollowing);
+  const { isPhone } = useBreakpoint();
   const { id, name, location, region, regionLabel, photoUrl, isFollowing } = academy;
   const summary = { id, name, location, region, regionLabel, photoUrl };
   return (
@@ -44,6 +47,7 @@ function Introduction({ academy }: { academy: Shown<Academy> }) {
         icon={isFollowing ? 'user-minus' : 'user-plus'}
         label={t(isFollowing ? 'academy.unfollow' : 'academy.follow')}
         onPress={() => run({ academy: summary, isFollowing: !isFollowing })}
+        style={!isPhone && { alignSelf: 'flex-start' }}
       />
     </Card>
   );
@@ -70,7 +74,10 @@ function Instructors({ academy }: { academy: Academy }) {
 export function AcademyScreen({ route, navigation }: ScreenProps<'Academy'>) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const open = (screen: 'EditAcademy' | 'Schedule' | 'Fees' | 'OwnFees') => () => navigation.navigate(screen, { id });
+  const open = (screen: 'EditAcademy' | 'Schedule' | 'Fees' | 'OwnFees') => ({
+    onPress: () => navigation.navigate(screen, { id }),
+    trailing: <Icon name="chevron-right" />,
+  });
   return (
     <WithAcademy id={id} title={t('academy.title')}>
       {(academy, isOwner) => (
@@ -78,10 +85,10 @@ export function AcademyScreen({ route, navigation }: ScreenProps<'Academy'>) {
           <PhotoStrip urls={academy.photos} />
           <Introduction academy={academy} />
           <Card gap="xxs" style={{ padding: space.xs }}>
-            <ActionRow icon="calendar" label={t('classes.schedule')} onPress={open('Schedule')} />
-            {isOwner && <ActionRow icon="credit-card" label={t('fees.title')} onPress={open('Fees')} />}
-            {academy.hasFees && <ActionRow icon="file-text" label={t('fees.own')} onPress={open('OwnFees')} />}
-            {isOwner && <ActionRow icon="edit-2" label={t('academy.edit')} onPress={open('EditAcademy')} />}
+            <ActionRow icon="calendar" label={t('classes.schedule')} {...open('Schedule')} />
+            {isOwner && <ActionRow icon="credit-card" label={t('fees.title')} {...open('Fees')} />}
+            {academy.hasFees && <ActionRow icon="file-text" label={t('fees.own')} {...open('OwnFees')} />}
+            {isOwner && <ActionRow icon="edit-2" label={t('academy.edit')} {...open('EditAcademy')} />}
           </Card>
           <NextLessons academy={academy} isOwner={isOwner} />
           <Instructors academy={academy} />

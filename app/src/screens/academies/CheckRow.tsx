@@ -17,7 +17,7 @@ interface CheckRowProps {
 
 /** An athlete with a check box. The whole row ticks it. */
 export function CheckRow({ athlete, isChecked, onChange, disabled, children }: CheckRowProps) {
-  const color = disabled ? colors.fieldLine : isChecked ? tones.success.ink : colors.brandDeep;
+  const color = isChecked ? tones.success.ink : disabled ? colors.line : colors.brandDeep;
   return (
     <Touchable
       role="checkbox"

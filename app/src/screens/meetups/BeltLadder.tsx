@@ -3,12 +3,11 @@ import type { BeltReason } from '@jiu-jitsu/domain/challengeRule';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/Badge';
 import { BeltBar, useBeltName } from '@/components/Belt';
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { colors, radii, space, tones } from '@/constants/theme';
+import { colors, radii, space, tones, type Tone } from '@/constants/theme';
 
 interface BeltLadderProps {
   reason: BeltReason;
@@ -17,6 +16,16 @@ interface BeltLadderProps {
 }
 
 const HIGHEST_FIRST = [...BELTS].reverse();
+
+function Marker({ tone, name }: { tone: Tone; name: string }) {
+  return (
+    <Row style={[styles.marker, { backgroundColor: tones[tone].ink }]}>
+      <Text variant="label" numberOfLines={1} style={{ color: colors.onFill }}>
+        {name}
+      </Text>
+    </Row>
+  );
+}
 
 /** The five belts, with the challenger's range and where the two stand. */
 export function BeltLadder({ reason, challengerName, opponentName }: BeltLadderProps) {
@@ -48,10 +57,8 @@ export function BeltLadder({ reason, challengerName, opponentName }: BeltLadderP
                 </Text>
               </Row>
             </Stack>
-            <Stack style={styles.marker}>
-              {belt === reason.challengerBelt && <Badge tone="info" label={challengerName} />}
-              {belt === reason.opponentBelt && <Badge tone="warning" label={opponentName} />}
-            </Stack>
+            {belt === reason.challengerBelt && <Marker tone="info" name={challengerName} />}
+            {belt === reason.opponentBelt && <Marker tone="warning" name={opponentName} />}
           </Row>
         );
       })}
@@ -68,5 +75,5 @@ const styles = StyleSheet.create({
   },
   inRange: { backgroundColor: tones.success.tint },
   words: { gap: 0 },
-  marker: { maxWidth: '38%' },
+  marker: { maxWidth: '34%', paddingHorizontal: space.sm, paddingVertical: space.xxs, borderRadius: radii.pill },
 });

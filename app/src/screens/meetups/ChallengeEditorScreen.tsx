@@ -63,12 +63,12 @@ export function ChallengeEditorScreen({ route: { params }, navigation }: ScreenP
     editor.leave(() => navigation.replace('InviteEditor', { id: params.id, ...carryTerms(form.values) }));
 
   return (
-    <EditorFrame kind="challenge" editor={editor}>
+    <EditorFrame kind="challenge" editor={editor} onInviteInstead={inviteInstead}>
       {(opponent) => (
         <>
           <AthleteRow athlete={opponent}>{!pairReason && <EligibilityBadge opponent={opponent} />}</AthleteRow>
           {pairReason && isBeltReason(pairReason) && (
-            <BeltReasonCard reason={pairReason} side="from" otherName={opponent.displayName} onInvite={inviteInstead} />
+            <BeltReasonCard reason={pairReason} side="from" otherName={opponent.displayName} />
           )}
           <Card title={t('challenge.rules')}>
             <SelectField

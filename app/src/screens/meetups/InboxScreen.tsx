@@ -48,7 +48,7 @@ function InboxCard({ meetup, onProposeTime }: { meetup: ShownMeetup; onProposeTi
       <Touchable onPress={open} testID="inbox-item" style={styles.summary}>
         <MeetupBadges meetup={meetup} />
         <OtherParty meetup={meetup} />
-        <MeetupFacts meetup={meetup} />
+        <MeetupFacts meetup={meetup} noteLines={2} />
         <TurnLine meetup={meetup} />
       </Touchable>
       <MoveButtons meetup={meetup} onProposeTime={onProposeTime} />

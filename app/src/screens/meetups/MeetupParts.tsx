@@ -1,13 +1,14 @@
 import { awaitedSides, type MeetupStatus } from '@jiu-jitsu/domain/meetups';
 import type { Meetup } from '@jiu-jitsu/domain/schemas/meetups';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AthleteRow } from '@/components/AthleteRow';
 import { Badge, WaitingBadge } from '@/components/Badge';
 import { Icon, type IconName } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import type { Tone } from '@/constants/theme';
+import { textStyles, type Tone } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
 import { resultsOf, stateOf, type ShownMeetup } from './meetupState';
@@ -46,17 +47,19 @@ export function OtherParty({ meetup: { other }, onPress }: { meetup: Meetup; onP
   );
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }) {
+function Fact({ icon, text, lines }: { icon: IconName; text: string; lines?: number }) {
   return (
-    <Row gap="xs">
-      <Icon name={icon} size={16} />
-      <Text>{text}</Text>
+    <Row gap="xs" style={styles.fact}>
+      <Stack style={styles.factIcon}>
+        <Icon name={icon} size={16} />
+      </Stack>
+      <Text numberOfLines={lines}>{text}</Text>
     </Row>
   );
 }
 
-/** All that an answer agrees to: time, place, rules, price and prize. */
-export function MeetupFacts({ meetup }: { meetup: Meetup }) {
+/** All that an answer agrees to: time, place, rules, price, prize and note. */
+export function MeetupFacts({ meetup, noteLines }: { meetup: Meetup; noteLines?: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   const challenge = meetup.kind === 'challenge' ? meetup : undefined;
@@ -71,6 +74,9 @@ export function MeetupFacts({ meetup }: { meetup: Meetup }) {
       <Fact icon="clock" text={[minutes, ...rules].join(' · ')} />
       <Fact icon="tag" text={meetup.price > 0 ? format.money(meetup.price, meetup.currency) : t('meetup.free')} />
       {challenge?.prize ? <Fact icon="gift" text={challenge.prize} /> : null}
+      {meetup.kind === 'invite' && meetup.note ? (
+        <Fact icon="message-square" text={meetup.note} lines={noteLines} />
+      ) : null}
     </Stack>
   );
 }
@@ -100,3 +106,8 @@ export function TurnLine({ meetup }: { meetup: Meetup }) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  fact: { alignItems: 'flex-start' },
+  factIcon: { height: textStyles.body.lineHeight, justifyContent: 'center' },
+});

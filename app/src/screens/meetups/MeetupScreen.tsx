@@ -41,7 +41,6 @@ function MeetupDetails({ meetup }: { meetup: ShownMeetup }) {
         <MeetupBadges meetup={meetup} />
         <OtherParty meetup={meetup} onPress={() => other && navigation.navigate('Athlete', { id: other.id })} />
         <MeetupFacts meetup={meetup} />
-        {meetup.kind === 'invite' && meetup.note ? <Text selectable>{meetup.note}</Text> : null}
         <TurnLine meetup={meetup} />
         {deadline && <Text variant="caption">{t('result.deadline', { when: format.instant(deadline.at) })}</Text>}
         <MoveButtons meetup={meetup} onProposeTime={() => setIsRescheduling(true)} />
@@ -53,12 +52,14 @@ function MeetupDetails({ meetup }: { meetup: ShownMeetup }) {
         />
       </Card>
       {reason && other && (
-        <BeltReasonCard
-          reason={reason}
-          side={meetup.side}
-          otherName={other.displayName}
-          onInvite={() => navigation.navigate('InviteEditor', { id: other.id, ...carryTerms(terms) })}
-        />
+        <BeltReasonCard reason={reason} side={meetup.side} otherName={other.displayName}>
+          <Button
+            kind="outline"
+            icon="send"
+            label={t('meetup.invite')}
+            onPress={() => navigation.navigate('InviteEditor', { id: other.id, ...carryTerms(terms) })}
+          />
+        </BeltReasonCard>
       )}
       {challenge && <Claims challenge={challenge} />}
       {(meetup.price > 0 || Boolean(challenge?.prize)) && <Notice text={t('meetup.paymentNotice')} />}

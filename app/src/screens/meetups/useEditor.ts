@@ -115,7 +115,7 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
     /** The reason that disables Send. */
     pairReason: reasons.find((reason) => isBeltReason(reason) || reason.code === 'self'),
     /** The codes to show beside their fields, once Send has been pressed. */
-    shownCodes: pressedAt ? reasons.map(({ code }) => code) : [],
+    shownCodes: pressedAt ? [...new Set(reasons.map(({ code }) => code))] : [],
     send,
     isBusy,
     leave,

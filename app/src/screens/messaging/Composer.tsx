@@ -3,11 +3,12 @@ import { checkText } from '@jiu-jitsu/domain/problems';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 
 import { sendMessage } from '@/api/chat';
 import { IconButton } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
@@ -20,6 +21,8 @@ export function Composer({ threadId }: { threadId: string }) {
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string>();
   const body = text.trim();
+  // A touch keyboard has no Shift+Enter, so there Enter stays a line break.
+  const hasKeyboard = useBreakpoint().isDesktop && Platform.OS === 'web';
   useLeaveGuard(body !== '');
 
   async function send(): Promise<void> {
@@ -33,6 +36,13 @@ export function Composer({ threadId }: { threadId: string }) {
     setText((typedSince) => [body, typedSince].filter(Boolean).join('\n'));
   }
 
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    if (body !== '') void send();
+  }
+
   return (
     <TextField
       label={t('chat.message')}
@@ -40,6 +50,7 @@ export function Composer({ threadId }: { threadId: string }) {
       onChange={setText}
       problem={problem}
       multiline
+      onKeyPress={hasKeyboard ? sendOnEnter : undefined}
       style={styles.input}
       trailing={<IconButton icon="send" label={t('chat.send')} disabled={body === ''} onPress={send} />}
     />

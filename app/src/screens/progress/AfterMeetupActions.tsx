@@ -1,13 +1,14 @@
 import type { OpenRating } from '@jiu-jitsu/domain/schemas/ratings';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 
 import { RateButton } from './RateButton';
-import { useOpenRatings } from './useOpenRatings';
 import { useSuggestedSession } from './training/useSuggestedSession';
+import { useOpenRatings } from './useOpenRatings';
 
 /** What is left to do after a completed invite or challenge. All that are on screen share the same two requests. */
 export function AfterMeetupActions({ sourceType, sourceId }: Pick<OpenRating, 'sourceType' | 'sourceId'>) {
@@ -19,15 +20,18 @@ export function AfterMeetupActions({ sourceType, sourceId }: Pick<OpenRating, 's
 
   return (
     <Row gap="xs" wraps>
-      {rating && <RateButton rating={rating} />}
+      {rating && <RateButton rating={rating} style={styles.button} />}
       {suggestion && (
         <Button
           kind="outline"
           icon="calendar"
           label={t('training.addFromInvite')}
           onPress={() => navigation.navigate('NewSession', { inviteId: sourceId })}
+          style={styles.button}
         />
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRankingQuery } from '@/api/record';
 import { AthleteRow } from '@/components/AthleteRow';
-import { Choices } from '@/components/form/ChoiceField';
+import { ChoiceField } from '@/components/form/ChoiceField';
 import { RegionField } from '@/components/form/RegionField';
 import { Row, Stack } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
@@ -43,7 +43,6 @@ export function RankingScreen({ navigation }: ScreenProps<'Ranking'>) {
   }));
   const standing = ranking?.own ? (
     <Figure
-      tone="info"
       value={t('ranking.own', { position: number(ranking.own.position) })}
       label={`${t(`ranking.${by}`)} · ${number(ranking.own.score)}`}
     />
@@ -63,16 +62,16 @@ export function RankingScreen({ navigation }: ScreenProps<'Ranking'>) {
         items={ranking?.items.filter(({ id }) => !isBlocked(id)) ?? []}
         header={
           <Stack gap="sm">
-            <Choices
+            <ChoiceField
               label={t('ranking.region')}
               options={[...ownRegions, { value: ELSEWHERE, label: t('ranking.elsewhere') }]}
               value={choice}
               onChange={setChoice}
             />
             {choice === ELSEWHERE && (
-              <RegionField label={t('ranking.region')} value={elsewhere} onChange={setElsewhere} />
+              <RegionField label={t('ranking.elsewhere')} value={elsewhere} onChange={setElsewhere} />
             )}
-            <Choices
+            <ChoiceField
               label={t('ranking.by')}
               options={RANKING_METRICS.map((value) => ({ value, label: t(`ranking.${value}`) }))}
               value={by}
@@ -104,6 +103,6 @@ export function RankingScreen({ navigation }: ScreenProps<'Ranking'>) {
 
 const styles = StyleSheet.create({
   row: { paddingEnd: space.sm, borderRadius: radii.md },
-  own: { backgroundColor: tones.info.tint },
+  own: { backgroundColor: tones.brand.tint },
   position: { minWidth: 32 },
 });

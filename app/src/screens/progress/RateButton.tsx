@@ -1,12 +1,13 @@
 import type { OpenRating } from '@jiu-jitsu/domain/schemas/ratings';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 
 import { WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import type { Shown } from '@/store/outbox/defineWrite';
 
-export function RateButton({ rating }: { rating: Shown<OpenRating> }) {
+export function RateButton({ rating, style }: { rating: Shown<OpenRating>; style?: ViewStyle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (rating.isWaiting) return <WaitingBadge />;
@@ -15,6 +16,7 @@ export function RateButton({ rating }: { rating: Shown<OpenRating> }) {
       icon="star"
       label={t('rating.action')}
       onPress={() => navigation.navigate('Rate', { id: rating.sourceId })}
+      style={style}
     />
   );
 }

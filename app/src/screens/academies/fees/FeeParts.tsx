@@ -7,6 +7,7 @@ import { Badge, WaitingBadge } from '@/components/Badge';
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { radii, space, tones } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat, type Format } from '@/i18n/format';
 import type { Shown } from '@/store/outbox/defineWrite';
 
@@ -41,28 +42,38 @@ export function AmountAndDay({ fee }: { fee: Fee }) {
 export function FeeTotals({ totals }: { totals: FeeTotal[] }) {
   const { t } = useTranslation();
   const format = useFormat();
+  // Side by side on a phone, a month's sums would break in the middle of a number.
+  const { isPhone } = useBreakpoint();
   return totals.length === 0 ? null : (
-    <Row gap="xs" testID="fee-totals" style={styles.tiles}>
+    <Stack gap={isPhone ? 'xxs' : 'xs'} testID="fee-totals" style={!isPhone && styles.sideBySide}>
       {FEE_STATUSES.map((status) => {
         const tone = FEE_TONES[status];
         return (
-          <Stack key={status} gap="xxs" grows accessible style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+          <Row key={status} grows={!isPhone} accessible style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
             <Text variant="label" tone={tone}>
               {t(`fees.status.${status}`)}
             </Text>
-            {totals.map((total) => (
-              <Text key={total.currency} variant="action" tone={tone}>
-                {format.money(total[status], total.currency)}
-              </Text>
-            ))}
-          </Stack>
+            <Stack gap="xxs" style={styles.sums}>
+              {totals.map((total) => (
+                <Text key={total.currency} variant={isPhone ? 'action' : 'heading'} tone={tone}>
+                  {format.money(total[status], total.currency)}
+                </Text>
+              ))}
+            </Stack>
+          </Row>
         );
       })}
-    </Row>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
-  tile: { padding: space.sm, borderRadius: radii.md },
+  sideBySide: { flexDirection: 'row' },
+  tile: {
+    justifyContent: 'space-between',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radii.sm,
+  },
+  sums: { alignItems: 'flex-end' },
 });

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOwnFeesInfiniteQuery } from '@/api/fees';
-import { Card } from '@/components/Layout';
+import { Card, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { PagedList, useItems } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -22,9 +23,12 @@ export function OwnFeesScreen({ route }: ScreenProps<'OwnFees'>) {
         items={useItems(query)}
         header={<Notice text={t('fees.noMoney')} />}
         renderRow={(fee) => (
-          <Card title={monthName(format, fee.period)} edge={FEE_TONES[fee.status]} gap="xs">
+          <Card edge={FEE_TONES[fee.status]} gap="xxs">
+            <Row wraps style={{ justifyContent: 'space-between' }}>
+              <Text variant="strong">{monthName(format, fee.period)}</Text>
+              <FeeBadges fee={fee} />
+            </Row>
             <AmountAndDay fee={fee} />
-            <FeeBadges fee={fee} />
           </Card>
         )}
         empty={<EmptyState icon="credit-card" title={t('fees.noneOwn')} />}

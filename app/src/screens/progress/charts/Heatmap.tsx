@@ -29,7 +29,7 @@ function Weeks({ start, weeks, today, days }: HeatmapProps & { start: CalendarDa
     y: LABELS + (index % 7) * STEP,
   })).filter(({ date }) => date <= today);
   const [width, height] = [weeks * STEP, LABELS + 7 * STEP];
-  const monthStarts = cells.filter(({ date, x }) => date.endsWith('-01') && x < width - STEP * 2);
+  const monthStarts = cells.filter(({ date }) => date.endsWith('-01'));
 
   return (
     <View style={{ aspectRatio: width / height }}>
@@ -37,7 +37,7 @@ function Weeks({ start, weeks, today, days }: HeatmapProps & { start: CalendarDa
         {monthStarts.map(({ date, x }) => (
           <SvgText
             key={date}
-            x={x + STEP}
+            x={Math.min(x + STEP, width - STEP * 1.5)}
             y={9}
             textAnchor="middle"
             fontSize={10}

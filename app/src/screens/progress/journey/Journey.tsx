@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { WaitingBadge } from '@/components/Badge';
 import { BeltWithName, useBeltName } from '@/components/Belt';
+import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
 import { Loaded } from '@/components/States';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { Icon } from '@/components/Icon';
-import { radii, TOUCH_SIZE } from '@/constants/theme';
+import { colors, radii, space, TOUCH_SIZE } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
 import { useLifetime } from '../entries';
@@ -37,22 +37,26 @@ export function Journey({ athleteId, isEditable }: { athleteId: string; isEditab
     <Loaded query={query}>
       {() =>
         periods.map((period, index) => (
-          <Stack key={index} gap="xxs">
+          <Stack key={index} gap="xxs" style={index > 0 && styles.laterPeriod}>
             <Row wraps style={styles.spread}>
               <BeltWithName belt={period.belt} />
               <Text variant="strong">{duration(period.months)}</Text>
             </Row>
             {period.steps.map(({ id, belt, stripes, date, isWaiting }) => {
+              const step = `${format.date(date)} · ${beltName(belt, stripes)}`;
               const line = (
                 <Stack gap="xxs" grows>
-                  <Text variant="caption">
-                    {format.date(date)} · {beltName(belt, stripes)}
-                  </Text>
+                  <Text variant="caption">{stripes > 0 ? step : format.date(date)}</Text>
                   {isWaiting && <WaitingBadge />}
                 </Stack>
               );
               return isEditable ? (
-                <Touchable key={id} style={styles.step} onPress={() => navigation.navigate('EditPromotion', { id })}>
+                <Touchable
+                  key={id}
+                  aria-label={isWaiting ? undefined : step}
+                  style={styles.step}
+                  onPress={() => navigation.navigate('EditPromotion', { id })}
+                >
                   {line}
                   <Icon name="edit-2" size={16} />
                 </Touchable>
@@ -68,6 +72,7 @@ export function Journey({ athleteId, isEditable }: { athleteId: string; isEditab
 }
 
 const styles = StyleSheet.create({
+  laterPeriod: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line },
   spread: { justifyContent: 'space-between' },
   step: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', borderRadius: radii.sm },
 });
