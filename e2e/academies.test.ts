@@ -103,6 +103,39 @@ test('an admin with no signal ticks a student and adds a walk-in, which count af
   await expect.poll(statuses, { timeout: 20_000 }).toEqual(['checked_in', 'absent', 'checked_in']);
 });
 
+test('classes added, moved and removed with no signal show by date at once, and then arrive', async () => {
+  const gym = await openAcademy();
+  await addClass(gym);
+  await addClass(gym, { title: 'Open mat', weekday: 6 });
+  const admin = await browser.open(gym.owner, `${gym.path}/schedule`);
+  const show = (name) => admin.getByRole('radio', { name }).click();
+  const edit = (name) => admin.getByRole('button', { name }).click();
+  await seeText(admin, 'Saturday, Jan 9');
+  await show('Weekly classes');
+  await edit(/Fundamentals/);
+  await admin.context().setOffline(true);
+  await admin.getByLabel('Day of the week').selectOption({ label: 'Friday' });
+  await press(admin, 'Save');
+  await edit(/Open mat/);
+  await press(admin, 'Remove class');
+  await admin.getByTestId('confirm').click();
+  await press(admin, 'Add a class');
+  await admin.getByLabel('Title').fill('No-gi');
+  await admin.getByLabel('Start time').fill('20:30');
+  await press(admin, 'Save');
+
+  await show('By date');
+  const lessons = () => admin.getByRole('group').evaluateAll((cards) => cards.map((card) => card.ariaLabel));
+  await expect.poll(lessons).toEqual(['No-gi, Wednesday, Jan 6', 'Fundamentals, Friday, Jan 8']);
+  await admin.context().setOffline(false);
+  await expect
+    .poll(async () => (await gym.owner.get(`${gym.path}/schedule`)).body.items, { timeout: 20_000 })
+    .toMatchObject([
+      { title: 'No-gi', startAt: '2027-01-06T23:30:00.000Z' },
+      { title: 'Fundamentals', date: '2027-01-08' },
+    ]);
+});
+
 test('an athlete creates an academy with a photo, a pin and an instructor, then deletes it', async () => {
   const [owner] = [await server.athlete(), await server.athlete({ displayName: 'Caio Lopes', belt: 'black' })];
   const page = await browser.open(owner, '/academies');

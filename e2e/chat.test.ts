@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { chatBetween } from '../server/test/support/socket';
 import { serverForTests } from '../server/test/support/testServer';
-import { browserForTests, checkScreen, seeText } from './support/browser';
+import { browserForTests, checkScreen, DESKTOP, PHONE, seeText } from './support/browser';
 
 const server = serverForTests();
 const browser = browserForTests(server);
@@ -22,7 +22,11 @@ test('a chat is live, outlasts a stalled socket, and closes at a block', async (
   await page.getByTestId('toast').getByText('Rita Prado sent you a message.').click();
   await seeText(page, 'Bring a gi');
   expect(page.url()).toContain(threadId);
-  await say(page, 'Will do');
+  await page.setViewportSize(DESKTOP);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Will do');
+  await page.keyboard.press('Enter');
+  await page.getByRole('article').getByText('Will do').waitFor();
+  await page.setViewportSize(PHONE);
 
   await page.context().setOffline(true);
   await say(page, 'On my way');

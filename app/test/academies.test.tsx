@@ -1,5 +1,5 @@
 import { dateIn, isoWeekday } from '@jiu-jitsu/domain/calendar';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { createAthlete, openApp } from './support/app';
@@ -52,6 +52,12 @@ test('the admin marks a fee paid, undoes the mark, and ends the fee', async () =
   await waitFor(async () => expect(await statuses()).toEqual(['due']));
 
   await press('Change fee: Rita Prado');
+  fireEvent.changeText(await screen.findByLabelText('Monthly amount'), '55');
+  await press('Close');
+  expect(await screen.findByText('Discard what you entered?')).toBeOnTheScreen();
+  fireEvent.press(within(screen.getByLabelText('Discard what you entered?')).getByRole('button', { name: 'Back' }));
+  expect(await screen.findByLabelText('Monthly amount')).toHaveDisplayValue('55');
+
   await press('End fee');
   fireEvent.press(await screen.findByTestId('confirm'));
   expect(await screen.findByText('No fees this month')).toBeOnTheScreen();

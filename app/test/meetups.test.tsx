@@ -18,7 +18,11 @@ test('the editor explains a belt reason in words, and offers an invite instead',
   expect(await screen.findByTestId('invite-send')).toBeEnabled();
 });
 
-test('a challenge is accepted from the inbox', async () => {
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function challenged() {
   const [rita, rui] = await Promise.all([createAthlete(), createAthlete({ displayName: 'Rui' })]);
   const { data } = await rui.api.post('/challenges', {
     opponentId: rita.id,
@@ -28,11 +32,41 @@ test('a challenge is accepted from the inbox', async () => {
     price: 0,
     currency: 'BRL',
   });
+  const reaches = (status) =>
+    waitFor(async () => expect((await rui.api.get(`/challenges/${data.id}`)).data.status).toBe(status));
+  return { rita, rui, reaches, messages: `/threads/${data.id}/messages` };
+}
+
+test('a challenge is accepted from the inbox, cancelled, and then found under Past', async () => {
+  const { rita, reaches } = await challenged();
   await openApp(rita, 'Inbox');
 
   expect(await screen.findByText('6 min · No-gi · Submission only')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Accept' }));
-  await waitFor(async () => expect((await rui.api.get(`/challenges/${data.id}`)).data.status).toBe('accepted'));
-  fireEvent.press(screen.getByRole('tab', { name: 'Upcoming' }));
+  await press('Accept');
+  await reaches('accepted');
+  await press('Upcoming', 'tab');
   expect(await screen.findByText('Accepted')).toBeOnTheScreen();
+
+  await press('Cancel challenge');
+  fireEvent.press(await screen.findByTestId('confirm'));
+  await reaches('cancelled');
+  await press('Past', 'tab');
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+test('a notification opens its challenge, which is declined, and whose chat is live', async () => {
+  const { rita, rui, reaches, messages } = await challenged();
+  await openApp(rita, 'Notifications');
+  fireEvent.press(await screen.findByText('New'));
+
+  await press('Decline');
+  fireEvent.press(await screen.findByTestId('confirm'));
+  await reaches('declined');
+
+  await press('Chat');
+  fireEvent.changeText(await screen.findByLabelText('Message'), ' Next week? ');
+  await press('Send');
+  await waitFor(async () => expect((await rui.api.get(messages)).data.items).toMatchObject([{ body: 'Next week?' }]));
+  await rui.api.post(messages, { body: 'Any day' });
+  expect(await screen.findByLabelText(/^Rui, .*: Any day$/)).toBeOnTheScreen();
 });
