@@ -48,7 +48,7 @@ function SendBar({ kind, editor, onInviteInstead, name }: Omit<EditorFrameProps,
   return (
     <>
       <Obstacle editor={editor} name={name} />
-      <Row gap="xs" wraps>
+      <Row gap="xs" style={styles.buttons}>
         <Button
           icon={pairReason ? undefined : 'send'}
           label={t(`meetup.send.${kind}`)}
@@ -59,7 +59,7 @@ function SendBar({ kind, editor, onInviteInstead, name }: Omit<EditorFrameProps,
           style={styles.button}
         />
         {onInviteInstead && pairReason && isBeltReason(pairReason) && (
-          <Button icon="send" label={t('meetup.invite')} onPress={onInviteInstead} style={styles.button} />
+          <Button label={t('meetup.invite')} onPress={onInviteInstead} style={styles.button} />
         )}
       </Row>
     </>
@@ -81,4 +81,4 @@ export function EditorFrame({ children, ...bar }: EditorFrameProps) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' }, button: { flex: 1 } });

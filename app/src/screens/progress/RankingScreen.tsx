@@ -36,10 +36,10 @@ export function RankingScreen({ navigation }: ScreenProps<'Ranking'>) {
   const query = useRankingQuery({ region, by }, { skip: !region });
   const ranking = query.currentData;
 
-  // A city and its state often share a name, so a namesake gets its whole label.
-  const ownRegions = me.regions.map(({ id, name, label }, index) => ({
+  // A city and its state often share a name, so a namesake says which it is.
+  const ownRegions = me.regions.map(({ id, name, kind }, index) => ({
     value: id,
-    label: me.regions[index - 1]?.name === name ? label : name,
+    label: me.regions[index - 1]?.name === name ? `${name} (${t(`regionField.kinds.${kind}`)})` : name,
   }));
   const standing = ranking?.own ? (
     <Figure

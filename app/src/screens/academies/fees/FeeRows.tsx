@@ -53,10 +53,8 @@ export function FeeCard({ fee, onEdit }: FeeRowProps) {
         </Stack>
         <EditButton fee={fee} onEdit={onEdit} />
       </Row>
-      <Row>
-        <Stack grows>
-          <FeeBadges fee={fee} />
-        </Stack>
+      <Row gap="xxs" wraps style={styles.spread}>
+        <FeeBadges fee={fee} />
         <PaidButton fee={fee} />
       </Row>
     </Card>
@@ -99,6 +97,7 @@ export function FeeTableRow({ fee, onEdit }: FeeRowProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, paddingHorizontal: space.md },
+  spread: { justifyContent: 'space-between' },
   paidButton: { flexShrink: 1 },
   tableRow: {
     paddingHorizontal: space.sm,
