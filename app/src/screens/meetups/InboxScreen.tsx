@@ -61,6 +61,8 @@ export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>) {
   const tab = INBOX_TABS.find((each) => each === route.params?.tab) ?? 'incoming';
   const showTab = (next: InboxTab) => navigation.setParams({ tab: next });
   const { query, meetups } = useInbox(tab);
+  // Fetched whichever tab is open, so that the place and time are on the device on the way there.
+  useInboxInfiniteQuery('upcoming', { selectFromResult: () => ({}) });
   const { answers, results } = useAwaitingCounts();
   const [rescheduling, setRescheduling] = useState<Meetup | null>(null);
 

@@ -1,6 +1,6 @@
 import { INBOX_TABS, type InboxTab } from '@jiu-jitsu/domain/meetups';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -16,7 +16,7 @@ interface InboxTabsProps {
 export function InboxTabs({ current, counts, onChange }: InboxTabsProps) {
   const { t } = useTranslation();
   return (
-    <View role="tablist" style={styles.tabs}>
+    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
       {INBOX_TABS.map((tab) => {
         const [name, count, isCurrent] = [t(`inbox.tabs.${tab}`), counts[tab] ?? 0, tab === current];
         return (
@@ -35,12 +35,12 @@ export function InboxTabs({ current, counts, onChange }: InboxTabsProps) {
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap' },
+  tabs: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
     minHeight: TOUCH_SIZE,

@@ -1,6 +1,8 @@
 import { dateIn } from '@jiu-jitsu/domain/calendar';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -36,6 +38,13 @@ function FeeEditor({ academy, draftKey }: { academy: Academy; draftKey?: string 
   const choose = (athletes: AthleteSummary[]) => form.set({ members: [...members, ...athletes] });
   const drop = (athleteId: string) => form.set({ members: members.filter(({ id }) => id !== athleteId) });
 
+  const list = useRef<FlashListRef<AthleteSummary>>(null);
+  async function saveAndLeave() {
+    if (await save()) leave();
+    // The fields are above a long list.
+    else list.current?.scrollToTop();
+  }
+
   const header = (
     <Stack>
       <Card>
@@ -69,9 +78,10 @@ function FeeEditor({ academy, draftKey }: { academy: Academy; draftKey?: string 
       title={t('fees.add')}
       width="form"
       isFixed
-      footer={<FormFooter failure={form.failure} isBusy={isBusy} onPress={async () => (await save()) && leave()} />}
+      footer={<FormFooter failure={form.failure} isBusy={isBusy} onPress={saveAndLeave} />}
     >
       <PagedList
+        ref={list}
         query={query}
         items={followers}
         header={header}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { setPaid } from '@/api/fees';
-import { AthleteRow } from '@/components/AthleteRow';
 import { Button, IconButton } from '@/components/Button';
 import { Card, Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -79,9 +78,9 @@ export function FeeTableRow({ fee, onEdit }: FeeRowProps) {
   const format = useFormat();
   return (
     <Row testID="fee" style={styles.tableRow}>
-      <Stack style={styles.member}>
-        <AthleteRow athlete={fee.member} />
-      </Stack>
+      <Text variant="strong" style={styles.member}>
+        {fee.member.displayName}
+      </Text>
       <Text style={styles.amount}>{format.money(fee.amount, fee.currency)}</Text>
       <Text style={styles.dueDate}>{dueDayName(format, fee)}</Text>
       <Stack style={styles.status}>
@@ -107,8 +106,8 @@ const styles = StyleSheet.create({
   },
   head: { paddingTop: space.xs, backgroundColor: colors.field, borderRadius: radii.sm },
   member: { flex: 5 },
-  amount: { flex: 2 },
+  amount: { flex: 3 },
   dueDate: { flex: 2 },
-  status: { flex: 3 },
-  actions: { width: 224, justifyContent: 'flex-end' },
+  status: { flex: 4 },
+  actions: { width: 208, justifyContent: 'flex-end' },
 });

@@ -62,7 +62,7 @@ function Fights({ athlete, isOwn }: { athlete: PublicProfile; isOwn: boolean }) 
       header={
         <Card title={athlete.displayName}>
           <Tally caption={t('record.challenges')} totals={{ wins, losses, draws }} />
-          <Tally caption={t('record.selfLogged')} totals={selfLogged} />
+          {query.currentData && <Tally caption={t('record.selfLogged')} totals={selfLogged} />}
         </Card>
       }
       empty={<EmptyState icon="award" title={t('record.empty')} body={isOwn ? t('record.emptyBody') : undefined} />}
