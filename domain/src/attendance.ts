@@ -18,7 +18,7 @@ export function checkInWindow(start: Date, durationMin: number): CheckInWindow {
   return { opensAt: after(-CHECK_IN_MARGIN_MIN), closesAt: after(durationMin + CHECK_IN_MARGIN_MIN) };
 }
 
-export type WindowPhase = 'early' | 'open' | 'closed';
+type WindowPhase = 'early' | 'open' | 'closed';
 
 export function windowPhase({ opensAt, closesAt }: CheckInWindow, now: Date): WindowPhase {
   if (now < new Date(opensAt)) return 'early';

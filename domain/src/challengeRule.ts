@@ -12,7 +12,6 @@ const MAY_CHALLENGE: Record<Belt, readonly Belt[]> = {
   black: ['brown', 'black'],
 };
 
-export const challengeableBelts = (challenger: Belt): readonly Belt[] => MAY_CHALLENGE[challenger];
 export const mayChallenge = (challenger: Belt, opponent: Belt): boolean => MAY_CHALLENGE[challenger].includes(opponent);
 
 interface Pairing {
@@ -28,7 +27,7 @@ export type BeltReason =
 /** Reasons that no change to the form can mend. */
 export type PairReason = BeltReason | { code: 'self' };
 
-export interface TermsReason {
+interface TermsReason {
   code: 'price_under_18' | 'prize_under_18' | 'price_needs_instructor' | 'academy_required' | 'start_in_past';
 }
 
@@ -49,7 +48,7 @@ export interface Recipient extends Ranked {
   isMinor?: boolean;
 }
 
-export interface Terms {
+interface Terms {
   price: number;
   prize?: string | null;
   startAt: Date;
@@ -59,7 +58,7 @@ export interface Terms {
 
 export function beltReason(challengerBelt: Belt, opponentBelt: Belt): BeltReason | undefined {
   if (mayChallenge(challengerBelt, opponentBelt)) return undefined;
-  const pairing = { challengerBelt, opponentBelt, allowedBelts: challengeableBelts(challengerBelt) };
+  const pairing = { challengerBelt, opponentBelt, allowedBelts: MAY_CHALLENGE[challengerBelt] };
   if (beltRank(opponentBelt) < beltRank(challengerBelt)) {
     return { code: 'belt_too_far_below', ...pairing, opponentMayChallenge: mayChallenge(opponentBelt, challengerBelt) };
   }

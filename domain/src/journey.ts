@@ -40,7 +40,7 @@ function wholeMonths(from: CalendarDate, to: CalendarDate): number {
   return Math.max(0, monthOf(to) - monthOf(from) - Number(to.slice(8) < from.slice(8)));
 }
 
-export interface BeltPeriod<Item> {
+interface BeltPeriod<Item> {
   belt: Belt;
   steps: Item[];
   /** Until the next belt, or until today. */

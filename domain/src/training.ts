@@ -20,7 +20,7 @@ export function checkPastDate(date: CalendarDate, { birthDate, today }: Lifetime
 }
 
 /** Counts ISO weeks straight on, so that year ends and 53rd weeks need no care. 1970-01-01 was a Thursday. */
-export function weekNumber(date: CalendarDate): number {
+function weekNumber(date: CalendarDate): number {
   return Math.floor((Date.parse(date) / DAY_MS + 3) / 7);
 }
 
@@ -54,7 +54,7 @@ export function heatmapStart(today: CalendarDate): CalendarDate {
 }
 
 export const HEAT_LEVELS = [0, 1, 2, 3] as const;
-export type HeatLevel = (typeof HEAT_LEVELS)[number];
+type HeatLevel = (typeof HEAT_LEVELS)[number];
 
 export function heatLevel(sessions: number): HeatLevel {
   return HEAT_LEVELS[sessions] ?? 3;

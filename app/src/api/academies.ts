@@ -35,7 +35,7 @@ export const { useAcademyQuery, useOwnedAcademiesQuery, useFollowedAcademiesInfi
     }),
   });
 
-export interface AcademyEdit {
+interface AcademyEdit {
   input: AcademyInput;
   /** The academy as it will be, to show until the server has it. */
   preview: Academy;

@@ -11,7 +11,7 @@ import { baseApi, BY_CURSOR } from './baseApi';
 
 const classPath = (id: string) => `/classes/${encodeURIComponent(id)}`;
 
-export interface LessonKey {
+interface LessonKey {
   classId: string;
   date: CalendarDate;
 }

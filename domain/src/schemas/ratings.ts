@@ -1,10 +1,11 @@
 import Type, { type Static } from 'typebox';
 
+import { MEETUP_KINDS } from '../meetups';
 import { bySkill, SCORE_RANGE } from '../ratings';
 import { AthleteSummary } from './athletes';
 import { Id, Instant, Nullable, OneOf, Whole } from './common';
 
-const source = { sourceType: OneOf(['invite', 'challenge']), sourceId: Id };
+const source = { sourceType: OneOf(MEETUP_KINDS), sourceId: Id };
 const Scores = Type.Object(bySkill(() => Whole(SCORE_RANGE)));
 const Means = Type.Object(bySkill(() => Nullable(Type.Number())));
 

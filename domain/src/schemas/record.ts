@@ -48,8 +48,7 @@ export const RankingQuery = Type.Object({
 export type RankingQuery = Static<typeof RankingQuery>;
 
 const standing = { position: Type.Integer(), score: Type.Integer() };
-export const RankedAthlete = Type.Object({ ...AthleteSummary.properties, ...standing });
-export type RankedAthlete = Static<typeof RankedAthlete>;
+const RankedAthlete = Type.Object({ ...AthleteSummary.properties, ...standing });
 
 export const Ranking = Type.Object({
   ...Page(RankedAthlete).properties,

@@ -18,7 +18,7 @@ export interface SessionRow {
   classDate: CalendarDate | null;
 }
 
-export interface RatingRow extends BySkill<number> {
+interface RatingRow extends BySkill<number> {
   id: string;
   raterId: string;
   rateeId: string;

@@ -5,7 +5,7 @@ import type { Place } from '@/components/form/PlaceField';
 import { deviceDate, deviceInstant, deviceTime } from '@/utils/deviceTime';
 
 /** A start as it is typed, on the device's clock. */
-export interface StartValues {
+interface StartValues {
   date: string;
   time: string;
 }

@@ -20,7 +20,7 @@ import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { openSection } from '@/navigation/navigationRef';
 
-export interface AcademyValues {
+interface AcademyValues {
   name: string;
   description: string;
   region: Region | null;
