@@ -43,7 +43,8 @@ export function Radar({ series }: { series: Series[] }) {
         ))}
         {SKILLS.map((skill, axis) => {
           const end = pointAt(axis, SCORE_RANGE.max);
-          const { x, y } = pointAt(axis, 12.8, 1.18);
+          // A long label on a diagonal reaches back towards the rings.
+          const { x, y } = pointAt(axis, axis % 2 ? 14 : 12.8, 1.18);
           return (
             <G key={skill}>
               <Line x1={WIDTH / 2} y1={HEIGHT / 2} x2={end.x} y2={end.y} stroke={colors.line} />
