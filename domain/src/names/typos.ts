@@ -1,10 +1,10 @@
-export const MIN_TYPO_LETTERS = 5;
+const MIN_TYPO_LETTERS = 5;
 const MAX_TYPO_LETTERS = 24;
 // Folded Hangul counts keys, not letters.
 const HANGUL_KEY = /[\u3131-\u318E]/;
 
 /** Whether a word is long enough to have a typo forgiven, or to be one with a letter left out. */
-export function mayHoldTypo(word: string): boolean {
+function mayHoldTypo(word: string): boolean {
   return word.length >= MIN_TYPO_LETTERS - 1 && word.length <= MAX_TYPO_LETTERS && !HANGUL_KEY.test(word);
 }
 

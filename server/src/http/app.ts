@@ -17,7 +17,7 @@ import { route, type Account, type Route, type Viewer } from './route';
 import { validatorCompiler } from './validation';
 import { serveWebApp } from './webApp';
 
-export const API_PREFIX = '/api/v1';
+const API_PREFIX = '/api/v1';
 
 type Authenticate = (services: Services, token: string) => Promise<Account | Viewer | null>;
 

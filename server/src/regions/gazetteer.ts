@@ -51,7 +51,7 @@ export function regionChain(id: string): RegionRecord[] {
   return [...ids].flatMap((each) => allRegions().get(each ?? '') ?? []);
 }
 
-export function regionName(region: RegionRecord, language: Language): string {
+function regionName(region: RegionRecord, language: Language): string {
   if (region.kind === 'country') return countryNames.get(language)?.of(region.id) ?? region.id;
   return region.translations[language.slice(0, 2)] ?? region.name;
 }
