@@ -1,9 +1,9 @@
 import { checkInWindow, type CheckInWindow } from '@jiu-jitsu/domain/attendance';
 import { isoWeekday, type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { instantAt } from '@jiu-jitsu/domain/localTime';
 
 import type { Db } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
-import { instantAt } from '../regions/localTime';
 import type { AcademyRow, ClassRow, LessonRow } from './tables';
 
 /** A class on one date, with the instants that its academy's time zone gives it. */

@@ -1,5 +1,6 @@
 import { dateIn, DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { mayChallenge, teaches } from '@jiu-jitsu/domain/challengeRule';
+import { instantAt } from '@jiu-jitsu/domain/localTime';
 import { ATTIRES, endOf, FORMATS, type MeetupKind, type MeetupStatus } from '@jiu-jitsu/domain/meetups';
 import { currencyOf } from '@jiu-jitsu/domain/money';
 
@@ -7,7 +8,6 @@ import { isMinor } from '../athletes/lookup';
 import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import { findCity } from '../regions/gazetteer';
-import { instantAt } from '../regions/localTime';
 import type { World } from '../seed/world';
 import { STARTING_COLUMNS } from './row';
 import { dueAtOf } from './status';

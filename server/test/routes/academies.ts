@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { dateIn, isoWeekday } from '@jiu-jitsu/domain/calendar';
 
 import { aboutSomeone } from './accounts';
 import { forAnyone, forOwner, forUnblocked } from './example';
@@ -8,14 +7,14 @@ import { CITY, GYM, made } from './scene';
 const ACADEMY = { name: 'Tatame Azul', description: 'Open mat on Sundays.', location: GYM, region: CITY };
 const FEE = { amount: 149.9, currency: 'BRL', dueDay: 10 };
 
-const local = (scene, pattern) => format(new TZDate(scene.now(), 'America/Sao_Paulo'), pattern);
-const today = (scene) => local(scene, 'yyyy-MM-dd');
+const timeZone = 'America/Sao_Paulo';
+const today = (scene) => dateIn(timeZone, scene.now());
 
 /** A class that starts now, so its check-in is open. */
 const classNow = (scene) => ({
   title: 'Fundamentals',
-  weekday: Number(local(scene, 'i')),
-  startTime: local(scene, 'HH:mm'),
+  weekday: isoWeekday(today(scene)),
+  startTime: scene.now().toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' }),
   durationMin: 60,
   instructorId: scene.owner.id,
 });
@@ -51,7 +50,7 @@ const atNewClass = (more) => async (scene) => {
 };
 
 const asStudent = (scene) => ({ by: scene.partner, body: { date: today(scene) } });
-const payment = (scene) => ({ params: { memberId: scene.partner.id, period: local(scene, 'yyyy-MM') } });
+const payment = (scene) => ({ params: { memberId: scene.partner.id, period: today(scene).slice(0, 7) } });
 
 export const ACADEMY_EXAMPLES = {
   'POST /academies': forAnyone(async (scene) => ({ by: await scene.newcomer(), body: ACADEMY })),
