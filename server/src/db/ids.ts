@@ -6,3 +6,8 @@ export function newId(): string {
     .toString(32)
     .padStart(16, '0');
 }
+
+/** The strings of a JSON text that `newId` may have made. */
+export function idsInJson(json: string): string[] {
+  return [...new Set(json.match(/(?<=")[0-9a-v]{16}(?=")/g))];
+}

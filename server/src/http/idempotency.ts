@@ -2,13 +2,23 @@ import { createHash } from 'node:crypto';
 
 import { DAY_MS } from '@jiu-jitsu/domain/calendar';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 
+import { idsInJson } from '../db/ids';
 import type { Context } from '../services';
 import { ApiError, notFound } from './errors';
 
 declare module '../db/database' {
   interface Tables {
-    storedReplies: { accountId: string; key: string; fingerprint: string; reply: string | null; createdAt: Date };
+    storedReplies: {
+      accountId: string;
+      key: string;
+      fingerprint: string;
+      reply: string | null;
+      /** The server-made ids in the reply. */
+      mentions: string[] | null;
+      createdAt: Date;
+    };
   }
 }
 
@@ -37,9 +47,10 @@ export async function writeOnce(
 
   if (claimed) {
     const reply = await write();
+    const json = JSON.stringify(reply ?? null);
     await db
       .updateTable('storedReplies')
-      .set({ reply: JSON.stringify(reply ?? null) })
+      .set({ reply: json, mentions: idsInJson(json) })
       .where((row) => row.and({ accountId, key }))
       .execute();
     return reply;
@@ -59,7 +70,11 @@ export async function writeOnce(
 
 /** Erases the stored replies that name `id`. Their keys stay used, so a repeat still changes nothing. */
 export async function eraseRepliesAbout({ db }: Context, id: string): Promise<void> {
-  await db.updateTable('storedReplies').set({ reply: null }).where('reply', 'like', `%"${id}"%`).execute();
+  await db
+    .updateTable('storedReplies')
+    .set({ reply: null, mentions: null })
+    .where('mentions', '@>', sql<string[]>`array[${id}::text]`)
+    .execute();
 }
 
 export async function dropOldReplies({ db, now }: Context): Promise<void> {

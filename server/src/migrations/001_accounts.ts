@@ -37,10 +37,12 @@ create table stored_replies (
   key text not null,
   fingerprint text not null,
   reply text,
+  mentions text[],
   created_at timestamptz not null,
   primary key (account_id, key)
 );
 create index on stored_replies (created_at);
+create index on stored_replies using gin (mentions) where mentions is not null;
 
 create table photos (
   id text collate "C" primary key,
