@@ -61,7 +61,7 @@ test('acceptance check 3: with purple and 70–80 kg, the deck shows only matchi
   await checkScreen(page, 'deck-empty');
 });
 
-test('the map opens on the chosen city, moves by mouse and keyboard, opens pins, and keeps them offline', async () => {
+test('the map opens on the chosen city, moves by mouse and keyboard, opens pins, and keeps them offline, less whoever is blocked there', async () => {
   const at = (displayName, belt, lat, lng) => server.athlete({ displayName, belt, location: { lat, lng } });
   const rita = await server.athlete();
   const rui = await at('Rui Costa', 'brown', -23.5, -46.66);
@@ -110,6 +110,21 @@ test('the map opens on the chosen city, moves by mouse and keyboard, opens pins,
   await ruiPin.waitFor();
   await academyPin.waitFor();
   await checkScreen(page, 'map-offline');
+
+  await button(page, 'Group of 2. Athletes: 2. Academies: 0.').click();
+  await page.getByRole('button', { name: /Caio Reis/ }).click();
+  await button(page, 'Block').click();
+  await page.getByTestId('confirm').click();
+  await button(page, 'Back').click();
+  await button(page, 'Group').click();
+  await page.getByRole('dialog').waitFor();
+  expect(await page.getByRole('dialog').innerText()).not.toContain('Caio');
+  await page.reload();
+  await ruiPin.waitFor();
+  await button(page, 'Group').waitFor();
+  expect(await page.evaluate(() => localStorage.getItem('cache//map#home'))).not.toContain('"count"');
+  await page.unrouteAll();
+  await button(page, 'Ana Lima, Blue belt').waitFor();
 });
 
 test('the map centres on the device, finds places, and shows both sides of the 180th meridian', async () => {

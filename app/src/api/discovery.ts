@@ -19,7 +19,10 @@ import { defineWrite } from '@/store/outbox/defineWrite';
 import { baseApi, BY_CURSOR } from './baseApi';
 
 /** Panning would push all else out of the offline cache, so only the opening view and the latest one are kept. */
-export type ViewCopy = 'home' | 'latest';
+export const VIEW_COPIES = ['home', 'latest'] as const;
+export type ViewCopy = (typeof VIEW_COPIES)[number];
+
+export const pinsCopyAddress = (copy: ViewCopy) => `/map#${copy}`;
 
 export const {
   useMapPinsQuery,
@@ -33,7 +36,7 @@ export const {
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     mapPins: build.query<Page<MapPin>, MapQuery & { copy: ViewCopy }>({
-      query: ({ copy, ...params }) => ({ url: '/map', params, cacheAs: `/map#${copy}` }),
+      query: ({ copy, ...params }) => ({ url: '/map', params, cacheAs: pinsCopyAddress(copy) }),
       providesTags: ['Discovery', 'Academies'],
       keepUnusedDataFor: 0,
     }),

@@ -11,6 +11,7 @@ import { colors, radii, space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { LiveUpdates } from '@/screens/messaging/LiveUpdates';
 import { KeepTrainingCached } from '@/screens/progress/training/KeepTrainingCached';
+import { useForgetBlocked } from '@/screens/safety/useForgetBlocked';
 
 import { BottomBar } from './BottomBar';
 import { Menu } from './Menu';
@@ -31,6 +32,7 @@ export function MainNavigator() {
   const { isDesktop } = useBreakpoint();
   const [section, setSection] = useState<string>();
   const noteSection = () => setSection(navigationRef.getRootState()?.routes[0]?.name);
+  useForgetBlocked();
 
   return (
     <NavigationContainer

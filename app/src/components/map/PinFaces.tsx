@@ -25,13 +25,18 @@ export function PlaceFace({ icon = 'home' }: { icon?: IconName }) {
   );
 }
 
-export function ClusterFace({ words, hasAcademy }: { words: string; hasAcademy: boolean }) {
+/** Without `words`, a group of unknown size. */
+export function ClusterFace({ words = '', hasAcademy }: { words?: string; hasAcademy: boolean }) {
   const width = words.length < 2 ? 32 : words.length < 3 ? 36 : 42;
   return (
     <View style={[styles.face, styles.cluster, { width, height: width }]}>
-      <Text variant="action" tone="brand" allowFontScaling={false} style={{ fontSize: words.length > 3 ? 11 : 13 }}>
-        {words}
-      </Text>
+      {words ? (
+        <Text variant="action" tone="brand" allowFontScaling={false} style={{ fontSize: words.length > 3 ? 11 : 13 }}>
+          {words}
+        </Text>
+      ) : (
+        <Icon name="users" size={15} />
+      )}
       {hasAcademy && (
         <View style={styles.academyMark}>
           <Icon name="home" size={9} color={colors.onFill} />

@@ -1,15 +1,22 @@
 import type { MapFilters, MapPin } from '@jiu-jitsu/domain/schemas/discovery';
+import type { BlockedPerson } from '@jiu-jitsu/domain/schemas/safety';
 import { useMemo } from 'react';
 
 import { useMapPinsQuery, type ViewCopy } from '@/api/discovery';
+import { blockPerson } from '@/api/safety';
 import { boxToLoad } from '@/components/map/request';
 import { MARKER_SIZE } from '@/components/map/surface';
 import { useLastOnline } from '@/components/map/useLastOnline';
 import type { MapCamera } from '@/components/map/useMapCamera';
 import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { useWithQueuedWrites } from '@/hooks/useWrite';
+import { overlay } from '@/store/outbox/defineWrite';
+
+import { pinsWithout } from './pinsWithout';
 
 const MARGIN = 0.1;
 const PIN_PITCH = MARKER_SIZE + 8;
+const OVERLAYS = [overlay<MapPin[], BlockedPerson>(blockPerson, (pins, { id }) => pinsWithout(pins, id))];
 
 /** Offline, the pins on show may have been read with other filters. */
 function passes({ kind, belt }: MapPin, { only, belt: belts }: MapFilters): boolean {
@@ -27,11 +34,10 @@ export function useMapPins({ viewport, hasMoved, isMeasured }: MapCamera, filter
   const request = useLastOnline({ ...boxToLoad(viewport, MARGIN), ...filters, columns, copy });
   const query = useMapPinsQuery(request, { skip: !isMeasured });
   const isBlocked = useIsBlocked();
+  const items = useWithQueuedWrites(query.data?.items, OVERLAYS);
   const pins = useMemo(
-    () =>
-      query.data?.items.filter((pin) => passes(pin, filters) && !(pin.kind === 'athlete' && isBlocked(pin.id ?? ''))) ??
-      [],
-    [query.data, filters, isBlocked],
+    () => items?.filter((pin) => passes(pin, filters) && !(pin.kind === 'athlete' && isBlocked(pin.id ?? ''))) ?? [],
+    [items, filters, isBlocked],
   );
   return { query, pins, isFiltered };
 }

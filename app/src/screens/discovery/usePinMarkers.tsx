@@ -12,12 +12,13 @@ export function usePinMarkers(pins: readonly MapPin[], onPress: (pin: MapPin) =>
   const { number } = useFormat();
   const beltName = useBeltName();
 
-  function look({ kind, name = '', belt = 'white', count = 0, academyCount = 0 }: MapPin) {
+  function look({ kind, name = '', belt = 'white', count, academyCount = 0 }: MapPin) {
     if (kind === 'academy') return { label: t('map.academyPin', { name }), caption: name, face: <PlaceFace /> };
     if (kind === 'athlete') {
       const label = t('map.athletePin', { name, belt: beltName(belt) });
       return { label, caption: name.split(' ')[0], face: <AthleteFace belt={belt} /> };
     }
+    if (count === undefined) return { label: t('map.group'), face: <ClusterFace hasAcademy={academyCount > 0} /> };
     // Four digits are all that fit.
     const total = count > 9999 ? t('map.thousands', { value: Math.floor(count / 1000) }) : String(count);
     return {

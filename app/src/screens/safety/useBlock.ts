@@ -6,12 +6,9 @@ import { forgetPerson } from './forgetPerson';
 /** Blocks someone and forgets them on this device. The function gives false if the block was refused. */
 export function useBlock(): (id: string, name?: string) => Promise<boolean> {
   const { run } = useWrite(blockPerson);
-  return async (id, name) => {
+  return (id, name) => {
     const displayName = name ?? null;
     void forgetPerson(id, displayName);
-    const isBlocked = await run({ id, displayName, createdAt: new Date().toISOString() });
-    // A read that was under way may have stored them again.
-    if (isBlocked) await forgetPerson(id);
-    return isBlocked;
+    return run({ id, displayName, createdAt: new Date().toISOString() });
   };
 }
