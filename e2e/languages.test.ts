@@ -9,7 +9,7 @@ const server = serverForTests();
 const browser = browserForTests(server);
 const textsOf = (language) => JSON.parse(readFileSync(`app/src/i18n/locales/${language}.json`, 'utf8'));
 
-test('the app starts in the device’s language, switches at once and remembers', async () => {
+test('the app starts in the device’s language, switches at once, remembers, and outlasts a failed download', async () => {
   const page = await browser.open(null, '/', { locale: 'pt-PT' });
   await seeText(page, textsOf('pt-BR').welcome.send);
   await page.getByTestId('welcome-language-ko').click();
@@ -17,6 +17,16 @@ test('the app starts in the device’s language, switches at once and remembers'
   await page.reload();
   await seeText(page, textsOf('ko').welcome.send);
   expect(await page.locator('html').getAttribute('lang')).toBe('ko');
+
+  await page.route('**/ko-*.js', (route) => route.abort());
+  await page.reload();
+  await seeText(page, 'Send code');
+  await page.route('**/en-*.js', (route) => route.abort());
+  await Promise.all([page.waitForEvent('requestfailed', (request) => request.url().includes('/en-')), page.reload()]);
+  await page.getByTestId('splash').waitFor();
+  expect(await page.locator('#root').innerText()).toBe('');
+  await page.unrouteAll();
+  await seeText(page, textsOf('ko').welcome.send);
 });
 
 test.each(['de', 'ja', 'ar'])('the main screens at 360 px run in the direction of %s', async (language) => {

@@ -6,6 +6,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
+import { backoffMs, sleep } from '@/utils/timing';
+
 import { loadTranslations } from './loadTranslations';
 import type en from './locales/en.json';
 
@@ -39,8 +41,16 @@ export async function chooseLanguage(language: Language): Promise<void> {
   await AsyncStorage.setItem(STORAGE_KEY, language);
 }
 
-/** Shows the language last chosen, or else the device's. */
+/** Shows the language last chosen, or else the device's. If that does not download, English stands in for this visit. */
 export async function restoreLanguage(): Promise<void> {
-  const chosen = await AsyncStorage.getItem(STORAGE_KEY);
-  await showLanguage(closestLanguage(chosen ?? Intl.DateTimeFormat().resolvedOptions().locale));
+  const chosen = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  const language = closestLanguage(chosen ?? Intl.DateTimeFormat().resolvedOptions().locale);
+  for (let attempt = 0; ; attempt++) {
+    try {
+      return await showLanguage(language).catch(() => showLanguage('en'));
+    } catch {
+      // There are no words to show anything with, an error included.
+      await sleep(backoffMs(attempt));
+    }
+  }
 }

@@ -1,10 +1,9 @@
 import { Suspense } from 'react';
 
-import { BarePage } from '@/components/BarePage';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Direction } from '@/components/Direction';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { LoadingRows } from '@/components/States';
+import { Splash } from '@/components/Splash';
 import { Toasts } from '@/components/Toasts';
 import { useStartup } from '@/hooks/useStartup';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
@@ -15,17 +14,12 @@ import { SignedInApp } from './signedInEntry';
 export function Root() {
   const isReady = useStartup();
   const accountId = useStoreSelector(({ session }) => session.accountId);
-  if (!isReady) return null;
+  if (!isReady) return <Splash />;
 
-  const loading = (
-    <BarePage>
-      <LoadingRows />
-    </BarePage>
-  );
   return (
     <Direction>
       <ErrorBoundary>
-        <Suspense fallback={loading}>{accountId ? <SignedInApp key={accountId} /> : <WelcomeScreen />}</Suspense>
+        <Suspense fallback={<Splash />}>{accountId ? <SignedInApp key={accountId} /> : <WelcomeScreen />}</Suspense>
       </ErrorBoundary>
       <ConfirmDialog />
       <Toasts />
