@@ -193,9 +193,15 @@ test('more load on scroll, and Back returns to the same query and scroll positio
     ]);
   }
 
+  await page.getByTestId('search-results').evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await seeRow(page, 'Silva N54');
+  const nextPages = [];
+  page.on('request', (request) => request.url().includes('cursor=') && nextPages.push(request.url()));
   await page.getByTestId('search-name').fill('silva n');
   await page.getByTestId('name-mark').getByText('N', { exact: true }).first().waitFor();
   await expect.poll(() => page.getByTestId('search-results').evaluate((list) => list.scrollTop)).toBe(0);
+  await seeRow(page, 'Silva N10');
+  expect(nextPages).toEqual([]);
 });
 
 test('after Bia blocks Rui offline, neither finds the other again, in cached or recent results either', async () => {

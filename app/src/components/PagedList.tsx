@@ -41,6 +41,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   ...listProps
 }: PagedListProps<Item>) {
+  const canLoadMore = query.hasNextPage && !query.isFetching && !query.error;
   function footer() {
     if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
     if (query.hasNextPage) return <LoadingRows count={1} />;
@@ -56,7 +57,8 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.header}
       ListFooterComponent={footer()}
-      onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
+      // The list reports its end only once, so it gets no handler while that report would be ignored.
+      onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
       onEndReachedThreshold={1}
       // It would keep a new first row out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 const RESTORE_FRAMES = 8;
@@ -10,6 +10,7 @@ export function useKeptScroll<Item>(contentKey: string) {
   const navigation = useNavigation();
   const ref = useRef<FlashListRef<Item>>(null);
   const place = useRef({ contentKey, offset: 0 });
+  const [scrolledKey, setScrolledKey] = useState<string | null>(null);
 
   useLayoutEffect(() => {
     if (place.current.contentKey === contentKey) return;
@@ -33,7 +34,12 @@ export function useKeptScroll<Item>(contentKey: string) {
   );
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (navigation.isFocused()) place.current.offset = nativeEvent.contentOffset.y;
+    if (!navigation.isFocused()) return;
+    place.current.offset = nativeEvent.contentOffset.y;
+    setScrolledKey(place.current.offset > 0 ? contentKey : null);
   }
-  return { ref, onScroll };
+
+  // Until its next scroll event, the list takes the old content's offset for a place in the new one.
+  const isReturningToTop = scrolledKey !== null && scrolledKey !== contentKey;
+  return { ref, onScroll, ...(isReturningToTop && { onEndReached: undefined }) };
 }
