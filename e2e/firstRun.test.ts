@@ -50,7 +50,7 @@ test('acceptance check 1: a new user signs in by code and onboards, then sees a 
   await checkScreen(page, 'profile-new');
 });
 
-test('a profile edit made offline shows at once and arrives on reconnecting', async () => {
+test('a profile edit made offline shows at once and arrives on reconnecting, and one that is stuck can be discarded', async () => {
   const rita = await server.athlete();
   const page = await browser.open(rita, '/profile');
   await press(page, 'Edit profile');
@@ -66,6 +66,23 @@ test('a profile edit made offline shows at once and arrives on reconnecting', as
   await page.context().setOffline(false);
   await seeText(page, 'Everything is sent');
   expect((await rita.get('/me')).body.displayName).toBe('Rita Vilela');
+
+  const failing = { status: 500, json: { error: { code: 'server_error', message: '' } } };
+  await page.route('**/api/v1/me', (route) =>
+    route.request().method() === 'PATCH' ? route.fulfill(failing) : route.continue(),
+  );
+  await press(page, 'Back');
+  await press(page, 'Edit profile');
+  await page.getByLabel('Display name').fill('Rita Stuck');
+  await press(page, 'Save');
+  await page.getByRole('heading', { name: 'Rita Stuck' }).waitFor();
+  await press(page, 'A change could not be sent yet. See why.');
+  await seeText(page, 'Something went wrong on our side.');
+  await press(page, 'Discard');
+  await page.getByTestId('confirm').click();
+  await seeText(page, 'Everything is sent');
+  await press(page, 'Back');
+  await page.getByRole('heading', { name: 'Rita Vilela' }).waitFor();
 });
 
 test('signing out ends the token and leaves nothing on the device', async () => {

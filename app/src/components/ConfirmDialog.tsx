@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { i18n } from '@/i18n';
 
 import { Button } from './Button';
 import { Card } from './Layout';
@@ -22,6 +23,14 @@ let ask: ((question: OpenQuestion) => void) | undefined;
 /** The one dialog for all that destroys. Close any sheet first: iOS shows one modal at a time. */
 export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => ask?.({ ...question, resolve }));
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: i18n.t('common.discardTitle'),
+    body: i18n.t('common.discardBody'),
+    action: i18n.t('common.discard'),
+  });
 }
 
 export function ConfirmDialog() {

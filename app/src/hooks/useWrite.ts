@@ -4,7 +4,8 @@ import { showFailure, showToast } from '@/components/Toasts';
 import { i18n } from '@/i18n';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { applyOverlays, type Overlay, type Write } from '@/store/outbox/defineWrite';
-import { discardWrites, type Outcome } from '@/store/outbox/flush';
+import type { Outcome } from '@/store/outbox/flush';
+import { discardWrites } from '@/store/outbox/settle';
 import { submitWrite } from '@/store/outbox/submit';
 
 /** `draftKey` is the screen's `draft` parameter: the refused write that this form was reopened to mend. */

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,20 +8,24 @@ import { Touchable } from '@/components/Touchable';
 import { space, tones, TOUCH_SIZE } from '@/constants/theme';
 import { useIsOnline, useStoreSelector } from '@/store/hooks';
 
-/** Says when the app is offline and when a queued write was refused, and leads to the unsent changes. */
+/** Says when the app is offline and when a queued write was refused or is stuck, and leads to the unsent changes. */
 export function SyncBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isOnOutbox = useRoute().name === 'Outbox';
   const waiting = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state === 'waiting').length);
   const refused = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state === 'refused').length);
-  if (!useIsFocused() || (isOnline && refused === 0)) return null;
+  const isStuck = useStoreSelector(({ outbox }) => outbox.some(({ state, failure }) => state === 'waiting' && failure));
+  const hasTrouble = !isOnOutbox && (refused > 0 || isStuck);
+  if (!useIsFocused() || (isOnline && !hasTrouble)) return null;
 
-  const tone = refused > 0 ? 'danger' : 'warning';
+  const tone = hasTrouble && refused > 0 ? 'danger' : 'warning';
   const lines = [
     !isOnline && t('common.offlineBanner'),
     !isOnline && waiting > 0 && t('outbox.waitingBanner', { count: waiting }),
-    refused > 0 && t('outbox.refusedBanner', { count: refused }),
+    isOnline && isStuck && t('outbox.stuckBanner'),
+    hasTrouble && refused > 0 && t('outbox.refusedBanner', { count: refused }),
   ];
   return (
     <View role="status" aria-live="polite">

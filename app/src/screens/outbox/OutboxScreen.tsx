@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { confirm } from '@/components/ConfirmDialog';
+import { confirmDiscard } from '@/components/ConfirmDialog';
 import { Card, Row } from '@/components/Layout';
 import { FailureNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -10,36 +10,36 @@ import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { openLink } from '@/navigation/navigationRef';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
-import { discardWrites } from '@/store/outbox/flush';
+import { abandonWrite } from '@/store/outbox/flush';
 import type { QueuedWrite } from '@/store/outbox/slice';
 
 function UnsentWrite({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const { failure, reopen, typedText } = write;
+  const isRefused = write.state === 'refused';
 
   async function discard() {
-    const question = { title: t('common.discardTitle'), body: t('common.discardBody'), action: t('common.discard') };
-    if (!typedText || (await confirm(question))) await dispatch(discardWrites([write]));
+    const losesNothing = isRefused && !typedText;
+    if (losesNothing || (await confirmDiscard())) await dispatch(abandonWrite(write));
   }
 
   return (
-    <Card title={t(write.label)} edge={failure ? 'danger' : 'warning'} gap="sm">
-      {failure ? <Badge tone="danger" label={t('outbox.refused')} /> : <WaitingBadge />}
+    <Card title={t(write.label)} edge={isRefused ? 'danger' : 'warning'} gap="sm">
+      {isRefused ? <Badge tone="danger" label={t('outbox.refused')} /> : <WaitingBadge />}
       {typedText ? <Text selectable>{typedText}</Text> : null}
       <FailureNotice failure={failure} />
-      {failure && (
-        <Row wraps>
-          {reopen && (
-            <Button
-              icon="edit-2"
-              label={t('common.edit')}
-              onPress={() => openLink({ name: reopen.name, params: { ...reopen.params, draft: write.key } })}
-            />
-          )}
-          <Button kind="danger" label={t('common.discard')} onPress={discard} />
-        </Row>
-      )}
+      {failure && !isRefused && <Text variant="caption">{t('outbox.stuck')}</Text>}
+      <Row wraps>
+        {isRefused && reopen && (
+          <Button
+            icon="edit-2"
+            label={t('common.edit')}
+            onPress={() => openLink({ name: reopen.name, params: { ...reopen.params, draft: write.key } })}
+          />
+        )}
+        <Button kind="danger" label={t('common.discard')} onPress={discard} />
+      </Row>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { baseApi } from '@/api/baseApi';
 import { answerOf, send } from '@/api/client';
-import { isTemporary, type Answer, type Failure } from '@/api/failure';
+import { isTemporary, isUnreachable, type Answer, type Failure } from '@/api/failure';
 import { askOverSocket } from '@/api/socket';
 import { backoffMs, sleep } from '@/utils/timing';
 
@@ -10,14 +10,13 @@ import { discardWrites, settleSentWrites } from './settle';
 import { writeStored, type QueuedWrite } from './slice';
 import { saveWrite } from './storage';
 
-export { discardWrites };
-
 export type Outcome<Reply> =
   { state: 'saved'; reply: Reply } | { state: 'waiting' } | { state: 'refused'; failure: Failure };
 
 /** By key, the screens that are still open and waiting to hear how their write went. */
 const awaitedWrites = new Map<string, (outcome: Outcome<unknown>) => void>();
-let isBackingOff = false;
+/** Set while the queue waits before its next try. */
+let endBackoff: (() => void) | undefined;
 
 function tell(key: string, outcome: Outcome<unknown>): void {
   awaitedWrites.get(key)?.(outcome);
@@ -46,9 +45,16 @@ const deliver =
   (write: QueuedWrite): Thunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const answer = await dispatch(transmit(write));
-    if (!answer || (answer.error && isTemporary(answer.error))) return false;
+    if (!answer) return false;
 
     const { data, error } = answer;
+    const wasDiscarded = !getState().outbox.some(({ key }) => key === write.key);
+    if (error && wasDiscarded) return true;
+    if (error && isTemporary(error)) {
+      if (!isUnreachable(error)) dispatch(writeStored({ ...write, failure: error }));
+      return false;
+    }
+
     const wasDelayed = !awaitedWrites.has(write.key);
     if (error && !wasDelayed) {
       // The form is still open with what was typed, and shows the refusal itself.
@@ -75,20 +81,29 @@ export const flushOutbox = oneAtATime(async (dispatch, getState) => {
       failures = (await dispatch(deliver(next))) ? 0 : failures + 1;
       if (failures === 0 || !getState().connection.isOnline) continue;
       releaseScreens();
-      isBackingOff = true;
-      await sleep(backoffMs(failures));
-      isBackingOff = false;
+      await Promise.race([sleep(backoffMs(failures)), new Promise<void>((resolve) => (endBackoff = resolve))]);
+      endBackoff = undefined;
     }
   } finally {
     releaseScreens();
   }
 });
 
+/** Gives up an unsent write. Those behind it go next, in their order. */
+export const abandonWrite =
+  (write: QueuedWrite): Thunk =>
+  async (dispatch) => {
+    await dispatch(discardWrites([write]));
+    // It may have arrived with its reply lost.
+    dispatch(baseApi.util.invalidateTags([...write.invalidates]));
+    endBackoff?.();
+  };
+
 /** How a queued write went, or `waiting` as soon as it is clear that it cannot be sent now. */
 export const outcomeOf =
   <Reply>(key: string): Thunk<Promise<Outcome<Reply>>> =>
   async (dispatch, getState) => {
-    if (isBackingOff || !getState().connection.isOnline) return { state: 'waiting' };
+    if (endBackoff || !getState().connection.isOnline) return { state: 'waiting' };
     return new Promise((resolve) => {
       awaitedWrites.set(key, resolve as (outcome: Outcome<unknown>) => void);
       void dispatch(flushOutbox());

@@ -28,6 +28,7 @@ export interface QueuedWrite {
   reopen?: ScreenLink;
   /** A `sent` write keeps showing until the reads that it outdated are fresh. */
   state: 'waiting' | 'sent' | 'refused';
+  /** Why it was refused or, on a waiting write, why the server could not take it at the last try. */
   failure?: Failure;
   /** Sent after its screen had stopped waiting, so the screens that it changes may be closed by now. */
   wasDelayed?: boolean;
