@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { lastCode, openApp, uniqueWord } from './support/app';
+import { store } from '@/store';
+import { beginSession } from '@/store/sessionActions';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+import { createAccount, lastCode, openApp, uniqueWord } from './support/app';
+
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a new athlete signs in by code and onboards with location denied', async () => {
@@ -32,4 +35,14 @@ test('a new athlete signs in by code and onboards with location denied', async (
   await press('Profile');
   expect(await screen.findByText('72 kg')).toBeOnTheScreen();
   expect(screen.getByText('Munich, Bavaria, Germany')).toBeOnTheScreen();
+});
+
+test('an account can be deleted before onboarding', async () => {
+  const account = await createAccount();
+  await openApp();
+  await store.dispatch(beginSession({ token: account.token, accountId: account.id, user: null }));
+  await press('Delete account');
+  fireEvent.press(await screen.findByTestId('confirm'));
+  expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+  expect((await account.api.get('/me', { validateStatus: null })).status).toBe(401);
 });

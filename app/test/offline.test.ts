@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import fc from 'fast-check';
 
+import { sendMessage } from '@/api/chat';
 import { client } from '@/api/client';
 import { cachedReply, cacheReply } from '@/api/readCache';
 import { deleteSession, editSession, logSession } from '@/api/training';
 import { createStore } from '@/store';
+import { deleteEverywhere } from '@/store/accountDeletion';
+import { abandonWrite } from '@/store/outbox/flush';
 import { submitWrite } from '@/store/outbox/submit';
 import { beginSession, restoreSession } from '@/store/sessionActions';
 import { sleep } from '@/utils/timing';
@@ -15,68 +19,149 @@ import { createAthlete, uniqueWord } from './support/app';
 
 jest.mock('@/utils/timing', () => ({ ...jest.requireActual('@/utils/timing'), backoffMs: () => 5 }));
 
+// A closed app does nothing more: its requests, and whatever waits for them, never go on.
+const mockOpenApp = { store: null };
+jest.mock('@/api/client', () => {
+  const actual = jest.requireActual('@/api/client');
+  const isOpen = (dispatch) => dispatch((_dispatch, getState) => getState()) === mockOpenApp.store.getState();
+  async function send(dispatch, config) {
+    const whileOpen = (action) => isOpen(dispatch) && dispatch(action);
+    const answer = isOpen(dispatch) && (await actual.send(whileOpen, config));
+    return isOpen(dispatch) ? answer : new Promise(() => {});
+  }
+  return { ...actual, send, probe: (dispatch) => send(dispatch, { url: '/health' }) };
+});
+
 const http = axios.getAdapter('http');
-const forever = new Promise(() => {});
 const entry = (id, notes, durationMin = 60) => ({ id, date: '2024-03-04', durationMin, type: 'class', notes });
 const notesOnServer = async ({ api }) => (await api.get('/training-sessions')).data.items.map((s) => s.notes).sort();
+
+const storedKeys = async ({ id }) => (await AsyncStorage.getAllKeys()).filter((key) => key.includes(id));
+async function until(isDone) {
+  while (!(await isDone())) await sleep(10);
+}
 
 /** The app's store behind a network whose next writes meet `faults`, one each. */
 async function phoneOf(athlete, faults = []) {
   const phone = {
-    store: createStore(),
     isCut: false,
-    onNextRequest: null,
+    /** The notes of the write that the server always fails on. */
+    poison: null,
     write: (write, input) => phone.store.dispatch(submitWrite(write, input)),
     signIn: ({ token, id, user }) => phone.store.dispatch(beginSession({ token, accountId: id, user })),
+    outbox: () => phone.store.getState().outbox,
     async restart() {
-      // The closed app's probe never returns, so it stays offline and sends no more.
-      await new Promise((resolve) => (phone.onNextRequest = resolve));
-      phone.onNextRequest = null;
-      phone.store = createStore();
+      open();
       await phone.store.dispatch(restoreSession());
     },
     async drained() {
       phone.isCut = false;
-      while (phone.store.getState().outbox.some(({ state }) => state !== 'refused')) await sleep(10);
-      return phone.store.getState().outbox;
+      await until(() => phone.outbox().every(({ state }) => state === 'refused'));
+      return phone.outbox();
     },
   };
-  client.defaults.adapter = async (config) => {
-    if (phone.onNextRequest) return (phone.onNextRequest(), forever);
+
+  async function carry(config) {
     const fault = phone.isCut ? 'before' : config.method !== 'get' && faults.shift();
     if (fault === 'before') throw new Error('No signal');
     if (fault === 'portal') return { status: 200, data: '<html>', headers: {}, config };
+    if (fault === 'error' || (phone.poison && config.data?.includes(phone.poison)))
+      return { status: 500, data: { error: { code: 'server_error' } }, headers: {}, config };
     const response = await http(config);
     if (fault === 'after') throw new Error('The reply was lost');
     return response;
-  };
+  }
+
+  function open() {
+    phone.store = mockOpenApp.store = createStore();
+  }
+
+  client.defaults.adapter = carry;
+  open();
   await phone.signIn(athlete);
   return phone;
 }
 
-test('wherever the connection is cut, every write arrives once and in order', async () => {
-  const rita = await createAthlete();
-  const faults = fc.array(fc.constantFrom('before', 'after', 'portal', null), { minLength: 4, maxLength: 12 });
-  const steps = fc.array(fc.constantFrom('log', 'edit', 'delete', 'cut', 'mend'), { minLength: 6, maxLength: 12 });
-  const expected = new Map();
+test('wherever the connection is cut or the app is closed, every write arrives once and in order', async () => {
+  const [rita, bia] = await Promise.all([createAthlete(), createAthlete()]);
+  const terms = {
+    place: { lat: 0, lng: 0, label: 'Mats' },
+    startAt: '2999-01-01T10:00:00Z',
+    price: 0,
+    currency: 'BRL',
+  };
+  const faults = fc.array(fc.constantFrom('before', 'after', 'portal', 'error', null), { minLength: 4, maxLength: 12 });
+  const steps = fc.array(fc.constantFrom('log', 'edit', 'delete', 'say', 'say', 'cut', 'mend', 'restart'), {
+    minLength: 8,
+    maxLength: 16,
+  });
+  const sessions = new Map();
   await fc.assert(
     fc.asyncProperty(faults, steps, async (someFaults, someSteps) => {
+      const threadId = (await rita.api.post('/invites', { ...terms, toId: bia.id, durationMin: 60, note: '' })).data.id;
       const phone = await phoneOf(rita, [...someFaults]);
+      const said = [];
+      const write = async (...what) => expect((await phone.write(...what)).state).not.toBe('refused');
       for (const step of someSteps) {
-        const [id, notes] = [step === 'log' ? uniqueWord() : [...expected.keys()].at(-1), uniqueWord()];
+        const [id, text] = [step === 'log' ? uniqueWord() : [...sessions.keys()].at(-1), uniqueWord()];
         if (step === 'cut' || step === 'mend') phone.isCut = step === 'cut';
-        else if (id) {
-          const write = { log: logSession, edit: editSession, delete: deleteSession }[step];
-          expect((await phone.write(write, entry(id, notes))).state).not.toBe('refused');
-          if (step === 'delete') expected.delete(id);
-          else expected.set(id, notes);
+        else if (step === 'restart') await phone.restart();
+        else if (step === 'say') {
+          await write(sendMessage, { threadId, id: text, body: text });
+          said.unshift(text);
+        } else if (id) {
+          await write({ log: logSession, edit: editSession, delete: deleteSession }[step], entry(id, text));
+          if (step === 'delete') sessions.delete(id);
+          else sessions.set(id, text);
         }
       }
       expect(await phone.drained()).toEqual([]);
-      expect(await notesOnServer(rita)).toEqual([...expected.values()].sort());
+      expect(await notesOnServer(rita)).toEqual([...sessions.values()].sort());
+      expect((await bia.api.get(`/threads/${threadId}/messages`)).data.items.map(({ body }) => body)).toEqual(said);
     }),
-    { seed: 7, numRuns: 8, endOnFailure: true },
+    { seed: 7, numRuns: 12, endOnFailure: true },
   );
+});
+
+test('a write that the server keeps failing on says why, and those behind it go once it is discarded', async () => {
+  const rita = await createAthlete();
+  const phone = await phoneOf(rita);
+  const id = uniqueWord();
+  phone.poison = 'Stuck';
+  await phone.write(logSession, entry(uniqueWord(), 'Stuck'));
+  await phone.write(logSession, entry(id, 'First'));
+  await phone.write(editSession, entry(id, 'Second'));
+  expect(phone.outbox().map(({ state, failure }) => [state, failure?.code])).toEqual([
+    ['waiting', 'server_error'],
+    ['waiting', undefined],
+    ['waiting', undefined],
+  ]);
+  expect(await notesOnServer(rita)).toEqual([]);
+
+  await phone.store.dispatch(abandonWrite(phone.outbox()[0]));
+  expect(await phone.drained()).toEqual([]);
+  expect(await notesOnServer(rita)).toEqual(['Second']);
+});
+
+test.each([
+  ['went through', 'after'],
+  ['never arrived', 'before'],
+])('a deletion with no reply that %s is settled after a restart, and unsent writes with it', async (_, fault) => {
+  const rita = await createAthlete();
+  const phone = await phoneOf(rita, [null, fault]);
+  phone.isCut = true;
+  await phone.write(logSession, entry(uniqueWord(), 'Private', 0));
+  await phone.drained();
+  expect(await phone.store.dispatch(deleteEverywhere())).toMatchObject({ code: 'needs_connection' });
+  await phone.restart();
+  await until(() => !phone.store.getState().session.mayBeDeleted);
+
+  if (fault === 'before') {
+    await rita.api.post('/auth/sign-out', {});
+    await phone.write(logSession, entry(uniqueWord(), 'Later'));
+  }
+  await until(() => !phone.store.getState().session.accountId);
+  await waitFor(async () => expect(await storedKeys(rita)).toHaveLength(fault === 'after' ? 0 : 2));
 });
 
 test('a refused write says why, keeps its text and holds up nothing', async () => {
@@ -99,7 +184,7 @@ test('a log, an edit and a deletion outlast a lost reply and a restart', async (
   await phone.write(editSession, entry(id, 'Edited'));
   await phone.write(deleteSession, { id: old });
   await phone.restart();
-  expect(phone.store.getState().outbox).toHaveLength(3);
+  expect(phone.outbox()).toHaveLength(3);
   expect(await phone.drained()).toEqual([]);
   expect(await notesOnServer(rita)).toEqual(['Edited']);
 });
@@ -110,7 +195,7 @@ test('a queue stored by release 0.1.0 outlives a dead token, and is sent at the 
     await AsyncStorage.setItem(key.replace('ACCOUNT', rita.id), JSON.stringify({ ...write, accountId: rita.id }));
   }
   const phone = await phoneOf({ ...rita, token: 'expired' });
-  while (phone.store.getState().session.accountId) await sleep(10);
+  await until(() => !phone.store.getState().session.accountId);
   await phone.signIn(rita);
   expect(await phone.drained()).toEqual([]);
   expect(await notesOnServer(rita)).toEqual(['Guard retention']);

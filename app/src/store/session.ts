@@ -8,6 +8,8 @@ export interface Session {
   accountId: string | null;
   /** Null until onboarding is done. */
   user: OwnProfile | null;
+  /** The account's deletion was asked for, and no answer has come. */
+  mayBeDeleted?: boolean;
 }
 
 export const sessionSlice = createSlice({
@@ -15,6 +17,9 @@ export const sessionSlice = createSlice({
   initialState: { accountId: null, user: null } as Session,
   reducers: {
     sessionChanged: (_state, { payload }: PayloadAction<Session>) => payload,
+    deletionDoubted(state, { payload }: PayloadAction<boolean>) {
+      state.mayBeDeleted = payload;
+    },
   },
   extraReducers: (builder) =>
     builder.addMatcher(athletesApi.endpoints.ownProfile.matchFulfilled, (state, { payload }) => {
@@ -22,4 +27,4 @@ export const sessionSlice = createSlice({
     }),
 });
 
-export const { sessionChanged } = sessionSlice.actions;
+export const { sessionChanged, deletionDoubted } = sessionSlice.actions;

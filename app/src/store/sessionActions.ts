@@ -3,15 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { endToken } from '@/api/auth';
 import { baseApi } from '@/api/baseApi';
-import { currentToken, setToken } from '@/api/client';
+import { currentToken, send, setToken } from '@/api/client';
+import { isTemporary } from '@/api/failure';
 import { forgetReplies, loadReadCache } from '@/api/readCache';
+import { showToast } from '@/components/Toasts';
+import { i18n } from '@/i18n';
 import { secureStorage } from '@/utils/secureStorage';
 
 import type { Thunk } from '.';
 import { flushOutbox } from './outbox/flush';
 import { outboxLoaded } from './outbox/slice';
 import { loadWrites, removeWrites } from './outbox/storage';
-import { sessionChanged, type Session } from './session';
+import { deletionDoubted, sessionChanged, type Session } from './session';
 
 const SESSION_KEY = 'session';
 const TOKEN_KEY = 'token';
@@ -24,13 +27,14 @@ export function storeSession(session: Session): Promise<void> {
 }
 
 const resume =
-  (token: string, accountId: string, user: Session['user']): Thunk =>
+  (token: string, session: Session & { accountId: string }): Thunk =>
   async (dispatch) => {
-    const writes = await loadWrites(accountId);
+    const writes = await loadWrites(session.accountId);
     setToken(token);
     dispatch(outboxLoaded(writes));
-    dispatch(sessionChanged({ accountId, user }));
+    dispatch(sessionChanged(session));
     void dispatch(flushOutbox());
+    void dispatch(checkDeletion());
   };
 
 export const restoreSession = (): Thunk => async (dispatch) => {
@@ -41,7 +45,7 @@ export const restoreSession = (): Thunk => async (dispatch) => {
     loadReadCache().catch(() => {}),
   ]);
   const session = stored ? (JSON.parse(stored) as Session) : null;
-  if (token && session?.accountId) await dispatch(resume(token, session.accountId, session.user));
+  if (token && session?.accountId) await dispatch(resume(token, { ...session, accountId: session.accountId }));
   void dispatch(finishSignOut());
 };
 
@@ -49,11 +53,11 @@ export const beginSession =
   ({ token, accountId, user }: SignedIn): Thunk =>
   async (dispatch) => {
     await Promise.all([secureStorage.set(TOKEN_KEY, token), forgetReplies()]);
-    await dispatch(resume(token, accountId, user));
+    await dispatch(resume(token, { accountId, user }));
   };
 
 /** Forgets the token and all that was read with it. The stored queue stays, for the account's next sign-in. */
-export const leaveSession = (): Thunk => async (dispatch) => {
+const leaveSession = (): Thunk => async (dispatch) => {
   setToken(null);
   dispatch(sessionChanged({ accountId: null, user: null }));
   dispatch(outboxLoaded([]));
@@ -66,6 +70,27 @@ export const clearDevice = (): Thunk => async (dispatch, getState) => {
   const { accountId } = getState().session;
   await dispatch(leaveSession());
   if (accountId) await removeWrites(await loadWrites(accountId));
+};
+
+export const leaveDeletedAccount = (): Thunk => async (dispatch) => {
+  await dispatch(clearDevice());
+  showToast({ text: i18n.t('settings.deleted'), tone: 'success' });
+};
+
+/** For a token that no longer works. The queue waits for the next sign-in, unless the account went with the token. */
+export const endLostSession = (): Thunk => async (dispatch, getState) => {
+  const { accountId, mayBeDeleted } = getState().session;
+  if (!accountId) return;
+  if (mayBeDeleted) return dispatch(leaveDeletedAccount());
+  await dispatch(leaveSession());
+  showToast({ text: i18n.t('errors.signed_out') });
+};
+
+/** Finds out what became of a deletion whose reply was lost. If it went through, this request meets the dead token. */
+export const checkDeletion = (): Thunk => async (dispatch, getState) => {
+  if (!getState().session.mayBeDeleted) return;
+  const { error } = await send(dispatch, { url: '/me' });
+  if (!error || !isTemporary(error)) dispatch(deletionDoubted(false));
 };
 
 export const signOut = (): Thunk => async (dispatch) => {

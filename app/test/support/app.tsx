@@ -28,16 +28,22 @@ export function lastCode(email) {
   return lines.findLast((line) => line.includes(email))?.slice(-6);
 }
 
-/** An onboarded athlete on the real server. `api` is an axios client with their token. */
-export async function createAthlete(profile = {}) {
+/** A signed-in account on the real server. `api` is an axios client with its token. */
+export async function createAccount() {
   const email = `${uniqueWord()}@example.com`;
   const api = axios.create({
     baseURL: `${process.env.EXPO_PUBLIC_API_URL}/api/v1`,
     headers: { 'x-forwarded-for': email },
   });
   await api.post('/auth/code', { email });
-  const { token } = (await api.post('/auth/verify', { email, code: lastCode(email) })).data;
+  const { token, accountId } = (await api.post('/auth/verify', { email, code: lastCode(email) })).data;
   api.defaults.headers.authorization = `Bearer ${token}`;
+  return { id: accountId, token, api };
+}
+
+/** An account that has onboarded. */
+export async function createAthlete(profile = {}) {
+  const account = await createAccount();
   const defaults = {
     displayName: 'Rita Prado',
     belt: 'white',
@@ -47,8 +53,7 @@ export async function createAthlete(profile = {}) {
     style: 'both',
     region: '3448439',
   };
-  const user = (await api.put('/me', { ...defaults, ...profile })).data;
-  return { id: user.id, token, user, api };
+  return { ...account, user: (await account.api.put('/me', { ...defaults, ...profile })).data };
 }
 
 /** Renders the whole app, signed in as `athlete` if given, and goes to a screen if given. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BarePage } from '@/components/BarePage';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/Icon';
-import { Card, Stack } from '@/components/Layout';
+import { Card, Row, Stack } from '@/components/Layout';
 import { FailureNotice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
@@ -13,6 +13,7 @@ import { useSignOut } from '@/hooks/useSignOut';
 
 import { HomeFields, IdentityFields, RankFields } from '../profile/ProfileFields';
 import { todayAt } from '../profile/profileForm';
+import { useAccountDeletion } from '../settings/useAccountDeletion';
 import { STEPS, useOnboarding } from './useOnboarding';
 
 export function OnboardingScreen() {
@@ -20,6 +21,7 @@ export function OnboardingScreen() {
   const { form, step, index, isBusy, isLocating, next, back, finish } = useOnboarding();
   const upload = usePhotoUpload((photo) => form.set({ photo }));
   const signOut = useSignOut();
+  const deletion = useAccountDeletion();
   const position = t('onboarding.step', { step: index + 1, total: STEPS.length });
   const isMinor = isMinorOn(form.values.birthDate, todayAt(form.values.region));
 
@@ -65,7 +67,22 @@ export function OnboardingScreen() {
         ) : (
           <Button label={t('common.continue')} disabled={upload.progress !== null} onPress={next} />
         )}
-        <Button kind="text" label={t(index > 0 ? 'common.back' : 'nav.signOut')} onPress={index > 0 ? back : signOut} />
+        {index > 0 ? (
+          <Button kind="text" label={t('common.back')} onPress={back} />
+        ) : (
+          <>
+            <Row wraps style={{ justifyContent: 'center' }}>
+              <Button kind="text" label={t('nav.signOut')} onPress={signOut} />
+              <Button
+                kind="text"
+                label={t('settings.deleteAccount')}
+                isBusy={deletion.isBusy}
+                onPress={deletion.start}
+              />
+            </Row>
+            <FailureNotice failure={deletion.failure} />
+          </>
+        )}
       </Stack>
     </BarePage>
   );
