@@ -59,8 +59,8 @@ export const {
       providesTags: ['Academies', 'Regions'],
       keepUnusedDataFor: 0,
     }),
-    followedPlaces: build.query<Page<PlaceMatch>, { partnerId?: string }>({
-      query: (params) => ({ url: '/places/followed', params }),
+    followedPlaces: build.query<Page<PlaceMatch>, void>({
+      query: () => ({ url: '/places/followed' }),
       providesTags: ['Academies'],
     }),
     nearestCity: build.query<Region, Point>({

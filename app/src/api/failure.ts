@@ -7,6 +7,9 @@ export interface Failure extends Omit<ErrorDetail, 'message'> {
 
 export type Answer<Reply> = { data: Reply; error?: undefined } | { error: Failure; data?: undefined };
 
+/** What the server answers for anything unknown, blocked or someone else's. */
+export const NOT_AVAILABLE: Failure = { status: 404, code: 'not_found' };
+
 export const isUnreachable = (failure: Failure) => failure.status === 0;
 
 /** Whether the same request may succeed later, unchanged. */

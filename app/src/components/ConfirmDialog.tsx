@@ -15,6 +15,8 @@ interface Question {
   /** What will be lost. */
   body: string;
   action: string;
+  /** "Cancel" unless given. */
+  dismiss?: string;
 }
 type OpenQuestion = Question & { resolve(isConfirmed: boolean): void };
 
@@ -50,7 +52,7 @@ export function ConfirmDialog() {
       <Card title={question.title} style={styles.dialog}>
         <Text>{question.body}</Text>
         <Button kind="danger" label={question.action} onPress={answer(true)} testID="confirm" />
-        <Button kind="text" label={t('common.cancel')} onPress={answer(false)} />
+        <Button kind="text" label={question.dismiss ?? t('common.cancel')} onPress={answer(false)} />
       </Card>
     </Overlay>
   );

@@ -13,6 +13,10 @@ function createFormat(language: Language) {
     return known.format(new Date(value));
   }
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
+  function partsOf(instant: string | Date): Intl.DateTimeFormatOptions {
+    const isThisYear = new Date(instant).getFullYear() === new Date().getFullYear();
+    return { weekday: 'short', day: 'numeric', month: 'short', ...(!isThisYear && { year: 'numeric' }), ...clock };
+  }
 
   return {
     number: (value: number) => numbers.format(value),
@@ -33,10 +37,7 @@ function createFormat(language: Language) {
     /** A wall-clock time, `HH:mm`. */
     timeOfDay: (time: string) => formatDate(`2000-01-01T${time}:00Z`, { ...clock, timeZone: 'UTC' }),
     /** An instant, in the device's time zone unless `parts` names another. */
-    instant: (
-      instant: string | Date,
-      parts: Intl.DateTimeFormatOptions = { weekday: 'short', day: 'numeric', month: 'short', ...clock },
-    ) => formatDate(instant, parts),
+    instant: (instant: string | Date, parts = partsOf(instant)) => formatDate(instant, parts),
   };
 }
 

@@ -16,17 +16,17 @@ export type { Place };
 interface PlaceFieldProps extends FieldProps {
   value: Place | null;
   onChange(place: Place): void;
-  /** Offers only the academies that both the reader and this athlete follow. */
-  sharedWith?: string;
+  /** Offers only the academies that the reader follows. */
+  isAcademyOnly?: boolean;
   testID?: string;
 }
 
 /** An academy, a city, or a named point on the map. */
-export function PlaceField({ value, onChange, sharedWith, testID = 'place-field', ...field }: PlaceFieldProps) {
+export function PlaceField({ value, onChange, isAcademyOnly, testID = 'place-field', ...field }: PlaceFieldProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   // Loaded with the form, so that the sheet opens on a list that does not shift.
-  useFollowedPlacesQuery({ partnerId: sharedWith }, { selectFromResult: () => ({}) });
+  useFollowedPlacesQuery(undefined, { selectFromResult: () => ({}) });
   const shown = value?.label ?? t('place.choose');
 
   function pick(place: Place): void {
@@ -50,7 +50,7 @@ export function PlaceField({ value, onChange, sharedWith, testID = 'place-field'
         <PlaceSheet
           title={field.label}
           current={value}
-          sharedWith={sharedWith}
+          isAcademyOnly={isAcademyOnly}
           onPick={pick}
           onClose={() => setIsOpen(false)}
         />

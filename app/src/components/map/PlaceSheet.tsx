@@ -20,7 +20,7 @@ import { TextField } from '../form/TextField';
 import { Row, Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { Sheet } from '../Overlay';
-import { Loaded } from '../States';
+import { EmptyState, Loaded } from '../States';
 import { Text } from '../Text';
 import { frameAround, KM_ACROSS } from './camera';
 import { frameOfPlace, PlaceMatches, PlaceRows } from './PlaceMatches';
@@ -35,8 +35,8 @@ export interface Place extends Point {
 interface PlaceSheetProps {
   title: string;
   current: Place | null;
-  /** Offers only the academies that both the reader and this athlete follow. */
-  sharedWith?: string;
+  /** Offers only the academies that the reader follows. */
+  isAcademyOnly?: boolean;
   onPick(place: Place): void;
   onClose(): void;
 }
@@ -74,11 +74,11 @@ function PointStep({ opening, name, onPick, onBack }: PointStepProps) {
   );
 }
 
-export function PlaceSheet({ title, current, sharedWith, onPick, onClose }: PlaceSheetProps) {
+export function PlaceSheet({ title, current, isAcademyOnly, onPick, onClose }: PlaceSheetProps) {
   const { t } = useTranslation();
   const { city } = useHome();
   const typing = useSettledText();
-  const followed = useFollowedPlacesQuery({ partnerId: sharedWith });
+  const followed = useFollowedPlacesQuery();
   const [pointStep, setPointStep] = useState<Pick<PointStepProps, 'opening' | 'name'>>();
   const academies = followed.currentData?.items ?? [];
 
@@ -97,12 +97,15 @@ export function PlaceSheet({ title, current, sharedWith, onPick, onClose }: Plac
     });
 
   function content() {
-    if (sharedWith) {
+    if (isAcademyOnly) {
       return (
         <Loaded query={followed}>
           {({ items }) => (
             <>
-              <Notice text={t(items.length > 0 ? 'place.sharedOnly' : 'place.noneShared')} />
+              <Notice text={t('place.sharedOnly')} />
+              {items.length === 0 && (
+                <EmptyState icon="home" title={t('academy.noneFollowed')} body={t('academy.noneFollowedBody')} />
+              )}
               <PlaceRows places={items} onPick={pick} />
             </>
           )}
