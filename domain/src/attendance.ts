@@ -1,4 +1,5 @@
-import { MINUTE_MS } from './calendar';
+import { addMinutes } from 'date-fns/addMinutes';
+
 import { distanceKm, type Point } from './geo';
 
 export const ATTENDANCE_STATUSES = ['confirmed', 'checked_in', 'absent'] as const;
@@ -14,7 +15,7 @@ export interface CheckInWindow {
 }
 
 export function checkInWindow(start: Date, durationMin: number): CheckInWindow {
-  const after = (minutes: number) => new Date(start.getTime() + minutes * MINUTE_MS).toISOString();
+  const after = (minutes: number) => addMinutes(start, minutes).toISOString();
   return { opensAt: after(-CHECK_IN_MARGIN_MIN), closesAt: after(durationMin + CHECK_IN_MARGIN_MIN) };
 }
 

@@ -1,3 +1,6 @@
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
 /** A calendar date, `YYYY-MM-DD`. It belongs to no time zone and sorts as text. */
 export type CalendarDate = string;
 
@@ -38,5 +41,5 @@ export function shiftYears(date: CalendarDate, years: number): CalendarDate {
 
 /** 1 for Monday to 7 for Sunday. */
 export function isoWeekday(date: CalendarDate): number {
-  return new Date(date).getUTCDay() || 7;
+  return getISODay(parseISO(date));
 }

@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from './calendar';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 
 /** A meetup is an invite to train or a challenge. They share a place, a time, a price and most of their life. */
 export const MEETUP_KINDS = ['invite', 'challenge'] as const;
@@ -37,9 +38,8 @@ export interface MeetupState {
 }
 
 export const endOf = ({ startAt, durationMin }: Pick<MeetupState, 'startAt' | 'durationMin'>) =>
-  new Date(startAt.getTime() + durationMin * MINUTE_MS);
-export const resultDeadline = ({ startAt }: Pick<MeetupState, 'startAt'>) =>
-  new Date(startAt.getTime() + RESULT_WINDOW_HOURS * HOUR_MS);
+  addMinutes(startAt, durationMin);
+export const resultDeadline = ({ startAt }: Pick<MeetupState, 'startAt'>) => addHours(startAt, RESULT_WINDOW_HOURS);
 
 /** What time alone will do to it next. */
 export function nextLapse(state: MeetupState): { at: Date; to: MeetupStatus } | null {

@@ -1,4 +1,4 @@
-import { DAY_MS } from './calendar';
+import { addHours } from 'date-fns/addHours';
 
 export const SKILLS = [
   'technique',
@@ -24,7 +24,8 @@ export function bySkill<Value>(valueOf: (skill: Skill) => Value): BySkill<Value>
 
 /** The last instant at which a meetup may be rated. */
 export function ratingClosesAt(completedAt: Date): Date {
-  return new Date(completedAt.getTime() + RATING_DAYS * DAY_MS);
+  // In hours, since `addDays` follows the clocks of wherever it runs.
+  return addHours(completedAt, RATING_DAYS * 24);
 }
 
 /** Some ratings, as their number and the sum of each skill's scores. */

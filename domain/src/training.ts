@@ -1,4 +1,7 @@
-import { DAY_MS, isCalendarDate, isoWeekday, shiftDays, type CalendarDate } from './calendar';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
+import { parseISO } from 'date-fns/parseISO';
+
+import { isCalendarDate, isoWeekday, shiftDays, type CalendarDate } from './calendar';
 import type { Problem } from './problems';
 
 export const SESSION_TYPES = ['class', 'open_mat', 'sparring', 'drilling', 'private', 'competition', 'other'] as const;
@@ -19,9 +22,11 @@ export function checkPastDate(date: CalendarDate, { birthDate, today }: Lifetime
   return date < birthDate ? { code: 'date_before_birth' } : undefined;
 }
 
-/** Counts ISO weeks straight on, so that year ends and 53rd weeks need no care. 1970-01-01 was a Thursday. */
+const FIRST_WEEK = parseISO('1970-01-01');
+
+/** Counts ISO weeks straight on, so that year ends and 53rd weeks need no care. */
 function weekNumber(date: CalendarDate): number {
-  return Math.floor((Date.parse(date) / DAY_MS + 3) / 7);
+  return differenceInCalendarISOWeeks(parseISO(date), FIRST_WEEK);
 }
 
 /** All that streaks need to be told on any later day. */
