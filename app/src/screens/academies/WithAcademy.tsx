@@ -1,15 +1,13 @@
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import type { ReactNode } from 'react';
 
-import { asFailure } from '@/api/failure';
+import { asFailure, NOT_AVAILABLE } from '@/api/failure';
 import { Screen } from '@/components/Screen';
 import { ErrorState, LoadingRows } from '@/components/States';
 import { useMe } from '@/hooks/useMe';
 import type { Shown } from '@/store/outbox/defineWrite';
 
 import { useAcademy } from './useAcademies';
-
-const NOT_FOUND = { status: 404, code: 'not_found' };
 
 interface WithAcademyProps {
   id: string;
@@ -23,7 +21,7 @@ interface WithAcademyProps {
 export function WithAcademy({ id, title, isForOwner, children }: WithAcademyProps) {
   const { currentData: academy, error, refetch } = useAcademy(id);
   const isOwner = useMe().id === academy?.ownerId;
-  const failure = academy && isForOwner && !isOwner ? NOT_FOUND : asFailure(error);
+  const failure = academy && isForOwner && !isOwner ? NOT_AVAILABLE : asFailure(error);
   if (academy && failure?.status !== 404) return children(academy, isOwner);
   return <Screen title={title}>{failure ? <ErrorState error={failure} onRetry={refetch} /> : <LoadingRows />}</Screen>;
 }

@@ -29,7 +29,7 @@ export function MoveButtons({ meetup, onProposeTime }: MoveButtonsProps) {
 
   async function end(move: 'decline' | 'cancel') {
     const action = move === 'decline' ? t('meetup.decline') : t(`meetup.cancel.${kind}`);
-    const question = { title: t(`meetup.${move}Title`), body: t('meetup.endBody'), action };
+    const question = { title: t(`meetup.${move}Title`), body: t('meetup.endBody'), action, dismiss: t('common.back') };
     if (await confirm(question)) await run({ meetup, move });
   }
 

@@ -4,6 +4,7 @@ import { checkText } from '@jiu-jitsu/domain/problems';
 import type { Challenge } from '@jiu-jitsu/domain/schemas/meetups';
 import { useTranslation } from 'react-i18next';
 
+import { NOT_AVAILABLE } from '@/api/failure';
 import { submitResult } from '@/api/meetups';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormFooter } from '@/components/form/FormFooter';
@@ -21,7 +22,7 @@ import { Claims } from './Claims';
 import { OtherParty } from './MeetupParts';
 import { resultsOf } from './meetupState';
 import { methodName } from './methodName';
-import { NOT_AVAILABLE, useMeetup } from './useMeetup';
+import { useMeetup } from './useMeetup';
 
 const checkChosen = (value: string | null) => (value ? undefined : { code: 'unknown_choice' });
 

@@ -53,7 +53,12 @@ export function WhereAndWhen({ editor, recipient, children }: SectionProps & { r
   const isAcademyOnly = needsSharedAcademy(useMe(), recipient);
   return (
     <Card title={t('meetup.whereAndWhen')}>
-      <PlaceField label={t('meetup.place')} isAcademyOnly={isAcademyOnly} {...field('place')} />
+      <PlaceField
+        label={t('meetup.place')}
+        hint={isAcademyOnly ? t('place.sharedOnly') : undefined}
+        isAcademyOnly={isAcademyOnly}
+        {...field('place')}
+      />
       <FieldReason editor={editor} code="academy_required" />
       <StartFields date={field('date')} time={field('time')} />
       <FieldReason editor={editor} code="start_in_past" />

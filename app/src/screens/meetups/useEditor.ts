@@ -8,7 +8,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
 import { useAthleteQuery } from '@/api/athletes';
-import { asFailure } from '@/api/failure';
+import { asFailure, NOT_AVAILABLE } from '@/api/failure';
 import { useHomeCurrency } from '@/components/form/MoneyFields';
 import { useForm } from '@/hooks/useForm';
 import { useIsBlocked } from '@/hooks/useIsBlocked';
@@ -21,7 +21,6 @@ import { openSection } from '@/navigation/navigationRef';
 import type { Write } from '@/store/outbox/defineWrite';
 
 import { checkStart, readStart, startValues, type TermsValues } from './termsForm';
-import { NOT_AVAILABLE } from './useMeetup';
 import { useSeenBefore } from './useSeenBefore';
 
 export type Recipient = AthleteSummary & { isMinor?: boolean };

@@ -1,15 +1,13 @@
 import type { Meetup } from '@jiu-jitsu/domain/schemas/meetups';
 import { useMemo } from 'react';
 
-import { asFailure } from '@/api/failure';
+import { asFailure, NOT_AVAILABLE } from '@/api/failure';
 import { useMeetupQuery, type MeetupAddress } from '@/api/meetups';
 import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
 
 import { MEETUP_OVERLAYS, type ShownMeetup } from './meetupState';
 import { useSeenBefore } from './useSeenBefore';
-
-export const NOT_AVAILABLE = { status: 404, code: 'not_found' };
 
 /** One meetup with its queued writes, as a query for `Loaded`. */
 export function useMeetup(address: MeetupAddress) {

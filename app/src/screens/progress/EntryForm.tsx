@@ -2,6 +2,7 @@ import type { Problems } from '@jiu-jitsu/domain/problems';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NOT_AVAILABLE } from '@/api/failure';
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/ConfirmDialog';
 import { FormFooter } from '@/components/form/FormFooter';
@@ -75,11 +76,7 @@ interface EntryPendingProps {
 export function EntryPending({ title, query }: EntryPendingProps) {
   return (
     <Screen title={title} width="form">
-      {query.isFetching ? (
-        <LoadingRows />
-      ) : (
-        <ErrorState error={query.error ?? { status: 404 }} onRetry={query.refetch} />
-      )}
+      {query.isFetching ? <LoadingRows /> : <ErrorState error={query.error ?? NOT_AVAILABLE} onRetry={query.refetch} />}
     </Screen>
   );
 }
