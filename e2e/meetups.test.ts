@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { academyHelpers } from '../server/test/support/academies';
 import { BELTS, expectedReason, meetupHelpers, recordOf } from '../server/test/support/meetups';
 import { serverForTests } from '../server/test/support/testServer';
 import { browserForTests, checkScreen, seeText } from './support/browser';
@@ -7,6 +8,7 @@ import { browserForTests, checkScreen, seeText } from './support/browser';
 const server = serverForTests();
 const browser = browserForTests(server);
 const { challenge, foughtChallenge } = meetupHelpers(server);
+const { openAcademy } = academyHelpers(server);
 
 const shown = (locator) => locator.filter({ visible: true });
 const press = (page, name) => shown(page.getByRole('button', { name, exact: true })).click();
@@ -74,7 +76,8 @@ test('a belt that changes under the open editor shows the new reason, and the fo
   await field(page, 'Date').fill('2027-01-20');
   await bia.patch('/me', { belt: 'brown' });
   await page.getByTestId('challenge-send').click();
-  await seeText(page, 'Bia is a brown belt.');
+  // Once on the ladder's card, and once beside Send, where the athlete is looking.
+  await expect.poll(() => page.getByText('Bia is a brown belt.').count()).toBe(2);
   expect(await page.getByTestId('unlocking-belt').textContent()).toContain('Blue belt');
   expect(await field(page, 'Prize (optional)').inputValue()).toBe('Açaí');
   expect(await page.getByTestId('challenge-send').isDisabled()).toBe(true);
@@ -124,12 +127,49 @@ test('acceptance check 5: the invitee accepts, both Upcoming tabs list it, and t
   await press(invitee, 'Propose a new time');
   await field(invitee, 'Start time').fill('20:30');
   await checkScreen(invitee, 'invite-new-time');
+  await press(invitee, 'Close');
+  await seeText(invitee, 'Discard what you entered?');
+  await press(invitee, 'Close');
+  expect(await field(invitee, 'Start time').inputValue()).toBe('20:30');
   await press(invitee, 'Propose');
   await seeText(invitee, 'Rescheduled');
   await openTab(sender, 'Incoming');
   await seeText(sender, 'Rescheduled');
   await bia.put(`/blocks/${rui.id}`);
   await seeText(sender, 'Nothing is waiting for your answer');
+});
+
+test('an adult picks among their own academies for someone under 18, and mends a refused draft', async () => {
+  const [rui, teo] = await pair({}, { displayName: 'Teo', birthDate: '2011-03-03' });
+  const [own, shared] = [await openAcademy({ name: 'Anchor BJJ' }), await openAcademy({ name: 'Heron BJJ' })];
+  for (const [athlete, { path }] of [
+    [rui, own],
+    [rui, shared],
+    [teo, shared],
+  ])
+    await athlete.put(`${path}/follow`);
+  const page = await browser.open(rui, `/athletes/${teo.id}/invite`);
+  await seeText(page, 'you meet at an academy that you both follow');
+  await page.getByTestId('place-field').click();
+  await expect.poll(() => page.getByTestId('place-option').count()).toBe(2);
+  await press(page, 'Close');
+  await fillTerms(page);
+  await field(page, 'Note (optional)').fill('Guard drills');
+  await page.context().setOffline(true);
+  await page.getByTestId('invite-send').click();
+  await seeText(page, 'Waiting to send');
+  await page.context().setOffline(false);
+
+  await shown(page.getByText('1 change was not saved.')).click();
+  await seeText(page, 'the place must be an academy that you both follow');
+  await press(page, 'Edit');
+  await shown(page.getByTestId('place-field')).click();
+  await page.getByTestId('place-option').filter({ hasText: 'Heron BJJ' }).click();
+  await shown(page.getByTestId('invite-send')).click();
+  await expect
+    .poll(() => outgoing(rui))
+    .toMatchObject([{ academyId: shared.id, note: 'Guard drills', startAt: '2027-01-20T22:00:00.000Z' }]);
+  await page.getByText('1 change was not saved.').waitFor({ state: 'detached' });
 });
 
 test('a pending challenge that a promotion closed says so to both, live', async () => {

@@ -62,7 +62,14 @@ test('acceptance check 8: a third rating puts the mean of the three on the radar
 
   await press(page, 'Rate');
   const guard = page.getByRole('slider', { name: 'Guard' });
-  await guard.click({ position: { x: (await guard.boundingBox()).width - 10, y: 20 } });
+  const end = { x: (await guard.boundingBox()).width - 10, y: 20 };
+  await guard.click({ position: { x: 10, y: 20 } });
+  expect(await guard.getAttribute('aria-valuenow')).toBe('1');
+  await page.mouse.down();
+  await guard.hover({ position: end });
+  await expect.poll(() => guard.getAttribute('aria-valuenow')).toBe('10');
+  await page.mouse.up();
+  await seeText(page, 'may work out your scores');
   await guard.press('ArrowLeft');
   await page.getByRole('switch', { name: 'Give Oss' }).click();
   await checkScreen(page, 'rate');
@@ -79,6 +86,28 @@ test('acceptance check 8: a third rating puts the mean of the three on the radar
   await checkScreen(page, 'card-360');
 });
 
+test('a completed invite, dated with its year under Past, fills in a log entry, which is then edited', async () => {
+  const [rita, rui] = [await server.athlete(), await server.athlete()];
+  const now = server.clock.now();
+  server.clock.set('2026-12-29T15:00:00Z');
+  const { sourceId } = await trained(rita, rui);
+  server.clock.set(now);
+  const logged = async () => (await rita.get('/training-sessions')).body.items;
+  const page = await browser.open(rita, '/inbox?tab=past');
+  await seeText(page, 'Dec 29, 2026');
+  await press(page, 'Log this session');
+  await press(page, 'Save');
+  await expect.poll(logged).toMatchObject([{ date: '2026-12-29', durationMin: 45, inviteId: sourceId }]);
+
+  await page.waitForURL('/inbox?tab=past');
+  await page.goto('/training');
+  await page.getByTestId('session').click();
+  await page.getByLabel('Notes').fill('Knee cuts');
+  await press(page, 'Save');
+  await page.getByTestId('session').getByText('Knee cuts').waitFor();
+  await expect.poll(logged).toMatchObject([{ notes: 'Knee cuts', inviteId: sourceId }]);
+});
+
 test('a win shows in the record and the ranking; fights and promotions are added and changed', async () => {
   const [rita, rui] = [await server.athlete({ belt: 'blue' }), await server.athlete({ displayName: 'Rui Vale' })];
   await beat(rita, rui);
@@ -93,6 +122,12 @@ test('a win shows in the record and the ranking; fights and promotions are added
   await seeText(page, 'Rui Vale');
   await checkScreen(page, 'record');
   await logged.click();
+  await page.getByLabel('Method').fill('Triangle');
+  await press(page, 'Save');
+  await expect
+    .poll(async () => (await rita.get(`/users/${rita.id}/fights`)).body.items.map(({ method }) => method))
+    .toContain('Triangle');
+  await logged.filter({ hasText: 'Triangle' }).click();
   await press(page, 'Delete fight');
   await page.getByTestId('confirm').click();
   await expect.poll(async () => (await rita.get(`/users/${rita.id}/fights`)).body.items).toHaveLength(1);
