@@ -172,6 +172,18 @@ test('an adult picks among their own academies for someone under 18, and mends a
   await page.getByText('1 change was not saved.').waitFor({ state: 'detached' });
 });
 
+test('offline, a saved challenge expires at its start', async () => {
+  const [rui, bia] = await pair();
+  const { id, startAt } = (await challenge(rui, bia)).body;
+  const page = await browser.open(bia, `/challenges/${id}`);
+  await seeText(page, 'Pending');
+  await page.context().setOffline(true);
+  await page.getByTestId('offline-banner').waitFor();
+  await page.clock.fastForward(Date.parse(startAt) - server.clock.now().getTime());
+  await seeText(page, 'Expired');
+  expect(await page.getByRole('button', { name: 'Accept' }).count()).toBe(0);
+});
+
 test('a pending challenge that a promotion closed says so to both, live', async () => {
   const [rui, bia] = await pair({ belt: 'blue' });
   const { id } = (await challenge(rui, bia, { prize: 'A new rash guard' })).body;

@@ -15,21 +15,21 @@ import { EmptyState } from '@/components/States';
 import { Touchable } from '@/components/Touchable';
 import { radii, space } from '@/constants/theme';
 import { useIsBlocked } from '@/hooks/useIsBlocked';
-import { useWithQueuedWrites } from '@/hooks/useWrite';
 import { openSection } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/types';
 
 import { InboxTabs } from './InboxTabs';
 import { MeetupBadges, MeetupFacts, OtherParty, STATUS_TONES, TurnLine } from './MeetupParts';
-import { MEETUP_OVERLAYS, type ShownMeetup } from './meetupState';
+import type { ShownMeetup } from './meetupState';
 import { MoveButtons } from './MoveButtons';
 import { NewTimeSheet } from './NewTimeSheet';
 import { useAwaitingCounts } from './useAwaitingCount';
+import { useShownMeetups } from './useShownMeetups';
 
 function useInbox(tab: InboxTab) {
   const query = useInboxInfiniteQuery(tab);
   const isBlocked = useIsBlocked();
-  const all = useWithQueuedWrites<ShownMeetup[]>(useItems(query), MEETUP_OVERLAYS);
+  const all = useShownMeetups(useItems(query));
   const meetups = useMemo(
     () =>
       all
