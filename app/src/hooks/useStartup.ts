@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
 import { baseApi } from '@/api/baseApi';
-import { send } from '@/api/client';
+import { probe } from '@/api/client';
 import { FONT_FILES } from '@/constants/fontFiles';
 import { restoreLanguage } from '@/i18n';
 import { useStoreDispatch } from '@/store/hooks';
@@ -23,12 +23,12 @@ export function useStartup(): boolean {
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') dispatch(baseApi.internalActions.onFocus());
     });
-    const probe = () => void send(dispatch, { url: '/health' });
+    const check = () => void probe(dispatch);
     const browserEvents = Platform.OS === 'web' ? ['online', 'offline'] : [];
-    for (const name of browserEvents) window.addEventListener(name, probe);
+    for (const name of browserEvents) window.addEventListener(name, check);
     return () => {
       foreground.remove();
-      for (const name of browserEvents) window.removeEventListener(name, probe);
+      for (const name of browserEvents) window.removeEventListener(name, check);
     };
   }, [dispatch]);
 

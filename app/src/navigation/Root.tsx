@@ -1,5 +1,3 @@
-import { Suspense } from 'react';
-
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Direction } from '@/components/Direction';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
@@ -18,9 +16,7 @@ export function Root() {
 
   return (
     <Direction>
-      <ErrorBoundary>
-        <Suspense fallback={<Splash />}>{accountId ? <SignedInApp key={accountId} /> : <WelcomeScreen />}</Suspense>
-      </ErrorBoundary>
+      <ErrorBoundary>{accountId ? <SignedInApp key={accountId} /> : <WelcomeScreen />}</ErrorBoundary>
       <ConfirmDialog />
       <Toasts />
     </Direction>

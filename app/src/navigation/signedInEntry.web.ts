@@ -1,4 +1,9 @@
-import { lazy } from 'react';
+import { onDemand } from '@/components/onDemand';
+import { Splash } from '@/components/Splash';
+import { hasStoredSession } from '@/store/sessionActions';
 
 // The sign-in page does without the rest of the app.
-export const SignedInApp = lazy(async () => ({ default: (await import('./SignedInApp')).SignedInApp }));
+const { Component, prefetch } = onDemand<object>(async () => (await import('./SignedInApp')).SignedInApp, Splash);
+void hasStoredSession().then((isStored) => isStored && prefetch());
+
+export const SignedInApp = Component;

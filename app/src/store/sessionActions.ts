@@ -26,6 +26,8 @@ export function storeSession(session: Session): Promise<void> {
     : AsyncStorage.removeItem(SESSION_KEY);
 }
 
+export const hasStoredSession = async () => (await AsyncStorage.getItem(SESSION_KEY)) !== null;
+
 const resume =
   (token: string, session: Session & { accountId: string }): Thunk =>
   async (dispatch) => {

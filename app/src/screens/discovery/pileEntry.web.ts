@@ -1,4 +1,4 @@
-import { lazy, type ComponentType } from 'react';
+import { onDemand } from '@/components/onDemand';
 
 import { StillPile, type PileProps } from './StillPile';
 
@@ -6,15 +6,11 @@ const PREFETCH_AFTER_MS = 2000;
 
 // Gestures and animation are a large download that only the deck needs. The chunk holds nothing
 // else, because Expo moves whatever two chunks share into the first load.
-async function load(): Promise<{ default: ComponentType<PileProps> }> {
-  try {
-    return { default: (await import('./SwipePile')).SwipePile };
-  } catch {
-    return { default: StillPile };
-  }
-}
+const { Component, prefetch } = onDemand<PileProps>(async () => (await import('./SwipePile')).SwipePile, StillPile, {
+  isOptional: true,
+});
 
-export const Pile = lazy(load);
+export const Pile = Component;
 
 // Fetched once the first screen is up, so that swiping works offline too.
-setTimeout(() => ('requestIdleCallback' in window ? requestIdleCallback(load) : load()), PREFETCH_AFTER_MS);
+setTimeout(() => ('requestIdleCallback' in window ? requestIdleCallback(prefetch) : prefetch()), PREFETCH_AFTER_MS);
