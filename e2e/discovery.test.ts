@@ -59,6 +59,8 @@ test('acceptance check 3: with purple and 70–80 kg, the deck shows only matchi
   await button(page, 'Back').click();
   await seeText(page, 'No athletes match — widen filters.');
   await checkScreen(page, 'deck-empty');
+  await page.reload();
+  await button(page, 'Filters (2)').waitFor();
 });
 
 test('the map opens on the chosen city, moves by mouse and keyboard, opens pins, and keeps them offline, less whoever is blocked there', async () => {

@@ -43,8 +43,15 @@ test('a file that is no photo is refused, the form keeps its values, and a real 
     .toMatchObject({ displayName: 'Rita Vilela', photoUrl: expect.any(String) });
 });
 
-test('leaving a form with unsaved input asks first', async () => {
+test('a form scrolls to the field at fault, and leaving it with unsaved input asks first', async () => {
   const page = await browser.open(await server.athlete(), '/profile/edit');
+  await page.getByLabel('Weight (kg)').fill('8');
+  await page.getByLabel('Display name').focus();
+  await press(page, 'Save');
+  const problem = page.getByText('The lowest allowed is 30.');
+  const saveTop = (await page.getByRole('button', { name: 'Save' }).boundingBox()).y;
+  await expect.poll(async () => (await problem.boundingBox()).y).toBeLessThan(saveTop);
+
   await page.getByLabel('Weight (kg)').fill('81');
   await press(page, 'Search');
   await press(page, 'Cancel');

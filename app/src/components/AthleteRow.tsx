@@ -17,12 +17,14 @@ interface AthleteRowProps {
   name?: ReactNode;
   /** Lines under the name. */
   children?: ReactNode;
+  /** Stands at the row's end, as a part of it. */
+  aside?: ReactNode;
   /** Stands at the row's end, outside what `onPress` covers, so it may be a button. */
   trailing?: ReactNode;
   testID?: string;
 }
 
-export function AthleteRow({ athlete, onPress, name, children, trailing, testID }: AthleteRowProps) {
+export function AthleteRow({ athlete, onPress, name, children, aside, trailing, testID }: AthleteRowProps) {
   const content = (
     <>
       <Avatar name={athlete.displayName} photoUrl={athlete.photoUrl} />
@@ -33,6 +35,7 @@ export function AthleteRow({ athlete, onPress, name, children, trailing, testID 
         <BeltWithName belt={athlete.belt} stripes={athlete.stripes} />
         {children}
       </Stack>
+      {aside}
     </>
   );
   return (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { photoAddress } from '@/api/photos';
 import { tones } from '@/constants/theme';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -23,16 +24,21 @@ function initials(name: string): string {
 
 /** The photo over the initials, which show while it loads, offline, and when there is none. */
 export function Avatar({ name, photoUrl, size = 48 }: AvatarProps) {
+  const letters = initials(name);
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, borderRadius: size / 2 }]}>
-      <Text
-        variant="heading"
-        tone="info"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-      >
-        {initials(name)}
-      </Text>
+      {letters ? (
+        <Text
+          variant="heading"
+          tone="info"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        >
+          {letters}
+        </Text>
+      ) : (
+        <Icon name="user" size={size * 0.44} color={tones.info.ink} />
+      )}
       {photoUrl && (
         <Image
           source={photoAddress(photoUrl, size > 96 ? 'large' : 'small')}

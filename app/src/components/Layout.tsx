@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CARD_SHADOW, colors, radii, space, tones, type Tone } from '@/constants/theme';
@@ -8,6 +9,7 @@ interface GroupProps extends ViewProps {
   gap?: keyof typeof space;
   /** Takes the room that its parent has left. */
   grows?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap = 'md', grows, style, ...props }: GroupProps) {

@@ -18,6 +18,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { IconButton } from './Button';
 import { Direction } from './Direction';
 import { Row } from './Layout';
+import { RevealContext } from './ProblemScroller';
 import { Text } from './Text';
 
 interface OverlayProps {
@@ -40,7 +41,8 @@ export function Overlay({ title, onClose, children, style }: OverlayProps & { st
       <Direction>
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
           <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          {children}
+          {/* A field in here is no part of the screen's scrolling content. */}
+          <RevealContext value={null}>{children}</RevealContext>
         </KeyboardAvoidingView>
       </Direction>
     </Modal>

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { colors, contentWidths, space } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { Header } from '@/navigation/Header';
 import { SyncBanner } from '@/navigation/SyncBanner';
+
+import { ProblemScroller } from './ProblemScroller';
 
 interface ScreenProps {
   title: string;
@@ -21,21 +24,24 @@ interface ScreenProps {
 export function Screen({ title, width = 'list', isFixed, isFlush, footer, children }: ScreenProps) {
   const navigation = useNavigation();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const isWide = !useBreakpoint().isPhone && contentWidths[width] > contentWidths.form;
   const column = [styles.column, { maxWidth: contentWidths[width] }];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header title={title} maxWidth={contentWidths[width]} />
-      <SyncBanner />
+      <SyncBanner maxWidth={contentWidths[width]} />
       <View role="main" style={styles.screen}>
         {isFixed ? (
           <View style={[column, styles.fixed, isFlush && styles.flush]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={column}>
-            {children}
-          </ScrollView>
+          <ProblemScroller style={column}>{children}</ProblemScroller>
         )}
-        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View style={[column, styles.footer]}>
+            <View style={[styles.actions, isWide && styles.actionsAtEnd]}>{footer}</View>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -46,5 +52,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', gap: space.md, padding: space.md },
   fixed: { flex: 1, paddingBottom: 0 },
   flush: { padding: 0, gap: 0 },
-  footer: { gap: space.xs, paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
+  actions: { gap: space.xs },
+  actionsAtEnd: { width: 360, alignSelf: 'flex-end' },
+  footer: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
 });

@@ -4,6 +4,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { Failure } from '@/api/failure';
 import { radii, space, tones, type Tone } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { describeFailure } from '@/i18n/describe';
 
 import { Text } from './Text';
@@ -23,25 +24,27 @@ export function showFailure(failure: Failure): void {
   showToast({ text: describeFailure(failure), tone: 'danger' });
 }
 
+function ToastCard({ text, tone = 'info', onPress, hide }: ToastMessage & { hide(): void }) {
+  const { isDesktop } = useBreakpoint();
+  function open(): void {
+    hide();
+    onPress?.();
+  }
+  return (
+    <View role="alert" aria-live="polite" style={isDesktop ? styles.inCorner : styles.frame}>
+      <Touchable
+        onPress={open}
+        testID="toast"
+        style={[styles.toast, { backgroundColor: tones[tone].tint, borderColor: tones[tone].solid }]}
+      >
+        <Text tone={tone}>{text}</Text>
+      </Touchable>
+    </View>
+  );
+}
+
 const config: ToastConfig = {
-  message: ({ props, isVisible, hide }) => {
-    const { text, tone = 'info', onPress } = props as ToastMessage;
-    const open = () => {
-      hide();
-      onPress?.();
-    };
-    return isVisible ? (
-      <View role="alert" aria-live="polite" style={styles.frame}>
-        <Touchable
-          onPress={open}
-          testID="toast"
-          style={[styles.toast, { backgroundColor: tones[tone].tint, borderColor: tones[tone].solid }]}
-        >
-          <Text tone={tone}>{text}</Text>
-        </Touchable>
-      </View>
-    ) : null;
-  },
+  message: ({ props, isVisible, hide }) => (isVisible ? <ToastCard {...(props as ToastMessage)} hide={hide} /> : null),
 };
 
 export function Toasts() {
@@ -50,5 +53,6 @@ export function Toasts() {
 
 const styles = StyleSheet.create({
   frame: { width: '92%', maxWidth: 480 },
-  toast: { padding: space.sm, borderRadius: radii.md, borderWidth: 1 },
+  inCorner: { width: 320, alignSelf: 'flex-end', margin: space.sm },
+  toast: { boxShadow: '0 6px 20px rgba(26, 26, 26, 0.14)', padding: space.sm, borderRadius: radii.md, borderWidth: 1 },
 });

@@ -36,7 +36,7 @@ export const beltColors: Record<Belt, string> = {
 export const space = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 28, xxl: 36 } as const;
 export const radii = { sm: 10, md: 14, lg: 20, pill: 999 } as const;
 export const motionMs = { quick: 150, normal: 200, slow: 250 } as const;
-export const contentWidths = { form: 640, list: 900, wide: 1200 } as const;
+export const contentWidths = { card: 460, form: 640, list: 900, wide: 1200 } as const;
 export const TOUCH_SIZE = 44;
 export const CARD_SHADOW = '0 4px 14px rgba(26, 26, 26, 0.04)';
 

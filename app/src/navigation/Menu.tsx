@@ -7,7 +7,7 @@ import { IconButton } from '@/components/Button';
 import { Row, Stack } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
-import { colors, space, tones } from '@/constants/theme';
+import { colors, radii, space, tones } from '@/constants/theme';
 import { useMe } from '@/hooks/useMe';
 import { useSignOut } from '@/hooks/useSignOut';
 
@@ -60,7 +60,9 @@ export function Menu({ current, onClose }: MenuProps) {
         })}
       </Stack>
       <View style={styles.foot}>
-        <AthleteRow athlete={me} testID="menu-profile" onPress={closing(() => openSection('Me'))} />
+        <View style={[styles.row, styles.profile, current === 'Me' && styles.current]}>
+          <AthleteRow athlete={me} testID="menu-profile" onPress={closing(() => openSection('Me'))} />
+        </View>
         <ActionRow
           icon="log-out"
           tone="danger"
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
   sections: { flexGrow: 1 },
   row: { minHeight: 46, borderStartWidth: 3, borderStartColor: 'transparent' },
   current: { backgroundColor: tones.brand.tint, borderStartColor: colors.brand },
-  foot: { paddingTop: space.xs, borderTopWidth: 1, borderTopColor: colors.line },
+  profile: { paddingHorizontal: 2, borderRadius: radii.md },
+  foot: { gap: space.xxs, paddingTop: space.xs, borderTopWidth: 1, borderTopColor: colors.line },
 });

@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { space, tones, TOUCH_SIZE } from '@/constants/theme';
+import { radii, space, tones, TOUCH_SIZE } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useIsOnline, useStoreSelector } from '@/store/hooks';
 
 /** Says when the app is offline and when a queued write was refused or is stuck, and leads to the unsent changes. */
-export function SyncBanner() {
+export function SyncBanner({ maxWidth }: { maxWidth: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isDesktop } = useBreakpoint();
   const isOnline = useIsOnline();
   const isOnOutbox = useRoute().name === 'Outbox';
   const waiting = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state === 'waiting').length);
@@ -28,11 +30,11 @@ export function SyncBanner() {
     hasTrouble && refused > 0 && t('outbox.refusedBanner', { count: refused }),
   ];
   return (
-    <View role="status" aria-live="polite">
+    <View role="status" aria-live="polite" style={isDesktop && [styles.column, { maxWidth }]}>
       <Touchable
         testID={isOnline ? 'refused-banner' : 'offline-banner'}
         onPress={() => navigation.navigate('Outbox')}
-        style={[styles.banner, { backgroundColor: tones[tone].tint }]}
+        style={[styles.banner, isDesktop && styles.rounded, { backgroundColor: tones[tone].tint }]}
       >
         <Icon name={isOnline ? 'alert-circle' : 'wifi-off'} size={16} color={tones[tone].ink} />
         <Text variant="caption" tone={tone}>
@@ -44,6 +46,8 @@ export function SyncBanner() {
 }
 
 const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.md, paddingTop: space.xs },
+  rounded: { borderRadius: radii.md },
   banner: {
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, space, tones, TOUCH_SIZE } from '@/constants/theme';
 
@@ -18,10 +18,12 @@ interface ChipProps {
   isSelected: boolean;
   onPress(): void;
   role?: 'radio' | 'checkbox';
+  /** The colour of a small bar before the label. */
+  swatch?: string;
   testID?: string;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'checkbox', testID }: ChipProps) {
+export function Chip({ label, isSelected, onPress, role = 'checkbox', swatch, testID }: ChipProps) {
   return (
     <Touchable
       role={role}
@@ -31,6 +33,9 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox', testID }: 
       activeColor={isSelected ? colors.brandDeep : tones.brand.tint}
       style={[styles.chip, isSelected && styles.selected]}
     >
+      {swatch && (
+        <View style={[styles.swatch, { backgroundColor: swatch }, isSelected && { borderColor: colors.onFill }]} />
+      )}
       <Text variant="action" style={{ color: isSelected ? colors.onFill : colors.brandDeep }}>
         {label}
       </Text>
@@ -76,6 +81,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
     maxWidth: '100%',
+    flexDirection: 'row',
+    gap: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.sm + 2,
@@ -84,5 +91,6 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldLine,
     backgroundColor: colors.page,
   },
+  swatch: { width: 20, height: 9, borderRadius: 2, borderWidth: 1, borderColor: colors.muted },
   selected: { backgroundColor: colors.brand, borderColor: colors.brand },
 });

@@ -33,12 +33,19 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
     onChange(isDate ? deviceDate(picked) : deviceTime(picked));
   }
 
+  function toggle() {
+    const now = new Date();
+    setOpenedAt(openedAt ? null : now);
+    // The wheel reports only a change, so what it opens on could not be chosen otherwise.
+    if (Platform.OS === 'ios' && !value) choose(now);
+  }
+
   return (
     <Field {...field}>
       <Touchable
         aria-label={field.label}
         aria-valuetext={shown}
-        onPress={() => setOpenedAt(openedAt ? null : new Date())}
+        onPress={toggle}
         style={[controlStyles.box, { justifyContent: 'center' }, field.problem ? controlStyles.invalid : null]}
       >
         <Text>{shown}</Text>

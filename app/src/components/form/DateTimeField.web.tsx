@@ -22,7 +22,7 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
           borderStyle: 'solid',
           boxSizing: 'border-box',
           width: '100%',
-          paddingInline: space.sm,
+          paddingInline: `${space.md - 1}px ${space.sm}px`,
         }}
       />
     </Field>

@@ -6,6 +6,7 @@ import { colors, fonts, radii, space, tones } from '@/constants/theme';
 import { describeProblem } from '@/i18n/describe';
 
 import { Stack } from '../Layout';
+import { useRevealed } from '../ProblemScroller';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -17,8 +18,9 @@ export interface FieldProps {
 
 /** The label above a control, and its hint or its error below. */
 export function Field({ label, hint, problem, children }: FieldProps & { children: ReactNode }) {
+  const ref = useRevealed(Boolean(problem));
   return (
-    <Stack gap="xs">
+    <Stack ref={ref} collapsable={false} gap="xs">
       <Text variant="label">{label}</Text>
       {children}
       {problem ? (

@@ -1,9 +1,10 @@
 import type { Region } from '@jiu-jitsu/domain/schemas/regions';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { asFailure } from '@/api/failure';
+import { colors, radii, space } from '@/constants/theme';
 import { describeFailure } from '@/i18n/describe';
 
 import { Button } from '../Button';
@@ -21,11 +22,13 @@ interface RegionFieldProps extends FieldProps {
   onChange(region: Region | null): void;
   /** Suggests only cities. */
   kind?: 'city';
+  /** Lays the suggestions over what follows the field, instead of pushing that down. */
+  floats?: boolean;
   placeholder?: string;
   testID?: string;
 }
 
-export function RegionField({ value, onChange, kind, ...field }: RegionFieldProps) {
+export function RegionField({ value, onChange, kind, floats, ...field }: RegionFieldProps) {
   const { t } = useTranslation();
   const listId = useId();
   const { typing, isOpen, query, suggestions, activeIndex, type, submit, pressKey } = useRegionChoice(
@@ -87,7 +90,19 @@ export function RegionField({ value, onChange, kind, ...field }: RegionFieldProp
         onKeyPress={pressKey}
         selectTextOnFocus={value !== null}
       />
-      {isOpen && below()}
+      {isOpen && <View style={floats && styles.floating}>{below()}</View>}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  floating: {
+    position: 'absolute',
+    top: '100%',
+    width: '100%',
+    minHeight: 52,
+    marginTop: space.xxs,
+    borderRadius: radii.md,
+    backgroundColor: colors.page,
+  },
+});

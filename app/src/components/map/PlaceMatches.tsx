@@ -2,12 +2,10 @@ import type { PlaceMatch } from '@jiu-jitsu/domain/schemas/discovery';
 import { useTranslation } from 'react-i18next';
 
 import { usePlaceMatchesQuery } from '@/api/discovery';
-import { asFailure } from '@/api/failure';
 
 import { ActionRow } from '../ActionRow';
 import { Stack } from '../Layout';
-import { FailureNotice } from '../Notice';
-import { LoadingRows } from '../States';
+import { ErrorState, LoadingRows } from '../States';
 import { Text } from '../Text';
 import { frameAround, KM_ACROSS } from './camera';
 
@@ -40,8 +38,8 @@ export function PlaceRows({ places, onPick }: PlaceRowsProps) {
 /** The academies and regions that match `text`. */
 export function PlaceMatches({ text, onPick }: { text: string; onPick(place: PlaceMatch): void }) {
   const { t } = useTranslation();
-  const { data, error } = usePlaceMatchesQuery(text);
-  if (error) return <FailureNotice failure={asFailure(error)} />;
+  const { data, error, refetch } = usePlaceMatchesQuery(text);
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) return <LoadingRows count={2} />;
   if (data.items.length === 0) return <Text variant="caption">{t('place.noMatch')}</Text>;
   return <PlaceRows places={data.items} onPick={onPick} />;

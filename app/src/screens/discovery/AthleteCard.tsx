@@ -4,25 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { photoAddress } from '@/api/photos';
+import { AthleteFacts } from '@/components/AthleteFacts';
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
-import { BeltWithName } from '@/components/Belt';
+import { BeltBar, BeltWithName } from '@/components/Belt';
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { beltColors, CARD_SHADOW, colors, radii, space, tones } from '@/constants/theme';
+import { CARD_SHADOW, colors, radii, space, tones } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
 export function AthleteCard({ card }: { card: DeckCard }) {
   const { t } = useTranslation();
   const { number } = useFormat();
-  const { displayName, photoUrl, belt, stripes, weightKg, age, style, distanceKm } = card;
+  const { displayName, photoUrl, belt, stripes, distanceKm } = card;
   return (
     <View style={styles.card}>
       <View aria-hidden style={styles.picture}>
-        <View style={[styles.ring, { borderColor: beltColors[belt] }]}>
+        <View style={styles.ring}>
           <Avatar name={displayName} photoUrl={null} size={112} />
         </View>
+        <BeltBar belt={belt} stripes={stripes} width={240} />
         {photoUrl && (
           <Image source={photoAddress(photoUrl, 'large')} alt="" draggable={false} style={StyleSheet.absoluteFill} />
         )}
@@ -32,11 +33,7 @@ export function AthleteCard({ card }: { card: DeckCard }) {
           {displayName}
         </Text>
         <BeltWithName belt={belt} stripes={stripes} />
-        <Row gap="xs" wraps>
-          <Badge label={t('common.kilograms', { value: number(weightKg) })} />
-          <Badge label={age === null ? t('profile.under18') : t('profile.age', { count: age })} />
-          <Badge label={t(`styles.${style}`)} />
-        </Row>
+        <AthleteFacts athlete={card} />
         <Row gap="xxs">
           <Icon name="map-pin" size={14} />
           <Text variant="caption">
@@ -65,8 +62,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: space.lg,
     backgroundColor: tones.brand.tint,
   },
-  ring: { borderWidth: 6, borderRadius: radii.pill },
+  ring: { borderWidth: 6, borderColor: colors.page, borderRadius: radii.pill },
   words: { padding: space.md },
 });

@@ -2,6 +2,7 @@ import { BELTS, type Belt } from '@jiu-jitsu/domain/belts';
 
 import { useBeltName } from '@/components/Belt';
 import { Chip } from '@/components/form/ChoiceField';
+import { beltColors } from '@/constants/theme';
 
 interface BeltChipsProps {
   value: readonly Belt[] | undefined;
@@ -14,6 +15,7 @@ export function BeltChips({ value = [], onChange }: BeltChipsProps) {
     <Chip
       key={belt}
       label={beltName(belt)}
+      swatch={beltColors[belt]}
       isSelected={value.includes(belt)}
       onPress={() => onChange(BELTS.filter((each) => value.includes(each) !== (each === belt)))}
     />

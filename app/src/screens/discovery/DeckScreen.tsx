@@ -1,7 +1,7 @@
 import type { DeckFilters } from '@jiu-jitsu/domain/deck';
 import type { DeckCard } from '@jiu-jitsu/domain/schemas/discovery';
 import { useNavigation } from '@react-navigation/native';
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -18,8 +18,8 @@ import { AthleteCard } from './AthleteCard';
 import { DeckFilterSheet } from './DeckFilterSheet';
 import { MeetSheet, type MeetScreen } from './MeetSheet';
 import { Pile } from './pileEntry';
-import { StillPile, type PileProps } from './StillPile';
-import { useDeck } from './useDeck';
+import type { PileProps } from './StillPile';
+import { useDeck, useDeckFilters } from './useDeck';
 
 function countFilters({ belt, minWeightKg, maxWeightKg, minAge, maxAge, style }: DeckFilters): number {
   return [belt, minWeightKg ?? maxWeightKg, minAge ?? maxAge, style].filter((filter) => filter !== undefined).length;
@@ -30,7 +30,7 @@ export function DeckScreen() {
   const { number } = useFormat();
   const navigation = useNavigation();
   const isRightToLeft = useIsRightToLeft();
-  const [filters, setFilters] = useState<DeckFilters>({});
+  const [filters, setFilters] = useDeckFilters();
   const [isFiltering, setIsFiltering] = useState(false);
   const [meeting, setMeeting] = useState<DeckCard>();
   const { query, cards, skip, putAway } = useDeck(filters);
@@ -61,7 +61,7 @@ export function DeckScreen() {
   }
 
   return (
-    <Screen title={t('nav.deck')} isFixed isFlush>
+    <Screen title={t('nav.deck')} width="card" isFixed isFlush>
       <ScrollView contentContainerStyle={styles.column}>
         <Row>
           <Text variant="caption" style={styles.fill}>
@@ -78,9 +78,7 @@ export function DeckScreen() {
         {top ? (
           <>
             <View style={styles.pile}>
-              <Suspense fallback={<StillPile {...pile} />}>
-                <Pile {...pile} />
-              </Suspense>
+              <Pile {...pile} />
             </View>
             {/* Each button stays on the side of its swipe, in every language. */}
             <Row style={isRightToLeft && styles.reversed}>
@@ -127,7 +125,7 @@ export function DeckScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flexGrow: 1, width: '100%', maxWidth: 460, alignSelf: 'center', gap: space.sm, padding: space.md },
+  column: { flexGrow: 1, gap: space.sm, padding: space.md },
   pile: { flex: 1, minHeight: 290, maxHeight: 620 },
   reversed: { flexDirection: 'row-reverse' },
 });

@@ -3,6 +3,7 @@ import type { DeckCard } from '@jiu-jitsu/domain/schemas/discovery';
 import { useEffect, useState } from 'react';
 
 import { skipAthlete, useDeckInfiniteQuery } from '@/api/discovery';
+import { cachedReply, cacheReply } from '@/api/readCache';
 import { useItems } from '@/components/PagedList';
 import { showFailure } from '@/components/Toasts';
 import { useIsBlocked } from '@/hooks/useIsBlocked';
@@ -13,6 +14,19 @@ const CARDS_IN_HAND = 6;
 const OVERLAYS = [
   overlay<DeckCard[], { id: string }>(skipAthlete, (cards, { id }) => cards.filter((card) => card.id !== id)),
 ];
+
+// Kept with the read cache, so that they leave the device with the account.
+const FILTERS_ADDRESS = 'deck-filters';
+
+/** The filters last chosen on this device. */
+export function useDeckFilters(): [DeckFilters, (filters: DeckFilters) => void] {
+  const [filters, setFilters] = useState(() => cachedReply<DeckFilters>(FILTERS_ADDRESS) ?? {});
+  function choose(next: DeckFilters): void {
+    cacheReply(FILTERS_ADDRESS, next);
+    setFilters(next);
+  }
+  return [filters, choose];
+}
 
 export function useDeck(filters: DeckFilters) {
   const query = useDeckInfiniteQuery(filters);

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import { createProfile } from '@/api/athletes';
 import { useForm } from '@/hooks/useForm';
@@ -33,6 +34,16 @@ export function useOnboarding() {
   const [isLocating, setIsLocating] = useState(false);
   const step = STEPS[index] ?? 'location';
   const problems = checkProfile(form.values, language);
+
+  // Android's Back would otherwise close the app, and lose all that was typed.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || index === 0) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1);
+      return true;
+    });
+    return () => listener.remove();
+  }, [index]);
 
   async function finish(asksForLocation: boolean) {
     setIsLocating(asksForLocation);

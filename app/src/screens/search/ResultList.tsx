@@ -1,9 +1,10 @@
 import type { SearchResult } from '@jiu-jitsu/domain/schemas/search';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/PagedList';
+import { colors, space } from '@/constants/theme';
 import type { AthleteSearch } from '@/hooks/useAthleteSearch';
 
 import { NoMatch } from './NoMatch';
@@ -16,6 +17,8 @@ interface ResultListProps {
   form: SearchForm;
   search: AthleteSearch;
 }
+
+const Rule = () => <View style={styles.rule} />;
 
 export function ResultList({ form, search: { query, athletes, answered } }: ResultListProps) {
   const navigation = useNavigation();
@@ -38,6 +41,7 @@ export function ResultList({ form, search: { query, athletes, answered } }: Resu
       query={query}
       items={athletes}
       renderRow={(athlete) => <ResultRow athlete={athlete} q={q} onOpen={open} />}
+      ItemSeparatorComponent={Rule}
       empty={<NoMatch form={form} />}
       // In a browser any scroll would count as a drag, and take the focus from the field.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
@@ -45,3 +49,5 @@ export function ResultList({ form, search: { query, athletes, answered } }: Resu
     />
   );
 }
+
+const styles = StyleSheet.create({ rule: { height: 1, marginVertical: space.xxs, backgroundColor: colors.line } });

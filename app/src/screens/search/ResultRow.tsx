@@ -10,6 +10,7 @@ import { EligibilityBadge } from '@/components/EligibilityBadge';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { tones } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 interface ResultRowProps {
   athlete: SearchResult;
@@ -31,20 +32,25 @@ function MarkedName({ name, q }: { name: string; q: string }) {
 
 export const ResultRow = memo(function ResultRow({ athlete, q, onOpen }: ResultRowProps) {
   const { t } = useTranslation();
+  const { isPhone } = useBreakpoint();
+  const badges = (
+    <Row gap="xs" wraps>
+      <EligibilityBadge opponent={athlete} />
+      {athlete.nearMatch && <Badge tone="warning" label={t('search.nearMatch')} />}
+    </Row>
+  );
   return (
     <AthleteRow
       athlete={athlete}
       name={<MarkedName name={athlete.displayName} q={q} />}
       onPress={() => onOpen(athlete)}
+      aside={!isPhone && badges}
       testID="search-result"
     >
       <Text variant="caption" tone="brand" numberOfLines={1}>
         {athlete.regionLabel}
       </Text>
-      <Row gap="xs" wraps>
-        <EligibilityBadge opponent={athlete} />
-        {athlete.nearMatch && <Badge tone="warning" label={t('search.nearMatch')} />}
-      </Row>
+      {isPhone && badges}
     </AthleteRow>
   );
 });

@@ -57,6 +57,7 @@ export function SearchScreen(props: ScreenProps<'Search'>) {
               placeholder={t('search.regionPlaceholder')}
               value={region}
               onChange={chooseRegion}
+              floats={!isPhone}
               testID="search-region"
             />
           </Stack>
@@ -77,5 +78,5 @@ export function SearchScreen(props: ScreenProps<'Search'>) {
 
 const styles = StyleSheet.create({
   fields: { gap: space.sm },
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', zIndex: 1 },
 });

@@ -1,22 +1,21 @@
-import { BELTS } from '@jiu-jitsu/domain/belts';
 import { useTranslation } from 'react-i18next';
 
 import { isTemporary } from '@/api/failure';
 import { BarePage } from '@/components/BarePage';
-import { BeltBar } from '@/components/Belt';
+import { Brand } from '@/components/Brand';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { LanguageChoice } from '@/components/LanguageChoice';
-import { Card, Row, Stack } from '@/components/Layout';
-import { Logo } from '@/components/Logo';
+import { Card } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { describeFailure } from '@/i18n/describe';
 
 import { useSignIn } from './useSignIn';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
+  const { isDesktop } = useBreakpoint();
   const signIn = useSignIn();
   const { failed, sentTo, busyStep } = signIn;
   const outage = failed && isTemporary(failed.failure) ? failed : null;
@@ -25,20 +24,7 @@ export function WelcomeScreen() {
 
   return (
     <BarePage>
-      <Stack gap="sm" style={{ alignItems: 'center' }}>
-        <Logo size={72} />
-        <Text variant="title" role="heading" isCentered>
-          {t('app.name')}
-        </Text>
-        <Text tone="brand" isCentered>
-          {t('app.tagline')}
-        </Text>
-        <Row gap="xxs">
-          {BELTS.map((belt, stripes) => (
-            <BeltBar key={belt} belt={belt} stripes={stripes} />
-          ))}
-        </Row>
-      </Stack>
+      {!isDesktop && <Brand />}
 
       <Card title={t('welcome.title')}>
         <TextField
