@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { scratchFolder, startServerProcess } from '../server/test/support/serverProcess';
 import { serverForTests } from '../server/test/support/testServer';
-import { browserForTests, checkScreen, seeText } from './support/browser';
+import { browserForTests, checkScreen, seeText, signedInStorage } from './support/browser';
 
 const server = serverForTests();
 const browser = browserForTests(server);
@@ -48,6 +49,37 @@ test('acceptance check 1: a new user signs in by code and onboards, then sees a 
   expect(await heatmap.getByTestId(/heat-[123]/).count()).toBe(0);
   expect(new URL(page.url()).pathname).toBe('/profile');
   await checkScreen(page, 'profile-new');
+});
+
+test('a challenge to someone found by two letters is still there after the server and the app restart', async () => {
+  const DATA_DIR = scratchFolder();
+  const first = await startServerProcess({ DATA_DIR });
+  const [rita] = [await first.athlete(), await first.athlete({ displayName: 'Zeca Lima' })];
+  const page = await browser.open(null, '/search', {
+    baseURL: first.url,
+    storageState: signedInStorage(first.url, rita),
+  });
+  await page.getByTestId('search-name').fill('ze');
+  await page.getByTestId('search-result').click();
+  await press(page, 'Challenge');
+  await page.getByTestId('place-field').click();
+  await page.getByTestId('place-option').first().click();
+  await page.getByLabel('Date', { exact: true }).fill('2099-01-20');
+  await page.getByLabel('Start time').fill('19:00');
+  await page.getByTestId('challenge-send').click();
+  await page.getByTestId('inbox-item').waitFor();
+  const outgoing = page.url();
+
+  await first.kill();
+  // Without its offline copies, the app can show only what the server kept.
+  const { origins } = await page.context().storageState();
+  const localStorage = origins[0].localStorage.filter(({ name }) => ['token', 'session'].includes(name));
+  await page.close();
+  const second = await startServerProcess({ DATA_DIR });
+  const reopened = await browser.open(null, outgoing.replace(first.url, second.url), {
+    storageState: { cookies: [], origins: [{ origin: second.url, localStorage }] },
+  });
+  await reopened.getByTestId('inbox-item').filter({ hasText: 'Zeca Lima' }).waitFor();
 });
 
 test('a profile edit made offline shows at once and arrives on reconnecting, and one that is stuck can be discarded', async () => {

@@ -1,31 +1,17 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { Provider } from 'react-redux';
 
 import { PlaceField } from '@/components/form/PlaceField';
-import { MeContext } from '@/hooks/useMe';
 import { LocationSettings } from '@/screens/discovery/LocationSettings';
-import { store } from '@/store';
 
-import { createAthlete, openApp, uniqueWord } from './support/app';
+import { createAthlete, openApp, openPart, uniqueWord } from './support/app';
 
 // Both presets share one server, so each has a stretch of ocean to itself.
 const LNG = Platform.OS === 'ios' ? -20 : -120;
 const at = (lat, profile = {}) => createAthlete({ location: { lat, lng: LNG }, ...profile });
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
-/** One part by itself, for a signed-in athlete. */
-async function openPart(athlete, part) {
-  await openApp(athlete);
-  screen.unmount();
-  render(
-    <Provider store={store}>
-      <MeContext value={athlete.user}>{part}</MeContext>
-    </Provider>,
-  );
-}
 
 test('the map is the device’s own on iOS and ours on Android without a key, and a pin opens the profile', async () => {
   const name = `Rui ${uniqueWord()}`;

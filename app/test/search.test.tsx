@@ -1,9 +1,11 @@
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 
 import { client } from '@/api/client';
+import { AthletePicker } from '@/components/AthletePicker';
+import { RegionField } from '@/components/form/RegionField';
 import { useSettledText } from '@/hooks/useSettledText';
 
-import { createAthlete, openApp, uniqueWord } from './support/app';
+import { createAthlete, openApp, openPart, uniqueWord } from './support/app';
 
 afterEach(() => {
   jest.useRealTimers();
@@ -58,4 +60,54 @@ test('a burst of typing makes one request on either field, and blocking a result
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   expect(await screen.findByText('No athletes found')).toBeOnTheScreen();
   await waitFor(async () => expect((await bia.api.get('/blocks')).data.items).toMatchObject([{ id: rui.id }]));
+});
+
+/** Fails the next request for `path` as a broken server would. */
+function failNext(path) {
+  const request = client.request.bind(client);
+  const spy = jest.spyOn(client, 'request').mockImplementation(async (config) => {
+    if (config.url !== path) return request(config);
+    spy.mockRestore();
+    return { status: 500, data: { error: { code: 'server_error' } } };
+  });
+}
+
+test('the athlete picker loads, leaves out the excluded, and has its error and no-match states', async () => {
+  const surname = uniqueWord();
+  const [bia, rui, leo] = await Promise.all(
+    ['Bia Lopes', `Rui ${surname}`, `Leo ${surname}`].map((displayName) => createAthlete({ displayName })),
+  );
+  const onPick = jest.fn();
+  await openPart(bia, <AthletePicker title="Pick" excludedIds={[leo.id]} onPick={onPick} onClose={() => {}} />);
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  await screen.findAllByTestId('picker-result');
+
+  failNext('/search');
+  fireEvent.changeText(screen.getByTestId('picker-name'), surname);
+  await screen.findByText('This did not load');
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  fireEvent.press(await screen.findByTestId('picker-result'));
+  expect(onPick.mock.calls).toMatchObject([[{ id: rui.id }]]);
+
+  fireEvent.changeText(screen.getByTestId('picker-name'), uniqueWord());
+  expect(await screen.findByText('No athletes found')).toBeOnTheScreen();
+});
+
+test('the region field has its hint, error and no-match states, and Enter takes the first suggestion', async () => {
+  const onChange = jest.fn();
+  await openPart(await createAthlete(), <RegionField label="Region" value={null} onChange={onChange} />);
+  const field = screen.getByLabelText('Region');
+  fireEvent.changeText(field, 'm');
+  expect(screen.getByText('Use at least 2 characters.')).toBeOnTheScreen();
+
+  failNext('/regions');
+  fireEvent.changeText(field, 'München');
+  await screen.findByText(/Something went wrong/);
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await screen.findAllByTestId('region-suggestion');
+  fireEvent(field, 'submitEditing');
+  expect(onChange.mock.calls).toMatchObject([[{ id: '2867714' }]]);
+
+  fireEvent.changeText(field, uniqueWord());
+  expect(await screen.findByText(/No place has this name/)).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { act, configure, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { readFileSync } from 'node:fs';
+import { Provider } from 'react-redux';
 
+import { MeContext } from '@/hooks/useMe';
 import { navigationRef } from '@/navigation/navigationRef';
 import { store } from '@/store';
 import { beginSession, clearDevice } from '@/store/sessionActions';
@@ -63,4 +65,15 @@ export async function openApp(athlete?, ...destination) {
   render(<App />);
   await screen.findByTestId(athlete ? 'main-navigation' : 'welcome-email');
   if (destination.length > 0) act(() => navigationRef.navigate(...destination));
+}
+
+/** One part by itself, for a signed-in athlete. */
+export async function openPart(athlete, part) {
+  await openApp(athlete);
+  screen.unmount();
+  render(
+    <Provider store={store}>
+      <MeContext value={athlete.user}>{part}</MeContext>
+    </Provider>,
+  );
 }
