@@ -208,6 +208,13 @@ describe('region suggestions', () => {
     expect(new Set(inOneState).size).toBe(inOneState.length);
   });
 
+  test('labels follow the language, and run right to left in Arabic', async () => {
+    const label = async (language) =>
+      (await viewer.get('/regions?q=munich', undefined, { 'accept-language': language })).body.items[0].label;
+    expect(await label('de')).toBe('Munich, Bayern, Deutschland');
+    expect(await label('ar')).toMatch(/^\u200FMunich\u200F، .+، ألمانيا$/);
+  });
+
   test('can be kept to cities, and gives none for no letters', async () => {
     expect(new Set((await suggest('bra', { kind: 'city' })).map(({ kind }) => kind))).toEqual(new Set(['city']));
     expect(await suggest(' , ')).toEqual([]);

@@ -60,9 +60,9 @@ export function regionLabel(id: string, language: Language): string {
   const known = labels.get(language);
   let label = known?.get(id);
   if (label === undefined) {
-    label = regionChain(id)
-      .map((region) => regionName(region, language))
-      .join(', ');
+    const names = regionChain(id).map((region) => regionName(region, language));
+    // The mark keeps an Arabic label right to left, though its city is in Latin letters.
+    label = language === 'ar' ? `\u200F${names.join('\u200F، ')}` : names.join(', ');
     known?.set(id, label);
   }
   return label;
