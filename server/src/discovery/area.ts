@@ -1,4 +1,4 @@
-import type { Belt } from '@jiu-jitsu/domain/belts';
+import { BELTS, type Belt } from '@jiu-jitsu/domain/belts';
 import type { Point } from '@jiu-jitsu/domain/geo';
 import { longitudeRanges, type Box } from '@jiu-jitsu/domain/mapFrame';
 import { sql, type RawBuilder } from 'kysely';
@@ -19,8 +19,9 @@ export function insideBox(box: Box, lat: string, lng: string): RawBuilder<boolea
   return sql<boolean>`(${sql.ref(lat)} between ${box.south} and ${box.north} and (${sql.join(ranges, sql` or `)}))`;
 }
 
-export function hasBelt(belts: Belt[] | undefined): RawBuilder<boolean> {
-  return belts?.length ? sql<boolean>`belt in (${sql.join([...new Set(belts)])})` : sql<boolean>`true`;
+/** Without `belts` it names them all, since the indexes of athletes' positions start with the belt. */
+export function hasBelt(belts?: Belt[]): RawBuilder<boolean> {
+  return sql<boolean>`belt in (${sql.join(belts?.length ? [...new Set(belts)] : BELTS)})`;
 }
 
 /** The athletes whom the map and the deck may show to `viewerId`. */

@@ -1,5 +1,4 @@
 import { ADULT_AGE, ageOn } from '@jiu-jitsu/domain/age';
-import { BELTS } from '@jiu-jitsu/domain/belts';
 import { dateIn, DAY_MS, shiftDays, shiftYears } from '@jiu-jitsu/domain/calendar';
 import { checkDeckRanges, fitsAgeRange, SKIP_DAYS, stylesMatching } from '@jiu-jitsu/domain/deck';
 import { roundKm } from '@jiu-jitsu/domain/directions';
@@ -18,10 +17,10 @@ import type { RequestContext } from '../http/route';
 import { discoverableBy, hasBelt, insideBox, ownPosition } from './area';
 
 const EARTH_RADIUS_M = 6_371_008.8;
-/** How much farther each try looks, until a page is full. Sorting everyone by distance would be slow. */
-const REACHES_M = [1500, 10_000, 60_000, 400_000, 2_500_000, 21_000_000];
+const FIRST_REACH_M = 1500;
+const WHOLE_WORLD_M = 21_000_000;
 
-const paging = keysetPaging(Type.Object({ metres: Type.Integer({ minimum: 0, maximum: 21_000_000 }), id: Id }));
+const paging = keysetPaging(Type.Object({ metres: Type.Integer({ minimum: 0, maximum: WHOLE_WORLD_M }), id: Id }));
 
 /** A box that holds every point within `metres`. */
 function boxAround({ lat, lng }: Point, metres: number): Box {
@@ -44,8 +43,7 @@ function filterConditions(filters: DeckQuery, now: Date): RawBuilder<unknown>[] 
   const bornYearsAgo = (years: number, slack: number) => shiftDays(shiftYears(dateIn('UTC', now), -years), slack);
   const styles = stylesMatching(filters.style);
   return [
-    // Naming every belt lets the index that starts with the belt serve a weight range alone.
-    hasBelt(filters.belt ?? [...BELTS]),
+    hasBelt(filters.belt),
     styles && sql`style in (${sql.join(styles)})`,
     minWeightKg !== undefined && sql`weight_kg >= ${minWeightKg}`,
     maxWeightKg !== undefined && sql`weight_kg <= ${maxWeightKg}`,
@@ -82,10 +80,12 @@ export async function dealCards(context: RequestContext, query: DeckQuery): Prom
       .execute();
   };
 
-  let rows: Awaited<ReturnType<typeof cardsWithin>> = [];
-  for (const reach of REACHES_M) {
+  // Sorting everyone by distance would be slow, so each try looks farther: by less, the fuller its page is.
+  let reach = FIRST_REACH_M;
+  let rows = await cardsWithin(after.metres + reach);
+  while (rows.length < paging.limit && reach < WHOLE_WORLD_M) {
+    reach = Math.min(WHOLE_WORLD_M, reach * (rows.length < paging.limit / 4 ? 7 : 3));
     rows = await cardsWithin(after.metres + reach);
-    if (rows.length === paging.limit) break;
   }
   const { items, nextCursor } = paging.page(
     rows,

@@ -58,7 +58,7 @@ function standingAt(dots: Dot[]): RawBuilder<unknown> {
     lateral (
       select * from athletes
       where shown_lat between at_lat - 6e-7 and at_lat + 6e-7 and shown_lng between at_lng - 6e-7 and at_lng + 6e-7
-        and not suspended offset 0
+        and ${hasBelt()} and not suspended offset 0
     ) athletes where true`;
 }
 

@@ -22,8 +22,8 @@ create table map_cells (
 create index on map_cells (level) where athletes = 0;
 
 -- The deck reads only these two: the first for wide filters near by, the second for narrow ones far away.
-create index athletes_by_position on athletes (shown_lat, shown_lng)
-  include (id, belt, weight_kg, birth_date, adult_at, style) where shown_lat is not null and not suspended;
+create index athletes_by_position on athletes (belt, shown_lat, shown_lng)
+  include (id, weight_kg, birth_date, adult_at, style) where shown_lat is not null and not suspended;
 create index athletes_by_build on athletes (belt, weight_kg, birth_date)
   include (id, adult_at, style, shown_lat, shown_lng) where shown_lat is not null and not suspended;
 
