@@ -19,7 +19,10 @@ test('a chat is live, outlasts a stalled socket, and closes at a block', async (
   await seeText(page, 'Rita Prado invited you to train.');
   await checkScreen(page, 'notifications');
   await rita.post(messages, { body: 'Bring a gi' });
-  await page.getByTestId('toast').getByText('Rita Prado sent you a message.').click();
+  const alert = page.getByTestId('toast').filter({ hasText: 'Rita Prado sent you a message.' });
+  const { x, width } = await alert.boundingBox();
+  expect(x + width).toBeLessThanOrEqual((await page.getByRole('button', { name: 'Menu' }).boundingBox()).x);
+  await alert.click();
   await seeText(page, 'Bring a gi');
   expect(page.url()).toContain(threadId);
   await page.setViewportSize(DESKTOP);

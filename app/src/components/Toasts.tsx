@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { Failure } from '@/api/failure';
-import { radii, space, tones, type Tone } from '@/constants/theme';
+import { radii, space, tones, TOUCH_SIZE, type Tone } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { describeFailure } from '@/i18n/describe';
 
@@ -31,13 +31,15 @@ function ToastCard({ text, tone = 'info', onPress, hide }: ToastMessage & { hide
     onPress?.();
   }
   return (
-    <View role="alert" aria-live="polite" style={isDesktop ? styles.inCorner : styles.frame}>
+    <View role="alert" aria-live="polite" style={isDesktop ? styles.inCorner : styles.overTitle}>
       <Touchable
         onPress={open}
         testID="toast"
         style={[styles.toast, { backgroundColor: tones[tone].tint, borderColor: tones[tone].solid }]}
       >
-        <Text tone={tone}>{text}</Text>
+        <Text variant="caption" tone={tone} isCentered>
+          {text}
+        </Text>
       </Touchable>
     </View>
   );
@@ -52,7 +54,16 @@ export function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '92%', maxWidth: 480 },
+  // The header's Back and menu stay in reach.
+  overTitle: { alignSelf: 'stretch', marginHorizontal: space.sm + TOUCH_SIZE + space.xxs },
   inCorner: { width: 320, alignSelf: 'flex-end', margin: space.sm },
-  toast: { boxShadow: '0 6px 20px rgba(26, 26, 26, 0.14)', padding: space.sm, borderRadius: radii.md, borderWidth: 1 },
+  toast: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    boxShadow: '0 6px 20px rgba(26, 26, 26, 0.14)',
+  },
 });
