@@ -69,3 +69,12 @@ test('an unknown address opens the app, and the fonts really load', async () => 
     .poll(() => page.evaluate(loadedFonts))
     .toEqual(expect.arrayContaining(['Inter_600SemiBold', 'Montserrat_700Bold', 'feather']));
 });
+
+test('Block is not offered where a loading profile is about to appear', async () => {
+  const [viewer, other] = [await server.athlete(), await server.athlete()];
+  const page = await browser.open(viewer, '/settings/credits');
+  await page.route(`**/users/${other.id}`, () => {});
+  await page.goto(`/athletes/${other.id}`);
+  await page.getByRole('main').getByRole('progressbar').waitFor();
+  expect(await page.getByRole('button', { name: 'Block', exact: true }).count()).toBe(0);
+});

@@ -36,7 +36,9 @@ function OtherAthlete({ id }: { id: string }) {
           )}
         </Loaded>
       )}
-      <SafetyActions athleteId={id} name={isUnavailable ? undefined : query.currentData?.displayName} />
+      {(isUnavailable || !query.isLoading) && (
+        <SafetyActions athleteId={id} name={isUnavailable ? undefined : query.currentData?.displayName} />
+      )}
     </Screen>
   );
 }
