@@ -7,7 +7,7 @@ import { migrate } from './db/migrate';
 import { FEATURES } from './features';
 import { buildApp } from './http/app';
 import { MIGRATIONS } from './migrations';
-import type { Services } from './services';
+import type { Clock, Services } from './services';
 import { OperatorError, type Settings } from './settings';
 
 const SWEEP_MS = 10_000;
@@ -21,15 +21,15 @@ export interface RunningServer {
 }
 
 /** Opens and migrates the configured database. The caller closes it. */
-export async function openServices(settings: Settings): Promise<Services> {
+export async function openServices(settings: Settings, clock: Clock = { now: () => new Date() }): Promise<Services> {
   const database = await connect(settings);
   try {
-    await database.db.transaction().execute((tx) => migrate(tx, MIGRATIONS));
+    await database.db.transaction().execute((tx) => migrate(tx, MIGRATIONS, clock.now()));
   } catch (error) {
     await database.close();
     throw error;
   }
-  return { database, clock: { now: () => new Date() }, mailer: createMailer(settings), features: FEATURES };
+  return { database, clock, mailer: createMailer(settings), features: FEATURES };
 }
 
 export async function sweep(services: Services, onFailure: (error: unknown) => void): Promise<void> {

@@ -4,6 +4,7 @@ import { createReadStream, createWriteStream, existsSync, renameSync, rmSync } f
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
+import type { Migrations } from '../db/migrate';
 import { OperatorError } from '../settings';
 
 const FORMAT = 'jiu-jitsu-social backup';
@@ -94,16 +95,16 @@ function fromNewerRelease(file: string, sign: string): OperatorError {
   return new OperatorError(`${file} is from a newer release (${sign}). Upgrade to restore it. Nothing was changed.`);
 }
 
-export async function openBackupFile(file: string, scripts: Record<string, string>) {
+export async function openBackupFile(file: string, migrations: Migrations) {
   const values = readValues(file);
   const header = (await values.next()).value as Header;
-  const unknown = header.migrations.find((name) => !Object.hasOwn(scripts, name));
+  const unknown = header.migrations.find((name) => !Object.hasOwn(migrations, name));
   if (unknown) throw fromNewerRelease(file, `migration ${unknown}`);
   return { header, entries: values as AsyncGenerator<Entry> };
 }
 
-/** Reads the whole file, and throws if it is damaged or from a release that has more than `scripts`. */
-export async function checkBackup(file: string, scripts: Record<string, string>): Promise<void> {
-  const { entries } = await openBackupFile(file, scripts);
+/** Reads the whole file, and throws if it is damaged or from a release that has more than `migrations`. */
+export async function checkBackup(file: string, migrations: Migrations): Promise<void> {
+  const { entries } = await openBackupFile(file, migrations);
   while (!(await entries.next()).done);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Db } from '../db/database';
-import { appliedMigrations, lockMigrations, migrate } from '../db/migrate';
+import { appliedMigrations, lockMigrations, migrate, migrateTables, type Migrations } from '../db/migrate';
 import { OperatorError } from '../settings';
 import { listTables, withoutKeysAndTriggers } from './catalog';
 import { openBackupFile, type Entry, type Header } from './file';
@@ -48,22 +48,20 @@ async function load(tx: Db, entries: AsyncIterable<Entry>): Promise<number> {
 }
 
 /** In one transaction: builds the backup's own tables, loads them, and migrates forward. Gives the number of rows. */
-export async function restoreBackup(db: Db, file: string, scripts: Record<string, string>): Promise<number> {
-  const { header, entries } = await openBackupFile(file, scripts);
+export async function restoreBackup(db: Db, file: string, migrations: Migrations): Promise<number> {
+  const { header, entries } = await openBackupFile(file, migrations);
+  const ofBackup = Object.entries(migrations).filter(([name]) => header.migrations.includes(name));
+  const now = new Date();
   let count = 0;
-  await db
-    .withoutPlugins()
-    .transaction()
-    .execute(async (tx) => {
-      await lockMigrations(tx);
-      await refuseUsedDatabase(tx, header);
-      await migrate(
-        tx,
-        Object.fromEntries(Object.entries(scripts).filter(([name]) => header.migrations.includes(name))),
-      );
-      await withoutKeysAndTriggers(tx, async () => void (count = await load(tx, entries)));
-      await migrate(tx, scripts);
-    });
+  await db.transaction().execute(async (tx) => {
+    // A backup has the tables' and columns' own names, which the plugins would rewrite.
+    const plain = tx.withoutPlugins();
+    await lockMigrations(tx);
+    await refuseUsedDatabase(plain, header);
+    await migrateTables(tx, Object.fromEntries(ofBackup), now);
+    await withoutKeysAndTriggers(plain, async () => void (count = await load(plain, entries)));
+    await migrate(tx, migrations, now);
+  });
   await sql`vacuum analyze`.execute(db);
   return count;
 }

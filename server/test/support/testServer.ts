@@ -71,7 +71,7 @@ export function serverForTests({ now = '2027-01-06T15:00:00Z', env = {} } = {}) 
       ...readSettings({ PORT: '0', TRUST_PROXY: '1', DATABASE_URL: databaseUrl, ...env }),
       dataDir: null,
     };
-    const services = { ...(await openServices(settings)), clock: server.clock };
+    const services = await openServices(settings, server.clock);
     if (!settings.smtpUrl) services.mailer = { sendCode: async (email, code) => void codes.set(email, code) };
     running = await startServer(services, settings);
     Object.assign(server, {
