@@ -4,7 +4,7 @@ import expo from 'eslint-config-expo/flat.js';
 const notInHermes = 'Hermes, the engine on phones, does not have this.';
 
 export default defineConfig([
-  { ignores: ['dist', 'app/src/generated/*.js', 'data', '**/.expo', 'app/ios', 'app/android'] },
+  { ignores: ['dist', 'app/src/generated', 'data', '**/.expo', 'app/ios', 'app/android'] },
   expo,
   {
     // The compiler and the test runners resolve every import; these rules would only repeat that, slowly.

@@ -7,7 +7,7 @@ import { browserForTests, seeText } from './support/browser';
 
 const server = serverForTests();
 const browser = browserForTests(server);
-const textsOf = (language) => JSON.parse(readFileSync(`app/src/i18n/locales/${language}.json`, 'utf8'));
+const textsOf = (language) => JSON.parse(readFileSync(`app/src/generated/locales/${language}.json`, 'utf8'));
 
 test('the app starts in the device’s language, switches at once, remembers, and outlasts a failed download', async () => {
   const page = await browser.open(null, '/', { locale: 'pt-PT' });

@@ -1,6 +1,7 @@
 import { buildMap } from './buildMap';
 import { buildRegions } from './buildRegions';
 import { buildServer } from './buildServer';
+import { buildTranslations, TRANSLATION_SOURCES } from './buildTranslations';
 import { buildWeb } from './buildWeb';
 import { whenStale } from './whenStale';
 
@@ -11,6 +12,7 @@ await whenStale(
   ['scripts/buildMap.ts', 'domain/src/outlines.ts', 'domain/src/mapFrame.ts', 'package-lock.json'],
   buildMap,
 );
+await whenStale('translations', [TRANSLATION_SOURCES, 'scripts/buildTranslations.ts'], buildTranslations);
 await buildServer();
 if (process.argv[2] !== 'server') {
   await whenStale('web', ['app', 'domain/src', 'scripts/buildWeb.ts', 'package-lock.json'], buildWeb);

@@ -1,6 +1,6 @@
 import { chooseLanguage, i18n } from '@/i18n';
-import ar from '@/i18n/locales/ar.json';
-import ru from '@/i18n/locales/ru.json';
+import ar from '@/generated/locales/ar.json';
+import ru from '@/generated/locales/ru.json';
 
 // The test setup removes Intl.PluralRules, as on phones.
 test.each([

@@ -9,7 +9,7 @@ const flatten = (tree, prefix = '') =>
     typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
 const textsOf = (language) =>
-  new Map(flatten(JSON.parse(readFileSync(`app/src/i18n/locales/${language}.json`, 'utf8'))));
+  new Map(flatten(JSON.parse(readFileSync(`app/src/generated/locales/${language}.json`, 'utf8'))));
 const sourceOf = (folder) =>
   readdirSync(folder, { recursive: true })
     .filter((name) => /\.tsx?$/.test(name))

@@ -9,7 +9,7 @@ import { initReactI18next, useTranslation } from 'react-i18next';
 import { backoffMs, sleep } from '@/utils/timing';
 
 import { loadTranslations } from './loadTranslations';
-import type en from './locales/en.json';
+import type en from '@/generated/locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

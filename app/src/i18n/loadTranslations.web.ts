@@ -2,17 +2,17 @@ import type { Language } from '@jiu-jitsu/domain/languages';
 
 // A browser downloads only the language in use.
 const DOWNLOADS: Record<Language, () => Promise<{ default: object }>> = {
-  en: () => import('./locales/en.json'),
-  'pt-BR': () => import('./locales/pt-BR.json'),
-  es: () => import('./locales/es.json'),
-  fr: () => import('./locales/fr.json'),
-  de: () => import('./locales/de.json'),
-  it: () => import('./locales/it.json'),
-  ru: () => import('./locales/ru.json'),
-  ja: () => import('./locales/ja.json'),
-  ko: () => import('./locales/ko.json'),
-  'zh-Hans': () => import('./locales/zh-Hans.json'),
-  ar: () => import('./locales/ar.json'),
+  en: () => import('@/generated/locales/en.json'),
+  'pt-BR': () => import('@/generated/locales/pt-BR.json'),
+  es: () => import('@/generated/locales/es.json'),
+  fr: () => import('@/generated/locales/fr.json'),
+  de: () => import('@/generated/locales/de.json'),
+  it: () => import('@/generated/locales/it.json'),
+  ru: () => import('@/generated/locales/ru.json'),
+  ja: () => import('@/generated/locales/ja.json'),
+  ko: () => import('@/generated/locales/ko.json'),
+  'zh-Hans': () => import('@/generated/locales/zh-Hans.json'),
+  ar: () => import('@/generated/locales/ar.json'),
 };
 
 export async function loadTranslations(language: Language): Promise<object> {
