@@ -4,8 +4,10 @@ import { auth } from './auth';
 import { blocking } from './blocking';
 import { challenges } from './challenges';
 import { chat } from './chat';
+import { classes } from './classes';
 import { deletion } from './deletion';
 import { discovery } from './discovery';
+import { fees } from './fees';
 import { invites } from './invites';
 import { meetups } from './meetups';
 import { moderation } from './moderation';
@@ -33,4 +35,6 @@ export const FEATURES: readonly Feature[] = [
   discovery,
   progress,
   academies,
+  classes,
+  fees,
 ];

@@ -1,13 +1,10 @@
 import type { Feature } from '../services';
 import { academyRoutes } from './academyRoutes';
-import { attendanceRoutes } from './attendanceRoutes';
-import { releaseClassesOfFormerInstructors } from './classes';
-import { classRoutes } from './classRoutes';
-import { feeRoutes } from './feeRoutes';
+import { releaseClassesOfFormerInstructors } from '../classes/classes';
 import { followRoutes } from './followRoutes';
 
 export const academies: Feature = {
-  routes: [...academyRoutes, ...followRoutes, ...classRoutes, ...attendanceRoutes, ...feeRoutes],
+  routes: [...academyRoutes, ...followRoutes],
 
   /** Neither of the two stays an instructor at an academy that the other owns. */
   async onBlocked(context, blockerId, blockedId) {

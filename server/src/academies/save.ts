@@ -8,7 +8,7 @@ import { ApiError, invalidInput, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { claimPhoto, deletePhotos } from '../photos/store';
 import { findCity } from '../regions/gazetteer';
-import { releaseClassesOfFormerInstructors } from './classes';
+import { releaseClassesOfFormerInstructors } from '../classes/classes';
 import { nameWordsOf } from './nameWords';
 import { photoIdsOf } from './present';
 import type { AcademyRow } from './tables';

@@ -4,13 +4,10 @@ import { bulkInsert } from '../db/bulkInsert';
 import { findCity } from '../regions/gazetteer';
 import type { World } from '../seed/world';
 import { nameWordsOf } from './nameWords';
-import { madeUpClasses, seedAttendance, seedFees } from './seedHistory';
 import type { AcademyRow } from './tables';
 
 const ATHLETES_PER_ACADEMY = 120;
 const FEWEST_FOR_AN_ACADEMY = 6;
-const ATTENDANCE_DAYS = 28;
-const FEE_MONTHS = 6;
 const EMBLEMS = ['Anchor', 'Armadillo', 'Compass', 'Heron', 'Ironwood', 'Jaguar', 'Lantern', 'Mangrove', 'Tidewater'];
 const KINDS = ['Jiu-Jitsu', 'BJJ', 'Grappling Club', 'Academy'];
 const DESCRIPTION =
@@ -21,8 +18,6 @@ interface Team {
   instructors: AthleteRow[];
   followers: AthleteRow[];
 }
-
-const idsOf = (athletes: AthleteRow[]) => athletes.map(({ id }) => id);
 
 function madeUpTeam({ random }: World, owner: AthleteRow, followers: AthleteRow[]): Team {
   const city = findCity(owner.cityId);
@@ -93,15 +88,27 @@ export async function seedAcademies(world: World): Promise<void> {
       instructors.map(({ id }, position) => ({ academyId: academy.id, athleteId: id, position })),
     ),
   );
+}
 
-  const classes = teams.flatMap(({ academy, instructors }) => madeUpClasses(world, academy.id, idsOf(instructors)));
-  await bulkInsert(db, 'classes', classes);
-
-  // History only where the first athlete looks: as an owner, and as a member.
-  for (const { academy, followers } of teams.slice(0, 2)) {
-    const memberIds = idsOf(followers).filter((id) => id !== academy.ownerId);
-    const ownClasses = classes.filter(({ academyId }) => academyId === academy.id);
-    await seedAttendance(world, academy, ownClasses, memberIds, ATTENDANCE_DAYS);
-    await seedFees(world, academy, memberIds, FEE_MONTHS);
+/** Attendance and fees are made up only where the first athlete looks: as an owner, and as a member. */
+export async function academiesWithHistory({ db, athletes: [first] }: World) {
+  const academies = await db
+    .selectFrom('academies')
+    .innerJoin('follows', 'follows.academyId', 'academies.id')
+    .selectAll('academies')
+    .where('athleteId', '=', first?.id ?? '')
+    .orderBy('academies.id')
+    .execute();
+  const found = [];
+  for (const academy of academies) {
+    const followers = await db
+      .selectFrom('follows')
+      .select('athleteId')
+      .where('academyId', '=', academy.id)
+      .where('athleteId', '<>', academy.ownerId)
+      .orderBy('athleteId')
+      .execute();
+    found.push({ academy, memberIds: followers.map(({ athleteId }) => athleteId) });
   }
+  return found;
 }

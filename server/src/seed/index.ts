@@ -3,7 +3,9 @@ import { sql } from 'kysely';
 import { seedAcademies } from '../academies/seed';
 import { seedBlocking } from '../blocking/seed';
 import { seedChat } from '../chat/seed';
+import { seedClasses } from '../classes/seed';
 import { seedDiscovery } from '../discovery/seed';
+import { seedFeeHistory } from '../fees/seed';
 import { seedMeetups } from '../meetups/seed';
 import { seedProgress } from '../progress/seed';
 import { seedSearch } from '../search/seed';
@@ -13,7 +15,17 @@ import { seedAthletes } from './athletes';
 import { Random } from './random';
 import type { World } from './world';
 
-const STEPS = [seedSearch, seedAcademies, seedMeetups, seedChat, seedProgress, seedBlocking, seedDiscovery];
+const STEPS = [
+  seedSearch,
+  seedAcademies,
+  seedClasses,
+  seedFeeHistory,
+  seedMeetups,
+  seedChat,
+  seedProgress,
+  seedBlocking,
+  seedDiscovery,
+];
 
 /** Replaces whatever made-up world the database holds with one of `count` athletes. */
 export async function seed(services: Services, count: number): Promise<void> {

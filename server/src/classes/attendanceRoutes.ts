@@ -3,12 +3,12 @@ import { Attendance, CheckIn, OnDate, Roster, Tick } from '@jiu-jitsu/domain/sch
 import { Cursor, Id, IdParams } from '@jiu-jitsu/domain/schemas/common';
 import Type from 'typebox';
 
+import { inNameOrder, NamePosition } from '../academies/nameOrder';
 import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import { keysetPaging } from '../http/paging';
 import { route } from '../http/route';
 import { checkIn, confirm, tick, withdraw } from './attendance';
 import { requireClass, requireLesson, requireOwnClass } from './lessons';
-import { inNameOrder, NamePosition } from './nameOrder';
 
 const paging = keysetPaging(NamePosition, 250);
 

@@ -2,14 +2,15 @@ import { ClassInput, NewClass, ScheduledLesson, WeeklyClass } from '@jiu-jitsu/d
 import { CalendarDate, IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
 import Type from 'typebox';
 
+import { requireAcademy, requireOwnAcademy } from '../academies/lookup';
+import type { AcademyRow } from '../academies/tables';
 import { newId } from '../db/ids';
 import { notFound } from '../http/errors';
 import { route, type RequestContext } from '../http/route';
 import { addClass, changeClass, removeClass, weeklyClasses } from './classes';
 import { requireClass } from './lessons';
-import { requireAcademy, requireOwnAcademy } from './lookup';
 import { weekOfLessons, withInstructors } from './schedule';
-import type { AcademyRow, ClassRow } from './tables';
+import type { ClassRow } from './tables';
 
 async function ownAcademyOfClass(context: RequestContext, classId: string): Promise<AcademyRow> {
   const { academyId, removedAt } = await requireClass(context.db, classId);

@@ -4,13 +4,14 @@ import { dateIn, isoWeekday } from '@jiu-jitsu/domain/calendar';
 import type { ClassInput } from '@jiu-jitsu/domain/schemas/classes';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 
+import type { AcademyRow } from '../academies/tables';
 import { requireVisibleAthlete } from '../athletes/lookup';
 import type { Db } from '../db/database';
 import { ApiError, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import type { Context } from '../services';
 import { lessonOn, timeLesson } from './lessons';
-import type { AcademyRow, ClassRow } from './tables';
+import type { ClassRow } from './tables';
 
 export function weeklyClasses(db: Db, academyId: string): Promise<ClassRow[]> {
   return db

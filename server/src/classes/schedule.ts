@@ -2,11 +2,12 @@ import { attendanceStatus, windowPhase } from '@jiu-jitsu/domain/attendance';
 import { dateIn, isoWeekday, shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { ScheduledLesson } from '@jiu-jitsu/domain/schemas/classes';
 
+import { mayBeNamed } from '../academies/lookup';
+import type { AcademyRow } from '../academies/tables';
 import type { RequestContext } from '../http/route';
 import { weeklyClasses } from './classes';
 import { lessonOn, timeLesson } from './lessons';
-import { mayBeNamed } from './lookup';
-import type { AcademyRow, LessonRow } from './tables';
+import type { LessonRow } from './tables';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 // A class of the longest duration that starts late can still be open two dates later.

@@ -3,13 +3,13 @@ import { changeablePeriods, shiftMonths, type Period } from '@jiu-jitsu/domain/f
 import type { FeeInput } from '@jiu-jitsu/domain/schemas/fees';
 import { sql } from 'kysely';
 
+import type { AcademyRow } from '../academies/tables';
 import { visibleTo } from '../athletes/visibility';
 import { bulkInsert } from '../db/bulkInsert';
 import type { Db } from '../db/database';
 import { notFound, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import type { Context } from '../services';
-import type { AcademyRow } from './tables';
 
 /** The terms that hold in `period`, one for each member. */
 export function termsIn(db: Db, academyId: string, period: Period) {

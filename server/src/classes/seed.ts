@@ -1,14 +1,13 @@
 import { windowPhase } from '@jiu-jitsu/domain/attendance';
 import { dateIn, isoWeekday, shiftDays } from '@jiu-jitsu/domain/calendar';
-import { dueDate, periodOf, shiftMonths } from '@jiu-jitsu/domain/fees';
-import { currencyOf } from '@jiu-jitsu/domain/money';
+import { sql } from 'kysely';
 
+import { academiesWithHistory } from '../academies/seed';
+import type { AcademyRow } from '../academies/tables';
 import { bulkInsert } from '../db/bulkInsert';
-import type { Tables } from '../db/database';
-import { findCity } from '../regions/gazetteer';
 import type { World } from '../seed/world';
 import { lessonOn, timeLesson } from './lessons';
-import type { AcademyRow, AttendanceRow, ClassRow, FeeTermsRow, LessonRow } from './tables';
+import type { AttendanceRow, ClassRow, LessonRow } from './tables';
 
 type Seeding = Pick<World, 'db' | 'now' | 'random'>;
 
@@ -22,8 +21,7 @@ const TIMETABLE = [
   { weekday: 6, startTime: '10:00', durationMin: 120, title: 'Open mat' },
 ];
 const MAT_HOLDS = 50;
-const AMOUNTS = [89.9, 120, 149.9];
-const DUE_DAYS = [1, 5, 10, 15, 31];
+const ATTENDANCE_DAYS = 28;
 
 export function madeUpClasses({ random }: Seeding, academyId: string, instructorIds: string[]): ClassRow[] {
   return TIMETABLE.map((slot) => ({
@@ -62,32 +60,19 @@ export async function seedAttendance(
   await bulkInsert(db, 'attendance', attendance);
 }
 
-/** Fees for the last `months`, raised once a year and mostly paid. */
-export async function seedFees(
-  { db, now, random }: Seeding,
-  academy: AcademyRow,
-  memberIds: string[],
-  months: number,
-): Promise<void> {
-  const today = dateIn(academy.timeZone, now);
-  const ago = (count: number) => shiftMonths(periodOf(today), -count);
-  const currency = currencyOf(findCity(academy.cityId)?.countryId ?? '');
-  const terms: FeeTermsRow[] = [];
-  const payments: Tables['feePayments'][] = [];
+export async function seedClasses(world: World): Promise<void> {
+  const { db } = world;
+  const teaching = await db
+    .selectFrom('academyInstructors')
+    .select(['academyId', sql<string[]>`array_agg(athlete_id order by position)`.as('instructorIds')])
+    .groupBy('academyId')
+    .orderBy('academyId')
+    .execute();
+  const classes = teaching.flatMap(({ academyId, instructorIds }) => madeUpClasses(world, academyId, instructorIds));
+  await bulkInsert(db, 'classes', classes);
 
-  for (const memberId of memberIds) {
-    const member = { academyId: academy.id, memberId };
-    const dueDay = random.pick(DUE_DAYS);
-    for (let since = months; since > 0; since -= 12) {
-      const endsBefore = since > 12 ? ago(since - 12) : null;
-      terms.push({ ...member, startsIn: ago(since), endsBefore, amount: random.pick(AMOUNTS), currency, dueDay });
-    }
-    for (let count = months; count >= 0; count--) {
-      const due = dueDate(ago(count), dueDay);
-      if (!random.chance(count > 0 ? 0.97 : 0.5)) continue;
-      payments.push({ ...member, period: ago(count), paidAt: due < today ? new Date(due) : now });
-    }
+  for (const { academy, memberIds } of await academiesWithHistory(world)) {
+    const ownClasses = classes.filter(({ academyId }) => academyId === academy.id);
+    await seedAttendance(world, academy, ownClasses, memberIds, ATTENDANCE_DAYS);
   }
-  await bulkInsert(db, 'feeTerms', terms);
-  await bulkInsert(db, 'feePayments', payments);
 }

@@ -14,12 +14,13 @@ import type { Page } from '@jiu-jitsu/domain/schemas/common';
 import { Period as PeriodSchema, type Fee, type MonthOfFees } from '@jiu-jitsu/domain/schemas/fees';
 import { sql } from 'kysely';
 
+import { inNameOrder, NamePosition } from '../academies/nameOrder';
+import type { AcademyRow } from '../academies/tables';
 import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import { keysetPaging } from '../http/paging';
 import type { RequestContext } from '../http/route';
 import { termsIn } from './feeTerms';
-import { inNameOrder, NamePosition } from './nameOrder';
-import type { AcademyRow, FeeTermsRow } from './tables';
+import type { FeeTermsRow } from './tables';
 
 const byMember = keysetPaging(NamePosition, 50);
 const byMonth = keysetPaging(PeriodSchema);

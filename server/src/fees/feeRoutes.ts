@@ -2,10 +2,10 @@ import { Cursor, CursorQuery, Id, IdParams, Page } from '@jiu-jitsu/domain/schem
 import { Fee, FeeInput, FeeStatus, MonthOfFees, Period } from '@jiu-jitsu/domain/schemas/fees';
 import Type from 'typebox';
 
+import { requireAcademy, requireOwnAcademy } from '../academies/lookup';
 import { route } from '../http/route';
 import { monthOfFees, ownFees } from './feeLists';
 import { endFee, markPaid, setFee } from './feeTerms';
-import { requireAcademy, requireOwnAcademy } from './lookup';
 
 const payment = {
   url: '/academies/:id/fees/:memberId/payments/:period',

@@ -2,9 +2,10 @@ import { checkInWindow, type CheckInWindow } from '@jiu-jitsu/domain/attendance'
 import { isoWeekday, type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import { instantAt } from '@jiu-jitsu/domain/localTime';
 
+import type { AcademyRow } from '../academies/tables';
 import type { Db } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
-import type { AcademyRow, ClassRow, LessonRow } from './tables';
+import type { ClassRow, LessonRow } from './tables';
 
 /** A class on one date, with the instants that its academy's time zone gives it. */
 export interface Lesson extends LessonRow, CheckInWindow {

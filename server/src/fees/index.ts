@@ -1,0 +1,4 @@
+import type { Feature } from '../services';
+import { feeRoutes } from './feeRoutes';
+
+export const fees: Feature = { routes: feeRoutes };
