@@ -1,4 +1,4 @@
-import { dateIn, isoWeekday } from '@jiu-jitsu/domain/calendar';
+import { isoWeekday } from '@jiu-jitsu/domain/calendar';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
@@ -24,7 +24,7 @@ test('a student without location permission is told to ask the admin, and checks
   const now = new Date();
   await owner.api.post(`/academies/${id}/classes`, {
     title: 'Fundamentals',
-    weekday: isoWeekday(dateIn('UTC', now)),
+    weekday: isoWeekday(now.toISOString().slice(0, 10)),
     startTime: now.toISOString().slice(11, 16),
     durationMin: 60,
   });

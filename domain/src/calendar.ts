@@ -8,19 +8,6 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const formatters = new Map<string, Intl.DateTimeFormat>();
-
-/** The date that a calendar on the wall shows in `timeZone` at `instant`. */
-export function dateIn(timeZone: string, instant: Date): CalendarDate {
-  let formatter = formatters.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-    formatters.set(timeZone, formatter);
-  }
-  const [month, day, year] = formatter.format(instant).split('/');
-  return `${year}-${month}-${day}`;
-}
-
 const toCalendarDate = (utc: Date) => utc.toISOString().slice(0, 10);
 
 export function isCalendarDate(text: string): boolean {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { DAY_MS, dateIn, isoWeekday, shiftDays } from '../src/calendar';
+import { DAY_MS, isoWeekday, shiftDays } from '../src/calendar';
 import { beltPeriods } from '../src/journey';
 import { heatLevel, heatmapStart, streaksOn, weekRuns } from '../src/training';
 
@@ -24,6 +24,7 @@ test('streaks match a day-by-day count across year ends and time zones', () => {
     'America/Los_Angeles',
     'Pacific/Pago_Pago',
   );
+  const dateIn = (timeZone, instant) => new Date(instant).toLocaleDateString('sv', { timeZone });
   const msAgo = fc
     .array(fc.integer({ min: 0, max: 2400 }), { maxLength: 30, size: 'max' })
     .map((hours) => hours.map((each) => (each * DAY_MS) / 24));
@@ -35,8 +36,8 @@ test('streaks match a day-by-day count across year ends and time zones', () => {
       msAgo,
       (year, hour, zone, ago) => {
         const now = Date.UTC(year, 0, 1, hour);
-        const today = dateIn(zone, new Date(now));
-        const dates = ago.map((ms) => dateIn(zone, new Date(now - ms)));
+        const today = dateIn(zone, now);
+        const dates = ago.map((ms) => dateIn(zone, now - ms));
         expect(streaksOn(weekRuns(dates), today)).toEqual(countDayByDay(dates, today));
       },
     ),

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { ageOn } from '../src/age';
-import { dateIn, shiftYears } from '../src/calendar';
+import { shiftYears } from '../src/calendar';
 import { closestLanguage } from '../src/languages';
 import { LIMITS } from '../src/limits';
 import { parseDecimal } from '../src/numbers';
@@ -65,14 +65,6 @@ describe('age', () => {
   test('someone born on 29 February is a year older on 1 March of a common year', () => {
     expect(['2026-02-28', '2026-03-01', '2028-02-29'].map((today) => ageOn('2008-02-29', today))).toEqual([17, 18, 20]);
     expect(shiftYears('2008-02-29', 18)).toBe('2026-03-01');
-  });
-
-  test('today depends on the time zone', () => {
-    const instant = new Date('2027-01-11T04:00:00Z');
-    expect([dateIn('America/Los_Angeles', instant), dateIn('Asia/Tokyo', instant)]).toEqual([
-      '2027-01-10',
-      '2027-01-11',
-    ]);
   });
 });
 

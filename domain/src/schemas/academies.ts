@@ -3,7 +3,7 @@ import Type, { type Static } from 'typebox';
 import { ACADEMY_LIMITS } from '../academy';
 import { LIMITS } from '../limits';
 import { AthleteSummary, StoredPhoto } from './athletes';
-import { Id, NewId, Nullable, Point, Text } from './common';
+import { Id, NewId, Nullable, Point, Text, UtcOffsets } from './common';
 
 export const Title = Type.String({ maxLength: 2000, description: `1 to ${LIMITS.shortText.max} characters.` });
 
@@ -23,6 +23,7 @@ export const Academy = Type.Object({
   ownerId: Nullable(Type.String({ description: 'Null if the owner is not someone you can see.' })),
   description: Type.String(),
   timeZone: Type.String(),
+  utcOffsets: UtcOffsets,
   photos: Type.Array(Type.String()),
   photoFiles: Type.Array(StoredPhoto),
   instructorIds: Type.Array(Id),

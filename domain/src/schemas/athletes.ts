@@ -2,7 +2,19 @@ import Type, { type Static } from 'typebox';
 
 import { LIMITS } from '../limits';
 import { STYLES, VISIBILITIES } from '../profile';
-import { Belt, CalendarDate, Decimal, Id, Instant, Language, Nullable, OneOf, Point, Whole } from './common';
+import {
+  Belt,
+  CalendarDate,
+  Decimal,
+  Id,
+  Instant,
+  Language,
+  Nullable,
+  OneOf,
+  Point,
+  Whole,
+  UtcOffsets,
+} from './common';
 import { Region } from './regions';
 
 export const Style = OneOf(STYLES);
@@ -45,6 +57,7 @@ export const OwnProfile = Type.Object({
   location: Nullable(Point),
   locationVisibility: Visibility,
   timeZone: Type.String(),
+  utcOffsets: UtcOffsets,
   photoId: Nullable(Id),
   regions: Type.Array(Region, { description: 'The city, then its state if it has one, then its country.' }),
 });

@@ -13,6 +13,11 @@ export const IdParams = Type.Object({ id: Id });
 export const Instant = Type.String({ format: 'date-time' });
 export const CalendarDate = Type.String({ format: 'date' });
 
+export const UtcOffsets = Type.Array(Type.Object({ from: Instant, minutes: Type.Number() }), {
+  description: 'How far the place’s clocks are ahead of UTC from each instant on, for about two years.',
+});
+export type UtcOffsets = Static<typeof UtcOffsets>;
+
 export const OneOf = <const Values extends readonly string[]>(values: Values) =>
   Type.Unsafe<Values[number]>({ type: 'string', enum: [...values] });
 

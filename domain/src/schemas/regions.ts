@@ -1,6 +1,6 @@
 import Type, { type Static } from 'typebox';
 
-import { Id, Nullable, OneOf, Point } from './common';
+import { Id, Nullable, OneOf, Point, UtcOffsets } from './common';
 
 export const Region = Type.Object({
   id: Id,
@@ -9,6 +9,7 @@ export const Region = Type.Object({
   label: Type.String({ description: 'The name with its state and country, so that namesakes differ.' }),
   location: Point,
   timeZone: Nullable(Type.String()),
+  utcOffsets: Type.Optional(UtcOffsets),
 });
 export type Region = Static<typeof Region>;
 

@@ -6,6 +6,7 @@ import type { Db } from '../db/database';
 import type { RequestContext } from '../http/route';
 import { photoUrl } from '../photos/store';
 import { regionLabel } from '../regions/gazetteer';
+import { utcOffsetsOf } from '../timeZones';
 import { mayBeNamed } from './lookup';
 import type { AcademyRow } from './tables';
 
@@ -79,6 +80,7 @@ export async function presentAcademy(context: RequestContext, academy: AcademyRo
     ...facts,
     description: academy.description,
     timeZone: academy.timeZone,
+    utcOffsets: utcOffsetsOf(academy.timeZone, context.now),
     photos: photoIds.map(photoUrl),
     photoFiles: photoIds.map((id) => ({ id, url: photoUrl(id) })),
     instructorIds: instructors.map(({ id }) => id),

@@ -1,10 +1,10 @@
 import { ageOn } from '@jiu-jitsu/domain/age';
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import type { OwnProfile, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 
 import type { RequestContext } from '../http/route';
 import { profileTotals } from '../progress/totals';
 import { presentRegion, regionChain } from '../regions/gazetteer';
+import { dateIn, utcOffsetsOf } from '../timeZones';
 import { isMinor } from './lookup';
 import { givenPosition } from './row';
 import { summarize } from './summary';
@@ -40,6 +40,7 @@ export async function ownProfile(context: RequestContext<unknown>, athlete: Athl
     location: givenPosition(athlete),
     locationVisibility: athlete.locationVisibility,
     timeZone: athlete.timeZone,
+    utcOffsets: utcOffsetsOf(athlete.timeZone, context.now),
     photoId: athlete.photoId,
     regions: regionChain(athlete.cityId).map((region) => presentRegion(region, context.language)),
   };

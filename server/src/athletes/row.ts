@@ -1,10 +1,10 @@
 import { ADULT_AGE } from '@jiu-jitsu/domain/age';
 import { shiftYears } from '@jiu-jitsu/domain/calendar';
 import type { Point } from '@jiu-jitsu/domain/geo';
-import { instantAt } from '@jiu-jitsu/domain/localTime';
 import { shownPosition, type Visibility } from '@jiu-jitsu/domain/profile';
 
 import type { City } from '../regions/gazetteer';
+import { instantAt } from '../timeZones';
 import type { AthleteRow } from './tables';
 
 export function givenPosition({ lat, lng }: AthleteRow): Point | null {

@@ -1,5 +1,4 @@
 import { isMinorOn } from '@jiu-jitsu/domain/age';
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { allowedVisibilities, checkBirthDate, checkDisplayName, startingVisibility } from '@jiu-jitsu/domain/profile';
 import type { ProfileInput } from '@jiu-jitsu/domain/schemas/athletes';
 import { tidyLine } from '@jiu-jitsu/domain/text';
@@ -8,6 +7,7 @@ import { invalidInput, refuseProblems } from '../http/errors';
 import { claimPhoto, deletePhotos } from '../photos/store';
 import { findCity } from '../regions/gazetteer';
 import type { Context } from '../services';
+import { dateIn } from '../timeZones';
 import { derivedColumns, givenPosition } from './row';
 import type { AthleteRow } from './tables';
 

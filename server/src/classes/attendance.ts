@@ -6,7 +6,7 @@ import {
   metresTooFar,
   windowPhase,
 } from '@jiu-jitsu/domain/attendance';
-import { dateIn, shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { Point } from '@jiu-jitsu/domain/geo';
 import type { Attendance } from '@jiu-jitsu/domain/schemas/classes';
 
@@ -16,6 +16,7 @@ import { ApiError, notFound } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { logClassSession, unlogClassSession } from '../progress/classSessions';
 import type { Context } from '../services';
+import { dateIn } from '../timeZones';
 import { findLesson, requireLesson, storeLesson, type ClassAtAcademy, type Lesson } from './lessons';
 import type { AttendanceRow } from './tables';
 

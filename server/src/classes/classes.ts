@@ -1,6 +1,6 @@
 import { ACADEMY_LIMITS, checkTitle } from '@jiu-jitsu/domain/academy';
 import { windowPhase } from '@jiu-jitsu/domain/attendance';
-import { dateIn, isoWeekday } from '@jiu-jitsu/domain/calendar';
+import { isoWeekday } from '@jiu-jitsu/domain/calendar';
 import type { ClassInput } from '@jiu-jitsu/domain/schemas/classes';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 
@@ -10,6 +10,7 @@ import type { Db } from '../db/database';
 import { ApiError, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import type { Context } from '../services';
+import { dateIn } from '../timeZones';
 import { lessonOn, timeLesson } from './lessons';
 import type { ClassRow } from './tables';
 

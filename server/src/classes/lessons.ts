@@ -1,10 +1,10 @@
 import { checkInWindow, type CheckInWindow } from '@jiu-jitsu/domain/attendance';
 import { isoWeekday, type CalendarDate } from '@jiu-jitsu/domain/calendar';
-import { instantAt } from '@jiu-jitsu/domain/localTime';
 
 import type { AcademyRow } from '../academies/tables';
 import type { Db } from '../db/database';
 import { ApiError, notFound } from '../http/errors';
+import { instantAt } from '../timeZones';
 import type { ClassRow, LessonRow } from './tables';
 
 /** A class on one date, with the instants that its academy's time zone gives it. */

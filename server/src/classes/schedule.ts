@@ -1,10 +1,11 @@
 import { attendanceStatus, windowPhase } from '@jiu-jitsu/domain/attendance';
-import { dateIn, isoWeekday, shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { isoWeekday, shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { ScheduledLesson } from '@jiu-jitsu/domain/schemas/classes';
 
 import { mayBeNamed } from '../academies/lookup';
 import type { AcademyRow } from '../academies/tables';
 import type { RequestContext } from '../http/route';
+import { dateIn } from '../timeZones';
 import { weeklyClasses } from './classes';
 import { lessonOn, timeLesson } from './lessons';
 import type { LessonRow } from './tables';

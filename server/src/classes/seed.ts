@@ -1,11 +1,12 @@
 import { windowPhase } from '@jiu-jitsu/domain/attendance';
-import { dateIn, isoWeekday, shiftDays } from '@jiu-jitsu/domain/calendar';
+import { isoWeekday, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { sql } from 'kysely';
 
 import { academiesWithHistory } from '../academies/seed';
 import type { AcademyRow } from '../academies/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import type { World } from '../seed/world';
+import { dateIn } from '../timeZones';
 import { lessonOn, timeLesson } from './lessons';
 import type { AttendanceRow, ClassRow, LessonRow } from './tables';
 

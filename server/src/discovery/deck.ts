@@ -1,5 +1,5 @@
 import { ADULT_AGE, ageOn } from '@jiu-jitsu/domain/age';
-import { dateIn, DAY_MS, shiftDays, shiftYears } from '@jiu-jitsu/domain/calendar';
+import { DAY_MS, shiftDays, shiftYears } from '@jiu-jitsu/domain/calendar';
 import { checkDeckRanges, fitsAgeRange, SKIP_DAYS, stylesMatching } from '@jiu-jitsu/domain/deck';
 import { roundKm } from '@jiu-jitsu/domain/directions';
 import type { Point } from '@jiu-jitsu/domain/geo';
@@ -14,6 +14,7 @@ import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import { refuseProblems } from '../http/errors';
 import { keysetPaging } from '../http/paging';
 import type { RequestContext } from '../http/route';
+import { dateIn } from '../timeZones';
 import { discoverableBy, hasBelt, insideBox, ownPosition } from './area';
 
 const EARTH_RADIUS_M = 6_371_008.8;

@@ -1,5 +1,5 @@
 import { ACADEMY_LIMITS } from '@jiu-jitsu/domain/academy';
-import { dateIn, type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import {
   changeablePeriods,
   dueDate,
@@ -19,6 +19,7 @@ import type { AcademyRow } from '../academies/tables';
 import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import { keysetPaging } from '../http/paging';
 import type { RequestContext } from '../http/route';
+import { dateIn } from '../timeZones';
 import { termsIn } from './feeTerms';
 import type { FeeTermsRow } from './tables';
 

@@ -1,4 +1,3 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { changeablePeriods, shiftMonths, type Period } from '@jiu-jitsu/domain/fees';
 import type { FeeInput } from '@jiu-jitsu/domain/schemas/fees';
 import { sql } from 'kysely';
@@ -10,6 +9,7 @@ import type { Db } from '../db/database';
 import { notFound, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import type { Context } from '../services';
+import { dateIn } from '../timeZones';
 
 /** The terms that hold in `period`, one for each member. */
 export function termsIn(db: Db, academyId: string, period: Period) {

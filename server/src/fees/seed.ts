@@ -1,4 +1,3 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { dueDate, periodOf, shiftMonths } from '@jiu-jitsu/domain/fees';
 import { currencyOf } from '@jiu-jitsu/domain/money';
 
@@ -8,6 +7,7 @@ import { bulkInsert } from '../db/bulkInsert';
 import type { Tables } from '../db/database';
 import { findCity } from '../regions/gazetteer';
 import type { World } from '../seed/world';
+import { dateIn } from '../timeZones';
 import type { FeeTermsRow } from './tables';
 
 const FEE_MONTHS = 6;

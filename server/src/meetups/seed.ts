@@ -1,6 +1,5 @@
-import { dateIn, DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
+import { DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { mayChallenge, teaches } from '@jiu-jitsu/domain/challengeRule';
-import { instantAt } from '@jiu-jitsu/domain/localTime';
 import { ATTIRES, endOf, FORMATS, type MeetupKind, type MeetupStatus } from '@jiu-jitsu/domain/meetups';
 import { currencyOf } from '@jiu-jitsu/domain/money';
 
@@ -9,6 +8,7 @@ import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import { findCity } from '../regions/gazetteer';
 import type { World } from '../seed/world';
+import { dateIn, instantAt } from '../timeZones';
 import { STARTING_COLUMNS } from './row';
 import { dueAtOf } from './status';
 import type { MeetupRow } from './tables';

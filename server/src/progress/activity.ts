@@ -1,10 +1,10 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { IdParams } from '@jiu-jitsu/domain/schemas/common';
 import { Activity } from '@jiu-jitsu/domain/schemas/training';
 import { heatmapStart } from '@jiu-jitsu/domain/training';
 
 import { requireVisibleAthlete } from '../athletes/lookup';
 import { route } from '../http/route';
+import { dateIn } from '../timeZones';
 import { profileTotals, trainedWeeks } from './totals';
 
 export const activityRoute = route(

@@ -1,9 +1,9 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { resultFor } from '@jiu-jitsu/domain/record';
 
 import { lockAthletes } from '../athletes/lookup';
 import { newId } from '../db/ids';
 import type { Context } from '../services';
+import { dateIn } from '../timeZones';
 import { recountScores } from './totals';
 
 interface ChallengeResult {

@@ -1,4 +1,3 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { checkPromotion, inJourneyOrder } from '@jiu-jitsu/domain/journey';
 import { IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
 import { Promotion, PromotionInput } from '@jiu-jitsu/domain/schemas/record';
@@ -11,6 +10,7 @@ import { newId } from '../db/ids';
 import { ApiError, notFound, refuseProblems } from '../http/errors';
 import { route, type RequestContext } from '../http/route';
 import type { Context } from '../services';
+import { dateIn } from '../timeZones';
 import { lockViewer } from './lifetime';
 import type { PromotionRow } from './tables';
 

@@ -1,5 +1,5 @@
 import { BELTS, beltRank } from '@jiu-jitsu/domain/belts';
-import { dateIn, shiftDays } from '@jiu-jitsu/domain/calendar';
+import { shiftDays } from '@jiu-jitsu/domain/calendar';
 import { FIGHT_RESULTS } from '@jiu-jitsu/domain/record';
 import { RATING_DAYS, SKILLS } from '@jiu-jitsu/domain/ratings';
 import { weekRuns, type SessionType } from '@jiu-jitsu/domain/training';
@@ -9,6 +9,7 @@ import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import { madeUpPerson } from '../seed/names';
 import type { World } from '../seed/world';
+import { dateIn } from '../timeZones';
 import { recountScores } from './totals';
 
 const ATHLETES_WITH_LOGS = 1000;

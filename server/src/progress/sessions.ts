@@ -1,4 +1,3 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { CursorQuery, IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
 import { SessionChanges, SessionInput, SuggestedSession, TrainingSession } from '@jiu-jitsu/domain/schemas/training';
 import { checkPastDate } from '@jiu-jitsu/domain/training';
@@ -7,6 +6,7 @@ import { newId } from '../db/ids';
 import { ApiError, notFound, refuseProblems } from '../http/errors';
 import { route, type RequestContext } from '../http/route';
 import { requireMeetup } from '../meetups/lookup';
+import { dateIn } from '../timeZones';
 import { byDate } from './byDate';
 import { completedMeetups } from './completedMeetups';
 import { lockViewer } from './lifetime';

@@ -1,10 +1,11 @@
-import { dateIn, type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import { streaksOn, weekRuns } from '@jiu-jitsu/domain/training';
 import { sql, type Expression } from 'kysely';
 
 import type { AthleteRow } from '../athletes/tables';
 import type { Db } from '../db/database';
 import type { Context } from '../services';
+import { dateIn } from '../timeZones';
 
 const NOTHING_YET = { ossCount: 0, wins: 0, losses: 0, draws: 0, ...weekRuns([]) };
 

@@ -6,6 +6,7 @@ import Type from 'typebox';
 import { notFound } from '../http/errors';
 import { route } from '../http/route';
 import type { Feature } from '../services';
+import { utcOffsetsOf } from '../timeZones';
 import { presentRegion, regionChain } from './gazetteer';
 import { suggestRegions } from './suggest';
 
@@ -20,8 +21,11 @@ export const regions: Feature = {
         query: Type.Object({ q: Text({ min: 0, max: LIMITS.searchText.max }), kind: Type.Optional(OneOf(['city'])) }),
         reply: Page(Region),
       },
-      async ({ language }, { query }) => ({
-        items: suggestRegions(query.q, query.kind).map((region) => presentRegion(region, language)),
+      async ({ language, now }, { query }) => ({
+        items: suggestRegions(query.q, query.kind).map((region) => ({
+          ...presentRegion(region, language),
+          ...(region.timeZone && { utcOffsets: utcOffsetsOf(region.timeZone, now) }),
+        })),
         nextCursor: null,
       }),
     ),

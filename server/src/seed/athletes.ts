@@ -1,11 +1,12 @@
 import { BELTS } from '@jiu-jitsu/domain/belts';
-import { DAY_MS, dateIn, shiftDays } from '@jiu-jitsu/domain/calendar';
+import { DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { STYLES, type Visibility } from '@jiu-jitsu/domain/profile';
 
 import { derivedColumns } from '../athletes/row';
 import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import { allRegions, isCity, type City } from '../regions/gazetteer';
+import { dateIn } from '../timeZones';
 import { madeUpPerson } from './names';
 import type { World } from './world';
 

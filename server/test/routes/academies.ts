@@ -1,5 +1,6 @@
-import { dateIn, isoWeekday } from '@jiu-jitsu/domain/calendar';
+import { isoWeekday } from '@jiu-jitsu/domain/calendar';
 
+import { dateIn } from '../../src/timeZones';
 import { aboutSomeone } from './accounts';
 import { forAnyone, forOwner, forUnblocked } from './example';
 import { CITY, GYM, made } from './scene';

@@ -1,14 +1,12 @@
 import type { Belt } from '@jiu-jitsu/domain/belts';
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import type { Language } from '@jiu-jitsu/domain/languages';
+import { dateAt } from '@jiu-jitsu/domain/localTime';
 import { parseDecimal } from '@jiu-jitsu/domain/numbers';
 import { checkPresent } from '@jiu-jitsu/domain/problems';
 import { checkBirthDate, checkDisplayName, checkWeight, type Style } from '@jiu-jitsu/domain/profile';
 import type { ProfileInput, StoredPhoto } from '@jiu-jitsu/domain/schemas/athletes';
 import type { Region } from '@jiu-jitsu/domain/schemas/regions';
 import { tidyLine } from '@jiu-jitsu/domain/text';
-
-import { deviceDate } from '@/utils/deviceTime';
 
 export interface ProfileValues {
   displayName: string;
@@ -23,7 +21,7 @@ export interface ProfileValues {
 }
 
 export function todayAt(region: Region | null): string {
-  return region?.timeZone ? dateIn(region.timeZone, new Date()) : deviceDate(new Date());
+  return dateAt(region, new Date());
 }
 
 /** The form's problems, by the group of fields that shows them. */

@@ -1,4 +1,4 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
+import { dateAt } from '@jiu-jitsu/domain/localTime';
 import type { Lifetime } from '@jiu-jitsu/domain/training';
 import { useState } from 'react';
 
@@ -7,8 +7,8 @@ import { useNow } from '@/hooks/useNow';
 import { overlay, upsertById, type Overlay, type Shown, type Write } from '@/store/outbox/defineWrite';
 
 export function useLifetime(): Lifetime {
-  const { birthDate, timeZone } = useMe();
-  return { birthDate, today: dateIn(timeZone, useNow()) };
+  const me = useMe();
+  return { birthDate: me.birthDate, today: dateAt(me, useNow()) };
 }
 
 /** How adding, editing and deleting show in a list before the server has them. */

@@ -1,6 +1,7 @@
 import { checkTitle, WEEKDAYS } from '@jiu-jitsu/domain/academy';
-import { dateIn, isoWeekday } from '@jiu-jitsu/domain/calendar';
+import { isoWeekday } from '@jiu-jitsu/domain/calendar';
 import { LIMITS } from '@jiu-jitsu/domain/limits';
+import { dateAt } from '@jiu-jitsu/domain/localTime';
 import { parseDecimal } from '@jiu-jitsu/domain/numbers';
 import { checkNumber, checkPresent } from '@jiu-jitsu/domain/problems';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
@@ -56,7 +57,7 @@ function useClassEditor({ academy, weekly, draftKey }: ClassEditorProps) {
   const [id] = useState(() => start?.id ?? nanoid());
   const form = useForm(() => ({
     title: start?.title ?? '',
-    weekday: start?.weekday ?? isoWeekday(dateIn(academy.timeZone, new Date())),
+    weekday: start?.weekday ?? isoWeekday(dateAt(academy, new Date())),
     startTime: start?.startTime ?? '',
     durationMin: format.typedNumber(start?.durationMin ?? USUAL_MINUTES),
     instructorId: start ? (start.instructorId ?? '') : me.id,

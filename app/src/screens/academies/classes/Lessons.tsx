@@ -1,5 +1,6 @@
 import { windowPhase } from '@jiu-jitsu/domain/attendance';
-import { dateIn, type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { dateAt } from '@jiu-jitsu/domain/localTime';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import type { ScheduledLesson } from '@jiu-jitsu/domain/schemas/classes';
 import { Fragment } from 'react';
@@ -31,7 +32,7 @@ function LessonCard({ academy, isOwner, lesson, now }: AcademyProps & { lesson: 
   const words = useClassWords();
   const { isPhone } = useBreakpoint();
   const phase = windowPhase(lesson, now);
-  const isToday = phase === 'open' || lesson.date === dateIn(academy.timeZone, now);
+  const isToday = phase === 'open' || lesson.date === dateAt(academy, now);
 
   function actions() {
     if (isOwner) return <AdminActions academyId={academy.id} lesson={lesson} isToday={isToday} />;

@@ -1,4 +1,5 @@
-import { dateIn, shiftDays } from '@jiu-jitsu/domain/calendar';
+import { shiftDays } from '@jiu-jitsu/domain/calendar';
+import { dateAt } from '@jiu-jitsu/domain/localTime';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
@@ -58,7 +59,7 @@ function Weeks({ academy, isOwner }: { academy: Academy; isOwner: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [weeksAhead, setWeeksAhead] = useState(0);
-  const from = shiftDays(dateIn(academy.timeZone, useNow()), 7 * weeksAhead);
+  const from = shiftDays(dateAt(academy, useNow()), 7 * weeksAhead);
   const ends = [from, shiftDays(from, 6)].map((date) => format.date(date, { day: 'numeric', month: 'short' }));
   return (
     <>

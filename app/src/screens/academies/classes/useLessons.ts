@@ -1,6 +1,6 @@
 import { checkInWindow } from '@jiu-jitsu/domain/attendance';
-import { dateIn, isoWeekday, shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
-import { instantAt } from '@jiu-jitsu/domain/localTime';
+import { isoWeekday, shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { dateAt, instantIn, zoneFrom } from '@jiu-jitsu/domain/localTime';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import type { ScheduledLesson, WeeklyClass } from '@jiu-jitsu/domain/schemas/classes';
 import { useMemo } from 'react';
@@ -15,16 +15,16 @@ type Lessons = Shown<ScheduledLesson>[];
 const withoutComing = (lessons: Lessons, { id }: WeeklyClass) =>
   lessons.filter(({ classId, startAt }) => classId !== id || new Date(startAt) <= new Date());
 
-function overlaysFor(academyId: string, timeZone: string, from?: CalendarDate) {
+function overlaysFor(academyId: string, utcOffsets: Academy['utcOffsets'], from?: CalendarDate) {
   function withClass(lessons: Lessons, weekly: WeeklyClass, isWaiting: boolean): Lessons {
-    const today = dateIn(timeZone, new Date());
+    const today = dateAt({ utcOffsets }, new Date());
     const first = from ?? today;
     const date = shiftDays(first, (weekly.weekday - isoWeekday(first) + 7) % 7);
     const key = { classId: weekly.id, date };
     const kept = withoutComing(lessons, weekly);
     if (weekly.academyId !== academyId || date < today || kept.some((each) => isSameLesson(each, key))) return kept;
 
-    const start = instantAt(timeZone, date, weekly.startTime);
+    const start = instantIn(zoneFrom(utcOffsets), date, weekly.startTime);
     const lesson = {
       ...weekly,
       ...key,
@@ -53,8 +53,8 @@ function overlaysFor(academyId: string, timeZone: string, from?: CalendarDate) {
 }
 
 /** Seven days of lessons, starting today unless `from` is given, with the queued changes. */
-export function useLessons({ id: academyId, timeZone }: Academy, from?: CalendarDate) {
+export function useLessons({ id: academyId, utcOffsets }: Academy, from?: CalendarDate) {
   const query = useScheduleQuery({ academyId, from });
-  const overlays = useMemo(() => overlaysFor(academyId, timeZone, from), [academyId, timeZone, from]);
+  const overlays = useMemo(() => overlaysFor(academyId, utcOffsets, from), [academyId, utcOffsets, from]);
   return { query, lessons: useWithQueuedWrites<Lessons | undefined>(query.currentData?.items, overlays) ?? [] };
 }

@@ -83,6 +83,7 @@ export function useAcademyEditor(academy: Academy | undefined, draftKey: string 
         ...details,
         regionLabel: region.label,
         timeZone: region.timeZone ?? me.timeZone,
+        utcOffsets: region.utcOffsets ?? academy?.utcOffsets ?? me.utcOffsets,
         photoUrl: photos[0]?.url ?? null,
         photos: photos.map(({ url }) => url),
         photoFiles: photos,

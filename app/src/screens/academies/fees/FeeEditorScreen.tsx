@@ -1,4 +1,4 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
+import { dateAt } from '@jiu-jitsu/domain/localTime';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
 import type { FlashListRef } from '@shopify/flash-list';
@@ -26,7 +26,7 @@ import { useFeeForm } from './useFeeForm';
 
 function FeeEditor({ academy, draftKey }: { academy: Academy; draftKey?: string }) {
   const { t } = useTranslation();
-  const today = dateIn(academy.timeZone, useNow());
+  const today = dateAt(academy, useNow());
   const { form, periods, save, isBusy } = useFeeForm(academy.id, today, undefined, draftKey);
   const leave = useLeaveGuard(form.isDirty);
   const typing = useSettledText();

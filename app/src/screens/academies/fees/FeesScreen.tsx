@@ -1,5 +1,5 @@
-import { dateIn } from '@jiu-jitsu/domain/calendar';
 import { changeablePeriods, FEE_STATUSES, shiftMonths, type FeeStatus } from '@jiu-jitsu/domain/fees';
+import { dateAt } from '@jiu-jitsu/domain/localTime';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import type { MemberFee } from '@jiu-jitsu/domain/schemas/fees';
 import { useNavigation } from '@react-navigation/native';
@@ -31,7 +31,7 @@ function Fees({ academy }: { academy: Academy }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { isPhone } = useBreakpoint();
-  const today = dateIn(academy.timeZone, useNow());
+  const today = dateAt(academy, useNow());
   const [thisMonth, nextMonth] = changeablePeriods(today);
   const [period, setPeriod] = useState(thisMonth);
   const [status, setStatus] = useState<FeeStatus>();
