@@ -17,6 +17,7 @@ import { progress } from './progress';
 import { regions } from './regions';
 import { search } from './search';
 import type { Feature } from './services';
+import { sockets } from './sockets';
 
 export const FEATURES: readonly Feature[] = [
   auth,
@@ -31,6 +32,7 @@ export const FEATURES: readonly Feature[] = [
   challenges,
   invites,
   chat,
+  sockets,
   notifications,
   discovery,
   progress,

@@ -23,9 +23,17 @@ export interface Context {
   services: Services;
 }
 
+/** A socket frame that stands for a POST. */
+interface SocketWrite {
+  type: string;
+  /** Throws a 422 if the frame's other fields make no request. */
+  toRequest(fields: Record<string, unknown>): { url: string; payload: object };
+}
+
 /** A feature's routes, and its part in the events that cross features. Hooks share the event's transaction. */
 export interface Feature {
   routes: Route[];
+  socketWrites?: SocketWrite[];
   /** For what a plain route cannot be, such as a socket. */
   attach?(api: FastifyInstance, services: Services): Promise<void>;
   /** Timed work, run every few seconds on every server. No read may depend on it having run. */

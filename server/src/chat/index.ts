@@ -2,12 +2,8 @@ import { Message, MessageInput, Thread } from '@jiu-jitsu/domain/schemas/chat';
 import { CursorQuery, IdParams, NewId, Page } from '@jiu-jitsu/domain/schemas/common';
 import Type from 'typebox';
 
-import { liveTokens } from '../auth/liveTokens';
-import { authenticate } from '../auth/sessions';
 import { route } from '../http/route';
 import { compileCheck } from '../http/validation';
-import { realtime } from '../realtime';
-import type { SocketWrites } from '../realtime/connection';
 import { publish } from '../realtime/publish';
 import type { Feature } from '../services';
 import { listMessages, readThread, sendMessage } from './messages';
@@ -15,15 +11,16 @@ import { listMessages, readThread, sendMessage } from './messages';
 const THREAD_MESSAGES = { url: '/threads/:id/messages', params: IdParams };
 const checkThreadId = compileCheck(Type.Object({ threadId: NewId }));
 
-const writes: SocketWrites = {
-  'message:send': ({ threadId, ...payload }) => {
-    checkThreadId({ threadId });
-    return { url: `/threads/${threadId as string}/messages`, payload };
-  },
-};
-
 export const chat: Feature = {
-  ...realtime({ authenticate, liveTokens, writes }),
+  socketWrites: [
+    {
+      type: 'message:send',
+      toRequest({ threadId, ...payload }) {
+        checkThreadId({ threadId });
+        return { url: `/threads/${threadId as string}/messages`, payload };
+      },
+    },
+  ],
 
   routes: [
     route(

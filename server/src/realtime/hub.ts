@@ -2,6 +2,7 @@ import { CLOSE_CODES, type ServerFrame } from '@jiu-jitsu/domain/realtime';
 import type { WebSocket } from 'ws';
 
 import type { Account } from '../http/route';
+import type { Services } from '../services';
 
 const SOCKETS_PER_ACCOUNT = 20;
 const UNSENT_BYTES = 1024 * 1024;
@@ -16,8 +17,6 @@ export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
 export class Hub {
   /** By account, each socket with the hash of its token. */
   private readonly accounts = new Map<string, Map<WebSocket, string>>();
-
-  constructor(private readonly liveTokens: (tokenHashes: string[]) => Promise<Set<string>>) {}
 
   /** Gives false, and closes the socket, if the account has too many. */
   join({ id, tokenHash }: Account, socket: WebSocket): boolean {
@@ -40,10 +39,10 @@ export class Hub {
   }
 
   /** Closes the sockets whose token has ended. */
-  async recheck(accountIds?: string[]): Promise<void> {
+  async recheck(liveTokens: (tokenHashes: string[]) => Promise<Set<string>>, accountIds?: string[]): Promise<void> {
     const sockets = this.socketsOf(accountIds);
     if (sockets.length === 0) return;
-    const live = await this.liveTokens(sockets.map(([, tokenHash]) => tokenHash));
+    const live = await liveTokens(sockets.map(([, tokenHash]) => tokenHash));
     for (const [socket, tokenHash] of sockets) {
       if (!live.has(tokenHash)) socket.close(CLOSE_CODES.signedOut, 'The token has ended.');
     }
@@ -52,4 +51,13 @@ export class Hub {
   private socketsOf(accountIds = [...this.accounts.keys()]): [WebSocket, string][] {
     return accountIds.flatMap((id) => [...(this.accounts.get(id) ?? [])]);
   }
+}
+
+const hubs = new WeakMap<Services, Hub>();
+
+/** Tests run several servers in one process, so a hub belongs to its server's services. */
+export function hubOf(services: Services): Hub {
+  const hub = hubs.get(services) ?? new Hub();
+  hubs.set(services, hub);
+  return hub;
 }

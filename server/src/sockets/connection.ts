@@ -3,19 +3,16 @@ import type { FastifyInstance } from 'fastify';
 import Type, { type Static } from 'typebox';
 import type { RawData, WebSocket } from 'ws';
 
+import { authenticate } from '../auth/sessions';
 import { ApiError, invalidInput } from '../http/errors';
-import type { Account } from '../http/route';
 import { compileCheck } from '../http/validation';
-import { sendFrame, type Hub } from './hub';
+import { pushService } from '../notifications/pushService';
+import { sendFrame } from '../realtime/hub';
+import type { Services } from '../services';
 
-/** By frame type, the REST request that the frame's other fields stand for. It throws a 422 if they fit none. */
-export type SocketWrites = Record<string, (fields: Record<string, unknown>) => { url: string; payload: object }>;
-
-export interface Endpoint {
+interface Endpoint {
   api: FastifyInstance;
-  hub: Hub;
-  writes: SocketWrites;
-  authenticate(token: string): Promise<Account | null>;
+  services: Services;
 }
 
 const SIGN_IN_MS = 10_000;
@@ -40,11 +37,11 @@ function readFrame(data: RawData): Frame {
 }
 
 /** Runs the frame through its REST route, so both ways share their checks, limits and idempotency. */
-async function answerWrite({ api, writes }: Endpoint, token: string, { type, key, ...fields }: Frame) {
+async function answerWrite({ api, services }: Endpoint, token: string, { type, key, ...fields }: Frame) {
   try {
-    const toRequest = Object.hasOwn(writes, type) ? writes[type] : undefined;
-    if (!toRequest) throw invalidInput({ type: { code: 'unknown_choice' } });
-    const { url, payload } = toRequest(fields);
+    const write = services.features.flatMap((feature) => feature.socketWrites ?? []).find((each) => each.type === type);
+    if (!write) throw invalidInput({ type: { code: 'unknown_choice' } });
+    const { url, payload } = write.toRequest(fields);
     const response = await api.inject({
       method: 'POST',
       url: api.prefix + url,
@@ -60,6 +57,7 @@ async function answerWrite({ api, writes }: Endpoint, token: string, { type, key
 
 /** Serves one socket: its first frame signs it in, and the rest are answered in the order that they came. */
 export function serveSocket(endpoint: Endpoint, socket: WebSocket): void {
+  const { services } = endpoint;
   const isOpen = () => socket.readyState === socket.OPEN;
   const deadline = setTimeout(() => socket.close(CLOSE_CODES.silent, 'No auth frame came.'), SIGN_IN_MS);
   let token: string | undefined;
@@ -67,10 +65,12 @@ export function serveSocket(endpoint: Endpoint, socket: WebSocket): void {
   let turn = Promise.resolve();
 
   async function signIn(frame: Frame): Promise<void> {
-    const account = frame.type === 'auth' && frame.token ? await endpoint.authenticate(frame.token) : null;
+    const account = frame.type === 'auth' && frame.token ? await authenticate(services, frame.token) : null;
     clearTimeout(deadline);
-    if (!account) return socket.close(CLOSE_CODES.signedOut, "Start with an auth frame that holds an athlete's token.");
-    if (!isOpen() || !endpoint.hub.join(account, socket)) return;
+    if (!account || !('belt' in account))
+      return socket.close(CLOSE_CODES.signedOut, "Start with an auth frame that holds an athlete's token.");
+    const push = pushService({ db: services.database.db, now: services.clock.now(), services });
+    if (!isOpen() || !push.register(account, socket)) return;
     token = frame.token;
     sendFrame(socket, { type: 'ready' });
   }
