@@ -1,30 +1,87 @@
+import type { Language } from './languages';
+import type { Notification, NotificationDetails } from './schemas/notifications';
+
 /** What a switch in Settings covers. */
-export const NOTIFICATION_TOPICS = ['invites', 'challenges', 'messages'] as const;
+export const NOTIFICATION_TOPICS = ['invites', 'challenges', 'messages', 'academies', 'classes', 'fees'] as const;
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
-const TOPIC_BY_KIND = {
-  invite_received: 'invites',
-  invite_accepted: 'invites',
-  invite_declined: 'invites',
-  invite_rescheduled: 'invites',
-  invite_cancelled: 'invites',
-  invite_completed: 'invites',
-  invite_expired: 'invites',
-  challenge_received: 'challenges',
-  challenge_accepted: 'challenges',
-  challenge_declined: 'challenges',
-  challenge_cancelled: 'challenges',
-  challenge_result_submitted: 'challenges',
-  challenge_result_reminder: 'challenges',
-  challenge_disputed: 'challenges',
-  challenge_completed: 'challenges',
-  challenge_expired: 'challenges',
-  message: 'messages',
-} as const satisfies Record<string, NotificationTopic>;
+interface Subject {
+  topic: NotificationTopic;
+  /** The screen that shows it. An alert and a mailed link both open this address. */
+  address(id: string, details: NotificationDetails): string;
+  /** Each is worded by the text `notifications.kinds.<kind>`. */
+  kinds: readonly string[];
+}
 
-export type NotificationKind = keyof typeof TOPIC_BY_KIND;
-export const NOTIFICATION_KINDS = Object.keys(TOPIC_BY_KIND) as NotificationKind[];
+/** Everything that a notification can be about. */
+const SUBJECTS = {
+  invite: {
+    topic: 'invites',
+    address: (id) => `/invites/${id}`,
+    kinds: [
+      'invite_received',
+      'invite_accepted',
+      'invite_declined',
+      'invite_rescheduled',
+      'invite_cancelled',
+      'invite_completed',
+      'invite_expired',
+    ],
+  },
+  challenge: {
+    topic: 'challenges',
+    address: (id) => `/challenges/${id}`,
+    kinds: [
+      'challenge_received',
+      'challenge_accepted',
+      'challenge_declined',
+      'challenge_cancelled',
+      'challenge_result_submitted',
+      'challenge_result_reminder',
+      'challenge_disputed',
+      'challenge_completed',
+      'challenge_expired',
+    ],
+  },
+  chat: { topic: 'messages', address: (id) => `/chat/${id}`, kinds: ['message'] },
+} as const satisfies Record<string, Subject>;
 
-export function topicOf(kind: NotificationKind): NotificationTopic {
-  return TOPIC_BY_KIND[kind];
+export type SubjectType = keyof typeof SUBJECTS;
+export type NotificationKind = (typeof SUBJECTS)[SubjectType]['kinds'][number];
+
+export const SUBJECT_TYPES = Object.keys(SUBJECTS) as SubjectType[];
+export const NOTIFICATION_KINDS = SUBJECT_TYPES.flatMap<NotificationKind>((type) => SUBJECTS[type].kinds);
+
+const TYPE_BY_KIND = Object.fromEntries(
+  SUBJECT_TYPES.flatMap((type) => SUBJECTS[type].kinds.map((kind) => [kind, type])),
+) as Record<NotificationKind, SubjectType>;
+
+export const subjectTypeOf = (kind: NotificationKind): SubjectType => TYPE_BY_KIND[kind];
+
+export const topicOf = (kind: NotificationKind): NotificationTopic => SUBJECTS[subjectTypeOf(kind)].topic;
+
+export function subjectAddress({ kind, subjectId, details }: Pick<Notification, 'kind' | 'subjectId' | 'details'>) {
+  // A newer server may send a kind that this app does not know.
+  const subject: Subject | undefined = SUBJECTS[subjectTypeOf(kind)];
+  return subject?.address(encodeURIComponent(subjectId), details) ?? '/notifications';
+}
+
+/** What a notification's text may name, written in the reader's language. The app and the mail share it. */
+export function notificationValues({ actor, details }: Pick<Notification, 'actor' | 'details'>, language: Language) {
+  const { academy, title, note, date, time, period, amount, currency } = details;
+  // Dates and times are the place's own wall clock, so no zone may shift them.
+  const written = (instant: string, parts: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(language, { calendar: 'gregory', timeZone: 'UTC', ...parts }).format(new Date(instant));
+  const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
+  return {
+    name: actor?.displayName,
+    academy,
+    title,
+    note,
+    when:
+      date &&
+      (time ? written(`${date}T${time}:00Z`, { ...day, hour: 'numeric', minute: '2-digit' }) : written(date, day)),
+    month: period && written(`${period}-01`, { month: 'long', year: 'numeric' }),
+    amount: currency && amount?.toLocaleString(language, { style: 'currency', currency, maximumFractionDigits: 4 }),
+  };
 }

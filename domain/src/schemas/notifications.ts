@@ -1,17 +1,36 @@
 import Type, { type Static } from 'typebox';
 
-import { NOTIFICATION_KINDS } from '../notifications';
+import { NOTIFICATION_KINDS, SUBJECT_TYPES } from '../notifications';
 import { AthleteSummary } from './athletes';
-import { Id, Instant, OneOf, Whole } from './common';
+import { CalendarDate, Id, Instant, Nullable, OneOf, Whole } from './common';
 
 export const Position = Whole({ min: 0, max: Number.MAX_SAFE_INTEGER });
+
+/** The facts that a notification's text names, as they were when it was sent. A person is only ever its `actor`. */
+export const NotificationDetails = Type.Partial(
+  Type.Object({
+    academyId: Id,
+    academy: Type.String({ description: 'Its name.' }),
+    title: Type.String({ description: 'The name of a class.' }),
+    note: Type.String(),
+    date: CalendarDate,
+    time: Type.String({ description: '`HH:mm` on `date`, by the clocks of the place.' }),
+    timeZone: Type.String({ description: 'The zone of the place.' }),
+    period: Type.String({ description: 'A month, `YYYY-MM`.' }),
+    amount: Type.Number(),
+    currency: Type.String(),
+  }),
+);
+export type NotificationDetails = Static<typeof NotificationDetails>;
 
 export const Notification = Type.Object({
   id: Id,
   position: Type.Integer({ description: 'Higher for later notifications.' }),
   kind: OneOf(NOTIFICATION_KINDS),
-  subjectId: Type.String({ description: 'The invite or challenge that it is about.' }),
-  actor: AthleteSummary,
+  subjectType: OneOf(SUBJECT_TYPES),
+  subjectId: Type.String({ description: 'The id of what it is about.' }),
+  actor: Nullable(AthleteSummary),
+  details: NotificationDetails,
   isRead: Type.Boolean(),
   createdAt: Instant,
 });
@@ -33,5 +52,8 @@ export const AlertSwitches = Type.Object({
   invites: Type.Boolean(),
   challenges: Type.Boolean(),
   messages: Type.Boolean(),
+  academies: Type.Boolean(),
+  classes: Type.Boolean(),
+  fees: Type.Boolean(),
 });
 export type AlertSwitches = Static<typeof AlertSwitches>;

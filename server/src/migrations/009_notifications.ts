@@ -1,3 +1,5 @@
 import type { Migration } from '../db/migrate';
 
-export const notifications: Migration = {};
+export const notifications: Migration = `
+alter table notifications alter actor_id drop not null, add details jsonb not null default '{}';
+`;

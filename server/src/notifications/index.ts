@@ -11,8 +11,7 @@ import Type from 'typebox';
 import { keysetPaging } from '../http/paging';
 import { route } from '../http/route';
 import type { Feature } from '../services';
-import { markRead, notificationsOf, presentNotification } from './inbox';
-import { pushService } from './pushService';
+import { markRead, notificationsOf, presentNotification, unreadNotifications } from './inbox';
 import { alertSwitches, changeAlertSwitches } from './switches';
 
 const paging = keysetPaging(Position);
@@ -40,7 +39,7 @@ export const notifications: Feature = {
     ),
     route(
       { method: 'GET', url: '/notifications/unread', summary: 'The alerts that wait', reply: UnreadNotifications },
-      (context) => pushService(context).register(context.viewer.id, context.language),
+      unreadNotifications,
     ),
     route(
       { method: 'POST', url: '/notifications/read', summary: 'Mark notifications as read', body: ReadMark },

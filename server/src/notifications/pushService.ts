@@ -1,65 +1,70 @@
-import type { Language } from '@jiu-jitsu/domain/languages';
 import { topicOf, type NotificationKind } from '@jiu-jitsu/domain/notifications';
-import type { UnreadNotifications } from '@jiu-jitsu/domain/schemas/notifications';
+import type { NotificationDetails } from '@jiu-jitsu/domain/schemas/notifications';
+import { sql } from 'kysely';
+import type { WebSocket } from 'ws';
 
+import type { Account } from '../http/route';
+import { hubOf } from '../realtime/hub';
 import { publish } from '../realtime/publish';
 import type { Context } from '../services';
-import { notificationsOf, presentNotification } from './inbox';
 
-/** Ids only: the reader's device words it, in its own language and with today's names. */
+/** It holds no sentence: the reader's device or mail words it, in their language. */
 export interface PushPayload {
   kind: NotificationKind;
-  /** The invite or challenge. */
+  /** The id of what `kind` is about. */
   subjectId: string;
-  /** Its other party. */
-  actorId: string;
+  /** The athlete whom it names. It is hidden while the reader may not see them, and goes with their account. */
+  actorId?: string | null;
+  details?: NotificationDetails;
 }
 
 export interface PushService {
-  /** A device asks for the athlete's alerts, and gets those that are waiting. */
-  register(userId: string, language: Language): Promise<UnreadNotifications>;
+  /** Has the account's alerts sent to this device until it leaves. Gives false if the account has too many devices. */
+  register(account: Account, device: WebSocket): boolean;
   notify(userId: string, payload: PushPayload): Promise<void>;
+  /** Takes two statements, however many there are. */
+  notifyMany(notifications: readonly (PushPayload & { userId: string })[]): Promise<void>;
 }
-
-const MOST_UNREAD = 99;
 
 /** The local service, with no vendor: it records in the context's transaction, and open apps show the alert. */
 export function pushService(context: Context): PushService {
-  const { db, now } = context;
-  return {
-    async register(userId, language) {
-      const rows = await notificationsOf(db, userId)
-        .where((row) => row.not(row.ref('isRead')))
-        .limit(MOST_UNREAD)
-        .execute();
-      return { items: rows.map((row) => presentNotification(row, language)) };
-    },
+  const { db, now, services } = context;
 
-    async notify(athleteId, { kind, subjectId, actorId }) {
-      const isMuted = db
-        .selectFrom('mutedTopics')
-        .select('topic')
-        .where((row) => row.and({ athleteId, topic: topicOf(kind) }));
-      // A chat keeps one line in the inbox, however many messages it has.
-      const inbox =
-        kind === 'message'
-          ? db.with('replaced', (query) =>
-              query.deleteFrom('notifications').where((row) => row.and({ athleteId, subjectId, kind })),
-            )
-          : db;
-      await inbox
-        .insertInto('notifications')
-        // What is switched off is listed as read, so it neither alerts nor counts.
-        .values(({ exists }) => ({
-          athleteId,
-          kind,
-          subjectId,
-          actorId,
-          isRead: exists(isMuted).$castTo<boolean>(),
-          createdAt: now,
-        }))
-        .execute();
-      await publish(context, [athleteId], { type: 'notification:update' });
-    },
+  const notifyMany: PushService['notifyMany'] = async (notifications) => {
+    if (notifications.length === 0) return;
+    const rows = notifications.map(({ userId, kind, subjectId, actorId, details = {} }) => ({
+      athlete_id: userId,
+      kind,
+      topic: topicOf(kind),
+      subject_id: subjectId,
+      actor_id: actorId,
+      details,
+    }));
+    // A repeat replaces the earlier one, so a chat keeps one line however many messages it has.
+    // What is switched off is listed as read, so it neither alerts nor counts.
+    await sql`
+      with sent as (
+        select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
+          as sent (athlete_id text, kind text, topic text, subject_id text, actor_id text, details jsonb)
+      ), replaced as (
+        delete from notifications old using sent
+        where (old.subject_id, old.athlete_id, old.kind) = (sent.subject_id, sent.athlete_id, sent.kind)
+          and old.subject_id = any (array(select subject_id from sent))
+          and old.athlete_id = any (array(select athlete_id from sent))
+          and (old.actor_id, old.details -> 'date', old.details -> 'period')
+            is not distinct from (sent.actor_id, sent.details -> 'date', sent.details -> 'period')
+      )
+      insert into notifications (athlete_id, kind, subject_id, actor_id, details, is_read, created_at)
+      select athlete_id, kind, subject_id, actor_id, details,
+             exists (select from muted_topics where (athlete_id, topic) = (sent.athlete_id, sent.topic)), ${now}
+      from sent`.execute(db);
+    const readers = notifications.map(({ userId }) => userId);
+    await publish(context, readers, { type: 'notification:update' });
+  };
+
+  return {
+    register: (account, device) => hubOf(services).join(account, device),
+    notify: (userId, payload) => notifyMany([{ userId, ...payload }]),
+    notifyMany,
   };
 }

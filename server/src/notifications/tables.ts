@@ -1,4 +1,5 @@
 import type { NotificationKind, NotificationTopic } from '@jiu-jitsu/domain/notifications';
+import type { NotificationDetails } from '@jiu-jitsu/domain/schemas/notifications';
 import type { Generated } from 'kysely';
 
 declare module '../db/database' {
@@ -8,7 +9,8 @@ declare module '../db/database' {
       athleteId: string;
       kind: NotificationKind;
       subjectId: string;
-      actorId: string;
+      actorId: string | null;
+      details: Generated<NotificationDetails>;
       isRead: boolean;
       createdAt: Date;
     };

@@ -1,4 +1,6 @@
+import { subjectAddress } from '@jiu-jitsu/domain/notifications';
 import type { Notification } from '@jiu-jitsu/domain/schemas/notifications';
+import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +8,7 @@ import { markRead, useNotificationsInfiniteQuery } from '@/api/notifications';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { IconTile } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
 import { PagedList, useItems } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
@@ -15,19 +18,19 @@ import { Touchable } from '@/components/Touchable';
 import { radii, space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormat } from '@/i18n/format';
-import { openLink } from '@/navigation/navigationRef';
 
-import { linkOf, wordsOf } from './subject';
+import { wordsOf } from './notificationWords';
 import { useShownNotifications, useUnreadCount } from './useUnreadCount';
 
 function NotificationRow({ notification }: { notification: Notification }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const openAddress = useLinkTo();
   const { actor, isRead, createdAt } = notification;
   return (
-    <Touchable onPress={() => openLink(linkOf(notification))} style={styles.row}>
+    <Touchable onPress={() => openAddress(subjectAddress(notification))} style={styles.row}>
       <Row>
-        <Avatar name={actor.displayName} photoUrl={actor.photoUrl} />
+        {actor ? <Avatar name={actor.displayName} photoUrl={actor.photoUrl} /> : <IconTile name="bell" size={48} />}
         <Stack gap="xxs" grows>
           <Text variant={isRead ? 'body' : 'strong'}>{wordsOf(notification)}</Text>
           <Text variant="caption">{format.instant(createdAt)}</Text>

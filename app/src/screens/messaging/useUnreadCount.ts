@@ -23,7 +23,7 @@ const OVERLAYS = [
 export function useShownNotifications(items: Notification[]): Notification[] {
   const marked = useWithQueuedWrites(items, OVERLAYS);
   const isBlocked = useIsBlocked();
-  return useMemo(() => marked.filter(({ actor }) => !isBlocked(actor.id)), [marked, isBlocked]);
+  return useMemo(() => marked.filter(({ actor }) => !actor || !isBlocked(actor.id)), [marked, isBlocked]);
 }
 
 export function useUnread(): Notification[] {
