@@ -17,6 +17,13 @@ export function checkDisplayName(name: string): Problem | undefined {
   return checkText(line, LIMITS.displayName) ?? (/[\p{L}\p{N}]/u.test(line) ? undefined : { code: 'needs_letter' });
 }
 
+/** A second name is optional. */
+export function checkAlsoKnownAs(name: string): Problem | undefined {
+  return tidyLine(name) === '' ? undefined : checkDisplayName(name);
+}
+
+export const BIO_LENGTH = { min: 0, max: 300 };
+
 export function checkWeight(weightKg: number | null): Problem | undefined {
   return checkNumber(weightKg, LIMITS.weightKg, 2);
 }

@@ -22,7 +22,7 @@ describe('the rule', () => {
       const challenger = await server.athlete({ belt });
       for (const opponent of opponents) {
         const reason = expectedReason(belt, opponent.profile.belt);
-        const verdict = eligibility(challenger.profile, opponent.profile);
+        const verdict = eligibility(challenger.profile, opponent.profile, server.clock.now());
         expect(verdict).toMatchObject({ allowed: !reason, reasons: reason ? [{ code: reason }] : [] });
         expect((await challenger.get(`/users/${opponent.id}/eligibility`)).body).toEqual(verdict);
         const sent = await challenge(challenger, opponent);

@@ -1,24 +1,32 @@
 import Type, { type Static } from 'typebox';
 
+import { CHALLENGE_PREFERENCES } from '../challengeRule';
 import { LIMITS } from '../limits';
-import { STYLES, VISIBILITIES } from '../profile';
+import { BIO_LENGTH, STYLES, VISIBILITIES } from '../profile';
+import { WEIGHT_UNITS } from '../weight';
 import {
   Belt,
   CalendarDate,
+  Currency,
   Decimal,
   Id,
   Instant,
   Language,
+  Money,
   Nullable,
   OneOf,
   Point,
-  Whole,
+  Text,
   UtcOffsets,
+  Whole,
 } from './common';
 import { Region } from './regions';
 
 export const Style = OneOf(STYLES);
 const Visibility = OneOf(VISIBILITIES);
+const WeightUnit = OneOf(WEIGHT_UNITS);
+const ChallengePreference = OneOf(CHALLENGE_PREFERENCES);
+const LessonRate = Type.Object({ amount: Money, currency: Currency }, { description: 'The price of one lesson.' });
 
 /** An athlete as a row of any list shows them. */
 export const AthleteSummary = Type.Object({
@@ -32,8 +40,23 @@ export const AthleteSummary = Type.Object({
 });
 export type AthleteSummary = Static<typeof AthleteSummary>;
 
+/** What the belt rule reads besides the belt, so that the app can judge a challenge with no further read. */
+export const Standing = Type.Object({
+  acceptsChallenges: ChallengePreference,
+  beltConfirmed: Type.Boolean(),
+  heldBelt: Nullable(Belt),
+  heldUntil: Nullable(
+    Type.String({ format: 'date-time', description: 'After a lowering, `heldBelt` also counts until then.' }),
+  ),
+});
+export type Standing = Static<typeof Standing>;
+
 export const PublicProfile = Type.Object({
   ...AthleteSummary.properties,
+  ...Standing.properties,
+  alsoKnownAs: Type.String(),
+  bio: Type.String(),
+  lessonRate: Nullable(LessonRate),
   weightKg: Type.Number(),
   style: Style,
   age: Nullable(Type.Integer({ description: 'Null for other people under 18.' })),
@@ -58,6 +81,9 @@ export const OwnProfile = Type.Object({
   locationVisibility: Visibility,
   timeZone: Type.String(),
   utcOffsets: UtcOffsets,
+  weightUnit: WeightUnit,
+  womenTraining: Type.Boolean(),
+  provenBelt: Nullable(Belt),
   photoId: Nullable(Id),
   regions: Type.Array(Region, { description: 'The city, then its state if it has one, then its country.' }),
 });
@@ -80,6 +106,14 @@ export const ProfileInput = Type.Object({
   locationVisibility: Type.Optional(Visibility),
   language: Type.Optional(Language),
   isInstructor: Type.Optional(Type.Boolean()),
+  acceptsChallenges: Type.Optional(ChallengePreference),
+  alsoKnownAs: Type.Optional(Type.String({ maxLength: 2000, description: 'Empty, or 2 to 80 characters.' })),
+  bio: Type.Optional(Text(BIO_LENGTH)),
+  lessonRate: Type.Optional(Nullable(LessonRate)),
+  weightUnit: Type.Optional(WeightUnit),
+  womenTraining: Type.Optional(
+    Type.Boolean({ description: '“Women training with women”: self-declared, from 18, and shown to nobody else.' }),
+  ),
 });
 export type ProfileInput = Static<typeof ProfileInput>;
 

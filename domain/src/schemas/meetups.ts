@@ -1,6 +1,6 @@
 import Type, { type Static } from 'typebox';
 
-import type * as Rule from '../challengeRule';
+import { PAIR_REASON_CODES, type PairReason as RuleReason } from '../challengeRule';
 import { LIMITS } from '../limits';
 import {
   ATTIRES,
@@ -15,14 +15,17 @@ import {
 import { AthleteSummary } from './athletes';
 import { Belt, Currency, Cursor, Id, Instant, Money, NewId, Nullable, OneOf, Point, Text, Whole } from './common';
 
-const PairReason = Type.Unsafe<Rule.PairReason>(
+const PairReason = Type.Unsafe<RuleReason>(
   Type.Object({
-    code: OneOf(['belt_too_far_above', 'belt_too_far_below', 'self']),
+    code: OneOf(PAIR_REASON_CODES),
     challengerBelt: Type.Optional(Belt),
     opponentBelt: Type.Optional(Belt),
     allowedBelts: Type.Optional(Type.Array(Belt)),
     unlockedAtBelt: Type.Optional(Belt),
     opponentMayChallenge: Type.Optional(Type.Boolean()),
+    loweredParty: Type.Optional(OneOf(['challenger', 'opponent'])),
+    earlierBelt: Type.Optional(Belt),
+    until: Type.Optional(Instant),
   }),
 );
 

@@ -1,4 +1,5 @@
 import { ageOn } from '@jiu-jitsu/domain/age';
+import { maySetPrice } from '@jiu-jitsu/domain/challengeRule';
 import type { OwnProfile, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 
 import type { RequestContext } from '../http/route';
@@ -6,7 +7,8 @@ import { profileTotals } from '../progress/totals';
 import { presentRegion, regionChain } from '../regions/gazetteer';
 import { dateIn, utcOffsetsOf } from '../timeZones';
 import { isMinor } from './lookup';
-import { givenPosition } from './row';
+import { givenPosition, lessonRateOf } from './row';
+import { standingOf } from './standing';
 import { summarize } from './summary';
 import type { AthleteRow } from './tables';
 
@@ -17,6 +19,10 @@ export async function publicProfile(context: RequestContext<unknown>, athlete: A
   return {
     ...summarize(athlete, context.language),
     ...(await profileTotals(context, athlete)),
+    ...standingOf(athlete, context.now),
+    alsoKnownAs: athlete.alsoKnownAs,
+    bio: athlete.bio,
+    lessonRate: maySetPrice({ ...athlete, isMinor: minor }) ? lessonRateOf(athlete) : null,
     weightKg: athlete.weightKg,
     style: athlete.style,
     age: minor ? null : ageOf(athlete, context.now),
@@ -41,6 +47,9 @@ export async function ownProfile(context: RequestContext<unknown>, athlete: Athl
     locationVisibility: athlete.locationVisibility,
     timeZone: athlete.timeZone,
     utcOffsets: utcOffsetsOf(athlete.timeZone, context.now),
+    weightUnit: athlete.weightUnit,
+    womenTraining: athlete.womenTraining,
+    provenBelt: athlete.provenBelt,
     photoId: athlete.photoId,
     regions: regionChain(athlete.cityId).map((region) => presentRegion(region, context.language)),
   };

@@ -7,6 +7,27 @@ import type { City } from '../regions/gazetteer';
 import { instantAt } from '../timeZones';
 import type { AthleteRow } from './tables';
 
+/** The columns that a new athlete starts with, unless their profile sets them. */
+export const STARTING_ATHLETE = {
+  alsoKnownAs: '',
+  bio: '',
+  photoId: null,
+  isInstructor: false,
+  lessonRate: null,
+  lessonCurrency: null,
+  womenTraining: false,
+  acceptsChallenges: 'anyone',
+  beltConfirmed: false,
+  provenBelt: null,
+  heldBelt: null,
+  heldUntil: null,
+  suspended: false,
+} as const satisfies Partial<AthleteRow>;
+
+export function lessonRateOf({ lessonRate: amount, lessonCurrency: currency }: AthleteRow) {
+  return amount === null || currency === null ? null : { amount, currency };
+}
+
 export function givenPosition({ lat, lng }: AthleteRow): Point | null {
   return lat === null || lng === null ? null : { lat, lng };
 }

@@ -1,19 +1,27 @@
 import { isMinorOn } from '@jiu-jitsu/domain/age';
-import { allowedVisibilities, checkBirthDate, checkDisplayName, startingVisibility } from '@jiu-jitsu/domain/profile';
+import { maySetPrice } from '@jiu-jitsu/domain/challengeRule';
+import {
+  allowedVisibilities,
+  checkAlsoKnownAs,
+  checkBirthDate,
+  checkDisplayName,
+  startingVisibility,
+} from '@jiu-jitsu/domain/profile';
 import type { ProfileInput } from '@jiu-jitsu/domain/schemas/athletes';
 import { tidyLine } from '@jiu-jitsu/domain/text';
+import { startingWeightUnit } from '@jiu-jitsu/domain/weight';
 
 import { invalidInput, refuseProblems } from '../http/errors';
 import { claimPhoto, deletePhotos } from '../photos/store';
 import { findCity } from '../regions/gazetteer';
 import type { Context } from '../services';
 import { dateIn } from '../timeZones';
-import { derivedColumns, givenPosition } from './row';
+import { derivedColumns, givenPosition, lessonRateOf, STARTING_ATHLETE } from './row';
 import type { AthleteRow } from './tables';
 
 /** The stored profile as an input, for changes to be laid over. */
 export function asInput(athlete: AthleteRow): ProfileInput {
-  return { ...athlete, region: athlete.cityId, location: givenPosition(athlete) };
+  return { ...athlete, region: athlete.cityId, location: givenPosition(athlete), lessonRate: lessonRateOf(athlete) };
 }
 
 /** The one way that an athlete's row is written, so that every feature hears of it. */
@@ -37,7 +45,17 @@ export async function saveProfile(
   const today = dateIn(city.timeZone, now);
   const isMinor = isMinorOn(input.birthDate, today);
   const visibility = input.locationVisibility ?? startingVisibility(isMinor);
+  const isInstructor = input.isInstructor ?? false;
+  const lessonRate = input.lessonRate?.amount ?? null;
+  // A rate that is already stored is kept, unseen, while its owner does not teach.
+  const isRateRefused =
+    lessonRate !== null &&
+    lessonRate !== before?.lessonRate &&
+    !maySetPrice({ id, belt: input.belt, isInstructor, isMinor });
   refuseProblems({
+    alsoKnownAs: checkAlsoKnownAs(input.alsoKnownAs ?? ''),
+    lessonRate: isRateRefused ? { code: isMinor ? 'price_under_18' : 'price_needs_instructor' } : undefined,
+    womenTraining: input.womenTraining && isMinor ? { code: 'adults_only' } : undefined,
     displayName: checkDisplayName(input.displayName),
     birthDate: checkBirthDate(input.birthDate, today, before?.birthDate),
     locationVisibility: allowedVisibilities(isMinor).includes(visibility) ? undefined : { code: 'exact_under_18' },
@@ -48,15 +66,23 @@ export async function saveProfile(
   if (photoId && photoId !== oldPhotoId) await claimPhoto(db, id, photoId, 'photoId');
 
   const athlete: AthleteRow = {
+    ...STARTING_ATHLETE,
+    ...before,
     id,
     displayName: tidyLine(input.displayName),
+    alsoKnownAs: tidyLine(input.alsoKnownAs ?? ''),
+    bio: input.bio?.trim() ?? '',
     belt: input.belt,
     stripes: input.stripes,
     weightKg: input.weightKg,
+    weightUnit: input.weightUnit ?? startingWeightUnit(city.countryId),
     style: input.style,
     photoId,
-    isInstructor: input.isInstructor ?? false,
-    suspended: before?.suspended ?? false,
+    isInstructor,
+    lessonRate,
+    lessonCurrency: input.lessonRate?.currency.toUpperCase() ?? null,
+    womenTraining: input.womenTraining ?? false,
+    acceptsChallenges: input.acceptsChallenges ?? 'anyone',
     createdAt: before?.createdAt ?? now,
     ...derivedColumns(city, input.location ?? null, visibility, input.birthDate),
   };

@@ -12,7 +12,8 @@ const FIND_SESSION = {
   name: 'find_session',
   text: `
     select s.account_id as id, date_part('epoch', s.last_used_at) * 1000 as "lastUsedMs",
-           a.belt, a.city_id as "cityId", a.time_zone as "timeZone"
+           a.belt, a.city_id as "cityId", a.time_zone as "timeZone", a.accepts_challenges as "acceptsChallenges",
+           a.belt_confirmed as "beltConfirmed", a.held_belt as "heldBelt", to_json(a.held_until) #>> '{}' as "heldUntil"
     from sessions s left join athletes a on a.id = s.account_id
     where s.token_hash = $1 and a.suspended is not true`,
 };
@@ -48,8 +49,7 @@ export async function authenticate({ database, clock }: Services, token: string)
     await database.db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
   }
 
-  const { id, belt, cityId, timeZone } = session;
-  return belt ? { id, tokenHash, belt, cityId, timeZone } : { id, tokenHash };
+  return session.belt ? Object.assign(session, { tokenHash }) : { id: session.id, tokenHash };
 }
 
 export async function dropIdleSessions({ db, now }: Context): Promise<void> {

@@ -33,7 +33,8 @@ export const challenges: Feature = {
         params: IdParams,
         reply: Eligibility,
       },
-      async (context, { params }) => eligibility(context.viewer, await requireVisibleAthlete(context, params.id)),
+      async (context, { params }) =>
+        eligibility(context.viewer, await requireVisibleAthlete(context, params.id), context.now),
     ),
     route(
       {

@@ -1,4 +1,5 @@
 import type { Belt } from '@jiu-jitsu/domain/belts';
+import type { Standing } from '@jiu-jitsu/domain/challengeRule';
 import type { Language } from '@jiu-jitsu/domain/languages';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Static, TSchema } from 'typebox';
@@ -12,7 +13,7 @@ export interface Account {
 }
 
 /** A signed-in athlete, as they were when the request arrived. A rule that must hold at the write re-reads its rows. */
-export interface Viewer extends Account {
+export interface Viewer extends Account, Standing {
   belt: Belt;
   cityId: string;
   timeZone: string;

@@ -8,6 +8,7 @@ import {
   type MoveRefusal,
 } from '@jiu-jitsu/domain/meetups';
 
+import { noteChallengeEntered } from '../athletes/standing';
 import { ApiError, notFound } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { announce } from './announce';
@@ -72,6 +73,7 @@ export async function answerMeetup(
       throw new ApiError(409, 'time_changed', 'A new time was proposed since you saw it.');
     }
     await enforce(context, acceptingReasons, parties, meetup);
+    if (kind === 'challenge') await noteChallengeEntered(context, parties.recipient);
   }
   const answered = await changeMeetup(context, meetup, { status: statusAfter(meetup, move), rescheduled: false });
   await announce(context, answered, `${kind}_${ANSWERS[move]}`, [otherSide(meetup.side)]);

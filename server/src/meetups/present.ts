@@ -1,7 +1,8 @@
-import { beltReason } from '@jiu-jitsu/domain/challengeRule';
+import { tableReasons, type Standing } from '@jiu-jitsu/domain/challengeRule';
 import type { Verdict } from '@jiu-jitsu/domain/meetups';
 import type { Challenge, Invite, Meetup, Result } from '@jiu-jitsu/domain/schemas/meetups';
 
+import { STANDING_COLUMNS } from '../athletes/standing';
 import { summarize, SUMMARY_COLUMNS, type SummaryRow } from '../athletes/summary';
 import type { RequestContext } from '../http/route';
 import { partyOn, type OwnMeetup } from './lookup';
@@ -50,11 +51,15 @@ function presentInvite(context: RequestContext, meetup: OwnMeetup, other: Summar
   };
 }
 
-function presentChallenge(context: RequestContext, meetup: OwnMeetup, other: SummaryRow | undefined): Challenge {
+function presentChallenge(
+  context: RequestContext,
+  meetup: OwnMeetup,
+  other: (SummaryRow & Standing) | undefined,
+): Challenge {
   const result = (verdict: Verdict | null, method: string, note: string): Result | null =>
     verdict && { verdict, winnerId: winnerIdOf(meetup, verdict), method, note };
   const [challenger, opponent] = meetup.side === 'from' ? [context.viewer, other] : [other, context.viewer];
-  const reason = meetup.status === 'pending' && challenger && opponent && beltReason(challenger.belt, opponent.belt);
+  const isPending = meetup.status === 'pending' && challenger && opponent;
   return {
     ...sharedFields(context, meetup, other),
     kind: 'challenge',
@@ -63,7 +68,7 @@ function presentChallenge(context: RequestContext, meetup: OwnMeetup, other: Sum
     // The table's check keeps both set on every challenge.
     rules: { timeLimitMin: meetup.durationMin, attire: meetup.attire ?? 'gi', format: meetup.format ?? 'points' },
     prize: meetup.prize,
-    reasons: reason ? [reason] : [],
+    reasons: isPending ? tableReasons(challenger, opponent, context.now) : [],
     resultByChallenger: result(meetup.fromVerdict, meetup.fromMethod, meetup.fromNote),
     resultByOpponent: result(meetup.toVerdict, meetup.toMethod, meetup.toNote),
     winnerId: meetup.status === 'completed' ? winnerIdOf(meetup, meetup.fromVerdict) : null,
@@ -77,7 +82,11 @@ export async function presenterFor(
 ): Promise<(meetup: OwnMeetup) => Meetup> {
   const ids = meetups.flatMap(({ otherId }) => otherId ?? []);
   const others = ids.length
-    ? await context.db.selectFrom('athletes').select(SUMMARY_COLUMNS).where('id', 'in', ids).execute()
+    ? await context.db
+        .selectFrom('athletes')
+        .select([...SUMMARY_COLUMNS, ...STANDING_COLUMNS])
+        .where('id', 'in', ids)
+        .execute()
     : [];
   return (meetup) => {
     const other = others.find(({ id }) => id === meetup.otherId);

@@ -13,6 +13,9 @@ import type { Context } from '../services';
 import type { MeetupRow } from './tables';
 
 const MESSAGES = {
+  belt_recently_lowered: 'A belt was lowered in the last 90 days, and the earlier belt rules this challenge out.',
+  not_taking_challenges: 'The opponent is not taking challenges.',
+  belt_not_confirmed: 'The opponent takes challenges only from belts that a coach has confirmed.',
   self: 'You cannot invite or challenge yourself.',
   price_under_18: 'Athletes under 18 cannot set a price.',
   prize_under_18: 'Athletes under 18 cannot offer a prize.',

@@ -6,6 +6,7 @@ import type { TermsInput } from '@jiu-jitsu/domain/schemas/meetups';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 
 import { isMinor, requireVisibleAthlete } from '../athletes/lookup';
+import { noteChallengeEntered } from '../athletes/standing';
 import { newId } from '../db/ids';
 import { ApiError, invalidInput, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
@@ -79,6 +80,7 @@ export async function sendMeetup(
     .values({ ...meetup, dueAt: dueAtOf(meetup) })
     .execute();
   if (isToMinor) await enforce(context, sendingReasons, parties, meetup);
+  if (meetup.kind === 'challenge') await noteChallengeEntered(context, parties.sender);
   await announce(context, meetup, `${meetup.kind}_received`, ['to']);
   return meetup.id;
 }

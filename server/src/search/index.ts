@@ -37,7 +37,7 @@ async function searchPage(context: RequestContext, query: SearchQuery): Promise<
     // Several times quicker than a spread.
     ({ athlete, nearMatch }) =>
       Object.assign(summarize(athlete, context.language), {
-        challenge: eligibility(context.viewer, athlete),
+        challenge: eligibility(context.viewer, athlete, context.now),
         nearMatch,
       }),
   );

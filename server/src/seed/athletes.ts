@@ -1,8 +1,9 @@
 import { BELTS } from '@jiu-jitsu/domain/belts';
 import { DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { STYLES, type Visibility } from '@jiu-jitsu/domain/profile';
+import { startingWeightUnit } from '@jiu-jitsu/domain/weight';
 
-import { derivedColumns } from '../athletes/row';
+import { derivedColumns, STARTING_ATHLETE } from '../athletes/row';
 import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import { allRegions, isCity, type City } from '../regions/gazetteer';
@@ -36,15 +37,15 @@ function madeUpAthlete({ random, now }: World, today: string, citiesOf: Map<stri
   const position = random.chance(0.8) ? { lat: near(city.location.lat), lng: near(city.location.lng) } : null;
   const belt = random.pickSkewed(isMinor ? BELTS.slice(0, 2) : BELTS);
   return {
+    ...STARTING_ATHLETE,
     id: random.id(),
     displayName,
     belt,
     stripes: random.between(0, 4),
     weightKg: (random.between(100, 150) + random.between(0, 80)) / 2,
     style: random.pick(STYLES),
-    photoId: null,
+    weightUnit: startingWeightUnit(city.countryId),
     isInstructor: belt === 'brown' && random.chance(0.3),
-    suspended: false,
     createdAt: new Date(now.getTime() - random.between(0, 1000) * DAY_MS),
     ...derivedColumns(city, position, isMinor ? 'hidden' : random.pick(ADULT_VISIBILITIES), birthDate),
   };

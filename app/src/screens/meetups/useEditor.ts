@@ -1,4 +1,4 @@
-import { isBeltReason, sendingReasons, type Reason } from '@jiu-jitsu/domain/challengeRule';
+import { isPairReason, sendingReasons, type Reason } from '@jiu-jitsu/domain/challengeRule';
 import type { MeetupKind } from '@jiu-jitsu/domain/meetups';
 import { checkPrice, parsePrice } from '@jiu-jitsu/domain/money';
 import { checkPresent, type Problems } from '@jiu-jitsu/domain/problems';
@@ -82,7 +82,7 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
   }
 
   const [pressedAt, setPressedAt] = useState<Date | null>(null);
-  const known = reasonsAt(pressedAt ?? new Date(0));
+  const known = reasonsAt(pressedAt ?? new Date());
   const refused = (form.failure && 'reasons' in form.failure ? form.failure.reasons : undefined) ?? [];
   const reasons = [...(refused as Reason[]), ...known];
 
@@ -112,7 +112,7 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
     form,
     recipientQuery,
     /** The reason that disables Send. */
-    pairReason: reasons.find((reason) => isBeltReason(reason) || reason.code === 'self'),
+    pairReason: reasons.find(isPairReason),
     /** The codes to show beside their fields, once Send has been pressed. */
     shownCodes: pressedAt ? [...new Set(reasons.map(({ code }) => code))] : [],
     send,
