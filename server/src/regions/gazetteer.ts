@@ -37,6 +37,8 @@ export function allRegions(): ReadonlyMap<string, RegionRecord> {
   return regionsById;
 }
 
+export const findRegion = (id: string): RegionRecord | undefined => allRegions().get(id);
+
 export const isCity = (region: RegionRecord | undefined): region is City => region?.kind === 'city';
 
 export function findCity(id: string): City | undefined {
