@@ -65,11 +65,13 @@ export function IconButton({
   icon,
   onPress,
   disabled,
+  isRepeatable,
   style,
   testID,
-}: Omit<ButtonProps, 'kind' | 'isBusy' | 'spokenLabel'> & { icon: IconName }) {
+}: Omit<ButtonProps, 'kind' | 'isBusy' | 'spokenLabel'> & { icon: IconName; isRepeatable?: boolean }) {
   return (
     <Touchable
+      isRepeatable={isRepeatable}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Failure } from '@/api/failure';
 import { radii, space, tones, type Tone } from '@/constants/theme';
 import { describeFailure } from '@/i18n/describe';
+import { useAnnouncement } from '@/utils/announce';
 
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
@@ -24,9 +25,11 @@ export function Notice({
   children,
   testID,
 }: NoticeProps) {
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
+      aria-live={tone === 'danger' ? 'polite' : undefined}
       testID={testID}
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
     >

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -20,6 +19,7 @@ import { Direction } from './Direction';
 import { Row } from './Layout';
 import { RevealContext } from './ProblemScroller';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface OverlayProps {
   title: string;
@@ -40,7 +40,15 @@ export function Overlay({ title, onClose, children, style }: OverlayProps & { st
     >
       <Direction>
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
-          <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Touchable
+            role="none"
+            activeColor="transparent"
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           {/* A field in here is no part of the screen's scrolling content. */}
           <RevealContext value={null}>{children}</RevealContext>
         </KeyboardAvoidingView>

@@ -4,6 +4,8 @@ import { colors, textStyles, tones, type Tone } from '@/constants/theme';
 
 import { useIsRightToLeft } from './Direction';
 
+const LONG_WORD = /\S{16}/;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
   tone?: Tone;
@@ -19,6 +21,8 @@ export function Text({ variant = 'body', tone, isCentered, style, ...props }: Te
       {...props}
       style={[
         { color: colors.text, textAlign: isCentered ? 'center' : start, flexShrink: 1 },
+        // A browser lets a word as long as a link run out of its box, unless the text may be narrower than the word.
+        LONG_WORD.test(String(props.children)) && { minWidth: 0, maxWidth: '100%' },
         textStyles[variant],
         // Spaced letters would break Arabic's joined writing.
         isRightToLeft && { letterSpacing: 0 },

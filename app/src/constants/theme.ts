@@ -38,6 +38,8 @@ export const radii = { sm: 10, md: 14, lg: 20, pill: 999 } as const;
 export const motionMs = { quick: 150, normal: 200, slow: 250 } as const;
 export const contentWidths = { card: 460, form: 640, list: 900, wide: 1200 } as const;
 export const TOUCH_SIZE = 44;
+/** A tap this soon after another, and within this many points of it, is the second of a double tap. */
+export const DOUBLE_TAP = { ms: 500, reach: 20 } as const;
 export const CARD_SHADOW = '0 4px 14px rgba(26, 26, 26, 0.04)';
 
 // On the web, text shows in the system font until ours has loaded.

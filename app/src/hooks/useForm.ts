@@ -3,6 +3,8 @@ import { useState } from 'react';
 
 import type { Failure } from '@/api/failure';
 
+import { useDraft } from './useDraft';
+
 export interface FieldBinding<Value> {
   value: Value;
   onChange(value: Value): void;
@@ -11,11 +13,29 @@ export interface FieldBinding<Value> {
 
 export type Form<Values extends object> = ReturnType<typeof useForm<Values>>;
 
+interface FormOptions<Values> {
+  /** Values to open with, which count as changed: those of a refused write that is being mended. */
+  typed?: Partial<Values>;
+  /** Keeps the values on the device under this name, through a reload. */
+  draftName?: string;
+}
+
+/** The fields of `after` that differ from those of `before`. */
+export function changedFields<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {
+  const differs = ([name, value]: [string, unknown]) =>
+    JSON.stringify(value) !== JSON.stringify(Reflect.get(before, name));
+  return Object.fromEntries(Object.entries(after).filter(differs)) as Partial<Fields>;
+}
+
 /** A form's values and problems. Name the values as the API does, and a refusal finds its field by itself. */
-export function useForm<Values extends object>(initial: Values | (() => Values)) {
+export function useForm<Values extends object>(
+  initial: Values | (() => Values),
+  { typed, draftName }: FormOptions<NoInfer<Values>> = {},
+) {
   type Name = keyof Values & string;
   const [first] = useState(initial);
-  const [values, setValues] = useState(first);
+  const [start] = useState<Values>({ ...first, ...typed });
+  const [values, setValues, forgetDraft] = useDraft(draftName, start);
   const [problems, setProblems] = useState<Problems>({});
   const [failure, setFailure] = useState<Failure | null>(null);
 
@@ -28,10 +48,15 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
   return {
     values,
     set,
+    forgetDraft,
     problems: problems as Problems<Name>,
-    isDirty: JSON.stringify(values) !== JSON.stringify(first),
+    isDirty: JSON.stringify(values) !== JSON.stringify(start),
     /** What to say beside the submit button, since the field at fault may be off screen. */
     failure: failure ?? (hasProblems(problems) ? { status: 422, code: 'invalid_input' } : null),
+
+    /** What the person changed, as the API takes it. An edit sends no more, or it could undo another device's. */
+    changes: <Input extends object>(toInput: (values: Values) => Input) =>
+      changedFields(toInput(first), toInput(values)),
 
     field: <Key extends Name>(name: Key): FieldBinding<Values[Key]> => ({
       value: values[name],

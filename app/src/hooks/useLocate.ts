@@ -1,17 +1,28 @@
 import type { Point } from '@jiu-jitsu/domain/geo';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { devicePosition } from '@/utils/devicePosition';
+import { locateDevice, type LocationProblem, type PositionRequest } from '@/utils/devicePosition';
 
-/** For a button that asks for the device's position. */
-export function useLocate(onFound: (position: Point) => unknown) {
-  const [state, setState] = useState<'idle' | 'locating' | 'failed'>('idle');
+/** For a button that asks for the device's position. A fix that comes after `cancel`, or after leaving, is ignored. */
+export function useLocate(onFound: (position: Point) => unknown, { withinM }: Pick<PositionRequest, 'withinM'> = {}) {
+  const [state, setState] = useState<{ isLocating?: boolean; problem?: LocationProblem }>({});
+  const attempt = useRef(0);
+  const cancel = useCallback(() => {
+    attempt.current++;
+    setState({});
+  }, []);
+  useEffect(() => cancel, [cancel]);
+
+  /** Gives false if there is a problem to show. */
   async function locate(): Promise<boolean> {
-    setState('locating');
-    const position = await devicePosition({ ask: true });
-    setState(position ? 'idle' : 'failed');
+    const mine = ++attempt.current;
+    setState({ isLocating: true });
+    const { position, problem } = await locateDevice({ ask: true, withinM });
+    if (mine !== attempt.current) return true;
+    setState({ problem });
     if (position) onFound(position);
-    return position !== null;
+    return !problem;
   }
-  return { locate, isLocating: state === 'locating', hasFailed: state === 'failed' };
+
+  return { locate, cancel, isLocating: state.isLocating ?? false, problem: state.problem };
 }

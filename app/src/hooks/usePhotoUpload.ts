@@ -6,11 +6,14 @@ import type { Failure } from '@/api/failure';
 import { uploadPhoto } from '@/api/photos';
 import { useStoreDispatch } from '@/store/hooks';
 
+import { useReportActivity } from './useFormActivity';
+
 /** Picks a photo from the device and uploads it. `progress` is null unless an upload is under way. */
 export function usePhotoUpload(onUploaded: (photo: StoredPhoto) => void) {
   const dispatch = useStoreDispatch();
   const [progress, setProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
+  useReportActivity('uploading', progress !== null);
 
   async function pick(): Promise<void> {
     setFailure(null);

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { confirm } from '@/components/ConfirmDialog';
+import { confirm, confirmDiscard } from '@/components/ConfirmDialog';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { signOut } from '@/store/sessionActions';
+
+import { hasUnsavedForm } from './useFormActivity';
 
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
@@ -11,6 +13,7 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     const question = { title: t('nav.signOutTitle'), body: t('nav.signOutBody', { count }), action: t('nav.signOut') };
-    if (count === 0 || (await confirm(question))) await dispatch(signOut());
+    const isConfirmed = count > 0 ? await confirm(question) : !hasUnsavedForm() || (await confirmDiscard());
+    if (isConfirmed) await dispatch(signOut());
   };
 }

@@ -8,6 +8,7 @@ import { FONT_FILES } from '@/constants/fontFiles';
 import { restoreLanguage } from '@/i18n';
 import { useStoreDispatch } from '@/store/hooks';
 import { restoreSession } from '@/store/sessionActions';
+import { loadDrafts } from '@/utils/drafts';
 
 /** Restores what the device remembers and follows its state. True once there is something to show. */
 export function useStartup(): boolean {
@@ -16,8 +17,8 @@ export function useStartup(): boolean {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
 
   useEffect(() => {
-    void restoreLanguage()
-      .finally(() => dispatch(restoreSession()))
+    void Promise.allSettled([restoreLanguage(), loadDrafts()])
+      .then(() => dispatch(restoreSession()))
       .finally(() => setIsRestored(true));
 
     const foreground = AppState.addEventListener('change', (state) => {

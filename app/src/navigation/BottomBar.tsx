@@ -45,7 +45,7 @@ export function BottomBar({ current }: { current: string | undefined }) {
           <Touchable
             key={section.screen}
             aria-label={spoken}
-            aria-current={isCurrent}
+            isCurrent={isCurrent}
             activeColor={colors.field}
             onPress={() => openSection(section.screen)}
             style={styles.tab}

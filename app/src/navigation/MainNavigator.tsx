@@ -9,6 +9,7 @@ import { useIsRightToLeft } from '@/components/Direction';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { colors, radii, space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { ScreenKeyContext } from '@/hooks/useFormActivity';
 import { LiveUpdates } from '@/screens/messaging/LiveUpdates';
 import { KeepTrainingCached } from '@/screens/progress/training/KeepTrainingCached';
 import { useForgetBlocked } from '@/screens/safety/useForgetBlocked';
@@ -20,7 +21,7 @@ import { SCREENS } from './screens';
 import type { ScreenList, ScreenName } from './types';
 
 const Stack = createNativeStackNavigator<ScreenList>();
-const screens = Object.entries(SCREENS) as [ScreenName, { path: string; component: ComponentType }][];
+const screens = Object.entries(SCREENS) as [ScreenName, { path: string; getComponent(): ComponentType }][];
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const linking: LinkingOptions<ScreenList> = {
   prefixes: ['jiujitsusocial://'],
@@ -54,10 +55,14 @@ export function MainNavigator() {
           <Stack.Navigator
             initialRouteName="Map"
             screenOptions={{ headerShown: false }}
-            screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+            screenLayout={({ route, children }) => (
+              <ScreenKeyContext value={route.key}>
+                <ErrorBoundary>{children}</ErrorBoundary>
+              </ScreenKeyContext>
+            )}
           >
-            {screens.map(([name, { component }]) => (
-              <Stack.Screen key={name} name={name} component={component} />
+            {screens.map(([name, { getComponent }]) => (
+              <Stack.Screen key={name} name={name} getComponent={getComponent} />
             ))}
           </Stack.Navigator>
         </View>

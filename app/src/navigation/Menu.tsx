@@ -51,7 +51,7 @@ export function Menu({ current, onClose }: MenuProps) {
               icon={section.icon}
               label={name}
               aria-label={spoken}
-              aria-current={isCurrent}
+              isCurrent={isCurrent}
               trailing={<SectionCount count={count} />}
               onPress={closing(() => openSection(section.screen))}
               style={[styles.row, isCurrent && styles.current]}

@@ -9,9 +9,10 @@ import { safetyScreens } from '@/screens/safety/routes';
 import { searchScreens } from '@/screens/search/routes';
 import { settingsScreens } from '@/screens/settings/routes';
 
-import type { ScreenTable } from './types';
+import type { EveryScreen } from './types';
 
-export const SCREENS: ScreenTable = {
+/** A screen that has parameters and is missing here fails the type check. */
+export const SCREENS: EveryScreen = {
   ...academiesScreens,
   ...discoveryScreens,
   ...meetupsScreens,

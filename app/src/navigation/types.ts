@@ -14,7 +14,9 @@ export interface ScreenLink {
   params?: Record<string, string>;
 }
 
-export type ScreenTable = { [Name in ScreenName]?: { path: string; component: ComponentType<ScreenProps<Name>> } };
+export type ScreenTable = Partial<EveryScreen>;
+/** A screen's code runs when `getComponent` is first called, so a new screen does not slow the app's start. */
+export type EveryScreen = { [Name in ScreenName]: { path: string; getComponent(): ComponentType<ScreenProps<Name>> } };
 
 declare global {
   namespace ReactNavigation {

@@ -8,6 +8,7 @@ import { isTemporary } from '@/api/failure';
 import { forgetReplies, loadReadCache } from '@/api/readCache';
 import { showToast } from '@/components/Toasts';
 import { i18n } from '@/i18n';
+import { forgetDrafts } from '@/utils/drafts';
 import { secureStorage } from '@/utils/secureStorage';
 
 import type { Thunk } from '.';
@@ -70,7 +71,7 @@ const leaveSession = (): Thunk => async (dispatch) => {
 /** Leaves nothing of the account on the device. */
 export const clearDevice = (): Thunk => async (dispatch, getState) => {
   const { accountId } = getState().session;
-  await dispatch(leaveSession());
+  await Promise.all([dispatch(leaveSession()), forgetDrafts()]);
   if (accountId) await removeWrites(await loadWrites(accountId));
 };
 

@@ -10,16 +10,38 @@ import { sleep } from './timing';
 
 const FIX_TIMEOUT_MS = 15_000;
 
-/** Where the device is, or null if that is denied or unknown. Only `ask` may show the system's prompt. */
-export async function devicePosition({ ask = false, precise = false } = {}): Promise<Point | null> {
+/** `approximate` is a permission that hides the exact position. `imprecise` is a poor fix, as indoors. */
+export type LocationProblem = 'denied' | 'unavailable' | 'approximate' | 'imprecise';
+
+export interface PositionRequest {
+  /** May show the system's prompt. */
+  ask?: boolean;
+  /** A position that is not good to this many metres is a problem. */
+  withinM?: number;
+}
+
+type Located = { position: Point; problem?: undefined } | { position?: undefined; problem: LocationProblem };
+
+/** Where the device is, or why that is not known. */
+export async function locateDevice({ ask = false, withinM }: PositionRequest = {}): Promise<Located> {
   try {
-    const { granted } = await (ask ? requestForegroundPermissionsAsync() : getForegroundPermissionsAsync());
-    if (!granted) return null;
+    const permission = await (ask ? requestForegroundPermissionsAsync() : getForegroundPermissionsAsync());
+    if (!permission.granted) return { problem: 'denied' };
+    const isApproximate = permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
+    if (withinM && isApproximate) return { problem: 'approximate' };
+
     // In a browser, expo-location accepts a fix of any age unless `maximumAge` says otherwise.
-    const options = { accuracy: precise ? Accuracy.High : Accuracy.Balanced, maximumAge: 0 };
+    const options = { accuracy: withinM ? Accuracy.High : Accuracy.Balanced, maximumAge: 0 };
     const fix = await Promise.race([getCurrentPositionAsync(options), sleep(FIX_TIMEOUT_MS)]);
-    return fix ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : null;
+    if (!fix) return { problem: 'unavailable' };
+    if (withinM && (fix.coords.accuracy ?? 0) > withinM) return { problem: 'imprecise' };
+    return { position: { lat: fix.coords.latitude, lng: fix.coords.longitude } };
   } catch {
-    return null;
+    return { problem: 'unavailable' };
   }
+}
+
+/** For where it does not matter why there is no position. */
+export async function devicePosition(request?: PositionRequest): Promise<Point | null> {
+  return (await locateDevice(request)).position ?? null;
 }

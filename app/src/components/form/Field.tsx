@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors, fonts, radii, space, tones } from '@/constants/theme';
 import { describeProblem } from '@/i18n/describe';
+import { useAnnouncement } from '@/utils/announce';
 
 import { Stack } from '../Layout';
 import { useRevealed } from '../ProblemScroller';
@@ -19,13 +20,15 @@ export interface FieldProps {
 /** The label above a control, and its hint or its error below. */
 export function Field({ label, hint, problem, children }: FieldProps & { children: ReactNode }) {
   const ref = useRevealed(Boolean(problem));
+  const problemText = typeof problem === 'object' ? describeProblem(problem) : problem;
+  useAnnouncement(problemText && `${label}: ${problemText}`);
   return (
     <Stack ref={ref} collapsable={false} gap="xs">
       <Text variant="label">{label}</Text>
       {children}
       {problem ? (
         <Text variant="caption" tone="danger" role="alert" aria-live="polite">
-          {typeof problem === 'string' ? problem : describeProblem(problem)}
+          {problemText}
         </Text>
       ) : hint ? (
         <Text variant="caption">{hint}</Text>

@@ -31,7 +31,7 @@ interface GeoMapProps {
 }
 
 export function MapButton(props: { icon: IconName; label: string; onPress(): void; disabled?: boolean }) {
-  return <IconButton {...props} style={styles.button} />;
+  return <IconButton {...props} isRepeatable style={styles.button} />;
 }
 
 export function GeoMap({ label, map, markers = [], isStill, centresOnTap, copy = 'latest', ...rest }: GeoMapProps) {

@@ -8,7 +8,7 @@ import { useLocate } from '@/hooks/useLocate';
 
 import { Icon } from '../Icon';
 import { Stack } from '../Layout';
-import { Notice } from '../Notice';
+import { LocationNotice } from '../LocationNotice';
 import { Text } from '../Text';
 import { frameAround, KM_ACROSS } from './camera';
 import { GeoMap, MapButton } from './GeoMap';
@@ -26,7 +26,7 @@ export function pickedPoint({ camera }: Pick<MapCamera, 'camera'>): Point {
 /** A map that moves under a fixed pin, which works with a finger, a mouse or the arrow keys alike. */
 export function PointPicker({ map }: { map: MapCamera }) {
   const { t } = useTranslation();
-  const { locate, isLocating, hasFailed } = useLocate((here) => map.show(frameAround(here, KM_ACROSS.street / 4)));
+  const { locate, isLocating, problem } = useLocate((here) => map.show(frameAround(here, KM_ACROSS.street / 4)));
   return (
     <Stack gap="xs">
       <GeoMap
@@ -40,11 +40,7 @@ export function PointPicker({ map }: { map: MapCamera }) {
           <Icon name="map-pin" size={PIN_SIZE} color={tones.danger.solid} />
         </View>
       </GeoMap>
-      {hasFailed ? (
-        <Notice tone="warning" text={t('map.locateFailed')} />
-      ) : (
-        <Text variant="caption">{t('place.pickHint')}</Text>
-      )}
+      {problem ? <LocationNotice problem={problem} /> : <Text variant="caption">{t('place.pickHint')}</Text>}
     </Stack>
   );
 }

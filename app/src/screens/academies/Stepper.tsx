@@ -14,11 +14,11 @@ interface StepperProps {
 export function Stepper({ label, earlierLabel, laterLabel, isAtEnd, onStep }: StepperProps) {
   return (
     <Row gap="xs">
-      <IconButton icon="chevron-left" label={earlierLabel} onPress={() => onStep(-1)} />
+      <IconButton isRepeatable icon="chevron-left" label={earlierLabel} onPress={() => onStep(-1)} />
       <Text variant="heading" isCentered aria-live="polite" style={{ flex: 1 }}>
         {label}
       </Text>
-      <IconButton icon="chevron-right" label={laterLabel} disabled={isAtEnd} onPress={() => onStep(1)} />
+      <IconButton isRepeatable icon="chevron-right" label={laterLabel} disabled={isAtEnd} onPress={() => onStep(1)} />
     </Row>
   );
 }

@@ -25,15 +25,15 @@ declare module '@/navigation/types' {
   }
 }
 
-export const academiesScreens: ScreenTable = {
-  Academies: { path: 'academies', component: AcademiesScreen },
-  NewAcademy: { path: 'academies/new', component: NewAcademyScreen },
-  Academy: { path: 'academies/:id', component: AcademyScreen },
-  EditAcademy: { path: 'academies/:id/edit', component: EditAcademyScreen },
-  Schedule: { path: 'academies/:id/schedule', component: ScheduleScreen },
-  ClassEditor: { path: 'academies/:id/class', component: ClassEditorScreen },
-  CheckIn: { path: 'classes/:classId/:date', component: CheckInScreen },
-  Fees: { path: 'academies/:id/fees', component: FeesScreen },
-  FeeEditor: { path: 'academies/:id/fees/new', component: FeeEditorScreen },
-  OwnFees: { path: 'academies/:id/my-fees', component: OwnFeesScreen },
-};
+export const academiesScreens = {
+  Academies: { path: 'academies', getComponent: () => AcademiesScreen },
+  NewAcademy: { path: 'academies/new', getComponent: () => NewAcademyScreen },
+  Academy: { path: 'academies/:id', getComponent: () => AcademyScreen },
+  EditAcademy: { path: 'academies/:id/edit', getComponent: () => EditAcademyScreen },
+  Schedule: { path: 'academies/:id/schedule', getComponent: () => ScheduleScreen },
+  ClassEditor: { path: 'academies/:id/class', getComponent: () => ClassEditorScreen },
+  CheckIn: { path: 'classes/:classId/:date', getComponent: () => CheckInScreen },
+  Fees: { path: 'academies/:id/fees', getComponent: () => FeesScreen },
+  FeeEditor: { path: 'academies/:id/fees/new', getComponent: () => FeeEditorScreen },
+  OwnFees: { path: 'academies/:id/my-fees', getComponent: () => OwnFeesScreen },
+} satisfies ScreenTable;

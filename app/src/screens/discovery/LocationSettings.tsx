@@ -6,7 +6,7 @@ import { changeProfile } from '@/api/athletes';
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { Card, Row } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
+import { LocationNotice } from '@/components/LocationNotice';
 import { Text } from '@/components/Text';
 import { useHome } from '@/hooks/useHome';
 import { useLocate } from '@/hooks/useLocate';
@@ -20,10 +20,15 @@ export function LocationSettings() {
   const { city } = useHome();
   const { run } = useWrite(changeProfile);
   const change = (changes: ProfileChanges) => run({ changes });
-  const { locate, isLocating, hasFailed } = useLocate((location) => {
+  const { locate, cancel, isLocating, problem } = useLocate((location) => {
     showToast({ text: t('location.updated'), tone: 'success' });
     return change({ location });
   });
+
+  function standAtCity(): void {
+    cancel();
+    void change({ location: null });
+  }
 
   return (
     <Card title={t('location.title')}>
@@ -35,10 +40,10 @@ export function LocationSettings() {
         onChange={(locationVisibility) => change({ locationVisibility })}
       />
       <Text>{me.location ? t('location.saved') : t('location.none', { city: city.name })}</Text>
-      {hasFailed && <Notice tone="warning" text={t('map.locateFailed')} />}
+      <LocationNotice problem={problem} />
       <Row wraps>
         <Button kind="outline" icon="crosshair" label={t('location.update')} isBusy={isLocating} onPress={locate} />
-        {me.location && <Button kind="text" label={t('location.remove')} onPress={() => change({ location: null })} />}
+        {me.location && <Button kind="text" label={t('location.remove')} onPress={standAtCity} />}
       </Row>
     </Card>
   );

@@ -10,7 +10,7 @@ declare module '@/navigation/types' {
   }
 }
 
-export const discoveryScreens: ScreenTable = {
-  Map: { path: '', component: MapScreen },
-  Deck: { path: 'deck', component: DeckScreen },
-};
+export const discoveryScreens = {
+  Map: { path: '', getComponent: () => MapScreen },
+  Deck: { path: 'deck', getComponent: () => DeckScreen },
+} satisfies ScreenTable;

@@ -18,11 +18,11 @@ declare module '@/navigation/types' {
   }
 }
 
-export const meetupsScreens: ScreenTable = {
-  Inbox: { path: 'inbox', component: InboxScreen },
-  ChallengeEditor: { path: 'athletes/:id/challenge', component: ChallengeEditorScreen },
-  InviteEditor: { path: 'athletes/:id/invite', component: InviteEditorScreen },
-  Challenge: { path: 'challenges/:id', component: ChallengeScreen },
-  ChallengeResult: { path: 'challenges/:id/result', component: ResultScreen },
-  Invite: { path: 'invites/:id', component: InviteScreen },
-};
+export const meetupsScreens = {
+  Inbox: { path: 'inbox', getComponent: () => InboxScreen },
+  ChallengeEditor: { path: 'athletes/:id/challenge', getComponent: () => ChallengeEditorScreen },
+  InviteEditor: { path: 'athletes/:id/invite', getComponent: () => InviteEditorScreen },
+  Challenge: { path: 'challenges/:id', getComponent: () => ChallengeScreen },
+  ChallengeResult: { path: 'challenges/:id/result', getComponent: () => ResultScreen },
+  Invite: { path: 'invites/:id', getComponent: () => InviteScreen },
+} satisfies ScreenTable;

@@ -10,7 +10,7 @@ declare module '@/navigation/types' {
   }
 }
 
-export const messagingScreens: ScreenTable = {
-  Notifications: { path: 'notifications', component: NotificationsScreen },
-  Chat: { path: 'chat/:id', component: ChatScreen },
-};
+export const messagingScreens = {
+  Notifications: { path: 'notifications', getComponent: () => NotificationsScreen },
+  Chat: { path: 'chat/:id', getComponent: () => ChatScreen },
+} satisfies ScreenTable;

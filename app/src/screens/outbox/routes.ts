@@ -8,6 +8,6 @@ declare module '@/navigation/types' {
   }
 }
 
-export const outboxScreens: ScreenTable = {
-  Outbox: { path: 'unsent', component: OutboxScreen },
-};
+export const outboxScreens = {
+  Outbox: { path: 'unsent', getComponent: () => OutboxScreen },
+} satisfies ScreenTable;

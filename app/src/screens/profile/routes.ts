@@ -12,8 +12,8 @@ declare module '@/navigation/types' {
   }
 }
 
-export const profileScreens: ScreenTable = {
-  Me: { path: 'profile', component: MeScreen },
-  EditProfile: { path: 'profile/edit', component: EditProfileScreen },
-  Athlete: { path: 'athletes/:id', component: AthleteScreen },
-};
+export const profileScreens = {
+  Me: { path: 'profile', getComponent: () => MeScreen },
+  EditProfile: { path: 'profile/edit', getComponent: () => EditProfileScreen },
+  Athlete: { path: 'athletes/:id', getComponent: () => AthleteScreen },
+} satisfies ScreenTable;

@@ -28,17 +28,17 @@ declare module '@/navigation/types' {
   }
 }
 
-export const progressScreens: ScreenTable = {
-  TrainingLog: { path: 'training', component: TrainingLogScreen },
-  Record: { path: 'record', component: RecordScreen },
-  Ranking: { path: 'ranking', component: RankingScreen },
-  NewSession: { path: 'training/new', component: NewSessionScreen },
-  EditSession: { path: 'training/:id/edit', component: EditSessionScreen },
-  NewFight: { path: 'record/new', component: NewFightScreen },
-  EditFight: { path: 'record/:id/edit', component: EditFightScreen },
-  Card360: { path: 'athletes/:id/card', component: Card360Screen },
-  Journey: { path: 'athletes/:id/journey', component: JourneyScreen },
-  NewPromotion: { path: 'promotions/new', component: NewPromotionScreen },
-  EditPromotion: { path: 'promotions/:id/edit', component: EditPromotionScreen },
-  Rate: { path: 'rate/:id', component: RateScreen },
-};
+export const progressScreens = {
+  TrainingLog: { path: 'training', getComponent: () => TrainingLogScreen },
+  Record: { path: 'record', getComponent: () => RecordScreen },
+  Ranking: { path: 'ranking', getComponent: () => RankingScreen },
+  NewSession: { path: 'training/new', getComponent: () => NewSessionScreen },
+  EditSession: { path: 'training/:id/edit', getComponent: () => EditSessionScreen },
+  NewFight: { path: 'record/new', getComponent: () => NewFightScreen },
+  EditFight: { path: 'record/:id/edit', getComponent: () => EditFightScreen },
+  Card360: { path: 'athletes/:id/card', getComponent: () => Card360Screen },
+  Journey: { path: 'athletes/:id/journey', getComponent: () => JourneyScreen },
+  NewPromotion: { path: 'promotions/new', getComponent: () => NewPromotionScreen },
+  EditPromotion: { path: 'promotions/:id/edit', getComponent: () => EditPromotionScreen },
+  Rate: { path: 'rate/:id', getComponent: () => RateScreen },
+} satisfies ScreenTable;

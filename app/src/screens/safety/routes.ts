@@ -10,7 +10,7 @@ declare module '@/navigation/types' {
   }
 }
 
-export const safetyScreens: ScreenTable = {
-  BlockedPeople: { path: 'settings/blocked', component: BlockedPeopleScreen },
-  Report: { path: 'athletes/:id/report', component: ReportScreen },
-};
+export const safetyScreens = {
+  BlockedPeople: { path: 'settings/blocked', getComponent: () => BlockedPeopleScreen },
+  Report: { path: 'athletes/:id/report', getComponent: () => ReportScreen },
+} satisfies ScreenTable;

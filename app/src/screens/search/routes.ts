@@ -8,6 +8,6 @@ declare module '@/navigation/types' {
   }
 }
 
-export const searchScreens: ScreenTable = {
-  Search: { path: 'search', component: SearchScreen },
-};
+export const searchScreens = {
+  Search: { path: 'search', getComponent: () => SearchScreen },
+} satisfies ScreenTable;

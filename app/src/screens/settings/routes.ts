@@ -10,7 +10,7 @@ declare module '@/navigation/types' {
   }
 }
 
-export const settingsScreens: ScreenTable = {
-  Settings: { path: 'settings', component: SettingsScreen },
-  Credits: { path: 'settings/credits', component: CreditsScreen },
-};
+export const settingsScreens = {
+  Settings: { path: 'settings', getComponent: () => SettingsScreen },
+  Credits: { path: 'settings/credits', getComponent: () => CreditsScreen },
+} satisfies ScreenTable;

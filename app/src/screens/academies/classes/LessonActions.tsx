@@ -1,3 +1,5 @@
+import { CHECK_IN_RADIUS_M } from '@jiu-jitsu/domain/attendance';
+import type { Point } from '@jiu-jitsu/domain/geo';
 import type { ScheduledLesson } from '@jiu-jitsu/domain/schemas/classes';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -8,10 +10,11 @@ import { checkIn, setConfirmed } from '@/api/classes';
 import type { Failure } from '@/api/failure';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
+import { LocationNotice } from '@/components/LocationNotice';
 import { FailureNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useLocate } from '@/hooks/useLocate';
 import { useWrite } from '@/hooks/useWrite';
-import { devicePosition } from '@/utils/devicePosition';
 
 import { useFollowers } from '../useFollowers';
 import { useRoster } from './useClasses';
@@ -26,21 +29,24 @@ export function StudentActions({ lesson, isToday, isOpen }: LessonActionsProps &
   const { t } = useTranslation();
   const confirmation = useWrite(setConfirmed);
   const arrival = useWrite(checkIn);
-  const [isCheckingIn, setIsCheckingIn] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
   const isConfirmed = ownStatus === 'confirmed';
 
-  async function arrive() {
-    setFailure(null);
-    setIsCheckingIn(true);
-    const location = await devicePosition({ ask: true, precise: true });
+  const { locate, isLocating, problem } = useLocate(submitArrival, { withinM: CHECK_IN_RADIUS_M });
+
+  async function submitArrival(location: Point) {
     const outcome = await arrival.submit({ classId, date, location });
-    setIsCheckingIn(false);
     if (outcome.state === 'refused') setFailure(outcome.failure);
+  }
+
+  function arrive() {
+    setFailure(null);
+    void locate();
   }
 
   return (
     <>
+      <LocationNotice problem={problem} advice={t('position.askAdmin')} />
       <FailureNotice failure={failure} />
       <Row gap="xs" wraps>
         <Button
@@ -54,7 +60,7 @@ export function StudentActions({ lesson, isToday, isOpen }: LessonActionsProps &
             kind={isOpen ? 'filled' : 'outline'}
             icon="map-pin"
             label={t('attendance.checkIn')}
-            isBusy={isCheckingIn}
+            isBusy={isLocating || arrival.isBusy}
             onPress={arrive}
             style={styles.action}
           />
