@@ -10,6 +10,7 @@ import { discovery } from './discovery';
 import { fees } from './fees';
 import { invites } from './invites';
 import { meetups } from './meetups';
+import { members } from './members';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { photos } from './photos';
@@ -39,4 +40,6 @@ export const FEATURES: readonly Feature[] = [
   academies,
   classes,
   fees,
+  // Last, so that the others' hooks still find a deleted athlete's records.
+  members,
 ];

@@ -1,9 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 
+import type { AcademyRow } from './academies/tables';
 import type { AthleteRow } from './athletes/tables';
 import type { Mailer } from './auth/mailer';
 import type { Database, Db } from './db/database';
 import type { Route } from './http/route';
+import type { MemberRow } from './members/tables';
 
 export interface Clock {
   now(): Date;
@@ -45,4 +47,14 @@ export interface Feature {
   onBlocked?(context: Context, blockerId: string, blockedId: string): Promise<void>;
   /** Runs while the athlete's rows still exist; whatever cascades from them needs no hook. */
   onAthleteDeleting?(context: Context, athlete: AthleteRow): Promise<void>;
+  /** Its details or its owner changed. */
+  onAcademyChanged?(context: Context, academy: AcademyRow, before: AcademyRow): Promise<void>;
+  /** Runs while the academy's rows still exist, also when it goes with its owner's account. */
+  onAcademyDeleting?(context: Context, academy: AcademyRow): Promise<void>;
+  /** The record was marked as left, by either side. */
+  onMembershipEnded?(context: Context, member: MemberRow): Promise<void>;
+  /** The record is now its athlete's membership. It runs again when another record is merged into it. */
+  onMemberLinked?(context: Context, member: MemberRow): Promise<void>;
+  /** Runs just before `removed` is deleted, so that what points at it can move to `kept`. */
+  onMembersMerged?(context: Context, kept: MemberRow, removed: MemberRow): Promise<void>;
 }

@@ -8,6 +8,7 @@ import { recountCells } from '../src/discovery/cells';
 import { setSuspended } from '../src/moderation';
 import { seedAthletes } from '../src/seed/athletes';
 import { Random } from '../src/seed/random';
+import { GYM } from './support/academies';
 import { CITIES, serverForTests } from './support/testServer';
 
 const server = serverForTests();
@@ -40,8 +41,11 @@ async function allPages(viewer, path, query) {
   return found;
 }
 
+/** The pin is moved behind the API's back, since these tests keep their scenes apart in the open sea. */
 async function academy(owner, name, location) {
-  return (await owner.post('/academies', { name, description: '', location, region: CITIES.saoPaulo })).body;
+  const { body } = await owner.post('/academies', { name, location: GYM, region: CITIES.saoPaulo });
+  await server.db.updateTable('academies').set(location).where('id', '=', body.id).execute();
+  return { ...body, location };
 }
 
 // Enough of a crowd that wide views are counted by cell. The tests' own athletes stand at sea, away from it.

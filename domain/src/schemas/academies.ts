@@ -2,8 +2,9 @@ import Type, { type Static } from 'typebox';
 
 import { ACADEMY_LIMITS } from '../academy';
 import { LIMITS } from '../limits';
+import { ROLES } from '../members';
 import { AthleteSummary, StoredPhoto } from './athletes';
-import { Id, NewId, Nullable, Point, Text, UtcOffsets } from './common';
+import { Currency, Id, Money, NewId, OneOf, Nullable, Point, Text, UtcOffsets } from './common';
 
 export const Title = Type.String({ maxLength: 2000, description: `1 to ${LIMITS.shortText.max} characters.` });
 
@@ -18,10 +19,21 @@ export const AcademySummary = Type.Object({
 });
 export type AcademySummary = Static<typeof AcademySummary>;
 
+const DropIn = Nullable(
+  Type.Object({ price: Money, currency: Currency }, { description: 'What one class costs a visitor.' }),
+);
+
 export const Academy = Type.Object({
   ...AcademySummary.properties,
   ownerId: Nullable(Type.String({ description: 'Null if the owner is not someone you can see.' })),
   description: Type.String(),
+  address: Type.Optional(Type.String()),
+  phone: Type.Optional(Type.String()),
+  link: Type.Optional(Type.String()),
+  dropIn: Type.Optional(DropIn),
+  visitorNote: Type.Optional(Type.String()),
+  isPublished: Type.Optional(Type.Boolean()),
+  role: Type.Optional(OneOf(ROLES)),
   timeZone: Type.String(),
   utcOffsets: UtcOffsets,
   photos: Type.Array(Type.String()),
@@ -39,6 +51,12 @@ export const AcademyInput = Type.Object({
   description: Type.Optional(Text(LIMITS.longText)),
   location: Point,
   region: Id,
+  address: Type.Optional(Text(ACADEMY_LIMITS.address)),
+  phone: Type.Optional(Type.String({ maxLength: 100 })),
+  link: Type.Optional(Type.String({ maxLength: 2000, description: 'An http or https address.' })),
+  dropIn: Type.Optional(DropIn),
+  visitorNote: Type.Optional(Text(LIMITS.longText)),
+  isPublished: Type.Optional(Type.Boolean({ description: 'Whether the page opens for those not signed in.' })),
   photoIds: Type.Optional(Type.Array(Id, { maxItems: ACADEMY_LIMITS.photos })),
   instructorIds: Type.Optional(Type.Array(Id, { maxItems: ACADEMY_LIMITS.instructors })),
 });

@@ -3,7 +3,8 @@ import { IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
 
 import { newId } from '../db/ids';
 import { route } from '../http/route';
-import { requireAcademy, requireOwnAcademy } from './lookup';
+import { requireRole } from '../members/roles';
+import { requireAcademy } from './lookup';
 import { presentAcademy, selectSummaries, summarizeAcademy } from './present';
 import { changeAcademy, createAcademy, deleteAcademy } from './save';
 
@@ -28,7 +29,7 @@ export const academyRoutes = [
   route(
     { method: 'PATCH', url, summary: 'Change your academy', params: IdParams, body: AcademyChanges, reply: Academy },
     async (context, { params, body }) =>
-      presentAcademy(context, await changeAcademy(context, await requireOwnAcademy(context, params.id), body)),
+      presentAcademy(context, await changeAcademy(context, await requireRole(context, params.id, 'owner'), body)),
   ),
   route(
     {
@@ -37,6 +38,6 @@ export const academyRoutes = [
       summary: 'Delete your academy, with its photos, classes, attendance and fees',
       params: IdParams,
     },
-    async (context, { params }) => deleteAcademy(context, await requireOwnAcademy(context, params.id)),
+    async (context, { params }) => deleteAcademy(context, await requireRole(context, params.id, 'owner')),
   ),
 ];

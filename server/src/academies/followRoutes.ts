@@ -8,7 +8,8 @@ import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import { visibleTo } from '../athletes/visibility';
 import { keysetPaging } from '../http/paging';
 import { route } from '../http/route';
-import { requireAcademy, requireOwnAcademy } from './lookup';
+import { requireRole } from '../members/roles';
+import { requireAcademy } from './lookup';
 import { NamePosition } from './nameOrder';
 import { selectSummaries, summarizeAcademy } from './present';
 
@@ -71,7 +72,7 @@ export const followRoutes = [
       reply: Page(AthleteSummary),
     },
     async (context, { params, query }) => {
-      const academy = await requireOwnAcademy(context, params.id);
+      const academy = await requireRole(context, params.id, 'owner');
       const followers = await context.db
         .selectFrom('follows')
         .innerJoin('athletes', 'athletes.id', 'athleteId')

@@ -4,6 +4,7 @@ import type { Academy, AcademySummary } from '@jiu-jitsu/domain/schemas/academie
 import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import type { Db } from '../db/database';
 import type { RequestContext } from '../http/route';
+import { roleIn } from '../members/roles';
 import { photoUrl } from '../photos/store';
 import { regionLabel } from '../regions/gazetteer';
 import { utcOffsetsOf } from '../timeZones';
@@ -49,6 +50,10 @@ export async function photoIdsOf(db: Db, academyId: string): Promise<string[]> {
   return photos.map(({ photoId }) => photoId);
 }
 
+export function dropInOf({ dropInPrice: price, dropInCurrency: currency }: AcademyRow) {
+  return price === null || currency === null ? null : { price, currency };
+}
+
 export async function presentAcademy(context: RequestContext, academy: AcademyRow): Promise<Academy> {
   const { db, viewer, language } = context;
   const photoIds = await photoIdsOf(db, academy.id);
@@ -79,6 +84,13 @@ export async function presentAcademy(context: RequestContext, academy: AcademyRo
     ...summarizeAcademy({ ...academy, coverId: photoIds[0] ?? null }, language),
     ...facts,
     description: academy.description,
+    address: academy.address,
+    phone: academy.phone,
+    link: academy.link,
+    dropIn: dropInOf(academy),
+    visitorNote: academy.visitorNote,
+    isPublished: academy.isPublished,
+    role: await roleIn(db, academy, viewer.id),
     timeZone: academy.timeZone,
     utcOffsets: utcOffsetsOf(academy.timeZone, context.now),
     photos: photoIds.map(photoUrl),

@@ -1,22 +1,31 @@
-import { ACADEMY_LIMITS, checkTitle } from '@jiu-jitsu/domain/academy';
+import { ACADEMY_LIMITS, checkLink, checkPhone, checkPin, checkTitle, tidyLink } from '@jiu-jitsu/domain/academy';
 import type { AcademyChanges, AcademyInput } from '@jiu-jitsu/domain/schemas/academies';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 
 import { lockAthletes, requireVisibleAthlete } from '../athletes/lookup';
 import { bulkInsert } from '../db/bulkInsert';
-import { ApiError, invalidInput, refuseProblems } from '../http/errors';
+import { ApiError, invalidInput, notFound, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
+import { recordFromAccount, todayAt } from '../members/records';
 import { claimPhoto, deletePhotos } from '../photos/store';
 import { findCity } from '../regions/gazetteer';
 import { releaseClassesOfFormerInstructors } from '../classes/classes';
+import type { Context } from '../services';
 import { nameWordsOf } from './nameWords';
-import { photoIdsOf } from './present';
+import { dropInOf, photoIdsOf } from './present';
 import type { AcademyRow } from './tables';
 
-function columnsOf({ name, description = '', location, region }: AcademyInput) {
-  refuseProblems({ name: checkTitle(name) });
-  const city = findCity(region);
+function columnsOf(input: AcademyInput, before?: AcademyRow) {
+  const { name, location, description = '', address = '', phone = '', link = '', dropIn, visitorNote = '' } = input;
+  const city = findCity(input.region);
   if (!city) throw invalidInput({ region: { code: 'not_a_city' } });
+  const hasMoved = before?.cityId !== city.id || before.lat !== location.lat || before.lng !== location.lng;
+  refuseProblems({
+    name: checkTitle(name),
+    location: hasMoved ? checkPin(location, city.location) : undefined,
+    phone: checkPhone(phone),
+    link: checkLink(link),
+  });
   return {
     name: tidyLine(name),
     nameWords: nameWordsOf(name),
@@ -24,6 +33,13 @@ function columnsOf({ name, description = '', location, region }: AcademyInput) {
     ...location,
     cityId: city.id,
     timeZone: city.timeZone,
+    address: tidyLine(address),
+    phone: tidyLine(phone),
+    link: tidyLink(link),
+    dropInPrice: dropIn?.price ?? null,
+    dropInCurrency: dropIn?.currency.toUpperCase() ?? null,
+    visitorNote: visitorNote.trim(),
+    isPublished: input.isPublished ?? false,
   };
 }
 
@@ -52,7 +68,7 @@ async function setInstructors(context: RequestContext, academy: AcademyRow, ids:
   await bulkInsert(
     db,
     'academyInstructors',
-    after.map((athleteId, position) => ({ academyId: academy.id, athleteId, position })),
+    after.map((athleteId, position) => ({ academyId: academy.id, athleteId, position, isAccepted: true })),
   );
   await releaseClassesOfFormerInstructors(context, academy);
 }
@@ -64,15 +80,37 @@ async function setLists(context: RequestContext, academy: AcademyRow, lists: Aca
 
 export async function createAcademy(context: RequestContext, id: string, input: AcademyInput): Promise<AcademyRow> {
   const { db, viewer, now } = context;
-  const academy = { id, ownerId: viewer.id, createdAt: now, ...columnsOf(input) };
-  await lockAthletes(db, [viewer.id]);
+  const academy = { id, ownerId: viewer.id, nextOwnerId: null, createdAt: now, ...columnsOf(input) };
+  const [owner] = await lockAthletes(db, [viewer.id]);
+  if (!owner) throw notFound();
   const owned = await db.selectFrom('academies').select('id').where('ownerId', '=', viewer.id).execute();
   const limit = ACADEMY_LIMITS.ownedByOne;
   if (owned.length >= limit) {
     throw new ApiError(422, 'too_many_academies', `One athlete may own ${limit} academies.`, { values: { limit } });
   }
   await db.insertInto('academies').values(academy).execute();
+  await db
+    .insertInto('members')
+    .values({
+      ...recordFromAccount(id, owner),
+      status: 'active',
+      isAccepted: true,
+      joinedOn: todayAt(context, academy),
+    })
+    .execute();
   await setLists(context, academy, input);
+  return academy;
+}
+
+/** The one way that an academy's row is changed, so that every feature hears of it. */
+export async function writeAcademy(context: Context, before: AcademyRow, columns: Partial<AcademyRow>) {
+  const academy = await context.db
+    .updateTable('academies')
+    .set(columns)
+    .where('id', '=', before.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  for (const feature of context.services.features) await feature.onAcademyChanged?.(context, academy, before);
   return academy;
 }
 
@@ -81,15 +119,16 @@ export async function changeAcademy(
   before: AcademyRow,
   changes: AcademyChanges,
 ): Promise<AcademyRow> {
-  const { name, description, lat, lng, cityId } = before;
-  const columns = columnsOf({ name, description, location: { lat, lng }, region: cityId, ...changes });
-  await context.db.updateTable('academies').set(columns).where('id', '=', before.id).execute();
-  const academy = { ...before, ...columns };
+  const { lat, lng, cityId } = before;
+  const stored = { ...before, location: { lat, lng }, region: cityId, dropIn: dropInOf(before) };
+  const academy = await writeAcademy(context, before, columnsOf({ ...stored, ...changes }, before));
   await setLists(context, academy, changes);
   return academy;
 }
 
-export async function deleteAcademy({ db }: RequestContext, { id }: AcademyRow): Promise<void> {
-  await deletePhotos(db, await photoIdsOf(db, id));
-  await db.deleteFrom('academies').where('id', '=', id).execute();
+export async function deleteAcademy(context: Context, academy: AcademyRow): Promise<void> {
+  const { db, services } = context;
+  for (const feature of services.features) await feature.onAcademyDeleting?.(context, academy);
+  await deletePhotos(db, await photoIdsOf(db, academy.id));
+  await db.deleteFrom('academies').where('id', '=', academy.id).execute();
 }

@@ -1,6 +1,9 @@
+import { currencyOf } from '@jiu-jitsu/domain/money';
+
 import { isMinor } from '../athletes/lookup';
 import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
+import { seedMembers } from '../members/seed';
 import { findCity } from '../regions/gazetteer';
 import type { World } from '../seed/world';
 import { nameWordsOf } from './nameWords';
@@ -12,8 +15,9 @@ const EMBLEMS = ['Anchor', 'Armadillo', 'Compass', 'Heron', 'Ironwood', 'Jaguar'
 const KINDS = ['Jiu-Jitsu', 'BJJ', 'Grappling Club', 'Academy'];
 const DESCRIPTION =
   'A made-up academy. Gi and no-gi classes for every belt, an open mat on Saturdays, and visitors are always welcome.';
+const VISITOR_NOTE = 'Come 15 minutes early. We can lend you a gi.';
 
-interface Team {
+export interface Team {
   academy: AcademyRow;
   instructors: AthleteRow[];
   followers: AthleteRow[];
@@ -36,6 +40,14 @@ function madeUpTeam({ random }: World, owner: AthleteRow, followers: AthleteRow[
       lng: near(city.location.lng),
       cityId: city.id,
       timeZone: city.timeZone,
+      address: `${random.between(1, 400)} Made-up Street`,
+      phone: '+1 202 555 0100',
+      link: 'https://example.com',
+      dropInPrice: 20,
+      dropInCurrency: currencyOf(owner.countryId),
+      visitorNote: VISITOR_NOTE,
+      isPublished: true,
+      nextOwnerId: null,
       createdAt: owner.createdAt,
     },
     instructors: [owner, ...teachers.slice(0, 2)],
@@ -85,9 +97,10 @@ export async function seedAcademies(world: World): Promise<void> {
     db,
     'academyInstructors',
     teams.flatMap(({ academy, instructors }) =>
-      instructors.map(({ id }, position) => ({ academyId: academy.id, athleteId: id, position })),
+      instructors.map(({ id }, position) => ({ academyId: academy.id, athleteId: id, position, isAccepted: true })),
     ),
   );
+  await seedMembers(world, teams);
 }
 
 /** Attendance and fees are made up only where the first athlete looks: as an owner, and as a member. */

@@ -9,6 +9,16 @@ export interface AcademyRow {
   lng: number;
   cityId: string;
   timeZone: string;
+  address: string;
+  phone: string;
+  link: string;
+  dropInPrice: number | null;
+  dropInCurrency: string | null;
+  visitorNote: string;
+  /** Whether its page opens for people who are not signed in. */
+  isPublished: boolean;
+  /** The member who has been offered the academy. */
+  nextOwnerId: string | null;
   createdAt: Date;
 }
 
@@ -17,6 +27,6 @@ declare module '../db/database' {
     academies: AcademyRow;
     follows: { academyId: string; athleteId: string; createdAt: Date };
     academyPhotos: { photoId: string; academyId: string; position: number };
-    academyInstructors: { academyId: string; athleteId: string; position: number };
+    academyInstructors: { academyId: string; athleteId: string; position: number; isAccepted: boolean };
   }
 }

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+import { findCity } from '../../src/regions/gazetteer';
 import { CITIES } from './testServer';
 
 export const GYM = { lat: -23.5614, lng: -46.6559 };
@@ -13,7 +14,8 @@ export function academyHelpers(server) {
     /** An academy in São Paulo with a new owner. `path` is its address, in the API and in the app. */
     async openAcademy(details = {}) {
       const owner = await server.athlete({ displayName: 'Otávio Brandão', belt: 'black' });
-      const academy = { name: 'Heron Jiu-Jitsu', description: '', location: GYM, region: CITIES.saoPaulo, ...details };
+      const location = details.region ? findCity(details.region).location : GYM;
+      const academy = { name: 'Heron Jiu-Jitsu', description: '', location, region: CITIES.saoPaulo, ...details };
       const { status, body } = await owner.post('/academies', academy);
       expect(status, JSON.stringify(body)).toBe(201);
       return { id: body.id, path: `/academies/${body.id}`, owner };

@@ -1,0 +1,21 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+type AthleteId = string | Expression<string>;
+
+/** Whether the `members` row called `alias` is an athlete's membership, to which both sides have agreed. */
+export function isMembership(alias = 'members'): RawBuilder<boolean> {
+  return sql<boolean>`${sql.table(alias)}.is_accepted`;
+}
+
+/** The ids of the academies where the athlete is a member, as a subquery. */
+export function academiesOf(athleteId: AthleteId): RawBuilder<string> {
+  return sql<string>`(
+    select own.academy_id from members as own where own.athlete_id = ${athleteId} and ${isMembership('own')})`;
+}
+
+/** The ids of the athletes who are members of an academy together with this one, as a subquery. */
+export function fellowMembersOf(athleteId: AthleteId): RawBuilder<string> {
+  return sql<string>`(
+    select fellow.athlete_id from members as fellow
+    where fellow.academy_id in ${academiesOf(athleteId)} and ${isMembership('fellow')})`;
+}

@@ -1,0 +1,55 @@
+import { hasRole, type Role } from '@jiu-jitsu/domain/members';
+
+import type { AcademyRow } from '../academies/tables';
+import type { Db } from '../db/database';
+import { notFound } from '../http/errors';
+import type { RequestContext } from '../http/route';
+
+type Owned = Pick<AcademyRow, 'id' | 'ownerId'>;
+
+/** An academy, with the viewer's role in it. */
+export type AcademyWithRole = AcademyRow & { role: Role };
+
+const memberships = (db: Db, academyId: string) =>
+  db
+    .selectFrom('members')
+    .where('academyId', '=', academyId)
+    .where((row) => row.ref('isAccepted'));
+
+export async function roleIn(db: Db, academy: Owned, athleteId: string): Promise<Role> {
+  if (academy.ownerId === athleteId) return 'owner';
+  const own = await memberships(db, academy.id).select('role').where('athleteId', '=', athleteId).executeTakeFirst();
+  if (!own) return 'visitor';
+  return own.role === 'coach' ? 'coach' : 'member';
+}
+
+/** An academy that a write holds until its commit, so that changes to its roster take turns. */
+export async function lockAcademy(db: Db, id: string): Promise<AcademyRow> {
+  const academy = await db
+    .selectFrom('academies')
+    .selectAll()
+    .where('id', '=', id)
+    .$if(db.isTransaction, (query) => query.forNoKeyUpdate())
+    .executeTakeFirst();
+  if (!academy) throw notFound();
+  return academy;
+}
+
+/**
+ * The one permission check: the viewer holds at least the role `least`, or gets the 404 of an unknown academy.
+ * A write by staff locks the academy, so call this before locking a class or an athlete.
+ */
+export async function requireRole({ db, viewer }: RequestContext, id: string, least: Role): Promise<AcademyWithRole> {
+  const academy = hasRole(least, 'coach')
+    ? await lockAcademy(db, id)
+    : await db.selectFrom('academies').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  const role = await roleIn(db, academy, viewer.id);
+  if (!hasRole(role, least)) throw notFound();
+  return { ...academy, role };
+}
+
+/** The athlete ids of the owner and the coaches. */
+export async function staffIds(db: Db, academy: Owned): Promise<string[]> {
+  const coaches = await memberships(db, academy.id).select('athleteId').where('role', '=', 'coach').execute();
+  return [...new Set([academy.ownerId, ...coaches.flatMap(({ athleteId }) => athleteId ?? [])])];
+}
