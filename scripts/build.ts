@@ -1,5 +1,6 @@
 import { buildMap } from './buildMap';
 import { buildRegions } from './buildRegions';
+import { buildRouteTypes } from './buildRouteTypes';
 import { buildServer } from './buildServer';
 import { buildTranslations, TRANSLATION_SOURCES } from './buildTranslations';
 import { buildWeb } from './buildWeb';
@@ -13,6 +14,7 @@ await whenStale(
   buildMap,
 );
 await whenStale('translations', [TRANSLATION_SOURCES, 'scripts/buildTranslations.ts'], buildTranslations);
+await whenStale('routes', ['server/src', 'domain/src', 'scripts/buildRouteTypes.ts'], buildRouteTypes);
 await buildServer();
 if (process.argv[2] !== 'server') {
   await whenStale('web', ['app', 'domain/src', 'scripts/buildWeb.ts', 'package-lock.json'], buildWeb);

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import fc from 'fast-check';
 
 import { sendMessage } from '@/api/chat';
@@ -24,15 +24,16 @@ const mockOpenApp = { store: null };
 jest.mock('@/api/client', () => {
   const actual = jest.requireActual('@/api/client');
   const isOpen = (dispatch) => dispatch((_dispatch, getState) => getState()) === mockOpenApp.store.getState();
-  async function send(dispatch, config) {
+  async function send(dispatch, ...request) {
     const whileOpen = (action) => isOpen(dispatch) && dispatch(action);
-    const answer = isOpen(dispatch) && (await actual.send(whileOpen, config));
+    const answer = isOpen(dispatch) && (await actual.send(whileOpen, ...request));
     return isOpen(dispatch) ? answer : new Promise(() => {});
   }
-  return { ...actual, send, probe: (dispatch) => send(dispatch, { url: '/health' }) };
+  return { ...actual, send, probe: (dispatch) => send(dispatch, { method: 'GET', url: '/health' }) };
 });
 
 const http = axios.getAdapter('http');
+const noReply = (config) => new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, {});
 const entry = (id, notes, durationMin = 60) => ({ id, date: '2024-03-04', durationMin, type: 'class', notes });
 const notesOnServer = async ({ api }) => (await api.get('/training-sessions')).data.items.map((s) => s.notes).sort();
 
@@ -63,12 +64,12 @@ async function phoneOf(athlete, faults = []) {
 
   async function carry(config) {
     const fault = phone.isCut ? 'before' : config.method !== 'get' && faults.shift();
-    if (fault === 'before') throw new Error('No signal');
+    if (fault === 'before') throw noReply(config);
     if (fault === 'portal') return { status: 200, data: '<html>', headers: {}, config };
     if (fault === 'error' || (phone.poison && config.data?.includes(phone.poison)))
       return { status: 500, data: { error: { code: 'server_error' } }, headers: {}, config };
     const response = await http(config);
-    if (fault === 'after') throw new Error('The reply was lost');
+    if (fault === 'after') throw noReply(config);
     return response;
   }
 
@@ -182,7 +183,7 @@ test('a log, an edit and a deletion outlast a lost reply and a restart', async (
   await phone.write(logSession, entry(id, 'New'));
   phone.isCut = true;
   await phone.write(editSession, entry(id, 'Edited'));
-  await phone.write(deleteSession, { id: old });
+  await phone.write(deleteSession, entry(old, 'Old'));
   await phone.restart();
   expect(phone.outbox()).toHaveLength(3);
   expect(await phone.drained()).toEqual([]);

@@ -1,39 +1,41 @@
 import type { Academy, AcademyInput, AcademySummary } from '@jiu-jitsu/domain/schemas/academies';
-import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, dropItems, keepAll } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-import { baseApi, BY_CURSOR } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Academies: true;
+  }
+}
 
-export const academyPath = (id: string) => `/academies/${encodeURIComponent(id)}`;
+export const academyRead = defineRead({
+  request: (id: string) => route('GET /academies/:id', { params: { id } }),
+  tags: ['Academies'],
+  withoutBlocked: (academy, isBlocked) => ({
+    ...academy,
+    instructors: academy.instructors.filter(({ id }) => !isBlocked(id)),
+  }),
+});
 
-export const { useAcademyQuery, useOwnedAcademiesQuery, useFollowedAcademiesInfiniteQuery, useFollowersInfiniteQuery } =
-  baseApi.injectEndpoints({
-    endpoints: (build) => ({
-      academy: build.query<Academy, string>({ query: (id) => ({ url: academyPath(id) }), providesTags: ['Academies'] }),
-      ownedAcademies: build.query<Page<AcademySummary>, void>({
-        query: () => ({ url: '/me/academies' }),
-        providesTags: ['Academies'],
-      }),
-      followedAcademies: build.infiniteQuery<Page<AcademySummary>, string, string>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ queryArg, pageParam }) => ({
-          url: `/users/${encodeURIComponent(queryArg)}/academies`,
-          params: { cursor: pageParam },
-        }),
-        providesTags: ['Academies'],
-      }),
-      followers: build.infiniteQuery<Page<AthleteSummary>, string, string>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ queryArg, pageParam }) => ({
-          url: `${academyPath(queryArg)}/followers`,
-          params: { cursor: pageParam },
-        }),
-        providesTags: ['Academies'],
-      }),
-    }),
-  });
+export const ownedAcademiesRead = defineRead({
+  request: () => route('GET /me/academies'),
+  tags: ['Academies'],
+  withoutBlocked: keepAll,
+});
+
+export const followedAcademiesRead = defineRead({
+  request: (id: string) => route('GET /users/:id/academies', { params: { id } }),
+  tags: ['Academies'],
+  withoutBlocked: keepAll,
+});
+
+export const followersRead = defineRead({
+  request: (id: string) => route('GET /academies/:id/followers', { params: { id } }),
+  tags: ['Academies'],
+  withoutBlocked: dropItems(({ id }) => id),
+});
 
 interface AcademyEdit {
   input: AcademyInput;
@@ -41,40 +43,42 @@ interface AcademyEdit {
   preview: Academy;
 }
 
+const aboutAcademy = ({ id, name }: AcademySummary) => ({ name, link: { name: 'Academy', params: { id } } }) as const;
+
 const editor = {
   label: 'academy.change',
   invalidates: ['Academies', 'Classes', 'Discovery'],
-  typedText: ({ input }: AcademyEdit) => [input.name, input.description].join('\n').trim(),
+  about: ({ preview }: AcademyEdit) => aboutAcademy(preview),
+  typedText: ({ input }: AcademyEdit) => input.description,
 } as const;
 
-export const createAcademy = defineWrite<AcademyEdit, Academy>({
+export const createAcademy = defineWrite({
   ...editor,
   kind: 'academy.create',
-  request: ({ input, preview }) => ({ method: 'POST', url: '/academies', data: { ...input, id: preview.id } }),
+  request: ({ input, preview }: AcademyEdit) => route('POST /academies', { body: { ...input, id: preview.id } }),
   reopen: () => ({ name: 'NewAcademy' }),
 });
 
-export const changeAcademy = defineWrite<AcademyEdit, Academy>({
+export const changeAcademy = defineWrite({
   ...editor,
   kind: 'academy.change',
-  request: ({ input, preview }) => ({ method: 'PATCH', url: academyPath(preview.id), data: input }),
+  request: ({ input, preview: { id } }: AcademyEdit) => route('PATCH /academies/:id', { params: { id }, body: input }),
   reopen: ({ preview }) => ({ name: 'EditAcademy', params: { id: preview.id } }),
 });
 
-export const deleteAcademy = defineWrite<string>({
+export const deleteAcademy = defineWrite({
   kind: 'academy.delete',
   label: 'academy.delete',
-  request: (id) => ({ method: 'DELETE', url: academyPath(id) }),
+  request: (id: string) => route('DELETE /academies/:id', { params: { id } }),
   invalidates: editor.invalidates,
+  about: (id) => ({ link: { name: 'Academy', params: { id } } }),
 });
 
-export const setFollowing = defineWrite<{ academy: AcademySummary; isFollowing: boolean }>({
+export const setFollowing = defineWrite({
   kind: 'academy.follow',
   label: 'academy.followChange',
-  request: ({ academy, isFollowing }) => ({
-    method: isFollowing ? 'PUT' : 'DELETE',
-    url: `${academyPath(academy.id)}/follow`,
-  }),
+  request: ({ academy: { id }, isFollowing }: { academy: AcademySummary; isFollowing: boolean }) =>
+    route(`${isFollowing ? 'PUT' : 'DELETE'} /academies/:id/follow`, { params: { id } }),
   invalidates: ['Academies', 'Discovery'],
-  typedText: ({ academy }) => academy.name,
+  about: ({ academy }) => aboutAcademy(academy),
 });

@@ -1,26 +1,31 @@
-import type { OwnProfile, ProfileChanges, ProfileInput, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
+import type { OwnProfile, ProfileChanges, ProfileInput } from '@jiu-jitsu/domain/schemas/athletes';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import type { TextKey } from '@/i18n';
 
-import { baseApi, TAGS } from './baseApi';
+import { defineRead, keepAll } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-export const athletesApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    ownProfile: build.query<OwnProfile, void>({ query: () => ({ url: '/me' }), providesTags: ['Me'] }),
-    athlete: build.query<PublicProfile, string>({
-      query: (id) => ({ url: `/users/${encodeURIComponent(id)}` }),
-      providesTags: ['Athletes'],
-    }),
-  }),
+declare module './baseApi' {
+  interface Tags {
+    Me: true;
+    Athletes: true;
+  }
+}
+
+export const ownProfileRead = defineRead({ request: () => route('GET /me'), tags: ['Me'], withoutBlocked: keepAll });
+
+export const athleteRead = defineRead({
+  request: (id: string) => route('GET /users/:id', { params: { id } }),
+  tags: ['Athletes'],
+  withoutBlocked: keepAll,
 });
 
-export const { useOwnProfileQuery, useAthleteQuery } = athletesApi;
-
-export const createProfile = defineWrite<ProfileInput, OwnProfile>({
+export const createProfile = defineWrite({
   kind: 'profile.create',
   label: 'profile.change',
   needsConnection: true,
-  request: (data) => ({ method: 'PUT', url: '/me', data }),
+  request: (body: ProfileInput) => route('PUT /me', { body }),
   invalidates: [],
 });
 
@@ -30,12 +35,31 @@ export interface ProfileEdit {
   preview?: Partial<OwnProfile>;
 }
 
-export const changeProfile = defineWrite<ProfileEdit, OwnProfile>({
+const FIELD_LABELS: Partial<Record<keyof ProfileChanges, TextKey>> = {
+  displayName: 'profile.name',
+  photoId: 'photo.change',
+  belt: 'profile.belt',
+  stripes: 'profile.stripes',
+  weightKg: 'profile.weight',
+  style: 'profile.style',
+  isInstructor: 'profile.teaches',
+  region: 'profile.city',
+  birthDate: 'profile.birthDate',
+  location: 'location.title',
+  locationVisibility: 'location.visibility',
+  language: 'welcome.language',
+};
+
+export const changeProfile = defineWrite({
   kind: 'profile.change',
   label: 'profile.change',
-  request: ({ changes }) => ({ method: 'PATCH', url: '/me', data: changes }),
-  // Belt, city, position and language each colour most replies.
-  invalidates: TAGS,
+  request: ({ changes }: ProfileEdit) => route('PATCH /me', { body: changes }),
+  // Belt, city, position and language each show in most replies.
+  invalidates: ['All'],
+  about: ({ changes }) => ({
+    details: Object.keys(changes).flatMap((field) => FIELD_LABELS[field as keyof ProfileChanges] ?? []),
+    link: { name: 'Me' },
+  }),
   typedText: ({ changes }) => changes.displayName,
   reopen: () => ({ name: 'EditProfile' }),
 });

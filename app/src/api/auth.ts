@@ -1,21 +1,13 @@
-import type { CodeAnswer, CodeRequest, SignedIn } from '@jiu-jitsu/domain/schemas/auth';
+import type { CodeAnswer, CodeRequest } from '@jiu-jitsu/domain/schemas/auth';
 
-import type { Thunk } from '@/store';
+import { send, type Dispatch } from './client';
+import { route } from './route';
 
-import { send } from './client';
-import type { Answer } from './failure';
+export const requestCode = (body: CodeRequest) => (dispatch: Dispatch) =>
+  send(dispatch, route('POST /auth/code', { body }), { timeout: 30_000 });
 
-export const requestCode =
-  (data: CodeRequest): Thunk<Promise<Answer<void>>> =>
-  (dispatch) =>
-    send(dispatch, { method: 'POST', url: '/auth/code', data, timeout: 30_000 });
+export const verifyCode = (body: CodeAnswer) => (dispatch: Dispatch) =>
+  send(dispatch, route('POST /auth/verify', { body }));
 
-export const verifyCode =
-  (data: CodeAnswer): Thunk<Promise<Answer<SignedIn>>> =>
-  (dispatch) =>
-    send(dispatch, { method: 'POST', url: '/auth/verify', data });
-
-export const endToken =
-  (token: string): Thunk<Promise<Answer<void>>> =>
-  (dispatch) =>
-    send(dispatch, { method: 'POST', url: '/auth/sign-out', data: {}, headers: { Authorization: `Bearer ${token}` } });
+export const endToken = (token: string) => (dispatch: Dispatch) =>
+  send(dispatch, route('POST /auth/sign-out'), { headers: { Authorization: `Bearer ${token}` } });

@@ -1,103 +1,102 @@
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
-import type { ConnectionState } from '@/store/connection';
-
-import { client, currentToken, send } from './client';
+import { client, currentToken, send, type Dispatch } from './client';
+import type { ConnectionState } from './connection';
 import { isTemporary, isUnreachable, type Answer, type Failure } from './failure';
-import { cachedReply, cacheReply, forgetReplies, outdatedSources } from './readCache';
+import { cachedReply, cacheReply, copiesStoredBy, forgetReplies } from './readCache';
 
-export const TAGS = [
-  'Me',
-  'Athletes',
-  'Regions',
-  'Blocks',
-  'Meetups',
-  'Messages',
-  'Notifications',
-  'Discovery',
-  'Ratings',
-  'Record',
-  'Training',
-  'Academies',
-  'Classes',
-  'Fees',
-] as const;
-export type Tag = (typeof TAGS)[number];
+/** The kinds of data that reads show and writes outdate. Each resource's module declares its own. */
+export interface Tags {
+  /** Outdates every read that has a tag. */
+  All: true;
+}
+export type Tag = keyof Tags;
 
-export interface Read {
+/** One call of a read. Calls that are equal share their reply. */
+export interface ReadCall {
+  /** Which `defineRead` made it. */
+  readId?: number;
   url: string;
   params?: object;
+  tags: readonly Tag[];
   /** Where the offline copy is kept, if not under the request's own address. */
   cacheAs?: string;
 }
 
 const COPIES_REFRESHED = 20;
 
-const addressOf = ({ url, params, cacheAs }: Read) => cacheAs ?? client.getUri({ baseURL: '', url, params });
+const addressOf = ({ url, params, cacheAs }: ReadCall) => cacheAs ?? client.getUri({ baseURL: '', url, params });
 
-/** The tags that an endpoint lists, which RTK Query shows only to an enhancer. */
-function tagsOf(endpoint: string): string[] {
-  let tags: unknown;
-  const look = (definition: { providesTags?: unknown }) => void (tags = definition.providesTags);
-  baseApi.enhanceEndpoints({ endpoints: { [endpoint]: look } });
-  return Array.isArray(tags) ? (tags as string[]) : [];
-}
+export const isOutdatedBy = ({ tags }: Pick<ReadCall, 'tags'>, outdated: readonly Tag[]) =>
+  tags.some((tag) => outdated.includes(tag) || outdated.includes('All'));
 
-async function fetchAndKeep(
-  dispatch: (action: UnknownAction) => unknown,
-  read: Read,
-  tags: string[],
-  signal?: AbortSignal,
-): Promise<Answer<unknown>> {
-  const address = addressOf(read);
+/** Asks the server, and keeps its reply as the offline copy. */
+export async function fetchAndKeep(dispatch: Dispatch, call: ReadCall, signal?: AbortSignal): Promise<Answer<unknown>> {
+  const { url, params, tags, cacheAs } = call;
+  const address = addressOf(call);
   const token = currentToken();
-  const answer = await send(dispatch, { url: read.url, params: read.params, signal });
+  const answer = await send(dispatch, { method: 'GET', url, params }, { signal });
   // A reply that outlived its session, or was called off, must not be kept.
   if (token !== currentToken() || signal?.aborted) return answer;
-  if (!answer.error) cacheReply(address, answer.data, read.cacheAs ? undefined : { read, tags });
+  if (!answer.error) cacheReply(address, answer.data, cacheAs ? undefined : { read: { url, params }, tags });
   else if (!isTemporary(answer.error)) await forgetReplies((each) => each === address);
   return answer;
 }
 
 /** Every read: from the server when it answers, and from the device's copy when it does not. */
-const readThroughCache: BaseQueryFn<Read, unknown, Failure> = async (
-  read,
-  { dispatch, getState, signal, endpoint },
-) => {
+const readThroughCache: BaseQueryFn<ReadCall, unknown, Failure> = async (call, { dispatch, getState, signal }) => {
   const { isOnline } = (getState() as { connection: ConnectionState }).connection;
-  const offlineCopy = isOnline ? undefined : cachedReply(addressOf(read));
+  const offlineCopy = isOnline ? undefined : cachedReply(addressOf(call));
   if (offlineCopy !== undefined) return { data: offlineCopy };
 
-  const { data, error } = await fetchAndKeep(dispatch, read, tagsOf(endpoint), signal);
+  const { data, error } = await fetchAndKeep(dispatch, call, signal);
   if (!error) return { data };
-  const lastCopy = isUnreachable(error) ? cachedReply(addressOf(read)) : undefined;
+  const lastCopy = isUnreachable(error) ? cachedReply(addressOf(call)) : undefined;
   return lastCopy === undefined ? { error } : { data: lastCopy };
 };
 
 /** Renews the latest offline copies under `tags` that were stored by `instant`. Gives false if that must be tried again. */
-export async function refreshCopies(
-  dispatch: (action: UnknownAction) => unknown,
-  tags: readonly Tag[],
-  instant: number,
-): Promise<boolean> {
-  const sources = outdatedSources(tags, instant).slice(0, COPIES_REFRESHED);
-  const answers = await Promise.all(sources.map((source) => fetchAndKeep(dispatch, source.read, source.tags)));
+export async function refreshCopies(dispatch: Dispatch, tags: readonly Tag[], instant: number): Promise<boolean> {
+  const sources = copiesStoredBy(instant).filter((source) => isOutdatedBy(source, tags));
+  const answers = await Promise.all(
+    sources.slice(0, COPIES_REFRESHED).map((source) => fetchAndKeep(dispatch, { ...source.read, tags: source.tags })),
+  );
   return !answers.some(({ error }) => error && isUnreachable(error));
 }
 
-/** Reads only: writes go through `defineWrite`. Each resource's module injects its endpoints. */
+const asRtkTags = (tags: readonly Tag[]) => tags.map((id) => ({ type: 'Read' as const, id }));
+
+function providesTags(_reply: unknown, _error: unknown, { tags }: ReadCall) {
+  return asRtkTags(tags.length > 0 ? [...tags, 'All'] : []);
+}
+
+const oneReply = { query: (call: ReadCall) => call, providesTags };
+const pageByPage = {
+  infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page: Page<unknown>) => page.nextCursor },
+  query: ({ queryArg: call, pageParam: cursor }: { queryArg: ReadCall; pageParam: string }): ReadCall =>
+    cursor
+      ? { ...call, params: { ...call.params, cursor }, cacheAs: call.cacheAs && `${call.cacheAs} ${cursor}` }
+      : call,
+  providesTags,
+};
+
+/** Holds the replies of all reads. Screens reach it through `useRead`, and writes through `defineWrite`. */
 export const baseApi = createApi({
   baseQuery: readThroughCache,
-  tagTypes: TAGS,
+  tagTypes: ['Read'],
   // By default one slow read would hold up every refetch, a new message's too.
   invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   refetchOnFocus: true,
-  endpoints: () => ({}),
+  endpoints: (build) => ({
+    reply: build.query<unknown, ReadCall>(oneReply),
+    briefReply: build.query<unknown, ReadCall>({ ...oneReply, keepUnusedDataFor: 0 }),
+    pages: build.infiniteQuery<Page<unknown>, ReadCall, string>(pageByPage),
+    briefPages: build.infiniteQuery<Page<unknown>, ReadCall, string>({ ...pageByPage, keepUnusedDataFor: 0 }),
+  }),
 });
 
-/** The `infiniteQueryOptions` of a list that is paged by cursor. An empty cursor asks for the first page. */
-export const BY_CURSOR = { initialPageParam: '', getNextPageParam: (page: Page<unknown>) => page.nextCursor };
+/** The action that has the reads under `tags` fetched again. */
+export const invalidate = (tags: readonly Tag[]) => baseApi.util.invalidateTags(asRtkTags(tags));

@@ -1,45 +1,44 @@
-import type { Message, Thread } from '@jiu-jitsu/domain/schemas/chat';
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
+import type { Message } from '@jiu-jitsu/domain/schemas/chat';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { baseApi } from './baseApi';
+import { callOf, defineRead, dropItems } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-import { baseApi, BY_CURSOR } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Messages: true;
+  }
+}
 
-const threadUrl = (id: string) => `/threads/${encodeURIComponent(id)}`;
-
-const chatApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    thread: build.query<Thread, string>({ query: (id) => ({ url: threadUrl(id) }), providesTags: ['Meetups'] }),
-    messages: build.infiniteQuery<Page<Message>, string, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg, pageParam }) => ({
-        url: `${threadUrl(queryArg)}/messages`,
-        params: { cursor: pageParam || undefined },
-      }),
-      providesTags: ['Messages', 'Meetups'],
-    }),
-  }),
+export const threadRead = defineRead({
+  request: (id: string) => route('GET /threads/:id', { params: { id } }),
+  tags: ['Meetups'],
+  withoutBlocked: (thread, isBlocked) => (isBlocked(thread.partner?.id) ? null : thread),
 });
 
-export const { useThreadQuery, useMessagesInfiniteQuery } = chatApi;
+export const messagesRead = defineRead({
+  request: (id: string) => route('GET /threads/:id/messages', { params: { id } }),
+  tags: ['Messages', 'Meetups'],
+  withoutBlocked: dropItems(({ senderId }) => senderId),
+});
 
 /** Shows a message at once if it is the thread's next. Any other is left to the refetch, which fills the gap. */
 export const showArrived = (message: Message) =>
-  chatApi.util.updateQueryData('messages', message.threadId, ({ pages: [newest] }) => {
-    if (message.position === (newest?.items[0]?.position ?? 0) + 1) newest?.items.unshift(message);
+  baseApi.util.updateQueryData('pages', callOf(messagesRead, message.threadId), ({ pages: [newest] }) => {
+    const messages = (newest?.items ?? []) as Message[];
+    if (message.position === (messages[0]?.position ?? 0) + 1) messages.unshift(message);
   });
 
-export type OutgoingMessage = Omit<Message, 'position'>;
+export type OutgoingMessage = Omit<Message, 'position'> & { partnerName?: string };
 
-export const sendMessage = defineWrite<OutgoingMessage, Message>({
+export const sendMessage = defineWrite({
   kind: 'message.send',
   label: 'chat.message',
-  request: ({ threadId, id, body }) => ({
-    method: 'POST',
-    url: `${threadUrl(threadId)}/messages`,
-    data: { id, body },
-    frame: { type: 'message:send', threadId, id, body },
-  }),
+  request: ({ threadId, id, body }: OutgoingMessage) =>
+    route('POST /threads/:id/messages', { params: { id: threadId }, body: { id, body } }),
+  frame: ({ threadId, id, body }) => ({ type: 'message:send', threadId, id, body }),
   invalidates: ['Messages'],
+  about: ({ threadId, partnerName }) => ({ name: partnerName, link: { name: 'Chat', params: { id: threadId } } }),
   typedText: ({ body }) => body,
 });

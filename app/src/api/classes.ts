@@ -1,15 +1,17 @@
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { Point } from '@jiu-jitsu/domain/geo';
 import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
-import type { Attendance, Roster, ScheduledLesson, WeeklyClass } from '@jiu-jitsu/domain/schemas/classes';
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
+import type { WeeklyClass } from '@jiu-jitsu/domain/schemas/classes';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, keepAll, unnameItems } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-import { academyPath } from './academies';
-import { baseApi, BY_CURSOR } from './baseApi';
-
-const classPath = (id: string) => `/classes/${encodeURIComponent(id)}`;
+declare module './baseApi' {
+  interface Tags {
+    Classes: true;
+  }
+}
 
 interface LessonKey {
   classId: string;
@@ -19,83 +21,94 @@ interface LessonKey {
 export const isSameLesson = (first: LessonKey, second: LessonKey) =>
   first.classId === second.classId && first.date === second.date;
 
-export const { useWeeklyClassesQuery, useScheduleQuery, useRosterInfiniteQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    weeklyClasses: build.query<Page<WeeklyClass>, string>({
-      query: (academyId) => ({ url: `${academyPath(academyId)}/classes` }),
-      providesTags: ['Classes', 'Academies'],
-    }),
-    schedule: build.query<Page<ScheduledLesson>, { academyId: string; from?: CalendarDate }>({
-      query: ({ academyId, from }) => ({ url: `${academyPath(academyId)}/schedule`, params: { from } }),
-      providesTags: ['Classes', 'Academies'],
-    }),
-    roster: build.infiniteQuery<Roster, LessonKey, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg: { classId, date }, pageParam }) => ({
-        url: `${classPath(classId)}/attendance`,
-        params: { date, cursor: pageParam },
-      }),
-      providesTags: ['Classes'],
-    }),
-  }),
+const NO_INSTRUCTOR = { instructorId: null, instructorName: null };
+
+export const weeklyClassesRead = defineRead({
+  request: (id: string) => route('GET /academies/:id/classes', { params: { id } }),
+  tags: ['Classes', 'Academies'],
+  withoutBlocked: unnameItems(({ instructorId }) => instructorId, NO_INSTRUCTOR),
+});
+
+export const scheduleRead = defineRead({
+  request: ({ academyId, from }: { academyId: string; from?: CalendarDate }) =>
+    route('GET /academies/:id/schedule', { params: { id: academyId }, query: { from } }),
+  tags: ['Classes', 'Academies'],
+  withoutBlocked: unnameItems(({ instructorId }) => instructorId, NO_INSTRUCTOR),
+});
+
+export const rosterRead = defineRead({
+  request: ({ classId, date }: LessonKey) =>
+    route('GET /classes/:id/attendance', { params: { id: classId }, query: { date } }),
+  tags: ['Classes'],
+  withoutBlocked: keepAll,
 });
 
 const classEditor = {
   label: 'classes.change',
   invalidates: ['Classes'],
-  typedText: ({ title }: WeeklyClass) => title,
+  about: ({ title, academyId }: WeeklyClass) =>
+    ({ name: title, link: { name: 'Schedule', params: { id: academyId } } }) as const,
 } as const;
 
-export const addClass = defineWrite<WeeklyClass, WeeklyClass>({
+const classInput = ({ id, academyId, instructorName, ...input }: WeeklyClass) => input;
+
+export const addClass = defineWrite({
   ...classEditor,
   kind: 'class.add',
-  request: (data) => ({ method: 'POST', url: `${academyPath(data.academyId)}/classes`, data }),
+  request: (weekly: WeeklyClass) =>
+    route('POST /academies/:id/classes', {
+      params: { id: weekly.academyId },
+      body: { ...classInput(weekly), id: weekly.id },
+    }),
   reopen: ({ academyId }) => ({ name: 'ClassEditor', params: { id: academyId } }),
 });
 
-export const changeClass = defineWrite<WeeklyClass, WeeklyClass>({
+export const changeClass = defineWrite({
   ...classEditor,
   kind: 'class.change',
-  request: (data) => ({ method: 'PUT', url: classPath(data.id), data }),
+  request: (weekly: WeeklyClass) => route('PUT /classes/:id', { params: { id: weekly.id }, body: classInput(weekly) }),
   reopen: ({ id, academyId }) => ({ name: 'ClassEditor', params: { id: academyId, classId: id } }),
 });
 
-export const removeClass = defineWrite<WeeklyClass>({
+export const removeClass = defineWrite({
   ...classEditor,
   kind: 'class.remove',
-  request: ({ id }) => ({ method: 'DELETE', url: classPath(id) }),
+  request: ({ id }: WeeklyClass) => route('DELETE /classes/:id', { params: { id } }),
 });
 
-export const setConfirmed = defineWrite<LessonKey & { title: string; isConfirmed: boolean }, unknown>({
+export const setConfirmed = defineWrite({
   kind: 'class.confirm',
   label: 'attendance.change',
-  request: ({ classId, date, isConfirmed }) => ({
-    method: 'POST',
-    url: `${classPath(classId)}/${isConfirmed ? 'confirm' : 'withdraw'}`,
-    data: { date },
-  }),
+  request: ({ classId, date, isConfirmed }: LessonKey & { title: string; isConfirmed: boolean }) =>
+    route(`POST /classes/:id/${isConfirmed ? 'confirm' : 'withdraw'}`, { params: { id: classId }, body: { date } }),
   invalidates: ['Classes'],
-  typedText: ({ title }) => title,
+  about: ({ title, date }) => ({ name: title, date, link: { name: 'Academies' } }),
 });
 
 const LOGS_A_SESSION = ['Classes', 'Training', 'Me'] as const;
 
-export const checkIn = defineWrite<LessonKey & { location: Point | null }, Attendance>({
+export const checkIn = defineWrite({
   kind: 'class.checkIn',
   label: 'attendance.change',
   needsConnection: true,
-  request: ({ classId, ...data }) => ({ method: 'POST', url: `${classPath(classId)}/check-in`, data }),
+  request: ({ classId, ...body }: LessonKey & { location: Point | null }) =>
+    route('POST /classes/:id/check-in', { params: { id: classId }, body }),
   invalidates: LOGS_A_SESSION,
 });
 
-export const tickStudent = defineWrite<LessonKey & { student: AthleteSummary; isPresent: boolean; tickedAt: string }>({
+export const tickStudent = defineWrite({
   kind: 'class.tick',
   label: 'attendance.change',
-  request: ({ classId, student, ...data }) => ({
-    method: 'PUT',
-    url: `${classPath(classId)}/attendance/${student.id}`,
-    data,
-  }),
+  request: ({
+    classId,
+    student,
+    ...body
+  }: LessonKey & { student: AthleteSummary; isPresent: boolean; tickedAt: string }) =>
+    route('PUT /classes/:id/attendance/:userId', { params: { id: classId, userId: student.id }, body }),
   invalidates: LOGS_A_SESSION,
-  typedText: ({ student }) => student.displayName,
+  about: ({ student, classId, date }) => ({
+    name: student.displayName,
+    date,
+    link: { name: 'CheckIn', params: { classId, date } },
+  }),
 });

@@ -1,22 +1,17 @@
 import type { DeckFilters } from '@jiu-jitsu/domain/deck';
 import type { Point } from '@jiu-jitsu/domain/geo';
 import type { Box } from '@jiu-jitsu/domain/mapFrame';
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type {
-  Backdrop,
-  DeckCard,
-  Directions,
-  MapPin,
-  MapQuery,
-  PlaceMatch,
-  SpotPage,
-  SpotQuery,
-} from '@jiu-jitsu/domain/schemas/discovery';
-import type { Region } from '@jiu-jitsu/domain/schemas/regions';
+import type { MapQuery, SpotQuery } from '@jiu-jitsu/domain/schemas/discovery';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, dropItems, keepAll } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-import { baseApi, BY_CURSOR } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Discovery: true;
+  }
+}
 
 /** Panning would push all else out of the offline cache, so only the opening view and the latest one are kept. */
 export const VIEW_COPIES = ['home', 'latest'] as const;
@@ -24,59 +19,63 @@ export type ViewCopy = (typeof VIEW_COPIES)[number];
 
 export const pinsCopyAddress = (copy: ViewCopy) => `/map#${copy}`;
 
-export const {
-  useMapPinsQuery,
-  useBackdropQuery,
-  useSpotInfiniteQuery,
-  useDeckInfiniteQuery,
-  usePlaceMatchesQuery,
-  useFollowedPlacesQuery,
-  useNearestCityQuery,
-  useDirectionsQuery,
-} = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    mapPins: build.query<Page<MapPin>, MapQuery & { copy: ViewCopy }>({
-      query: ({ copy, ...params }) => ({ url: '/map', params, cacheAs: pinsCopyAddress(copy) }),
-      providesTags: ['Discovery', 'Academies'],
-      keepUnusedDataFor: 0,
-    }),
-    backdrop: build.query<Backdrop, Box & { copy: ViewCopy }>({
-      query: ({ copy, ...params }) => ({ url: '/map/backdrop', params, cacheAs: `/map/backdrop#${copy}` }),
-      keepUnusedDataFor: 0,
-    }),
-    spot: build.infiniteQuery<SpotPage, SpotQuery, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg, pageParam }) => ({ url: '/map/spot', params: { ...queryArg, cursor: pageParam } }),
-      providesTags: ['Discovery'],
-    }),
-    deck: build.infiniteQuery<Page<DeckCard>, DeckFilters, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg, pageParam }) => ({ url: '/deck', params: { ...queryArg, cursor: pageParam } }),
-      providesTags: ['Discovery'],
-    }),
-    placeMatches: build.query<Page<PlaceMatch>, string>({
-      query: (q) => ({ url: '/places', params: { q } }),
-      providesTags: ['Academies', 'Regions'],
-      keepUnusedDataFor: 0,
-    }),
-    followedPlaces: build.query<Page<PlaceMatch>, void>({
-      query: () => ({ url: '/places/followed' }),
-      providesTags: ['Academies'],
-    }),
-    nearestCity: build.query<Region, Point>({
-      query: (params) => ({ url: '/places/nearest-city', params }),
-      providesTags: ['Regions'],
-    }),
-    directions: build.query<Directions, Point>({
-      query: (params) => ({ url: '/places/directions', params }),
-      providesTags: ['Me'],
-    }),
-  }),
+export const mapPinsRead = defineRead({
+  request: ({ copy, ...query }: MapQuery & { copy: ViewCopy }) => route('GET /map', { query }),
+  cacheAs: ({ copy }) => pinsCopyAddress(copy),
+  isBrief: true,
+  tags: ['Discovery', 'Academies'],
+  withoutBlocked: dropItems(({ kind, id }) => (kind === 'athlete' ? id : null)),
 });
 
-export const skipAthlete = defineWrite<{ id: string }>({
+export const backdropRead = defineRead({
+  request: ({ copy, ...query }: Box & { copy: ViewCopy }) => route('GET /map/backdrop', { query }),
+  cacheAs: ({ copy }) => `/map/backdrop#${copy}`,
+  isBrief: true,
+  tags: [],
+  withoutBlocked: keepAll,
+});
+
+export const spotRead = defineRead({
+  request: (query: SpotQuery) => route('GET /map/spot', { query }),
+  tags: ['Discovery'],
+  withoutBlocked: dropItems(({ id }) => id),
+});
+
+export const deckRead = defineRead({
+  request: (query: DeckFilters) => route('GET /deck', { query }),
+  tags: ['Discovery'],
+  withoutBlocked: dropItems(({ id }) => id),
+});
+
+export const placeMatchesRead = defineRead({
+  request: (q: string) => route('GET /places', { query: { q } }),
+  isBrief: true,
+  tags: ['Academies', 'Regions'],
+  withoutBlocked: keepAll,
+});
+
+export const followedPlacesRead = defineRead({
+  request: () => route('GET /places/followed'),
+  tags: ['Academies'],
+  withoutBlocked: keepAll,
+});
+
+export const nearestCityRead = defineRead({
+  request: (query: Point) => route('GET /places/nearest-city', { query }),
+  tags: ['Regions'],
+  withoutBlocked: keepAll,
+});
+
+export const directionsRead = defineRead({
+  request: (query: Point) => route('GET /places/directions', { query }),
+  tags: ['Me'],
+  withoutBlocked: keepAll,
+});
+
+export const skipAthlete = defineWrite({
   kind: 'deck.skip',
   label: 'deck.skipChange',
-  request: ({ id }) => ({ method: 'PUT', url: `/deck/skips/${encodeURIComponent(id)}` }),
+  request: ({ id }: { id: string; displayName?: string }) => route('PUT /deck/skips/:id', { params: { id } }),
   invalidates: ['Discovery'],
+  about: ({ id, displayName }) => ({ name: displayName, link: { name: 'Athlete', params: { id } } }),
 });

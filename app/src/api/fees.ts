@@ -1,12 +1,16 @@
 import type { FeeStatus, Period } from '@jiu-jitsu/domain/fees';
 import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { Fee, FeeInput, MemberFee, MonthOfFees } from '@jiu-jitsu/domain/schemas/fees';
+import type { FeeInput, MemberFee } from '@jiu-jitsu/domain/schemas/fees';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, keepAll } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-import { academyPath } from './academies';
-import { baseApi, BY_CURSOR } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Fees: true;
+  }
+}
 
 export interface FeeFilter {
   academyId: string;
@@ -14,22 +18,17 @@ export interface FeeFilter {
   status?: FeeStatus;
 }
 
-export const { useMonthOfFeesInfiniteQuery, useOwnFeesInfiniteQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    monthOfFees: build.infiniteQuery<MonthOfFees, FeeFilter, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg: { academyId, ...filter }, pageParam }) => ({
-        url: `${academyPath(academyId)}/fees`,
-        params: { ...filter, cursor: pageParam },
-      }),
-      providesTags: ['Fees'],
-    }),
-    ownFees: build.infiniteQuery<Page<Fee>, string, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg, pageParam }) => ({ url: `${academyPath(queryArg)}/my-fees`, params: { cursor: pageParam } }),
-      providesTags: ['Fees'],
-    }),
-  }),
+export const monthOfFeesRead = defineRead({
+  request: ({ academyId, ...query }: FeeFilter) =>
+    route('GET /academies/:id/fees', { params: { id: academyId }, query }),
+  tags: ['Fees'],
+  withoutBlocked: keepAll,
+});
+
+export const ownFeesRead = defineRead({
+  request: (id: string) => route('GET /academies/:id/my-fees', { params: { id } }),
+  tags: ['Fees'],
+  withoutBlocked: keepAll,
 });
 
 export interface FeeSetting extends Required<Omit<FeeInput, 'memberIds'>> {
@@ -37,37 +36,42 @@ export interface FeeSetting extends Required<Omit<FeeInput, 'memberIds'>> {
   members: AthleteSummary[];
 }
 
-export const setFee = defineWrite<FeeSetting>({
+const aboutFees = (id: string, members: AthleteSummary[]) =>
+  ({ name: members.map(({ displayName }) => displayName).join(', '), link: { name: 'Fees', params: { id } } }) as const;
+
+export const setFee = defineWrite({
   kind: 'fee.set',
   label: 'fees.change',
-  request: ({ academyId, members, ...terms }) => ({
-    method: 'POST',
-    url: `${academyPath(academyId)}/fees`,
-    data: { ...terms, memberIds: members.map(({ id }) => id) },
-  }),
+  request: ({ academyId, members, ...terms }: FeeSetting) =>
+    route('POST /academies/:id/fees', {
+      params: { id: academyId },
+      body: { ...terms, memberIds: members.map(({ id }) => id) },
+    }),
   invalidates: ['Fees'],
+  about: ({ academyId, members }) => aboutFees(academyId, members),
   typedText: ({ amount, currency }) => `${amount} ${currency}`,
   reopen: ({ academyId }) => ({ name: 'FeeEditor', params: { id: academyId } }),
 });
 
-const onOneFee = {
-  label: 'fees.change',
-  invalidates: ['Fees'],
-  typedText: ({ fee }: { fee: MemberFee }) => fee.member.displayName,
-} as const;
-const memberPath = ({ academyId, memberId }: Fee) => `${academyPath(academyId)}/fees/${memberId}`;
-
-export const endFee = defineWrite<{ fee: MemberFee; from: Period }>({
-  ...onOneFee,
+export const endFee = defineWrite({
   kind: 'fee.end',
-  request: ({ fee, from }) => ({ method: 'POST', url: `${memberPath(fee)}/end`, data: { from } }),
+  label: 'fees.end',
+  request: ({ fee: { academyId, memberId }, from }: { fee: MemberFee; from: Period }) =>
+    route('POST /academies/:id/fees/:memberId/end', { params: { id: academyId, memberId }, body: { from } }),
+  invalidates: ['Fees'],
+  about: ({ fee }) => aboutFees(fee.academyId, [fee.member]),
 });
 
-export const setPaid = defineWrite<{ fee: MemberFee; isPaid: boolean }>({
-  ...onOneFee,
+export const setPaid = defineWrite({
   kind: 'fee.pay',
-  request: ({ fee, isPaid }) => ({
-    method: isPaid ? 'PUT' : 'DELETE',
-    url: `${memberPath(fee)}/payments/${fee.period}`,
+  label: 'fees.change',
+  request: ({ fee: { academyId, memberId, period }, isPaid }: { fee: MemberFee; isPaid: boolean }) =>
+    route(`${isPaid ? 'PUT' : 'DELETE'} /academies/:id/fees/:memberId/payments/:period`, {
+      params: { id: academyId, memberId, period },
+    }),
+  invalidates: ['Fees'],
+  about: ({ fee, isPaid }) => ({
+    ...aboutFees(fee.academyId, [fee.member]),
+    details: [isPaid ? 'fees.markPaid' : 'fees.undo'],
   }),
 });

@@ -1,42 +1,46 @@
 import type { InboxTab, MeetupKind, Move } from '@jiu-jitsu/domain/meetups';
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { AwaitingCounts, Challenge, Invite, Meetup, ResultInput } from '@jiu-jitsu/domain/schemas/meetups';
+import type { Challenge, Invite, Meetup, ResultInput } from '@jiu-jitsu/domain/schemas/meetups';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, dropItems, keepAll } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route, type RouteRequest } from './route';
 
-import { baseApi, BY_CURSOR } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Meetups: true;
+  }
+}
 
 export interface MeetupAddress {
   kind: MeetupKind;
   id: string;
 }
 
-const urlOf = ({ kind, id }: MeetupAddress) => `/${kind}s/${encodeURIComponent(id)}`;
-
-const meetupsApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    inbox: build.infiniteQuery<Page<Meetup>, InboxTab, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg: tab, pageParam }) => ({ url: '/inbox', params: { tab, cursor: pageParam || undefined } }),
-      providesTags: ['Meetups'],
-    }),
-    awaitingCounts: build.query<AwaitingCounts, void>({
-      query: () => ({ url: '/inbox/awaiting' }),
-      providesTags: ['Meetups'],
-    }),
-    meetup: build.query<Meetup, MeetupAddress>({
-      query: (address) => ({ url: urlOf(address) }),
-      providesTags: ['Meetups'],
-    }),
-  }),
+export const inboxRead = defineRead({
+  request: (tab: InboxTab) => route('GET /inbox', { query: { tab } }),
+  tags: ['Meetups'],
+  withoutBlocked: dropItems(({ other }) => other?.id),
 });
 
-export const { useInboxInfiniteQuery, useAwaitingCountsQuery, useMeetupQuery } = meetupsApi;
+export const awaitingCountsRead = defineRead({
+  request: () => route('GET /inbox/awaiting'),
+  tags: ['Meetups'],
+  withoutBlocked: keepAll,
+});
 
-// A send's input is the meetup as it shows until the server has it.
+export const meetupRead = defineRead({
+  request: ({ kind, id }: MeetupAddress) => route(`GET /${kind}s/:id`, { params: { id } }),
+  tags: ['Meetups'],
+  withoutBlocked: (meetup, isBlocked) => (isBlocked(meetup.other?.id) ? null : meetup),
+});
+
+const aboutMeetup = ({ kind, id, other }: Meetup) =>
+  ({ name: other?.displayName, link: { name: kind === 'invite' ? 'Invite' : 'Challenge', params: { id } } }) as const;
+
+// A send's input is the meetup as it shows until the server has it, so it has a place and a recipient.
 const termsOf = ({ id, place, academyId, startAt, price, currency }: Meetup) => ({
   id,
-  place,
+  place: place!,
   academyId,
   startAt,
   price,
@@ -45,28 +49,33 @@ const termsOf = ({ id, place, academyId, startAt, price, currency }: Meetup) => 
 // A refusal can mean that either belt has changed, so both profiles are read again.
 const SEND_INVALIDATES = ['Meetups', 'Athletes', 'Me'] as const;
 
-export const sendInvite = defineWrite<Invite, Invite>({
+export const sendInvite = defineWrite({
   kind: 'invite.send',
   label: 'meetup.kinds.invite',
-  request: (invite) => ({
-    method: 'POST',
-    url: '/invites',
-    data: { ...termsOf(invite), toId: invite.toId, durationMin: invite.durationMin, note: invite.note },
-  }),
+  request: (invite: Invite) =>
+    route('POST /invites', {
+      body: { ...termsOf(invite), toId: invite.toId ?? '', durationMin: invite.durationMin, note: invite.note },
+    }),
   invalidates: SEND_INVALIDATES,
+  about: aboutMeetup,
   typedText: ({ note, place }) => note || place?.label,
   reopen: ({ toId }) => ({ name: 'InviteEditor', params: { id: toId ?? '' } }),
 });
 
-export const sendChallenge = defineWrite<Challenge, Challenge>({
+export const sendChallenge = defineWrite({
   kind: 'challenge.send',
   label: 'meetup.kinds.challenge',
-  request: (challenge) => ({
-    method: 'POST',
-    url: '/challenges',
-    data: { ...termsOf(challenge), opponentId: challenge.opponentId, rules: challenge.rules, prize: challenge.prize },
-  }),
+  request: (challenge: Challenge) =>
+    route('POST /challenges', {
+      body: {
+        ...termsOf(challenge),
+        opponentId: challenge.opponentId ?? '',
+        rules: challenge.rules,
+        prize: challenge.prize,
+      },
+    }),
   invalidates: SEND_INVALIDATES,
+  about: aboutMeetup,
   typedText: ({ prize, place }) => prize ?? place?.label,
   reopen: ({ opponentId }) => ({ name: 'ChallengeEditor', params: { id: opponentId ?? '' } }),
 });
@@ -79,21 +88,31 @@ export interface MoveInput {
   startAt?: string;
 }
 
-export const moveMeetup = defineWrite<MoveInput, Meetup>({
+function moveRequest({ meetup, move, startAt = meetup.startAt }: MoveInput): RouteRequest<Meetup> {
+  const params = { id: meetup.id };
+  if (move === 'reschedule') return route('POST /invites/:id/reschedule', { params, body: { startAt } });
+  if (move === 'accept') return route(`POST /${meetup.kind}s/:id/accept`, { params, query: { startAt } });
+  return route(`POST /${meetup.kind}s/:id/${move}`, { params });
+}
+
+function moveLabel({ meetup, move }: MoveInput) {
+  if (move === 'cancel') return `meetup.cancel.${meetup.kind}` as const;
+  return move === 'reschedule' ? 'meetup.proposeTime' : (`meetup.${move}` as const);
+}
+
+export const moveMeetup = defineWrite({
   kind: 'meetup.move',
   label: 'meetup.answer',
-  request: ({ meetup, move, startAt }) => ({
-    method: 'POST',
-    url: `${urlOf(meetup)}/${move}${move === 'accept' ? `?startAt=${encodeURIComponent(meetup.startAt)}` : ''}`,
-    data: { startAt },
-  }),
+  request: moveRequest,
   invalidates: ['Meetups'],
+  about: (input) => ({ ...aboutMeetup(input.meetup), details: [moveLabel(input)] }),
 });
 
-export const submitResult = defineWrite<ResultInput & { id: string }, Challenge>({
+export const submitResult = defineWrite({
   kind: 'challenge.result',
   label: 'result.title',
   needsConnection: true,
-  request: ({ id, ...data }) => ({ method: 'PUT', url: `${urlOf({ kind: 'challenge', id })}/result`, data }),
+  request: ({ id, ...body }: ResultInput & { id: string }) =>
+    route('PUT /challenges/:id/result', { params: { id }, body }),
   invalidates: ['Meetups', 'Me', 'Athletes', 'Record', 'Ratings'],
 });

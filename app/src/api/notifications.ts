@@ -1,45 +1,51 @@
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type {
-  AlertSwitches,
-  Notification,
-  ReadMark,
-  UnreadNotifications,
-} from '@jiu-jitsu/domain/schemas/notifications';
+import { NOTIFICATION_TOPICS } from '@jiu-jitsu/domain/notifications';
+import type { AlertSwitches, ReadMark } from '@jiu-jitsu/domain/schemas/notifications';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, dropItems, keepAll } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-import { baseApi, BY_CURSOR } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Notifications: true;
+  }
+}
 
-const notificationsApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    notifications: build.infiniteQuery<Page<Notification>, void, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ pageParam }) => ({ url: '/notifications', params: { cursor: pageParam || undefined } }),
-      providesTags: ['Notifications'],
-    }),
-    unreadNotifications: build.query<UnreadNotifications, void>({
-      query: () => ({ url: '/notifications/unread' }),
-      providesTags: ['Notifications'],
-    }),
-    alertSwitches: build.query<AlertSwitches, void>({
-      query: () => ({ url: '/notifications/switches' }),
-      providesTags: ['Notifications'],
-    }),
-  }),
+export const notificationsRead = defineRead({
+  request: () => route('GET /notifications'),
+  tags: ['Notifications'],
+  withoutBlocked: dropItems(({ actor }) => actor?.id),
 });
 
-export const { useNotificationsInfiniteQuery, useUnreadNotificationsQuery, useAlertSwitchesQuery } = notificationsApi;
+export const unreadNotificationsRead = defineRead({
+  request: () => route('GET /notifications/unread'),
+  tags: ['Notifications'],
+  withoutBlocked: dropItems(({ actor }) => actor?.id),
+});
 
-export const markRead = defineWrite<ReadMark>({
+export const alertSwitchesRead = defineRead({
+  request: () => route('GET /notifications/switches'),
+  tags: ['Notifications'],
+  withoutBlocked: keepAll,
+});
+
+export const markRead = defineWrite({
   kind: 'notifications.read',
   label: 'notifications.readChange',
-  request: (data) => ({ method: 'POST', url: '/notifications/read', data }),
+  isHousekeeping: true,
+  request: (body: ReadMark) => route('POST /notifications/read', { body }),
   invalidates: ['Notifications'],
 });
 
-export const switchAlerts = defineWrite<Partial<AlertSwitches>, AlertSwitches>({
+export const switchAlerts = defineWrite({
   kind: 'notifications.switch',
   label: 'notifications.switchChange',
-  request: (data) => ({ method: 'PATCH', url: '/notifications/switches', data }),
+  request: (body: Partial<AlertSwitches>) => route('PATCH /notifications/switches', { body }),
   invalidates: ['Notifications'],
+  about: (switches) => ({
+    details: NOTIFICATION_TOPICS.filter((topic) => topic in switches).map(
+      (topic) => `notifications.topics.${topic}` as const,
+    ),
+    link: { name: 'Settings' },
+  }),
 });

@@ -3,10 +3,9 @@ import type { StoredPhoto } from '@jiu-jitsu/domain/schemas/athletes';
 import { nanoid } from '@reduxjs/toolkit';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-import type { Thunk } from '@/store';
-
-import { send, SERVER_URL } from './client';
-import { isUnreachable, type Answer } from './failure';
+import { send, SERVER_URL, type Dispatch } from './client';
+import { isUnreachable, NEEDS_CONNECTION, type Answer } from './failure';
+import { route } from './route';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 
@@ -15,8 +14,8 @@ export function photoAddress(url: string, size: 'small' | 'large'): string {
 }
 
 export const uploadPhoto =
-  (asset: ImagePickerAsset, onProgress: (fraction: number) => void): Thunk<Promise<Answer<StoredPhoto>>> =>
-  async (dispatch) => {
+  (asset: ImagePickerAsset, onProgress: (fraction: number) => void) =>
+  async (dispatch: Dispatch): Promise<Answer<StoredPhoto>> => {
     if ((asset.fileSize ?? 0) > LIMITS.photoBytes) {
       const values = { megabytes: LIMITS.photoBytes / 2 ** 20, megapixels: LIMITS.photoPixels / 1e6 };
       return { error: { status: 413, code: 'photo_too_large', values } };
@@ -27,13 +26,10 @@ export const uploadPhoto =
       'photo',
       asset.file ?? ({ uri: asset.uri, name: 'photo', type: asset.mimeType ?? 'image/jpeg' } as unknown as Blob),
     );
-    const answer = await send<StoredPhoto>(dispatch, {
-      method: 'POST',
-      url: '/photos',
-      data,
+    const answer = await send(dispatch, route('POST /photos', { body: data }), {
       headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': nanoid() },
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
     });
-    return answer.error && isUnreachable(answer.error) ? { error: { status: 0, code: 'needs_connection' } } : answer;
+    return answer.error && isUnreachable(answer.error) ? { error: NEEDS_CONNECTION } : answer;
   };

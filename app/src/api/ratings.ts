@@ -1,26 +1,32 @@
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { OpenRating, Rating, RatingInput, Skills } from '@jiu-jitsu/domain/schemas/ratings';
+import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
+import type { RatingInput } from '@jiu-jitsu/domain/schemas/ratings';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, dropItems, keepAll } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-import { baseApi } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Ratings: true;
+  }
+}
 
-export const { useSkillsQuery, useOpenRatingsQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    skills: build.query<Skills, string>({
-      query: (athleteId) => ({ url: `/users/${encodeURIComponent(athleteId)}/skills` }),
-      providesTags: ['Ratings', 'Athletes'],
-    }),
-    openRatings: build.query<Page<OpenRating>, void>({
-      query: () => ({ url: '/ratings/open' }),
-      providesTags: ['Ratings', 'Meetups'],
-    }),
-  }),
+export const skillsRead = defineRead({
+  request: (id: string) => route('GET /users/:id/skills', { params: { id } }),
+  tags: ['Ratings', 'Athletes'],
+  withoutBlocked: keepAll,
 });
 
-export const ratePartner = defineWrite<RatingInput, Rating>({
+export const openRatingsRead = defineRead({
+  request: () => route('GET /ratings/open'),
+  tags: ['Ratings', 'Meetups'],
+  withoutBlocked: dropItems(({ partner }) => partner.id),
+});
+
+export const ratePartner = defineWrite({
   kind: 'rating.give',
   label: 'rating.title',
-  request: (data) => ({ method: 'POST', url: '/ratings', data }),
+  request: ({ partner, ...body }: RatingInput & { partner: AthleteSummary }) => route('POST /ratings', { body }),
   invalidates: ['Ratings', 'Athletes'],
+  about: ({ partner: { id, displayName } }) => ({ name: displayName, link: { name: 'Athlete', params: { id } } }),
 });

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { Tag } from './baseApi';
+
 /** How to fetch a reply again, and the tags that outdate it. */
 export interface Source {
   read: { url: string; params?: object };
-  tags: string[];
+  tags: readonly Tag[];
 }
 type Entry<Reply = unknown> = [storedAt: number, reply: Reply, source?: Source | null];
 
@@ -39,11 +41,11 @@ export function cachedReply<Reply>(address: string): Reply | undefined {
   return text === undefined ? undefined : (JSON.parse(text) as Entry<Reply>)[1];
 }
 
-/** The sources of the replies stored by `instant` under any of `tags`, newest first. */
-export function outdatedSources(tags: readonly string[], instant: number): Source[] {
+/** The sources of the replies stored by `instant`, newest first. */
+export function copiesStoredBy(instant: number): Source[] {
   return [...entries.values()].reverse().flatMap((text) => {
     const [storedAt, , source] = JSON.parse(text) as Entry;
-    return source?.tags.some((tag) => tags.includes(tag)) && storedAt <= instant ? [source] : [];
+    return source && storedAt <= instant ? [source] : [];
   });
 }
 

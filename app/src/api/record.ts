@@ -1,86 +1,97 @@
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { Fight, FightPage, Promotion, Ranking, RankingQuery } from '@jiu-jitsu/domain/schemas/record';
+import type { Fight, Promotion, RankingQuery } from '@jiu-jitsu/domain/schemas/record';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, dropItems, keepAll, unnameItems } from './defineRead';
+import { changesIn, defineWrite, type Edit, type WriteSubject } from './defineWrite';
+import { route } from './route';
 
-import { baseApi, BY_CURSOR } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Record: true;
+  }
+}
 
-export const { useRecordInfiniteQuery, useFightQuery, useRankingQuery, useJourneyQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    record: build.infiniteQuery<FightPage, string, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg, pageParam }) => ({
-        url: `/users/${encodeURIComponent(queryArg)}/fights`,
-        params: { cursor: pageParam },
-      }),
-      providesTags: ['Record', 'Athletes'],
-    }),
-    fight: build.query<Fight, string>({
-      query: (id) => ({ url: `/fights/${encodeURIComponent(id)}` }),
-      providesTags: ['Record'],
-    }),
-    ranking: build.query<Ranking, RankingQuery>({
-      query: (params) => ({ url: '/rankings', params }),
-      providesTags: ['Athletes'],
-    }),
-    journey: build.query<Page<Promotion>, string>({
-      query: (athleteId) => ({ url: `/users/${encodeURIComponent(athleteId)}/promotions` }),
-      providesTags: ['Record'],
-    }),
-  }),
+export const recordRead = defineRead({
+  request: (id: string) => route('GET /users/:id/fights', { params: { id } }),
+  tags: ['Record', 'Athletes'],
+  withoutBlocked: unnameItems(({ opponentId }) => opponentId, { opponentId: null, opponentName: '' }),
+});
+
+export const fightRead = defineRead({
+  request: (id: string) => route('GET /fights/:id', { params: { id } }),
+  tags: ['Record'],
+  withoutBlocked: (fight, isBlocked) => (isBlocked(fight.opponentId) ? null : fight),
+});
+
+export const rankingRead = defineRead({
+  request: (query: RankingQuery) => route('GET /rankings', { query }),
+  tags: ['Athletes'],
+  withoutBlocked: dropItems(({ id }) => id),
+});
+
+export const journeyRead = defineRead({
+  request: (id: string) => route('GET /users/:id/promotions', { params: { id } }),
+  tags: ['Record'],
+  withoutBlocked: keepAll,
 });
 
 export type FightEntry = Pick<Fight, 'id' | 'opponentName' | 'date' | 'result' | 'method' | 'event'>;
-export type PromotionEntry = Omit<Promotion, 'isCurrent'>;
+export type PromotionEntry = Pick<Promotion, 'id' | 'belt' | 'stripes' | 'date'>;
 
-const invalidates = ['Record'] as const;
-const typedText = ({ opponentName, method, event }: FightEntry) =>
-  [opponentName, method, event].filter(Boolean).join('\n');
+const onFight = {
+  invalidates: ['Record'],
+  about: ({ opponentName, date }: FightEntry) => ({ name: opponentName, date, link: { name: 'Record' } }) as const,
+} as const;
+const typedText = ({ method, event }: FightEntry) => [method, event].filter(Boolean).join('\n');
 
-export const logFight = defineWrite<FightEntry, Fight>({
+export const logFight = defineWrite({
+  ...onFight,
   kind: 'fight.log',
   label: 'record.add',
-  request: (data) => ({ method: 'POST', url: '/fights', data }),
-  invalidates,
+  request: (body: FightEntry) => route('POST /fights', { body }),
   typedText,
   reopen: () => ({ name: 'NewFight' }),
 });
 
-export const editFight = defineWrite<FightEntry, Fight>({
+export const editFight = defineWrite({
+  ...onFight,
   kind: 'fight.edit',
   label: 'record.edit',
-  request: ({ id, ...data }) => ({ method: 'PATCH', url: `/fights/${id}`, data }),
-  invalidates,
+  request: (edit: Edit<FightEntry>) => route('PATCH /fights/:id', { params: { id: edit.id }, body: changesIn(edit) }),
   typedText,
   reopen: ({ id }) => ({ name: 'EditFight', params: { id } }),
 });
 
-export const deleteFight = defineWrite<{ id: string }>({
+export const deleteFight = defineWrite({
+  ...onFight,
   kind: 'fight.delete',
   label: 'record.delete',
-  request: ({ id }) => ({ method: 'DELETE', url: `/fights/${id}` }),
-  invalidates,
+  request: ({ id }: FightEntry) => route('DELETE /fights/:id', { params: { id } }),
 });
 
-export const addPromotion = defineWrite<PromotionEntry, Promotion>({
+const onPromotion = {
+  invalidates: ['Record'],
+  about: ({ belt, date }: PromotionEntry): WriteSubject => ({ details: [`belts.${belt}`], date, link: { name: 'Me' } }),
+} as const;
+
+export const addPromotion = defineWrite({
+  ...onPromotion,
   kind: 'promotion.add',
   label: 'journey.add',
-  request: (data) => ({ method: 'POST', url: '/promotions', data }),
-  invalidates,
+  request: (body: PromotionEntry) => route('POST /promotions', { body }),
   reopen: () => ({ name: 'NewPromotion' }),
 });
 
-export const redatePromotion = defineWrite<PromotionEntry, Promotion>({
+export const redatePromotion = defineWrite({
+  ...onPromotion,
   kind: 'promotion.redate',
   label: 'journey.edit',
-  request: ({ id, date }) => ({ method: 'PATCH', url: `/promotions/${id}`, data: { date } }),
-  invalidates,
+  request: ({ id, date }: PromotionEntry) => route('PATCH /promotions/:id', { params: { id }, body: { date } }),
   reopen: ({ id }) => ({ name: 'EditPromotion', params: { id } }),
 });
 
-export const deletePromotion = defineWrite<{ id: string }>({
+export const deletePromotion = defineWrite({
+  ...onPromotion,
   kind: 'promotion.delete',
   label: 'journey.delete',
-  request: ({ id }) => ({ method: 'DELETE', url: `/promotions/${id}` }),
-  invalidates,
+  request: ({ id }: PromotionEntry) => route('DELETE /promotions/:id', { params: { id } }),
 });

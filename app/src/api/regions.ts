@@ -1,19 +1,21 @@
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { Region, RegionDetails } from '@jiu-jitsu/domain/schemas/regions';
+import { defineRead, keepAll } from './defineRead';
+import { route } from './route';
 
-import { baseApi } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Regions: true;
+  }
+}
 
-export const { useRegionSuggestionsQuery, useRegionQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    regionSuggestions: build.query<Page<Region>, { q: string; kind?: 'city' }>({
-      query: (params) => ({ url: '/regions', params }),
-      // Dropping superseded suggestions also cancels their request.
-      keepUnusedDataFor: 0,
-      providesTags: ['Regions'],
-    }),
-    region: build.query<RegionDetails, string>({
-      query: (id) => ({ url: `/regions/${encodeURIComponent(id)}` }),
-      providesTags: ['Regions'],
-    }),
-  }),
+export const regionSuggestionsRead = defineRead({
+  request: (query: { q: string; kind?: 'city' }) => route('GET /regions', { query }),
+  isBrief: true,
+  tags: ['Regions'],
+  withoutBlocked: keepAll,
+});
+
+export const regionRead = defineRead({
+  request: (id: string) => route('GET /regions/:id', { params: { id } }),
+  tags: ['Regions'],
+  withoutBlocked: keepAll,
 });

@@ -1,51 +1,55 @@
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { BlockedPerson, Report, ReportInput } from '@jiu-jitsu/domain/schemas/safety';
+import type { BlockedPerson, ReportInput } from '@jiu-jitsu/domain/schemas/safety';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, keepAll } from './defineRead';
+import { defineWrite } from './defineWrite';
+import { route } from './route';
 
-import { baseApi, BY_CURSOR, TAGS } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Blocks: true;
+  }
+}
 
-export const BLOCKS_URL = '/blocks';
-
-export const { useBlocksInfiniteQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    blocks: build.infiniteQuery<Page<BlockedPerson>, void, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ pageParam }) => ({ url: BLOCKS_URL, params: { cursor: pageParam || undefined } }),
-      providesTags: ['Blocks'],
-    }),
-  }),
+export const blocksRead = defineRead({
+  request: () => route('GET /blocks'),
+  tags: ['Blocks'],
+  withoutBlocked: keepAll,
 });
 
-const blockUrl = (id: string) => `${BLOCKS_URL}/${encodeURIComponent(id)}`;
+const aboutPerson = (id: string, name?: string | null) =>
+  ({ name, link: { name: 'Athlete', params: { id } } }) as const;
 
-export const blockPerson = defineWrite<BlockedPerson>({
+export const blockPerson = defineWrite({
   kind: 'block.add',
   label: 'safety.block',
-  request: ({ id }) => ({ method: 'PUT', url: blockUrl(id) }),
-  invalidates: TAGS,
+  request: ({ id }: BlockedPerson) => route('PUT /blocks/:userId', { params: { userId: id } }),
+  invalidates: ['All'],
+  about: ({ id, displayName }) => aboutPerson(id, displayName),
 });
 
-export const unblockPerson = defineWrite<{ id: string }>({
+export const unblockPerson = defineWrite({
   kind: 'block.remove',
   label: 'safety.unblock',
-  request: ({ id }) => ({ method: 'DELETE', url: blockUrl(id) }),
-  invalidates: TAGS,
+  request: ({ id }: Pick<BlockedPerson, 'id' | 'displayName'>) =>
+    route('DELETE /blocks/:userId', { params: { userId: id } }),
+  invalidates: ['All'],
+  about: ({ id, displayName }) => aboutPerson(id, displayName),
 });
 
-export const reportPerson = defineWrite<ReportInput, Report>({
+export const reportPerson = defineWrite({
   kind: 'report.create',
   label: 'safety.report',
-  request: (data) => ({ method: 'POST', url: '/reports', data }),
+  request: ({ targetName, ...body }: ReportInput & { targetName?: string }) => route('POST /reports', { body }),
   invalidates: [],
+  about: ({ targetId, targetName }) => aboutPerson(targetId, targetName),
   typedText: ({ reason }) => reason,
   reopen: ({ targetId }) => ({ name: 'Report', params: { id: targetId } }),
 });
 
-export const deleteAccount = defineWrite<void>({
+export const deleteAccount = defineWrite({
   kind: 'account.delete',
   label: 'settings.deleteAccount',
   needsConnection: true,
-  request: () => ({ method: 'DELETE', url: '/me' }),
+  request: () => route('DELETE /me'),
   invalidates: [],
 });

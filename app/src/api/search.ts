@@ -1,7 +1,5 @@
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { SearchResult } from '@jiu-jitsu/domain/schemas/search';
-
-import { baseApi, BY_CURSOR } from './baseApi';
+import { defineRead, dropItems } from './defineRead';
+import { route } from './route';
 
 export interface SearchTerms {
   /** Empty for everyone in the region. */
@@ -9,18 +7,10 @@ export interface SearchTerms {
   region?: string;
 }
 
-export const { useSearchInfiniteQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    search: build.infiniteQuery<Page<SearchResult>, SearchTerms, string>({
-      infiniteQueryOptions: BY_CURSOR,
-      query: ({ queryArg: { q, region }, pageParam }) => ({
-        url: '/search',
-        params: { q: q || undefined, region, cursor: pageParam || undefined },
-        cacheAs: `/search ${JSON.stringify([q.toLowerCase(), region, pageParam])}`,
-      }),
-      // Dropping a superseded search also cancels its request.
-      keepUnusedDataFor: 0,
-      providesTags: ['Athletes'],
-    }),
-  }),
+export const searchRead = defineRead({
+  request: ({ q, region }: SearchTerms) => route('GET /search', { query: { q: q || undefined, region } }),
+  cacheAs: ({ q, region }) => `/search ${JSON.stringify([q.toLowerCase(), region])}`,
+  isBrief: true,
+  tags: ['Athletes'],
+  withoutBlocked: dropItems(({ id }) => id),
 });

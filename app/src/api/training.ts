@@ -1,60 +1,74 @@
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import type { Activity, SuggestedSession, TrainingSession } from '@jiu-jitsu/domain/schemas/training';
+import type { TrainingSession } from '@jiu-jitsu/domain/schemas/training';
 
-import { defineWrite } from '@/store/outbox/defineWrite';
+import { defineRead, keepAll } from './defineRead';
+import { changesIn, defineWrite, type Edit, type WriteSubject } from './defineWrite';
+import { route } from './route';
 
-import { baseApi, BY_CURSOR } from './baseApi';
+declare module './baseApi' {
+  interface Tags {
+    Training: true;
+  }
+}
 
-export const { useTrainingLogInfiniteQuery, useSessionQuery, useActivityQuery, useSuggestedSessionsQuery } =
-  baseApi.injectEndpoints({
-    endpoints: (build) => ({
-      trainingLog: build.infiniteQuery<Page<TrainingSession>, void, string>({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({ pageParam }) => ({ url: '/training-sessions', params: { cursor: pageParam } }),
-        providesTags: ['Training'],
-      }),
-      session: build.query<TrainingSession, string>({
-        query: (id) => ({ url: `/training-sessions/${encodeURIComponent(id)}` }),
-        providesTags: ['Training'],
-      }),
-      activity: build.query<Activity, string>({
-        query: (athleteId) => ({ url: `/users/${encodeURIComponent(athleteId)}/activity` }),
-        providesTags: ['Training'],
-      }),
-      suggestedSessions: build.query<Page<SuggestedSession>, void>({
-        query: () => ({ url: '/suggested-sessions' }),
-        providesTags: ['Training', 'Meetups'],
-      }),
-    }),
-  });
+export const trainingLogRead = defineRead({
+  request: () => route('GET /training-sessions'),
+  tags: ['Training'],
+  withoutBlocked: keepAll,
+});
+
+export const sessionRead = defineRead({
+  request: (id: string) => route('GET /training-sessions/:id', { params: { id } }),
+  tags: ['Training'],
+  withoutBlocked: keepAll,
+});
+
+export const activityRead = defineRead({
+  request: (id: string) => route('GET /users/:id/activity', { params: { id } }),
+  tags: ['Training'],
+  withoutBlocked: keepAll,
+});
+
+export const suggestedSessionsRead = defineRead({
+  request: () => route('GET /suggested-sessions'),
+  tags: ['Training', 'Meetups'],
+  withoutBlocked: keepAll,
+});
 
 export type SessionEntry = Pick<TrainingSession, 'id' | 'date' | 'durationMin' | 'type' | 'notes'> & {
   inviteId?: string | null;
 };
 
-const invalidates = ['Training', 'Me'] as const;
+const onSession = {
+  invalidates: ['Training', 'Me'],
+  about: ({ type, date }: SessionEntry): WriteSubject => ({
+    details: [`training.types.${type}`],
+    date,
+    link: { name: 'TrainingLog' },
+  }),
+} as const;
 
-export const logSession = defineWrite<SessionEntry, TrainingSession>({
+export const logSession = defineWrite({
+  ...onSession,
   kind: 'session.log',
   label: 'training.add',
-  request: (data) => ({ method: 'POST', url: '/training-sessions', data }),
-  invalidates,
+  request: (body: SessionEntry) => route('POST /training-sessions', { body }),
   typedText: ({ notes }) => notes,
   reopen: () => ({ name: 'NewSession' }),
 });
 
-export const editSession = defineWrite<SessionEntry, TrainingSession>({
+export const editSession = defineWrite({
+  ...onSession,
   kind: 'session.edit',
   label: 'training.edit',
-  request: ({ id, ...data }) => ({ method: 'PATCH', url: `/training-sessions/${id}`, data }),
-  invalidates,
+  request: ({ inviteId, ...edit }: Edit<SessionEntry>) =>
+    route('PATCH /training-sessions/:id', { params: { id: edit.id }, body: changesIn(edit) }),
   typedText: ({ notes }) => notes,
   reopen: ({ id }) => ({ name: 'EditSession', params: { id } }),
 });
 
-export const deleteSession = defineWrite<{ id: string }>({
+export const deleteSession = defineWrite({
+  ...onSession,
   kind: 'session.delete',
   label: 'training.delete',
-  request: ({ id }) => ({ method: 'DELETE', url: `/training-sessions/${id}` }),
-  invalidates,
+  request: ({ id }: SessionEntry) => route('DELETE /training-sessions/:id', { params: { id } }),
 });

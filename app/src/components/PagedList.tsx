@@ -17,7 +17,7 @@ export interface PagedQuery<Item> {
 }
 
 /** The items of all the pages loaded so far. */
-export function useItems<Item>({ currentData }: PagedQuery<Item>): Item[] {
+export function useItems<Item>({ currentData }: Pick<PagedQuery<Item>, 'currentData'>): Item[] {
   return useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? [], [currentData]);
 }
 

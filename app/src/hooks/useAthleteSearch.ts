@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { useSearchInfiniteQuery, type SearchTerms } from '@/api/search';
+import { usePagedRead } from './useRead';
+import { searchRead, type SearchTerms } from '@/api/search';
 import type { PagedQuery } from '@/components/PagedList';
 
-import { useIsBlocked } from './useIsBlocked';
 import { useUntilNext } from './useUntilNext';
 
 /**
@@ -12,26 +12,25 @@ import { useUntilNext } from './useUntilNext';
  */
 export function useAthleteSearch({ q, region }: SearchTerms) {
   const isAsked = q !== '' || region !== undefined;
-  const search = useSearchInfiniteQuery({ q, region }, { skip: !isAsked });
+  const search = usePagedRead(searchRead, { q, region }, { skip: !isAsked });
   const data = isAsked ? search.currentData : undefined;
   const current = useMemo(() => data && { data, terms: { q, region } }, [data, q, region]);
   const shown = useUntilNext(current, isAsked && !search.error);
 
-  const isBlocked = useIsBlocked();
   const athletes = useMemo(() => {
     const found = shown?.data.pages.flatMap((page) => page.items) ?? [];
     // Someone who is renamed between two pages can be on both.
-    return [...new Map(found.map((athlete) => [athlete.id, athlete])).values()].filter(({ id }) => !isBlocked(id));
-  }, [shown, isBlocked]);
+    return [...new Map(found.map((athlete) => [athlete.id, athlete])).values()];
+  }, [shown]);
 
   const query: PagedQuery<unknown> = {
     currentData: shown?.data,
     // A failed refresh leaves good results alone.
-    error: data && !search.isFetchNextPageError ? undefined : search.error,
+    error: data && !search.hasNextPage ? undefined : search.error,
     isFetching: search.isFetching,
-    hasNextPage: data !== undefined && search.hasNextPage,
+    hasNextPage: search.hasNextPage,
     fetchNextPage: search.fetchNextPage,
-    refetch: search.isFetchNextPageError ? search.fetchNextPage : search.refetch,
+    refetch: search.hasNextPage ? search.fetchNextPage : search.refetch,
   };
   return {
     isAsked,

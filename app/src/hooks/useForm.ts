@@ -1,6 +1,7 @@
 import { hasProblems, type Problem, type Problems } from '@jiu-jitsu/domain/problems';
 import { useState } from 'react';
 
+import { changedFields } from '@/api/defineWrite';
 import type { Failure } from '@/api/failure';
 
 import { useDraft } from './useDraft';
@@ -18,13 +19,6 @@ interface FormOptions<Values> {
   typed?: Partial<Values>;
   /** Keeps the values on the device under this name, through a reload. */
   draftName?: string;
-}
-
-/** The fields of `after` that differ from those of `before`. */
-export function changedFields<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {
-  const differs = ([name, value]: [string, unknown]) =>
-    JSON.stringify(value) !== JSON.stringify(Reflect.get(before, name));
-  return Object.fromEntries(Object.entries(after).filter(differs)) as Partial<Fields>;
 }
 
 /** A form's values and problems. Name the values as the API does, and a refusal finds its field by itself. */

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 
 import { send, SERVER_URL } from '@/api/client';
-import { isUnreachable } from '@/api/failure';
+import { isUnreachable, NEEDS_CONNECTION } from '@/api/failure';
+import type { RouteRequest } from '@/api/route';
 import { showFailure, showToast } from '@/components/Toasts';
 import { i18n } from '@/i18n';
 import { useStoreDispatch } from '@/store/hooks';
@@ -11,8 +12,7 @@ import { canSaveFile, saveToDevice, shareOrCopy } from '@/utils/sharing';
 const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 interface Download {
-  /** Under /api/v1. */
-  url: string;
+  request: RouteRequest<unknown>;
   name: string;
   type: string;
   /** The screen that offers the file. A phone that cannot save it opens that in the browser. */
@@ -24,11 +24,10 @@ export function useSaveFile() {
   const dispatch = useStoreDispatch();
   const [isBusy, setIsBusy] = useState(false);
 
-  async function saveFile({ url, name, type, webPath }: Download): Promise<void> {
+  async function saveFile({ request, name, type, webPath }: Download): Promise<void> {
     if (!canSaveFile(type)) return Linking.openURL(SERVER_URL + webPath);
     setIsBusy(true);
-    const { data, error } = await send<ArrayBuffer>(dispatch, {
-      url,
+    const { data, error } = await send(dispatch, request, {
       timeout: DOWNLOAD_TIMEOUT_MS,
       responseType: 'arraybuffer',
       // A refusal comes as JSON, like any other.
@@ -38,8 +37,8 @@ export function useSaveFile() {
           : bytes,
     });
     setIsBusy(false);
-    if (error) showFailure(isUnreachable(error) ? { status: 0, code: 'needs_connection' } : error);
-    else await saveToDevice({ name, type, bytes: data });
+    if (error) showFailure(isUnreachable(error) ? NEEDS_CONNECTION : error);
+    else await saveToDevice({ name, type, bytes: data as ArrayBuffer });
   }
 
   return { saveFile, isBusy };

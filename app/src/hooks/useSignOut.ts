@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { confirm, confirmDiscard } from '@/components/ConfirmDialog';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { selectUnsent } from '@/store/outbox/slice';
 import { signOut } from '@/store/sessionActions';
 
 import { hasUnsavedForm } from './useFormActivity';
@@ -9,7 +10,7 @@ import { hasUnsavedForm } from './useFormActivity';
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const count = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state !== 'sent').length);
+  const count = useStoreSelector((state) => selectUnsent(state).length);
 
   return async () => {
     const question = { title: t('nav.signOutTitle'), body: t('nav.signOutBody', { count }), action: t('nav.signOut') };

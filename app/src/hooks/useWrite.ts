@@ -1,10 +1,12 @@
 import { useMemo, useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import type { Write } from '@/api/defineWrite';
 import { showFailure, showToast } from '@/components/Toasts';
 import { i18n } from '@/i18n';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
-import { applyOverlays, type Overlay, type Write } from '@/store/outbox/defineWrite';
 import type { Outcome } from '@/store/outbox/flush';
+import { applyOverlays, type Overlay } from '@/store/outbox/overlays';
 import { discardWrites } from '@/store/outbox/settle';
 import { submitWrite } from '@/store/outbox/submit';
 
@@ -46,7 +48,10 @@ export function useWrite<Input, Reply>(write: Write<Input, Reply>, draftKey?: st
 
 /** `data` with the queued writes laid over it. Keep `overlays` stable, in a constant or a memo. */
 export function useWithQueuedWrites<Data>(data: Data, overlays: readonly Overlay<NonNullable<Data>>[]): Data {
-  const outbox = useStoreSelector((state) => state.outbox);
+  const outbox = useStoreSelector(
+    (state) => state.outbox.filter((write) => overlays.some(({ kind }) => kind === write.kind)),
+    shallowEqual,
+  );
   return useMemo(
     () => (data === undefined || data === null ? data : applyOverlays(data, outbox, overlays)),
     [data, outbox, overlays],

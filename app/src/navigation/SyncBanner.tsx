@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { radii, space, tones, TOUCH_SIZE } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useIsOnline, useStoreSelector } from '@/store/hooks';
+import { selectUnsent } from '@/store/outbox/slice';
 
 /** Says when the app is offline and when a queued write was refused or is stuck, and leads to the unsent changes. */
 export function SyncBanner({ maxWidth }: { maxWidth: number }) {
@@ -16,9 +17,10 @@ export function SyncBanner({ maxWidth }: { maxWidth: number }) {
   const { isDesktop } = useBreakpoint();
   const isOnline = useIsOnline();
   const isOnOutbox = useRoute().name === 'Outbox';
-  const waiting = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state === 'waiting').length);
-  const refused = useStoreSelector(({ outbox }) => outbox.filter(({ state }) => state === 'refused').length);
-  const isStuck = useStoreSelector(({ outbox }) => outbox.some(({ state, failure }) => state === 'waiting' && failure));
+  const unsent = useStoreSelector(selectUnsent);
+  const waiting = unsent.filter(({ state }) => state === 'waiting').length;
+  const refused = unsent.length - waiting;
+  const isStuck = unsent.some(({ state, failure }) => state === 'waiting' && failure);
   const hasTrouble = !isOnOutbox && (refused > 0 || isStuck);
   if (!useIsFocused() || (isOnline && !hasTrouble)) return null;
 

@@ -9,8 +9,7 @@ import { leaveDeletedAccount, storeSession } from './sessionActions';
 /** Deletes the account and clears the device. Gives the reason if it was not deleted, or may not have been. */
 export const deleteEverywhere = (): Thunk<Promise<Failure | null>> => async (dispatch, getState) => {
   dispatch(deletionDoubted(true));
-  // A full device must not keep anyone from leaving.
-  await storeSession(getState().session).catch(() => {});
+  await storeSession(getState().session);
   const outcome = await dispatch(submitWrite(deleteAccount, undefined));
   if (outcome.state !== 'refused') {
     await dispatch(leaveDeletedAccount());

@@ -1,8 +1,8 @@
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/api/baseApi';
+import { connectionSlice } from '@/api/connection';
 
-import { connectionSlice } from './connection';
 import { outboxSlice } from './outbox/slice';
 import { reactions } from './reactions';
 import { sessionSlice } from './session';

@@ -24,7 +24,8 @@ export const reactions: Middleware = (store) => (next) => (action) => {
   const after = store.getState() as RootState;
 
   if (tokenRejected.match(action)) dispatch(endLostSession());
-  if (after.session !== before.session) storeSession(after.session).catch(() => {});
+  if (after.session !== before.session) void storeSession(after.session);
+  if (baseApi.internalActions.onFocus.match(action)) dispatch(flushOutbox());
   if (before.connection.isOnline && !after.connection.isOnline) dispatch(probeUntilOnline());
   if (!before.connection.isOnline && after.connection.isOnline) {
     dispatch(flushOutbox());

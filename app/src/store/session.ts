@@ -1,7 +1,9 @@
 import type { OwnProfile } from '@jiu-jitsu/domain/schemas/athletes';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
-import { athletesApi } from '@/api/athletes';
+import { ownProfileRead } from '@/api/athletes';
+import { baseApi } from '@/api/baseApi';
 
 export interface Session {
   /** Null while signed out. */
@@ -22,8 +24,11 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(athletesApi.endpoints.ownProfile.matchFulfilled, (state, { payload }) => {
-      if (payload.id === state.accountId) state.user = payload;
+    builder.addMatcher(baseApi.endpoints.reply.matchFulfilled, (state, { payload, meta }) => {
+      const isOwnProfile =
+        meta.arg.originalArgs.readId === ownProfileRead.id && (payload as OwnProfile).id === state.accountId;
+      // An unchanged profile stays the same object, or every screen would redraw.
+      if (isOwnProfile) state.user = copyWithStructuralSharing(original(state)?.user, payload as OwnProfile);
     }),
 });
 

@@ -6,25 +6,35 @@ import { baseApi } from '@/api/baseApi';
 import { currentToken, send, setToken } from '@/api/client';
 import { isTemporary } from '@/api/failure';
 import { forgetReplies, loadReadCache } from '@/api/readCache';
+import { route } from '@/api/route';
 import { showToast } from '@/components/Toasts';
 import { i18n } from '@/i18n';
 import { forgetDrafts } from '@/utils/drafts';
+import { logError } from '@/utils/logError';
 import { secureStorage } from '@/utils/secureStorage';
 
 import type { Thunk } from '.';
 import { flushOutbox } from './outbox/flush';
 import { outboxLoaded } from './outbox/slice';
-import { loadWrites, removeWrites } from './outbox/storage';
+import { loadWrites, removeWrites, storeMakingRoom } from './outbox/storage';
 import { deletionDoubted, sessionChanged, type Session } from './session';
 
 const SESSION_KEY = 'session';
 const TOKEN_KEY = 'token';
 const UNENDED_TOKEN_KEY = 'token-to-end';
 
-export function storeSession(session: Session): Promise<void> {
-  return session.accountId
-    ? AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session))
-    : AsyncStorage.removeItem(SESSION_KEY);
+/** If this fails the app goes on working, but the person has to sign in again at its next start, and is told so. */
+export async function storeSession(session: Session): Promise<void> {
+  try {
+    await (session.accountId ? storeMakingRoom(SESSION_KEY, session) : AsyncStorage.removeItem(SESSION_KEY));
+  } catch (error) {
+    reportUnsavedSession(error);
+  }
+}
+
+function reportUnsavedSession(error: unknown): void {
+  logError('The session could not be stored', error);
+  showToast({ text: i18n.t('outbox.sessionNotStored'), tone: 'warning' });
 }
 
 export const hasStoredSession = async () => (await AsyncStorage.getItem(SESSION_KEY)) !== null;
@@ -45,7 +55,7 @@ export const restoreSession = (): Thunk => async (dispatch) => {
     secureStorage.get(TOKEN_KEY),
     AsyncStorage.getItem(SESSION_KEY),
     // Without its offline copies the app still works.
-    loadReadCache().catch(() => {}),
+    loadReadCache().catch((error) => logError('The offline copies could not be read', error)),
   ]);
   const session = stored ? (JSON.parse(stored) as Session) : null;
   if (token && session?.accountId) await dispatch(resume(token, { ...session, accountId: session.accountId }));
@@ -55,7 +65,8 @@ export const restoreSession = (): Thunk => async (dispatch) => {
 export const beginSession =
   ({ token, accountId, user }: SignedIn): Thunk =>
   async (dispatch) => {
-    await Promise.all([secureStorage.set(TOKEN_KEY, token), forgetReplies()]);
+    await forgetReplies();
+    await secureStorage.set(TOKEN_KEY, token).catch(reportUnsavedSession);
     await dispatch(resume(token, { accountId, user }));
   };
 
@@ -92,13 +103,15 @@ export const endLostSession = (): Thunk => async (dispatch, getState) => {
 /** Finds out what became of a deletion whose reply was lost. If it went through, this request meets the dead token. */
 export const checkDeletion = (): Thunk => async (dispatch, getState) => {
   if (!getState().session.mayBeDeleted) return;
-  const { error } = await send(dispatch, { url: '/me' });
+  const { error } = await send(dispatch, route('GET /me'));
   if (!error || !isTemporary(error)) dispatch(deletionDoubted(false));
 };
 
 export const signOut = (): Thunk => async (dispatch) => {
   const token = currentToken();
-  if (token) await secureStorage.set(UNENDED_TOKEN_KEY, token);
+  // The copies go first, so that a full device has room to note the token.
+  await forgetReplies();
+  if (token) await secureStorage.set(UNENDED_TOKEN_KEY, token).catch(() => dispatch(endToken(token)));
   await dispatch(clearDevice());
   await dispatch(finishSignOut());
 };

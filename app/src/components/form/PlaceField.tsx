@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFollowedPlacesQuery } from '@/api/discovery';
+import { followedPlacesRead } from '@/api/discovery';
 import { colors, space } from '@/constants/theme';
+import { useRead } from '@/hooks/useRead';
 
 import { Icon } from '../Icon';
 import { PlaceSheet, type Place } from '../map/PlaceSheet';
@@ -26,7 +27,7 @@ export function PlaceField({ value, onChange, isAcademyOnly, testID = 'place-fie
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   // Loaded with the form, so that the sheet opens on a list that does not shift.
-  useFollowedPlacesQuery(undefined, { selectFromResult: () => ({}) });
+  useRead(followedPlacesRead);
   const shown = value?.label ?? t('place.choose');
 
   function pick(place: Place): void {

@@ -2,7 +2,8 @@ import type { Region } from '@jiu-jitsu/domain/schemas/regions';
 import { useState } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 
-import { useRegionSuggestionsQuery } from '@/api/regions';
+import { regionSuggestionsRead } from '@/api/regions';
+import { useRead } from '@/hooks/useRead';
 import { useSettledText } from '@/hooks/useSettledText';
 import { useUntilNext } from '@/hooks/useUntilNext';
 
@@ -19,7 +20,7 @@ export function useRegionChoice(value: Region | null, onChange: (region: Region 
   }
 
   const isOpen = !value && typing.settled !== '';
-  const query = useRegionSuggestionsQuery({ q: typing.settled, kind }, { skip: !isOpen });
+  const query = useRead(regionSuggestionsRead, { q: typing.settled, kind }, { skip: !isOpen });
   const suggestions = useUntilNext(isOpen ? query.currentData?.items : undefined, isOpen && !query.error);
   const [moved, setMoved] = useState({ suggestions, index: 0 });
   const activeIndex = moved.suggestions === suggestions ? moved.index : 0;

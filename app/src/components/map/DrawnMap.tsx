@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useBackdropQuery } from '@/api/discovery';
+import { backdropRead } from '@/api/discovery';
 import { radii } from '@/constants/theme';
+import { useRead } from '@/hooks/useRead';
 
 import { Touchable } from '../Touchable';
 import { pixelOf } from './camera';
@@ -20,7 +21,7 @@ export function DrawnMap(props: SurfaceProps) {
   const { label, camera, size, viewport, markers, copy, onMove } = props;
   const surface = useRef<View>(null);
   const gestures = useMapGestures(surface, props);
-  const { data: backdrop } = useBackdropQuery(useLastOnline({ ...boxToLoad(viewport, BACKDROP_MARGIN), copy }));
+  const { data: backdrop } = useRead(backdropRead, useLastOnline({ ...boxToLoad(viewport, BACKDROP_MARGIN), copy }));
   const shown = markers
     .map((marker) => ({ ...marker, ...pixelOf(marker.location, camera, size) }))
     .filter(({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height);

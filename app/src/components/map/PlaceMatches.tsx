@@ -1,7 +1,8 @@
 import type { PlaceMatch } from '@jiu-jitsu/domain/schemas/discovery';
 import { useTranslation } from 'react-i18next';
 
-import { usePlaceMatchesQuery } from '@/api/discovery';
+import { placeMatchesRead } from '@/api/discovery';
+import { useRead } from '@/hooks/useRead';
 
 import { ActionRow } from '../ActionRow';
 import { Stack } from '../Layout';
@@ -38,7 +39,7 @@ export function PlaceRows({ places, onPick }: PlaceRowsProps) {
 /** The academies and regions that match `text`. */
 export function PlaceMatches({ text, onPick }: { text: string; onPick(place: PlaceMatch): void }) {
   const { t } = useTranslation();
-  const { data, error, refetch } = usePlaceMatchesQuery(text);
+  const { data, error, refetch } = useRead(placeMatchesRead, text);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) return <LoadingRows count={2} />;
   if (data.items.length === 0) return <Text variant="caption">{t('place.noMatch')}</Text>;

@@ -8,9 +8,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFollowedPlacesQuery, useNearestCityQuery } from '@/api/discovery';
+import { followedPlacesRead, nearestCityRead } from '@/api/discovery';
 import { useForm } from '@/hooks/useForm';
 import { useHome } from '@/hooks/useHome';
+import { useRead } from '@/hooks/useRead';
 import { useSettledText } from '@/hooks/useSettledText';
 
 import { ActionRow } from '../ActionRow';
@@ -53,7 +54,7 @@ function PointStep({ opening, name, onPick, onBack }: PointStepProps) {
   const form = useForm({ label: name });
   const { left, top, right, bottom } = map.viewport.frame;
   const rested = pickedPoint({ camera: { ...map.camera, x: (left + right) / 2, y: (top + bottom) / 2 } });
-  const { currentData: nearest } = useNearestCityQuery(rested);
+  const { currentData: nearest } = useRead(nearestCityRead, rested);
   const { city } = useHome();
   const suggestion = nearest?.name ?? (map.hasMoved ? '' : city.name);
 
@@ -78,7 +79,7 @@ export function PlaceSheet({ title, current, isAcademyOnly, onPick, onClose }: P
   const { t } = useTranslation();
   const { city } = useHome();
   const typing = useSettledText();
-  const followed = useFollowedPlacesQuery();
+  const followed = useRead(followedPlacesRead);
   const [pointStep, setPointStep] = useState<Pick<PointStepProps, 'opening' | 'name'>>();
   const academies = followed.currentData?.items ?? [];
 

@@ -3,8 +3,9 @@ import type { Point } from '@jiu-jitsu/domain/geo';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
-import { useDirectionsQuery } from '@/api/discovery';
+import { directionsRead } from '@/api/discovery';
 import { colors, radii } from '@/constants/theme';
+import { useRead } from '@/hooks/useRead';
 import { useFormat } from '@/i18n/format';
 
 import { Button } from '../Button';
@@ -31,7 +32,7 @@ export function PlaceView({ place: { lat, lng, label } }: PlaceViewProps) {
   const { number } = useFormat();
   const location = { lat, lng };
   const map = useMapCamera(frameAround(location, KM_ACROSS.street * 2));
-  const { currentData: way } = useDirectionsQuery(location);
+  const { currentData: way } = useRead(directionsRead, location);
   const open = () =>
     Linking.openURL(mapsLink(location)).catch(() => showToast({ text: t('place.noMapsApp'), tone: 'danger' }));
 

@@ -5,7 +5,7 @@ import { ActionRow } from '@/components/ActionRow';
 import { WaitingBadge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Stack } from '@/components/Layout';
-import type { Shown } from '@/store/outbox/defineWrite';
+import type { Shown } from '@/store/outbox/overlays';
 
 export function AcademyRow({ academy }: { academy: Shown<AcademySummary> }) {
   const navigation = useNavigation();

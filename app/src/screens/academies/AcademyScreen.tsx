@@ -14,10 +14,9 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/types';
-import type { Shown } from '@/store/outbox/defineWrite';
+import type { Shown } from '@/store/outbox/overlays';
 
 import { NextLessons } from './classes/Lessons';
 import { PhotoStrip } from './PhotoStrip';
@@ -56,8 +55,7 @@ function Introduction({ academy }: { academy: Shown<Academy> }) {
 function Instructors({ academy }: { academy: Academy }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isBlocked = useIsBlocked();
-  const instructors = academy.instructors.filter(({ id }) => !isBlocked(id));
+  const { instructors } = academy;
   return instructors.length === 0 ? null : (
     <Card title={t('academy.instructors')} gap="xs">
       {instructors.map((athlete) => (

@@ -5,7 +5,7 @@ import { asFailure, NOT_AVAILABLE } from '@/api/failure';
 import { Screen } from '@/components/Screen';
 import { ErrorState, LoadingRows } from '@/components/States';
 import { useMe } from '@/hooks/useMe';
-import type { Shown } from '@/store/outbox/defineWrite';
+import type { Shown } from '@/store/outbox/overlays';
 
 import { useAcademy } from './useAcademies';
 

@@ -2,29 +2,28 @@ import type { Academy, AcademySummary } from '@jiu-jitsu/domain/schemas/academie
 import { useMemo } from 'react';
 
 import {
+  academyRead,
   changeAcademy,
   createAcademy,
   deleteAcademy,
+  followedAcademiesRead,
+  ownedAcademiesRead,
   setFollowing,
-  useAcademyQuery,
-  useFollowedAcademiesInfiniteQuery,
-  useOwnedAcademiesQuery,
 } from '@/api/academies';
 import { useItems } from '@/components/PagedList';
 import { useMe } from '@/hooks/useMe';
+import { usePagedRead, useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay, upsertById, type Shown } from '@/store/outbox/defineWrite';
+import { overlay, upsertById, withoutId, type Shown } from '@/store/outbox/overlays';
 
 type Listed = Shown<AcademySummary>[];
 const NONE: Listed = [];
-
-const without = (listed: Listed, id: string) => listed.filter((academy) => academy.id !== id);
 
 const IN_EVERY_LIST = [
   overlay(changeAcademy, (listed: Listed, { preview }, isWaiting) =>
     listed.map((academy) => (academy.id === preview.id ? { ...preview, isWaiting } : academy)),
   ),
-  overlay(deleteAcademy, without),
+  overlay(deleteAcademy, withoutId<Listed[number]>),
 ];
 const IN_OWNED = [
   ...IN_EVERY_LIST,
@@ -33,17 +32,17 @@ const IN_OWNED = [
 const IN_FOLLOWED = [
   ...IN_EVERY_LIST,
   overlay(setFollowing, (listed: Listed, { academy, isFollowing }, isWaiting) =>
-    isFollowing ? upsertById(listed, { ...academy, isWaiting }) : without(listed, academy.id),
+    isFollowing ? upsertById(listed, { ...academy, isWaiting }) : withoutId(listed, academy.id),
   ),
 ];
 
 export function useOwnedAcademies() {
-  const query = useOwnedAcademiesQuery();
+  const query = useRead(ownedAcademiesRead);
   return { query, academies: useWithQueuedWrites<Listed>(query.currentData?.items ?? NONE, IN_OWNED) };
 }
 
 export function useFollowedAcademies(athleteId: string) {
-  const query = useFollowedAcademiesInfiniteQuery(athleteId);
+  const query = usePagedRead(followedAcademiesRead, athleteId);
   const overlays = useMe().id === athleteId ? IN_FOLLOWED : IN_EVERY_LIST;
   return { query, academies: useWithQueuedWrites<Listed>(useItems(query), overlays) };
 }
@@ -75,7 +74,7 @@ function pageOverlays(id: string) {
 
 /** An academy with the queued writes laid over it, in the shape that `Loaded` takes. */
 export function useAcademy(id: string) {
-  const { currentData, error, refetch } = useAcademyQuery(id);
+  const { currentData, error, refetch } = useRead(academyRead, id);
   const found = useMemo((): Found => ({ academy: currentData }), [currentData]);
   const overlays = useMemo(() => pageOverlays(id), [id]);
   const { academy, isQueued } = useWithQueuedWrites(found, overlays);

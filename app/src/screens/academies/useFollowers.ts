@@ -1,25 +1,17 @@
 import { matchName, readQuery } from '@jiu-jitsu/domain/names/match';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
-import { useFollowersInfiniteQuery } from '@/api/academies';
-import { useItems, type PagedQuery } from '@/components/PagedList';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { followersRead } from '@/api/academies';
+import { useItems } from '@/components/PagedList';
+import { useEveryPage, usePagedRead } from '@/hooks/useRead';
 import { useLanguage } from '@/i18n';
-
-/** Loads a list to its end, so that all of it is on the device when the signal goes. */
-export function useEveryPage({ hasNextPage, isFetching, error, fetchNextPage }: PagedQuery<unknown>): void {
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !error) fetchNextPage();
-  }, [hasNextPage, isFetching, error, fetchNextPage]);
-}
 
 /** The admin's followers by name, narrowed on the device to those whom `typed` matches. */
 export function useFollowers(academyId: string, typed = '') {
-  const query = useFollowersInfiniteQuery(academyId);
+  const query = usePagedRead(followersRead, academyId);
   useEveryPage(query);
   const loaded = useItems(query);
   const language = useLanguage();
-  const isBlocked = useIsBlocked();
 
   const sorted = useMemo(() => {
     const { compare } = new Intl.Collator(language);
@@ -31,5 +23,5 @@ export function useFollowers(academyId: string, typed = '') {
     return typed ? sorted.filter(({ displayName }) => matches(displayName)) : sorted;
   }, [sorted, typed]);
 
-  return { query, followers: matching.filter(({ id }) => !isBlocked(id)) };
+  return { query, followers: matching };
 }

@@ -40,7 +40,7 @@ export function DeckScreen() {
   const pile: PileProps = {
     cards,
     renderCard: (card) => <AthleteCard card={card} />,
-    onLeft: ({ id }) => void skip(id),
+    onLeft: (card) => void skip(card),
     onRight: setMeeting,
   };
 
@@ -87,7 +87,7 @@ export function DeckScreen() {
                 icon="x"
                 label={t('deck.skip')}
                 spokenLabel={t('deck.skipNamed', { name: top.displayName })}
-                onPress={() => skip(top.id)}
+                onPress={() => skip(top)}
                 style={styles.fill}
               />
               <Button

@@ -1,7 +1,7 @@
 import type { SpotQuery } from '@jiu-jitsu/domain/schemas/discovery';
 import { useTranslation } from 'react-i18next';
 
-import { useSpotInfiniteQuery } from '@/api/discovery';
+import { spotRead } from '@/api/discovery';
 import { AthleteRow } from '@/components/AthleteRow';
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Layout';
@@ -9,7 +9,7 @@ import { PlaceRows } from '@/components/map/PlaceMatches';
 import { Sheet } from '@/components/Overlay';
 import { useItems } from '@/components/PagedList';
 import { EmptyState, Loaded } from '@/components/States';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { usePagedRead } from '@/hooks/useRead';
 
 interface SpotSheetProps {
   spot: SpotQuery;
@@ -20,9 +20,8 @@ interface SpotSheetProps {
 /** The people and academies of a cluster that no zoom would part. */
 export function SpotSheet({ spot, onOpen, onClose }: SpotSheetProps) {
   const { t } = useTranslation();
-  const query = useSpotInfiniteQuery(spot);
-  const isBlocked = useIsBlocked();
-  const athletes = useItems(query).filter(({ id }) => !isBlocked(id));
+  const query = usePagedRead(spotRead, spot);
+  const athletes = useItems(query);
   const academies = query.currentData?.pages[0]?.academies ?? [];
   return (
     <Sheet title={t('map.spot')} onClose={onClose}>

@@ -1,19 +1,17 @@
 import type { DeckFilters } from '@jiu-jitsu/domain/deck';
 import type { DeckCard } from '@jiu-jitsu/domain/schemas/discovery';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import { skipAthlete, useDeckInfiniteQuery } from '@/api/discovery';
+import { deckRead, skipAthlete } from '@/api/discovery';
 import { cachedReply, cacheReply } from '@/api/readCache';
 import { useItems } from '@/components/PagedList';
 import { showFailure } from '@/components/Toasts';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { useEveryPage, usePagedRead } from '@/hooks/useRead';
 import { useWithQueuedWrites, useWrite } from '@/hooks/useWrite';
-import { overlay } from '@/store/outbox/defineWrite';
+import { overlay, withoutId } from '@/store/outbox/overlays';
 
 const CARDS_IN_HAND = 6;
-const OVERLAYS = [
-  overlay<DeckCard[], { id: string }>(skipAthlete, (cards, { id }) => cards.filter((card) => card.id !== id)),
-];
+const OVERLAYS = [overlay(skipAthlete, (cards: DeckCard[], { id }) => withoutId(cards, id))];
 
 // Kept with the read cache, so that they leave the device with the account.
 const FILTERS_ADDRESS = 'deck-filters';
@@ -29,26 +27,19 @@ export function useDeckFilters(): [DeckFilters, (filters: DeckFilters) => void] 
 }
 
 export function useDeck(filters: DeckFilters) {
-  const query = useDeckInfiniteQuery(filters);
+  const query = usePagedRead(deckRead, filters);
   const { submit } = useWrite(skipAthlete);
-  const isBlocked = useIsBlocked();
   // Those dealt with on this visit. Someone who was met, unlike someone skipped, is there again the next time.
   const [doneIds, setDoneIds] = useState<readonly string[]>([]);
-  const cards = useWithQueuedWrites(useItems(query), OVERLAYS).filter(
-    ({ id }) => !isBlocked(id) && !doneIds.includes(id),
-  );
+  const cards = useWithQueuedWrites(useItems(query), OVERLAYS).filter(({ id }) => !doneIds.includes(id));
 
-  const { hasNextPage, isFetching, error, fetchNextPage, currentData } = query;
-  const needsMore = cards.length < CARDS_IN_HAND && hasNextPage && !isFetching && !error;
-  useEffect(() => {
-    if (needsMore) void fetchNextPage();
-  }, [needsMore, fetchNextPage, currentData]);
+  useEveryPage(query, cards.length < CARDS_IN_HAND);
 
   const putAway = (id: string) => setDoneIds((ids) => [...ids, id]);
 
-  async function skip(id: string): Promise<void> {
+  async function skip({ id, displayName }: DeckCard): Promise<void> {
     putAway(id);
-    const outcome = await submit({ id });
+    const outcome = await submit({ id, displayName });
     if (outcome.state !== 'refused' || outcome.failure.status === 404) return;
     showFailure(outcome.failure);
     setDoneIds((ids) => ids.filter((each) => each !== id));

@@ -2,15 +2,15 @@ import type { MapFilters, MapPin } from '@jiu-jitsu/domain/schemas/discovery';
 import type { BlockedPerson } from '@jiu-jitsu/domain/schemas/safety';
 import { useMemo } from 'react';
 
-import { useMapPinsQuery, type ViewCopy } from '@/api/discovery';
+import { mapPinsRead, type ViewCopy } from '@/api/discovery';
 import { blockPerson } from '@/api/safety';
 import { boxToLoad } from '@/components/map/request';
 import { MARKER_SIZE } from '@/components/map/surface';
 import { useLastOnline } from '@/components/map/useLastOnline';
 import type { MapCamera } from '@/components/map/useMapCamera';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay } from '@/store/outbox/defineWrite';
+import { overlay } from '@/store/outbox/overlays';
 
 import { pinsWithout } from './pinsWithout';
 
@@ -32,12 +32,8 @@ export function useMapPins({ viewport, hasMoved, isMeasured }: MapCamera, filter
   const pixels = viewport.width * Math.min(1 + 2 * MARGIN, 1 / (viewport.frame.right - viewport.frame.left));
   const columns = Math.max(1, Math.floor(pixels / PIN_PITCH));
   const request = useLastOnline({ ...boxToLoad(viewport, MARGIN), ...filters, columns, copy });
-  const query = useMapPinsQuery(request, { skip: !isMeasured });
-  const isBlocked = useIsBlocked();
+  const query = useRead(mapPinsRead, request, { skip: !isMeasured });
   const items = useWithQueuedWrites(query.data?.items, OVERLAYS);
-  const pins = useMemo(
-    () => items?.filter((pin) => passes(pin, filters) && !(pin.kind === 'athlete' && isBlocked(pin.id ?? ''))) ?? [],
-    [items, filters, isBlocked],
-  );
+  const pins = useMemo(() => items?.filter((pin) => passes(pin, filters)) ?? [], [items, filters]);
   return { query, pins, isFiltered };
 }

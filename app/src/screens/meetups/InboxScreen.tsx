@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useInboxInfiniteQuery } from '@/api/meetups';
+import { inboxRead } from '@/api/meetups';
 import { ActionRow } from '@/components/ActionRow';
 import { Button } from '@/components/Button';
 import { Card, Stack } from '@/components/Layout';
@@ -14,7 +14,7 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Touchable } from '@/components/Touchable';
 import { radii, space } from '@/constants/theme';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { usePagedRead } from '@/hooks/useRead';
 import { openSection } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -27,15 +27,14 @@ import { useAwaitingCounts } from './useAwaitingCount';
 import { useShownMeetups } from './useShownMeetups';
 
 function useInbox(tab: InboxTab) {
-  const query = useInboxInfiniteQuery(tab);
-  const isBlocked = useIsBlocked();
+  const query = usePagedRead(inboxRead, tab);
   const all = useShownMeetups(useItems(query));
   const meetups = useMemo(
     () =>
       all
-        .filter((meetup) => inboxTabOf(meetup, meetup.side) === tab && !isBlocked(meetup.other?.id ?? ''))
+        .filter((meetup) => inboxTabOf(meetup, meetup.side) === tab)
         .sort((a, b) => (Date.parse(a.startAt) - Date.parse(b.startAt)) * (tab === 'past' ? -1 : 1)),
-    [all, isBlocked, tab],
+    [all, tab],
   );
   return { query, meetups };
 }
@@ -62,7 +61,7 @@ export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>) {
   const showTab = (next: InboxTab) => navigation.setParams({ tab: next });
   const { query, meetups } = useInbox(tab);
   // Fetched whichever tab is open, so that the place and time are on the device on the way there.
-  useInboxInfiniteQuery('upcoming', { selectFromResult: () => ({}) });
+  usePagedRead(inboxRead, 'upcoming');
   const { answers, results } = useAwaitingCounts();
   const [rescheduling, setRescheduling] = useState<Meetup | null>(null);
 

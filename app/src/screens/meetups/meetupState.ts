@@ -2,7 +2,8 @@ import { otherSide, statusAfter, type MeetupState } from '@jiu-jitsu/domain/meet
 import type { Challenge, Meetup } from '@jiu-jitsu/domain/schemas/meetups';
 
 import { moveMeetup, sendChallenge, sendInvite, type MoveInput } from '@/api/meetups';
-import { overlay, upsertById, type Shown } from '@/store/outbox/defineWrite';
+import { blockPerson } from '@/api/safety';
+import { overlay, upsertById, type Shown } from '@/store/outbox/overlays';
 
 export type ShownMeetup = Shown<Meetup>;
 
@@ -41,4 +42,5 @@ export const MEETUP_OVERLAYS = [
   overlay<ShownMeetup[], MoveInput>(moveMeetup, (meetups, input, isWaiting) =>
     show(meetups, afterMove(input), isWaiting),
   ),
+  overlay(blockPerson, (meetups: ShownMeetup[], { id }) => meetups.filter(({ other }) => other?.id !== id)),
 ];

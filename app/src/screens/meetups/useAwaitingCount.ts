@@ -1,9 +1,10 @@
 import { inboxTabOf } from '@jiu-jitsu/domain/meetups';
 import type { AwaitingCounts } from '@jiu-jitsu/domain/schemas/meetups';
 
-import { moveMeetup, useAwaitingCountsQuery, type MoveInput } from '@/api/meetups';
+import { awaitingCountsRead, moveMeetup, type MoveInput } from '@/api/meetups';
+import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay } from '@/store/outbox/defineWrite';
+import { overlay } from '@/store/outbox/overlays';
 
 const NONE: AwaitingCounts = { answers: 0, results: 0 };
 const OVERLAYS = [
@@ -15,7 +16,7 @@ const OVERLAYS = [
 ];
 
 export function useAwaitingCounts(): AwaitingCounts {
-  return useWithQueuedWrites(useAwaitingCountsQuery().data ?? NONE, OVERLAYS);
+  return useWithQueuedWrites(useRead(awaitingCountsRead).data ?? NONE, OVERLAYS);
 }
 
 export function useAwaitingCount(): number {

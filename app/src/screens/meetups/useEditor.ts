@@ -7,31 +7,32 @@ import type { Meetup } from '@jiu-jitsu/domain/schemas/meetups';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
-import { useAthleteQuery } from '@/api/athletes';
-import { asFailure, NOT_AVAILABLE } from '@/api/failure';
+import { athleteRead } from '@/api/athletes';
+import type { Write } from '@/api/defineWrite';
+import { deckRead, spotRead } from '@/api/discovery';
+import { searchRead } from '@/api/search';
 import { useHomeCurrency } from '@/components/form/MoneyFields';
 import { useForm } from '@/hooks/useForm';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
+import { useListedItem, useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { useLanguage } from '@/i18n';
 import { useFormat } from '@/i18n/format';
 import { openSection } from '@/navigation/navigationRef';
-import type { Write } from '@/store/outbox/defineWrite';
 
 import { checkStart, readStart, startValues, type TermsValues } from './termsForm';
-import { useSeenBefore } from './useSeenBefore';
 
 export type Recipient = AthleteSummary & { isMinor?: boolean };
 
 /** The athlete's profile, or until it loads, the row or card that they were opened from. */
 function useRecipient(id: string, drafted?: Recipient | null) {
-  const { currentData, error, refetch } = useAthleteQuery(id);
-  const seen = useSeenBefore<Recipient>(id, 'belt');
-  const isUnavailable = useIsBlocked()(id) || asFailure(error)?.status === 404;
-  const recipient: Recipient | undefined = currentData ?? seen ?? drafted ?? undefined;
-  return isUnavailable ? { error: NOT_AVAILABLE, refetch } : { currentData: recipient, error, refetch };
+  const { currentData, error, refetch } = useRead(athleteRead, id);
+  const listed = [useListedItem(deckRead, id), useListedItem(searchRead, id), useListedItem(spotRead, id)].find(
+    Boolean,
+  );
+  const recipient: Recipient | undefined = currentData ?? listed ?? drafted ?? undefined;
+  return { currentData: error?.status === 404 ? undefined : recipient, error, refetch };
 }
 
 type SharedFields = Omit<Meetup, 'kind'>;

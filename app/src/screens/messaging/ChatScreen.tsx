@@ -60,7 +60,12 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
     return <EmptyState icon="message-circle" title={t('chat.empty')} body={t('chat.emptyBody')} />;
   }
   const name = thread?.partner?.displayName;
-  const footer = thread?.partner === null ? <Notice text={t('errors.chat_closed')} /> : <Composer threadId={id} />;
+  const footer =
+    thread?.partner === null ? (
+      <Notice text={t('errors.chat_closed')} />
+    ) : (
+      <Composer threadId={id} partnerName={thread?.partner.displayName} />
+    );
 
   return (
     <Screen title={name ?? t('chat.title')} width="form" isFixed footer={footer}>

@@ -14,7 +14,7 @@ import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { describeFailure, describeProblem } from '@/i18n/describe';
 
-export function Composer({ threadId }: { threadId: string }) {
+export function Composer({ threadId, partnerName }: { threadId: string; partnerName?: string }) {
   const { t } = useTranslation();
   const me = useMe();
   const { submit } = useWrite(sendMessage);
@@ -30,7 +30,14 @@ export function Composer({ threadId }: { threadId: string }) {
     setProblem(found && describeProblem(found));
     if (found) return;
     setText('');
-    const outcome = await submit({ id: nanoid(), threadId, senderId: me.id, body, sentAt: new Date().toISOString() });
+    const outcome = await submit({
+      id: nanoid(),
+      threadId,
+      partnerName,
+      senderId: me.id,
+      body,
+      sentAt: new Date().toISOString(),
+    });
     if (outcome.state !== 'refused') return;
     setProblem(describeFailure(outcome.failure));
     setText((typedSince) => [body, typedSince].filter(Boolean).join('\n'));

@@ -1,9 +1,10 @@
 import type { LiveEvent } from '@jiu-jitsu/domain/realtime';
 import { useEffect } from 'react';
 
-import { baseApi, TAGS, type Tag } from '@/api/baseApi';
+import { invalidate, type Tag } from '@/api/baseApi';
 import { showArrived } from '@/api/chat';
 import { probe, send } from '@/api/client';
+import { route } from '@/api/route';
 import { keepSocketOpen } from '@/api/socket';
 import { useIsOnline, useStoreDispatch } from '@/store/hooks';
 
@@ -17,7 +18,7 @@ const OUTDATED_BY: Record<LiveEvent['type'], readonly Tag[]> = {
   'invite:update': MEETUP_TAGS,
   'challenge:update': MEETUP_TAGS,
   'notification:update': ['Notifications'],
-  resync: TAGS,
+  resync: ['All'],
 };
 
 /** Keeps what is on screen current while the app is online, and shows the alerts. */
@@ -29,7 +30,7 @@ export function LiveUpdates() {
   useEffect(() => {
     if (!isOnline) return;
     // A newer server may send events that this app does not know.
-    const refetch = (tags: readonly Tag[] = []) => void dispatch(baseApi.util.invalidateTags([...tags]));
+    const refetch = (tags: readonly Tag[] = []) => void dispatch(invalidate(tags));
     return keepSocketOpen({
       onReady: () => refetch(MISSABLE),
       onEvent(event) {
@@ -37,7 +38,7 @@ export function LiveUpdates() {
         refetch(OUTDATED_BY[event.type]);
       },
       // A request decides whether the app is signed out or offline, as it does everywhere else.
-      onLost: (isTokenRefused) => void (isTokenRefused ? send(dispatch, { url: '/me' }) : probe(dispatch)),
+      onLost: (isTokenRefused) => void (isTokenRefused ? send(dispatch, route('GET /me')) : probe(dispatch)),
     });
   }, [dispatch, isOnline]);
 

@@ -2,14 +2,15 @@ import { NOTIFICATION_TOPICS } from '@jiu-jitsu/domain/notifications';
 import type { AlertSwitches } from '@jiu-jitsu/domain/schemas/notifications';
 import { useTranslation } from 'react-i18next';
 
-import { switchAlerts, useAlertSwitchesQuery } from '@/api/notifications';
+import { alertSwitchesRead, switchAlerts } from '@/api/notifications';
 import { WaitingBadge } from '@/components/Badge';
 import { ToggleField } from '@/components/form/ToggleField';
 import { Card } from '@/components/Layout';
 import { Loaded } from '@/components/States';
 import { Text } from '@/components/Text';
+import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites, useWrite } from '@/hooks/useWrite';
-import { overlay, type Shown } from '@/store/outbox/defineWrite';
+import { overlay, type Shown } from '@/store/outbox/overlays';
 
 const OVERLAYS = [
   overlay<Shown<AlertSwitches>, Partial<AlertSwitches>>(switchAlerts, (switches, changes, isWaiting) => ({
@@ -22,7 +23,7 @@ const OVERLAYS = [
 /** The Notifications card of Settings. */
 export function NotificationSwitches() {
   const { t } = useTranslation();
-  const query = useAlertSwitchesQuery();
+  const query = useRead(alertSwitchesRead);
   const currentData = useWithQueuedWrites<Shown<AlertSwitches> | undefined>(query.currentData, OVERLAYS);
   const { run } = useWrite(switchAlerts);
 

@@ -4,7 +4,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { markRead, useNotificationsInfiniteQuery } from '@/api/notifications';
+import { markRead, notificationsRead } from '@/api/notifications';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -16,6 +16,7 @@ import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radii, space } from '@/constants/theme';
+import { usePagedRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormat } from '@/i18n/format';
 
@@ -43,7 +44,7 @@ function NotificationRow({ notification }: { notification: Notification }) {
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const query = useNotificationsInfiniteQuery();
+  const query = usePagedRead(notificationsRead);
   const items = useShownNotifications(useItems(query));
   const unreadCount = useUnreadCount();
   const { run } = useWrite(markRead);

@@ -1,21 +1,20 @@
 import type { Thread } from '@jiu-jitsu/domain/schemas/chat';
 import { useMemo } from 'react';
 
-import { sendMessage, useMessagesInfiniteQuery, useThreadQuery, type OutgoingMessage } from '@/api/chat';
+import { messagesRead, sendMessage, threadRead, type OutgoingMessage } from '@/api/chat';
 import { asFailure } from '@/api/failure';
 import { useItems } from '@/components/PagedList';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { usePagedRead, useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
 import { useStoreSelector } from '@/store/hooks';
-import { overlay, type Shown } from '@/store/outbox/defineWrite';
+import { overlay, type Shown } from '@/store/outbox/overlays';
 
 export type ShownMessage = Shown<OutgoingMessage>;
 
 /** A thread and its messages, newest first, with those that are still queued. */
 export function useChat(id: string) {
-  const threadQuery = useThreadQuery(id);
-  const query = useMessagesInfiniteQuery(id);
-  const isBlocked = useIsBlocked();
+  const threadQuery = useRead(threadRead, id);
+  const query = usePagedRead(messagesRead, id);
   const overlays = useMemo(
     () => [
       overlay<ShownMessage[], OutgoingMessage>(sendMessage, (shown, message, isWaiting) =>
@@ -33,6 +32,6 @@ export function useChat(id: string) {
   );
 
   const thread = threadQuery.currentData;
-  const isUnknown = !isUnsent && asFailure(threadQuery.error)?.status === 404;
-  return { thread, query, messages, isUnsent, isGone: isUnknown || isBlocked(thread?.partner?.id ?? '') };
+  const isGone = !isUnsent && asFailure(threadQuery.error)?.status === 404;
+  return { thread, query, messages, isUnsent, isGone };
 }

@@ -1,10 +1,10 @@
 import type { Notification, ReadMark } from '@jiu-jitsu/domain/schemas/notifications';
 import { useMemo } from 'react';
 
-import { markRead, useUnreadNotificationsQuery } from '@/api/notifications';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { markRead, unreadNotificationsRead } from '@/api/notifications';
+import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay } from '@/store/outbox/defineWrite';
+import { overlay } from '@/store/outbox/overlays';
 
 const NONE: Notification[] = [];
 
@@ -19,16 +19,14 @@ const OVERLAYS = [
   ),
 ];
 
-/** With the queued read marks and blocks applied. */
+/** With the queued read marks applied. */
 export function useShownNotifications(items: Notification[]): Notification[] {
-  const marked = useWithQueuedWrites(items, OVERLAYS);
-  const isBlocked = useIsBlocked();
-  return useMemo(() => marked.filter(({ actor }) => !actor || !isBlocked(actor.id)), [marked, isBlocked]);
+  return useWithQueuedWrites(items, OVERLAYS);
 }
 
 export function useUnread(): Notification[] {
   // The socket keeps it fresh.
-  const { data } = useUnreadNotificationsQuery(undefined, { refetchOnMountOrArgChange: false });
+  const { data } = useRead(unreadNotificationsRead, undefined, { refetchOnMountOrArgChange: false });
   const shown = useShownNotifications(data?.items ?? NONE);
   return useMemo(() => shown.filter(({ isRead }) => !isRead), [shown]);
 }

@@ -4,19 +4,24 @@ import { Badge, WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { confirmDiscard } from '@/components/ConfirmDialog';
 import { Card, Row } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
 import { FailureNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
+import { useFormat } from '@/i18n/format';
 import { openLink } from '@/navigation/navigationRef';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
 import { abandonWrite } from '@/store/outbox/flush';
-import type { QueuedWrite } from '@/store/outbox/slice';
+import { selectUnsent, type QueuedWrite } from '@/store/outbox/slice';
 
 function UnsentWrite({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const { failure, reopen, typedText } = write;
+  const format = useFormat();
+  const { about, failure, reopen, typedText } = write;
+  const details = [...(about?.details ?? []).map((key) => t(key) as string), about?.date && format.date(about.date)];
+  const summary = [about?.name, ...details].filter(Boolean).join(' · ');
   const isRefused = write.state === 'refused';
 
   async function discard() {
@@ -26,6 +31,7 @@ function UnsentWrite({ write }: { write: QueuedWrite }) {
 
   return (
     <Card title={t(write.label)} edge={isRefused ? 'danger' : 'warning'} gap="sm">
+      {about && <ListRow title={summary || t('outbox.open')} onPress={() => openLink(about.link)} />}
       {isRefused ? <Badge tone="danger" label={t('outbox.refused')} /> : <WaitingBadge />}
       {typedText ? <Text selectable>{typedText}</Text> : null}
       <FailureNotice failure={failure} />
@@ -46,7 +52,7 @@ function UnsentWrite({ write }: { write: QueuedWrite }) {
 
 export function OutboxScreen() {
   const { t } = useTranslation();
-  const unsent = useStoreSelector(({ outbox }) => outbox).filter(({ state }) => state !== 'sent');
+  const unsent = useStoreSelector(selectUnsent);
   return (
     <Screen title={t('outbox.title')} width="form">
       {unsent.map((write) => (

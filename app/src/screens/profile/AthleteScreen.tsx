@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAthleteQuery } from '@/api/athletes';
-import { asFailure } from '@/api/failure';
+import { athleteRead } from '@/api/athletes';
 import { Screen } from '@/components/Screen';
-import { EmptyState, Loaded } from '@/components/States';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { Loaded } from '@/components/States';
 import { useMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/types';
 
 import { FollowedAcademies } from '../academies/FollowedAcademies';
@@ -17,27 +16,23 @@ import { ProfileCard } from './ProfileCard';
 
 function OtherAthlete({ id }: { id: string }) {
   const { t } = useTranslation();
-  const query = useAthleteQuery(id);
-  const isUnavailable = useIsBlocked()(id) || asFailure(query.error)?.status === 404;
+  const query = useRead(athleteRead, id);
+  const isUnavailable = query.error?.status === 404;
   return (
     <Screen title={t('nav.profile')}>
-      {isUnavailable ? (
-        <EmptyState icon="slash" title={t('common.notAvailable')} />
-      ) : (
-        <Loaded query={query}>
-          {(athlete) => (
-            <>
-              <ProfileCard athlete={athlete}>
-                <MeetupActions athlete={athlete} />
-              </ProfileCard>
-              <ProfileProgress athlete={athlete} />
-              <FollowedAcademies athlete={athlete} />
-            </>
-          )}
-        </Loaded>
-      )}
-      {(isUnavailable || !query.isLoading) && (
-        <SafetyActions athleteId={id} name={isUnavailable ? undefined : query.currentData?.displayName} />
+      <Loaded query={query}>
+        {(athlete) => (
+          <>
+            <ProfileCard athlete={athlete}>
+              <MeetupActions athlete={athlete} />
+            </ProfileCard>
+            <ProfileProgress athlete={athlete} />
+            <FollowedAcademies athlete={athlete} />
+          </>
+        )}
+      </Loaded>
+      {(query.currentData || query.error) && (
+        <SafetyActions athleteId={id} name={query.currentData?.displayName} isUnavailable={isUnavailable} />
       )}
     </Screen>
   );

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { changeProfile, useOwnProfileQuery } from '@/api/athletes';
+import { changeProfile, ownProfileRead } from '@/api/athletes';
 import { WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
 import { useStoreSelector } from '@/store/hooks';
 
 import { FollowedAcademies } from '../academies/FollowedAcademies';
@@ -20,7 +21,7 @@ export function MeScreen() {
     outbox.some(({ kind, state }) => kind === changeProfile.kind && state === 'waiting'),
   );
   // Other people change these totals, so opening the screen asks for them again.
-  useOwnProfileQuery();
+  useRead(ownProfileRead);
 
   return (
     <Screen title={t('nav.profile')}>

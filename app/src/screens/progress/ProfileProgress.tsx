@@ -2,11 +2,12 @@ import type { PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSkillsQuery } from '@/api/ratings';
+import { skillsRead } from '@/api/ratings';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Layout';
 import { Loaded } from '@/components/States';
 import { useMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
 
 import { Tally } from './Figures';
 import { Journey } from './journey/Journey';
@@ -27,7 +28,7 @@ export function ProfileProgress({ athlete }: { athlete: PublicProfile }) {
   const { navigate } = useNavigation();
   const { id, displayName } = athlete;
   const isOwn = id === useMe().id;
-  const skills = useSkillsQuery(id);
+  const skills = useRead(skillsRead, id);
 
   return (
     <>

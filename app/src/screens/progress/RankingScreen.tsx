@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useRankingQuery } from '@/api/record';
+import { rankingRead } from '@/api/record';
 import { AthleteRow } from '@/components/AthleteRow';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { RegionField } from '@/components/form/RegionField';
@@ -15,8 +15,8 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { radii, space, tones } from '@/constants/theme';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -28,12 +28,11 @@ export function RankingScreen({ navigation }: ScreenProps<'Ranking'>) {
   const { t } = useTranslation();
   const { number } = useFormat();
   const me = useMe();
-  const isBlocked = useIsBlocked();
   const [choice, setChoice] = useState(me.region);
   const [elsewhere, setElsewhere] = useState<Region | null>(null);
   const [by, setBy] = useState<RankingMetric>('oss');
   const region = choice === ELSEWHERE ? elsewhere?.id : choice;
-  const query = useRankingQuery({ region, by }, { skip: !region });
+  const query = useRead(rankingRead, { region, by }, { skip: !region });
   const ranking = query.currentData;
 
   // A city and its state often share a name, so a namesake says which it is.
@@ -59,7 +58,7 @@ export function RankingScreen({ navigation }: ScreenProps<'Ranking'>) {
           hasNextPage: false,
           fetchNextPage: query.refetch,
         }}
-        items={ranking?.items.filter(({ id }) => !isBlocked(id)) ?? []}
+        items={ranking?.items ?? []}
         header={
           <Stack gap="sm">
             <ChoiceField

@@ -5,7 +5,7 @@ import type { ViewStyle } from 'react-native';
 
 import { WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import type { Shown } from '@/store/outbox/defineWrite';
+import type { Shown } from '@/store/outbox/overlays';
 
 export function RateButton({ rating, style }: { rating: Shown<OpenRating>; style?: ViewStyle }) {
   const { t } = useTranslation();

@@ -4,26 +4,10 @@ import { useState } from 'react';
 
 import { useMe } from '@/hooks/useMe';
 import { useNow } from '@/hooks/useNow';
-import { overlay, upsertById, type Overlay, type Shown, type Write } from '@/store/outbox/defineWrite';
 
 export function useLifetime(): Lifetime {
   const me = useMe();
   return { birthDate: me.birthDate, today: dateAt(me, useNow()) };
-}
-
-/** How adding, editing and deleting show in a list before the server has them. */
-export function entryOverlays<Entry extends { id: string }, Item extends Entry = Entry>(
-  saves: Write<Entry, unknown>[],
-  removal: Write<{ id: string }>,
-): Overlay<Shown<Item>[]>[] {
-  return [
-    ...saves.map((save) =>
-      overlay(save, (items: Shown<Item>[], entry, isWaiting) =>
-        upsertById(items, { ...entry, isWaiting } as Shown<Item>),
-      ),
-    ),
-    overlay(removal, (items: Shown<Item>[], { id }) => items.filter((item) => item.id !== id)),
-  ];
 }
 
 export function latestFirst<Item extends { date: string }>(items: Item[]): Item[] {

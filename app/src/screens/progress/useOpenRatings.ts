@@ -1,12 +1,12 @@
-import type { OpenRating, RatingInput } from '@jiu-jitsu/domain/schemas/ratings';
+import type { OpenRating } from '@jiu-jitsu/domain/schemas/ratings';
 
-import { ratePartner, useOpenRatingsQuery } from '@/api/ratings';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
+import { openRatingsRead, ratePartner } from '@/api/ratings';
+import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay, type Shown } from '@/store/outbox/defineWrite';
+import { overlay, type Shown } from '@/store/outbox/overlays';
 
 const OVERLAYS = [
-  overlay<Shown<OpenRating>[], RatingInput>(ratePartner, (ratings, { sourceId }, isWaiting) =>
+  overlay(ratePartner, (ratings: Shown<OpenRating>[], { sourceId }, isWaiting) =>
     ratings.flatMap((rating) => {
       if (rating.sourceId !== sourceId) return rating;
       return isWaiting ? { ...rating, isWaiting } : [];
@@ -16,10 +16,9 @@ const OVERLAYS = [
 
 /** The meetups whose partner may be rated now. One whose rating is queued stays, marked as waiting. */
 export function useOpenRatings() {
-  const query = useOpenRatingsQuery();
-  const isBlocked = useIsBlocked();
+  const query = useRead(openRatingsRead);
   const ratings = useWithQueuedWrites<Shown<OpenRating>[] | undefined>(query.currentData?.items, OVERLAYS) ?? [];
   // The device's copy can be days old.
   const now = new Date().toISOString();
-  return { query, ratings: ratings.filter(({ partner, closesAt }) => closesAt >= now && !isBlocked(partner.id)) };
+  return { query, ratings: ratings.filter(({ closesAt }) => closesAt >= now) };
 }

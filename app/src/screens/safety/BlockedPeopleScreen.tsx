@@ -1,7 +1,7 @@
 import type { BlockedPerson } from '@jiu-jitsu/domain/schemas/safety';
 import { useTranslation } from 'react-i18next';
 
-import { unblockPerson } from '@/api/safety';
+import { blocksRead, unblockPerson } from '@/api/safety';
 import { Avatar } from '@/components/Avatar';
 import { WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -11,10 +11,12 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
-import { useBlockedPeople } from '@/hooks/useIsBlocked';
+import { usePagedRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormat } from '@/i18n/format';
-import type { Shown } from '@/store/outbox/defineWrite';
+import { selectBlockedPeople } from '@/store/blocked';
+import { useStoreSelector } from '@/store/hooks';
+import type { Shown } from '@/store/outbox/overlays';
 
 function BlockedRow({ person, onUnblock }: { person: Shown<BlockedPerson>; onUnblock(): void }) {
   const { t } = useTranslation();
@@ -39,7 +41,8 @@ function BlockedRow({ person, onUnblock }: { person: Shown<BlockedPerson>; onUnb
 
 export function BlockedPeopleScreen() {
   const { t } = useTranslation();
-  const { query, people } = useBlockedPeople();
+  const query = usePagedRead(blocksRead);
+  const people = useStoreSelector(selectBlockedPeople);
   const unblock = useWrite(unblockPerson);
   return (
     <Screen title={t('safety.blockedPeople')} width="form" isFixed>
@@ -47,7 +50,7 @@ export function BlockedPeopleScreen() {
         query={query}
         items={people}
         header={people.length > 0 ? <Text variant="caption">{t('safety.blockedPeopleHint')}</Text> : undefined}
-        renderRow={(person) => <BlockedRow person={person} onUnblock={() => unblock.run({ id: person.id })} />}
+        renderRow={(person) => <BlockedRow person={person} onUnblock={() => unblock.run(person)} />}
         empty={<EmptyState icon="shield" title={t('safety.noBlocksTitle')} body={t('safety.noBlocksBody')} />}
       />
     </Screen>

@@ -2,7 +2,7 @@ import { checkText } from '@jiu-jitsu/domain/problems';
 import { REPORT_REASON } from '@jiu-jitsu/domain/reports';
 import { useTranslation } from 'react-i18next';
 
-import { useAthleteQuery } from '@/api/athletes';
+import { athleteRead } from '@/api/athletes';
 import { reportPerson } from '@/api/safety';
 import { AthleteRow } from '@/components/AthleteRow';
 import { FormFooter } from '@/components/form/FormFooter';
@@ -12,12 +12,12 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toasts';
 import { useForm } from '@/hooks/useForm';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/types';
 
-import { useBlock } from './useBlock';
+import { useBlock, useOwnBlock } from './useBlock';
 
 export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
@@ -25,14 +25,14 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
   const form = useForm({ reason: draft?.reason ?? '', blocksToo: false });
   const leave = useLeaveGuard(form.values.reason.trim() !== '');
   const block = useBlock();
-  const isBlocked = useIsBlocked()(params.id);
-  const profile = useAthleteQuery(params.id);
-  const athlete = isBlocked || profile.error ? undefined : profile.currentData;
+  const profile = useRead(athleteRead, params.id);
+  const athlete = profile.currentData;
+  const { blocked } = useOwnBlock(params.id, profile.error?.status === 404);
 
   async function send(): Promise<void> {
     const { reason, blocksToo } = form.values;
     if (!form.check({ reason: checkText(reason, REPORT_REASON) })) return;
-    const outcome = await submit({ targetId: params.id, reason });
+    const outcome = await submit({ targetId: params.id, targetName: athlete?.displayName, reason });
     if (outcome.state === 'refused') return form.refuse(outcome.failure);
     showToast(
       outcome.state === 'saved' ? { text: t('safety.reportSent'), tone: 'success' } : { text: t('outbox.queued') },
@@ -51,7 +51,7 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
     >
       {athlete && <AthleteRow athlete={athlete} />}
       <TextField multiline label={t('safety.reason')} hint={t('safety.reasonHint')} {...form.field('reason')} />
-      {!isBlocked && (
+      {!blocked && (
         <ToggleField label={t('safety.blockToo')} hint={t('safety.blockBody')} {...form.field('blocksToo')} />
       )}
       <Notice text={t('safety.reportNotice')} />

@@ -8,25 +8,25 @@ import { Button } from '@/components/Button';
 import { confirm } from '@/components/ConfirmDialog';
 import { Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
-import { useBlockedPeople } from '@/hooks/useIsBlocked';
 import { useWrite } from '@/hooks/useWrite';
 
-import { useBlock } from './useBlock';
+import { useBlock, useOwnBlock } from './useBlock';
 import { useForgetIfUnavailable } from './useForgetIfUnavailable';
 
 interface SafetyActionsProps {
   athleteId: string;
   /** Absent on a profile that is not available, which still offers both actions. */
   name?: string;
+  isUnavailable: boolean;
 }
 
-export function SafetyActions({ athleteId: id, name }: SafetyActionsProps) {
+export function SafetyActions({ athleteId: id, name, isUnavailable }: SafetyActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const blocked = useBlockedPeople().people.find((person) => person.id === id);
+  const { blocked, isLooking } = useOwnBlock(id, isUnavailable);
   const block = useBlock();
   const unblock = useWrite(unblockPerson);
-  useForgetIfUnavailable(id);
+  useForgetIfUnavailable(id, isUnavailable && !blocked);
 
   async function askToBlock(): Promise<void> {
     const title = name ? t('safety.blockTitle', { name }) : t('safety.blockUnnamedTitle');
@@ -46,11 +46,18 @@ export function SafetyActions({ athleteId: id, name }: SafetyActionsProps) {
             kind="outline"
             icon="user-check"
             label={t('safety.unblock')}
-            onPress={() => unblock.run({ id })}
+            onPress={() => unblock.run(blocked)}
             style={styles.action}
           />
         ) : (
-          <Button kind="danger" icon="slash" label={t('safety.block')} onPress={askToBlock} style={styles.action} />
+          <Button
+            kind="danger"
+            icon="slash"
+            label={t('safety.block')}
+            isBusy={isLooking}
+            onPress={askToBlock}
+            style={styles.action}
+          />
         )}
         <Button
           kind="outline"

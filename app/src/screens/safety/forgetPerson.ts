@@ -3,7 +3,7 @@ import type { MapPin } from '@jiu-jitsu/domain/schemas/discovery';
 
 import { pinsCopyAddress, VIEW_COPIES } from '@/api/discovery';
 import { cachedReply, cacheReply, forgetReplies } from '@/api/readCache';
-import { BLOCKS_URL } from '@/api/safety';
+import { blocksRead } from '@/api/safety';
 
 import { pinsWithout } from '../discovery/pinsWithout';
 import { forgetSearchesFor } from '../search/recentSearches';
@@ -18,6 +18,7 @@ export function forgetPerson(id: string, name: string | null = null): Promise<vo
   const quoted = JSON.stringify(id);
   const ownPages = `/users/${encodeURIComponent(id)}`;
   return forgetReplies(
-    (address, json) => !address.startsWith(BLOCKS_URL) && (json.includes(quoted) || address.startsWith(ownPages)),
+    (address, json) =>
+      !address.startsWith(blocksRead.request().url) && (json.includes(quoted) || address.startsWith(ownPages)),
   );
 }

@@ -2,7 +2,8 @@ import type { Region } from '@jiu-jitsu/domain/schemas/regions';
 import { useEffect, useState } from 'react';
 
 import { asFailure } from '@/api/failure';
-import { useRegionQuery } from '@/api/regions';
+import { regionRead } from '@/api/regions';
+import { useRead } from '@/hooks/useRead';
 import { useSettledText } from '@/hooks/useSettledText';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -23,7 +24,7 @@ export function useSearchForm({ navigation, route: { params } }: ScreenProps<'Se
   }
   useEffect(() => navigation.setParams({ q: q || undefined, region: regionId }), [navigation, q, regionId]);
 
-  const lookup = useRegionQuery(regionId ?? '', { skip: !regionId });
+  const lookup = useRead(regionRead, regionId ?? '', { skip: !regionId });
   const details = regionId ? lookup.currentData : undefined;
   // A link to a region that does not exist searches anywhere, as the empty field then says.
   if (regionId && asFailure(lookup.error)?.status === 404 && !lookup.isFetching) setChoice({});

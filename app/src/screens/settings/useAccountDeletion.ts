@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOwnedAcademiesQuery } from '@/api/academies';
-import { asFailure, type Failure } from '@/api/failure';
+import { send } from '@/api/client';
+import { isUnreachable, NEEDS_CONNECTION, type Failure } from '@/api/failure';
+import { route } from '@/api/route';
 import { confirm } from '@/components/ConfirmDialog';
 import { deleteEverywhere } from '@/store/accountDeletion';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
@@ -12,7 +13,6 @@ export function useAccountDeletion() {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const hasProfile = useStoreSelector(({ session }) => session.user !== null);
-  const ownedAcademies = useOwnedAcademiesQuery(undefined, { skip: !hasProfile });
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
 
@@ -24,13 +24,11 @@ export function useAccountDeletion() {
   async function askAndDelete(): Promise<Failure | null> {
     if (!hasProfile) return deleteIfConfirmed(t('onboarding.deleteBody'));
 
-    const { data, error } = await ownedAcademies.refetch();
     // A stored copy of the list could leave out an academy that would be lost.
-    if (!dispatch((_dispatch, getState) => getState().connection.isOnline))
-      return { status: 0, code: 'needs_connection' };
-    if (error) return asFailure(error) ?? null;
+    const { data, error } = await send(dispatch, route('GET /me/academies'));
+    if (error) return isUnreachable(error) ? NEEDS_CONNECTION : error;
 
-    const names = data?.items.map(({ name }) => `\n• ${name}`).join('');
+    const names = data.items.map(({ name }) => `\n• ${name}`).join('');
     const losses = [t('settings.deleteBody'), names && t('settings.deleteAcademies', { names })];
     return deleteIfConfirmed(losses.filter(Boolean).join('\n\n'));
   }

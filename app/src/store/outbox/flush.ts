@@ -1,14 +1,15 @@
-import { baseApi } from '@/api/baseApi';
+import { invalidate } from '@/api/baseApi';
 import { answerOf, send } from '@/api/client';
 import { isTemporary, isUnreachable, type Answer, type Failure } from '@/api/failure';
 import { askOverSocket } from '@/api/socket';
+import { logError } from '@/utils/logError';
 import { backoffMs, sleep } from '@/utils/timing';
 
 import type { Thunk } from '..';
 import { oneAtATime } from '../oneAtATime';
-import { discardWrites, settleSentWrites } from './settle';
-import { writeStored, type QueuedWrite } from './slice';
-import { saveWrite } from './storage';
+import { discardWrites, settleSentWrites, tagsOf } from './settle';
+import { writesRemoved, writeStored, type QueuedWrite } from './slice';
+import { inTurn, loadWrites, saveWrite } from './storage';
 
 export type Outcome<Reply> =
   { state: 'saved'; reply: Reply } | { state: 'waiting' } | { state: 'refused'; failure: Failure };
@@ -36,7 +37,7 @@ const transmit =
     if (!isSignedIn()) return null;
     const answer = reply
       ? answerOf(reply.status, reply.body)
-      : await send(dispatch, { data: {}, ...request, headers: { 'Idempotency-Key': key } });
+      : await send(dispatch, request, { headers: { 'Idempotency-Key': key } });
     return isSignedIn() ? answer : null;
   };
 
@@ -56,23 +57,46 @@ const deliver =
     }
 
     const wasDelayed = !awaitedWrites.has(write.key);
-    if (error && !wasDelayed) {
-      // The form is still open with what was typed, and shows the refusal itself.
+    if (error && (!wasDelayed || write.isHousekeeping)) {
+      // A form that is still open has what was typed, and shows the refusal itself.
       await dispatch(discardWrites([write]));
     } else {
       const answered: QueuedWrite = { ...write, state: error ? 'refused' : 'sent', failure: error, wasDelayed };
-      // If this cannot be stored the write is only sent again, which its key makes harmless.
-      await saveWrite(answered).catch(() => {});
-      if (getState().session.accountId === write.accountId) dispatch(writeStored(answered));
+      await inTurn(async () => {
+        // If this cannot be stored the write is only sent again, which its key makes harmless.
+        await saveWrite(answered).catch((cause) => logError('An answered change could not be stored', cause));
+        if (getState().session.accountId === write.accountId) dispatch(writeStored(answered));
+      });
     }
-    if (error) dispatch(baseApi.util.invalidateTags([...write.invalidates]));
+    if (error) dispatch(invalidate(write.invalidates));
     else void dispatch(settleSentWrites());
     tell(write.key, error ? { state: 'refused', failure: error } : { state: 'saved', reply: data });
     return true;
   };
 
+/** A browser's tabs share the stored queue, so another may have added to it, or sent or discarded some of it. */
+const takeInOtherTabs = (): Thunk => (dispatch, getState) =>
+  inTurn(async () => {
+    const { accountId } = getState().session;
+    if (!accountId) return;
+    const stored = await loadWrites(accountId);
+    if (getState().session.accountId !== accountId) return;
+
+    const known = getState().outbox;
+    const knownKeys = new Set(known.map(({ key }) => key));
+    const storedKeys = new Set(stored.map(({ key }) => key));
+    const added = stored.filter(({ key }) => !knownKeys.has(key));
+    // A screen that waits for its answer gets it by sending the write again.
+    const gone = known.filter(({ key }) => !storedKeys.has(key) && !awaitedWrites.has(key));
+    for (const write of added) dispatch(writeStored(write));
+    if (gone.length === 0) return;
+    dispatch(writesRemoved(gone.map(({ key }) => key)));
+    dispatch(invalidate(tagsOf(gone)));
+  }).catch((error) => logError('The stored queue could not be read', error));
+
 /** Sends the waiting writes one at a time, oldest first, until none is left or the connection is gone. */
 export const flushOutbox = oneAtATime(async (dispatch, getState) => {
+  await dispatch(takeInOtherTabs());
   void dispatch(settleSentWrites());
   try {
     for (let failures = 0; getState().connection.isOnline;) {
@@ -81,8 +105,11 @@ export const flushOutbox = oneAtATime(async (dispatch, getState) => {
       failures = (await dispatch(deliver(next))) ? 0 : failures + 1;
       if (failures === 0 || !getState().connection.isOnline) continue;
       releaseScreens();
-      await Promise.race([sleep(backoffMs(failures)), new Promise<void>((resolve) => (endBackoff = resolve))]);
+      const { retryAfterSeconds = 0 } = getState().outbox.find(({ key }) => key === next.key)?.failure ?? {};
+      const delay = Math.max(backoffMs(failures), retryAfterSeconds * 1000);
+      await Promise.race([sleep(delay), new Promise<void>((resolve) => (endBackoff = resolve))]);
       endBackoff = undefined;
+      await dispatch(takeInOtherTabs());
     }
   } finally {
     releaseScreens();
@@ -95,7 +122,7 @@ export const abandonWrite =
   async (dispatch) => {
     await dispatch(discardWrites([write]));
     // It may have arrived with its reply lost.
-    dispatch(baseApi.util.invalidateTags([...write.invalidates]));
+    dispatch(invalidate(write.invalidates));
     endBackoff?.();
   };
 

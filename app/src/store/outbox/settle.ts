@@ -1,20 +1,27 @@
-import { baseApi, refreshCopies } from '@/api/baseApi';
-import { sleep } from '@/utils/timing';
+import { baseApi, invalidate, isOutdatedBy, refreshCopies, type ReadCall, type Tag } from '@/api/baseApi';
 
 import type { Thunk } from '..';
 import { oneAtATime } from '../oneAtATime';
 import { writesRemoved, type QueuedWrite } from './slice';
-import { removeWrites } from './storage';
+import { inTurn, removeWrites } from './storage';
 
-const POLL_MS = 30;
-
-const tagsOf = (writes: QueuedWrite[]) => [...new Set(writes.flatMap((write) => write.invalidates))];
+export const tagsOf = (writes: QueuedWrite[]) => [...new Set(writes.flatMap((write) => write.invalidates))];
 
 export const discardWrites =
   (writes: QueuedWrite[]): Thunk =>
+  (dispatch) =>
+    inTurn(() => {
+      dispatch(writesRemoved(writes.map(({ key }) => key)));
+      return removeWrites(writes);
+    });
+
+/** Resolves once no read under `tags` is under way, those that start meanwhile included. */
+const readsFinished =
+  (tags: Tag[]): Thunk =>
   async (dispatch) => {
-    dispatch(writesRemoved(writes.map(({ key }) => key)));
-    await removeWrites(writes);
+    const running = () =>
+      dispatch(baseApi.util.getRunningQueriesThunk()).filter(({ arg }) => isOutdatedBy(arg as ReadCall, tags));
+    while (running().length > 0) await Promise.all(running());
   };
 
 /** Refetches what the sent writes outdated, then drops them together, so that no effect blinks off the screen. */
@@ -24,21 +31,13 @@ export const settleSentWrites = oneAtATime(async (dispatch, getState) => {
 
   const startedAt = Date.now();
   const tags = tagsOf(sent);
-  function isRefetching(): boolean {
-    const { queries, provided } = getState().api;
-    const outdated = baseApi.util.selectInvalidatedBy(getState(), tags).map((query) => query.queryCacheKey);
-    // A first read has not named its tags yet.
-    return Object.entries(queries).some(
-      ([key, query]) => query?.status === 'pending' && (outdated.includes(key) || !(key in provided.keys)),
-    );
-  }
-  dispatch(baseApi.util.invalidateTags(tags));
-  do await sleep(POLL_MS);
-  while (isRefetching());
+  dispatch(invalidate(tags));
+  await dispatch(readsFinished(tags));
 
   // A closed screen is not refetched, and would be without these writes when it is next opened offline.
   const delayedTags = tagsOf(sent.filter((write) => write.wasDelayed));
   const areCopiesFresh = delayedTags.length === 0 || (await refreshCopies(dispatch, delayedTags, startedAt));
-  if (areCopiesFresh && getState().connection.isOnline && !isRefetching()) await dispatch(discardWrites(sent));
+  await dispatch(readsFinished(tags));
+  if (areCopiesFresh && getState().connection.isOnline) await dispatch(discardWrites(sent));
   else void dispatch(settleSentWrites());
 });

@@ -1,17 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Tag } from '@/api/baseApi';
+import type { SocketFrame, WriteSubject } from '@/api/defineWrite';
 import type { Failure } from '@/api/failure';
+import type { PlainRequest } from '@/api/route';
 import type { TextKey } from '@/i18n';
 import type { ScreenLink } from '@/navigation/types';
-
-export interface WriteRequest {
-  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  url: string;
-  data?: object;
-  /** The same write as a socket frame, which is tried first. */
-  frame?: { type: string } & Record<string, unknown>;
-}
 
 /** A write as the device stores it. It holds all that sending needs, so any later release can send it. */
 export interface QueuedWrite {
@@ -21,9 +15,11 @@ export interface QueuedWrite {
   accountId: string;
   kind: string;
   input: unknown;
-  request: WriteRequest;
+  request: PlainRequest & { frame?: SocketFrame };
   invalidates: readonly Tag[];
   label: TextKey;
+  about?: WriteSubject;
+  isHousekeeping?: true;
   typedText?: string;
   reopen?: ScreenLink;
   /** A `sent` write keeps showing until the reads that it outdated are fresh. */
@@ -48,3 +44,9 @@ export const outboxSlice = createSlice({
 });
 
 export const { outboxLoaded, writeStored, writesRemoved } = outboxSlice.actions;
+
+/** The person's own changes that the server does not have. Every count and list of them starts here. */
+export const selectUnsent = createSelector(
+  (state: { outbox: QueuedWrite[] }) => state.outbox,
+  (outbox) => outbox.filter(({ state, isHousekeeping }) => state !== 'sent' && !isHousekeeping),
+);

@@ -23,7 +23,6 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loaded } from '@/components/States';
 import { useForm } from '@/hooks/useForm';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
 import { useUntilNext } from '@/hooks/useUntilNext';
@@ -50,7 +49,6 @@ function useClassEditor({ academy, weekly, draftKey }: ClassEditorProps) {
   const me = useMe();
   const language = useLanguage();
   const format = useFormat();
-  const isBlocked = useIsBlocked();
   const { submit, isBusy, draft } = useWrite(weekly ? changeClass : addClass, draftKey);
   const removal = useWrite(removeClass);
   const start = draft ?? weekly;
@@ -63,7 +61,7 @@ function useClassEditor({ academy, weekly, draftKey }: ClassEditorProps) {
     instructorId: start ? (start.instructorId ?? '') : me.id,
   }));
   const leave = useLeaveGuard(form.isDirty);
-  const instructors = [me, ...academy.instructors.filter((each) => each.id !== me.id && !isBlocked(each.id))];
+  const instructors = [me, ...academy.instructors.filter((each) => each.id !== me.id)];
 
   async function save() {
     const { title, weekday, startTime } = form.values;

@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useNow } from '@/hooks/useNow';
-import type { Shown } from '@/store/outbox/defineWrite';
+import type { Shown } from '@/store/outbox/overlays';
 
 import { AttendanceBadge } from './AttendanceBadge';
 import { useClassWords } from './classWords';

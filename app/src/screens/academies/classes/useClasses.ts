@@ -8,29 +8,23 @@ import {
   changeClass,
   isSameLesson,
   removeClass,
+  rosterRead,
   tickStudent,
-  useRosterInfiniteQuery,
-  useWeeklyClassesQuery,
+  weeklyClassesRead,
 } from '@/api/classes';
 import { useItems } from '@/components/PagedList';
+import { useEveryPage, usePagedRead, useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay, upsertById, type Shown } from '@/store/outbox/defineWrite';
-
-import { useEveryPage } from '../useFollowers';
+import { overlay, recordOverlays, upsertById, type Shown } from '@/store/outbox/overlays';
 
 type Classes = Shown<WeeklyClass>[];
 type Students = Shown<RosterEntry>[];
 const NONE: never[] = [];
 
-const ON_CLASSES = [
-  ...[addClass, changeClass].map((write) =>
-    overlay(write, (classes: Classes, weekly, isWaiting) => upsertById(classes, { ...weekly, isWaiting })),
-  ),
-  overlay(removeClass, (classes: Classes, removed) => classes.filter(({ id }) => id !== removed.id)),
-];
+const ON_CLASSES = recordOverlays<WeeklyClass>({ add: addClass, edit: changeClass, remove: removeClass });
 
 export function useWeeklyClasses(academyId: string) {
-  const query = useWeeklyClassesQuery(academyId);
+  const query = useRead(weeklyClassesRead, academyId);
   const classes = useWithQueuedWrites<Classes>(query.currentData?.items ?? NONE, ON_CLASSES)
     .filter((weekly) => weekly.academyId === academyId)
     .sort((first, second) => first.weekday - second.weekday || first.startTime.localeCompare(second.startTime));
@@ -38,7 +32,7 @@ export function useWeeklyClasses(academyId: string) {
 }
 
 export function useRoster(classId: string, date: CalendarDate) {
-  const query = useRosterInfiniteQuery({ classId, date });
+  const query = usePagedRead(rosterRead, { classId, date });
   useEveryPage(query);
   const lesson = query.currentData?.pages[0]?.lesson;
   const overlays = useMemo(

@@ -5,9 +5,10 @@ import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import type { ScheduledLesson, WeeklyClass } from '@jiu-jitsu/domain/schemas/classes';
 import { useMemo } from 'react';
 
-import { addClass, changeClass, isSameLesson, removeClass, setConfirmed, useScheduleQuery } from '@/api/classes';
+import { addClass, changeClass, isSameLesson, removeClass, scheduleRead, setConfirmed } from '@/api/classes';
+import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay, type Shown } from '@/store/outbox/defineWrite';
+import { overlay, type Shown } from '@/store/outbox/overlays';
 
 type Lessons = Shown<ScheduledLesson>[];
 
@@ -54,7 +55,7 @@ function overlaysFor(academyId: string, utcOffsets: Academy['utcOffsets'], from?
 
 /** Seven days of lessons, starting today unless `from` is given, with the queued changes. */
 export function useLessons({ id: academyId, utcOffsets }: Academy, from?: CalendarDate) {
-  const query = useScheduleQuery({ academyId, from });
+  const query = useRead(scheduleRead, { academyId, from });
   const overlays = useMemo(() => overlaysFor(academyId, utcOffsets, from), [academyId, utcOffsets, from]);
   return { query, lessons: useWithQueuedWrites<Lessons | undefined>(query.currentData?.items, overlays) ?? [] };
 }

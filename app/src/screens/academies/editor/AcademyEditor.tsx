@@ -20,7 +20,7 @@ import { useAcademyEditor } from './useAcademyEditor';
 
 function AcademyEditor({ academy, draftKey }: { academy?: Academy; draftKey?: string }) {
   const { t } = useTranslation();
-  const { form, instructors, save, remove, isBusy } = useAcademyEditor(academy, draftKey);
+  const { form, save, remove, isBusy } = useAcademyEditor(academy, draftKey);
   // A photo may be removed while another uploads, so the upload adds to the list as it is by then.
   const photos = useRef<StoredPhoto[]>([]);
   useEffect(() => {
@@ -48,7 +48,7 @@ function AcademyEditor({ academy, draftKey }: { academy?: Academy; draftKey?: st
         />
       </Card>
       <PhotoFields {...form.field('photos')} upload={upload} />
-      <InstructorFields {...form.field('instructors')} value={instructors} />
+      <InstructorFields {...form.field('instructors')} />
       {academy && <Button kind="danger" icon="trash-2" label={t('academy.delete')} onPress={remove} />}
     </Screen>
   );

@@ -14,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { changeAcademy, createAcademy, deleteAcademy } from '@/api/academies';
 import { confirm } from '@/components/ConfirmDialog';
 import { useForm } from '@/hooks/useForm';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
@@ -46,7 +45,6 @@ export function useAcademyEditor(academy: Academy | undefined, draftKey: string 
   const { t } = useTranslation();
   const me = useMe();
   const navigation = useNavigation();
-  const isBlocked = useIsBlocked();
   const { submit, isBusy, draft } = useWrite(academy ? changeAcademy : createAcademy, draftKey);
   const deletion = useWrite(deleteAcademy);
   const start = draft?.preview ?? academy;
@@ -57,10 +55,9 @@ export function useAcademyEditor(academy: Academy | undefined, draftKey: string 
       : { name: '', description: '', region: me.regions[0] ?? null, location: null, photos: [], instructors: [] },
   );
   const leave = useLeaveGuard(form.isDirty);
-  const instructors = form.values.instructors.filter((athlete) => !isBlocked(athlete.id));
 
   async function save() {
-    const { name, description, region, location, photos } = form.values;
+    const { name, description, region, location, photos, instructors } = form.values;
     const isValid = form.check({
       name: checkTitle(name),
       description: checkText(description, LIMITS.longText),
@@ -101,5 +98,5 @@ export function useAcademyEditor(academy: Academy | undefined, draftKey: string 
     if (isConfirmed && (await deletion.run(id))) leave(() => openSection('Academies'));
   }
 
-  return { form, instructors, save, remove, isBusy };
+  return { form, save, remove, isBusy };
 }

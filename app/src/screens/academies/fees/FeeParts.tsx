@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { radii, space, tones } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat, type Format } from '@/i18n/format';
-import type { Shown } from '@/store/outbox/defineWrite';
+import type { Shown } from '@/store/outbox/overlays';
 
 export const FEE_TONES = { paid: 'success', due: 'warning', overdue: 'danger' } as const;
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { colors, radii, space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useWrite';
 import { useFormat } from '@/i18n/format';
-import type { Shown } from '@/store/outbox/defineWrite';
+import type { Shown } from '@/store/outbox/overlays';
 
 import { AmountAndDay, dueDayName, FEE_TONES, FeeBadges } from './FeeParts';
 

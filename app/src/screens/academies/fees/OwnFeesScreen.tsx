@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOwnFeesInfiniteQuery } from '@/api/fees';
+import { ownFeesRead } from '@/api/fees';
 import { Card, Row } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { PagedList, useItems } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
+import { usePagedRead } from '@/hooks/useRead';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -15,7 +16,7 @@ import { AmountAndDay, FEE_TONES, FeeBadges, monthName } from './FeeParts';
 export function OwnFeesScreen({ route }: ScreenProps<'OwnFees'>) {
   const { t } = useTranslation();
   const format = useFormat();
-  const query = useOwnFeesInfiniteQuery(route.params.id);
+  const query = usePagedRead(ownFeesRead, route.params.id);
   return (
     <Screen title={t('fees.own')} width="form" isFixed>
       <PagedList

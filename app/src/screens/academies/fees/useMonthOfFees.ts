@@ -3,10 +3,11 @@ import { dueDate, feeId, retotal, shiftMonths, unpaidStatus } from '@jiu-jitsu/d
 import type { MemberFee } from '@jiu-jitsu/domain/schemas/fees';
 import { useMemo } from 'react';
 
-import { endFee, setFee, setPaid, useMonthOfFeesInfiniteQuery, type FeeFilter } from '@/api/fees';
+import { endFee, monthOfFeesRead, setFee, setPaid, type FeeFilter } from '@/api/fees';
 import { useItems } from '@/components/PagedList';
+import { usePagedRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay, type Shown } from '@/store/outbox/defineWrite';
+import { overlay, type Shown } from '@/store/outbox/overlays';
 
 type Fees = Shown<MemberFee>[];
 
@@ -44,7 +45,7 @@ function overlaysFor({ academyId, period, status: wanted }: FeeFilter, today: Ca
 }
 
 export function useMonthOfFees({ academyId, period, status }: FeeFilter, today: CalendarDate) {
-  const query = useMonthOfFeesInfiniteQuery({ academyId, period, status });
+  const query = usePagedRead(monthOfFeesRead, { academyId, period, status });
   const stored = useItems(query);
   const overlays = useMemo(() => overlaysFor({ academyId, period, status }, today), [academyId, period, status, today]);
   const fees = useWithQueuedWrites<Fees>(stored, overlays);

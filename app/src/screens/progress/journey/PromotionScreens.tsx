@@ -33,7 +33,7 @@ function PromotionForm({ step, isNew, draftKey }: { step: Step; isNew?: boolean;
       draftKey={draftKey}
       entry={form.values}
       problems={checkPromotion(form.values, steps, useLifetime())}
-      removal={isNew || isCurrent ? undefined : { write: deletePromotion, id, body: t('journey.deleteBody') }}
+      removal={isNew || isCurrent ? undefined : { write: deletePromotion, body: t('journey.deleteBody') }}
     >
       {isNew ? (
         <>

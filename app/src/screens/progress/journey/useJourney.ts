@@ -1,15 +1,19 @@
-import { addPromotion, deletePromotion, redatePromotion, useJourneyQuery, type PromotionEntry } from '@/api/record';
+import { addPromotion, deletePromotion, journeyRead, redatePromotion, type PromotionEntry } from '@/api/record';
 import { useMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-
-import { entryOverlays } from '../entries';
+import { recordOverlays } from '@/store/outbox/overlays';
 
 export type Step = PromotionEntry & { isCurrent?: boolean };
 
-const OVERLAYS = entryOverlays<PromotionEntry, Step>([addPromotion, redatePromotion], deletePromotion);
+const OVERLAYS = recordOverlays<PromotionEntry, Step>({
+  add: addPromotion,
+  edit: redatePromotion,
+  remove: deletePromotion,
+});
 
 export function useJourney(athleteId: string) {
-  const query = useJourneyQuery(athleteId);
+  const query = useRead(journeyRead, athleteId);
   const read: (Step & { isWaiting?: boolean })[] = query.currentData?.items ?? [];
   return { query, steps: useWithQueuedWrites(read, athleteId === useMe().id ? OVERLAYS : []) };
 }

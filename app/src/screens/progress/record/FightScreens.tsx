@@ -2,13 +2,14 @@ import { checkFight, FIGHT_RESULTS, tidyFight } from '@jiu-jitsu/domain/record';
 import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { deleteFight, editFight, logFight, useFightQuery, type FightEntry } from '@/api/record';
+import { deleteFight, editFight, fightRead, logFight, type FightEntry } from '@/api/record';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { useForm } from '@/hooks/useForm';
 import { useMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -26,8 +27,9 @@ function FightForm({ fight, isNew, draftKey }: { fight: FightEntry; isNew?: bool
       write={isNew ? logFight : editFight}
       draftKey={draftKey}
       entry={tidyFight(form.values)}
+      original={isNew ? undefined : fight}
       problems={checkFight(form.values, useLifetime())}
-      removal={isNew ? undefined : { write: deleteFight, id, body: t('record.deleteBody') }}
+      removal={isNew ? undefined : { write: deleteFight, body: t('record.deleteBody') }}
     >
       <TextField label={t('record.opponent')} autoCapitalize="words" {...form.field('opponentName')} />
       <DateTimeField mode="date" label={t('training.date')} {...form.field('date')} />
@@ -55,7 +57,7 @@ export function EditFightScreen({ route: { params } }: ScreenProps<'EditFight'>)
   const { draft } = useWrite(editFight, params.draft);
   const listed = useFights(useMe().id).fights.find(({ id, challengeId }) => id === params.id && !challengeId);
   const known = useFirstFound<FightEntry>(draft ?? listed);
-  const query = useFightQuery(params.id, { skip: known !== undefined });
+  const query = useRead(fightRead, params.id, { skip: known !== undefined });
   const fight = useFirstFound(known ?? query.currentData);
   return fight ? (
     <FightForm fight={fight} draftKey={params.draft} />

@@ -9,11 +9,10 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
-import { useIsBlocked } from '@/hooks/useIsBlocked';
 import { useMe } from '@/hooks/useMe';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
-import type { Shown } from '@/store/outbox/defineWrite';
+import type { Shown } from '@/store/outbox/overlays';
 
 import { methodName } from '../../meetups/methodName';
 import { AthleteGate } from '../AthleteGate';
@@ -27,9 +26,8 @@ function FightCard({ fight, isOwn }: { fight: Shown<ShownFight>; isOwn: boolean 
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const isBlocked = useIsBlocked();
   const { id, challengeId, opponentId, result, date, event } = fight;
-  const isNamed = !challengeId || (opponentId && !isBlocked(opponentId));
+  const isNamed = !challengeId || opponentId;
   const unnamed = t(fight.isOpponentUnder18 ? 'profile.under18' : 'record.deletedAthlete');
   const method = challengeId ? methodName(fight.method) : fight.method;
 

@@ -1,19 +1,21 @@
 import type { Fight } from '@jiu-jitsu/domain/schemas/record';
 
-import { deleteFight, editFight, logFight, useRecordInfiniteQuery, type FightEntry } from '@/api/record';
+import { deleteFight, editFight, logFight, recordRead, type FightEntry } from '@/api/record';
 import { useItems } from '@/components/PagedList';
 import { useMe } from '@/hooks/useMe';
+import { usePagedRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
+import { recordOverlays } from '@/store/outbox/overlays';
 
-import { entryOverlays, latestFirst } from '../entries';
+import { latestFirst } from '../entries';
 
 export type ShownFight = FightEntry & Partial<Fight>;
 
-const OVERLAYS = entryOverlays<FightEntry, ShownFight>([logFight, editFight], deleteFight);
+const OVERLAYS = recordOverlays<FightEntry, ShownFight>({ add: logFight, edit: editFight, remove: deleteFight });
 const TOTALS = { win: 'wins', loss: 'losses', draw: 'draws' } as const;
 
 export function useFights(athleteId: string) {
-  const query = useRecordInfiniteQuery(athleteId);
+  const query = usePagedRead(recordRead, athleteId);
   const read = useItems<ShownFight>(query);
   const fights = useWithQueuedWrites(read, athleteId === useMe().id ? OVERLAYS : []);
 

@@ -3,7 +3,7 @@ import type { PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSkillsQuery } from '@/api/ratings';
+import { skillsRead } from '@/api/ratings';
 import { AthletePicker } from '@/components/AthletePicker';
 import { Button } from '@/components/Button';
 import { Card, Row } from '@/components/Layout';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Loaded } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useMe } from '@/hooks/useMe';
+import { useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AthleteGate } from '../AthleteGate';
@@ -19,7 +20,7 @@ import { SkillLine } from '../charts/SkillLine';
 import { SkillRadar } from './SkillRadar';
 
 function WithSeries({ id, children }: { id: string; children(series: Series): ReactNode }) {
-  const query = useSkillsQuery(id);
+  const query = useRead(skillsRead, id);
   const named = ({ displayName }: PublicProfile) => (
     <Loaded query={query}>{(skills) => children({ ...skills, name: displayName })}</Loaded>
   );

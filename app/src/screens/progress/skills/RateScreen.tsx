@@ -28,7 +28,7 @@ function RateForm({ sourceType, sourceId, partner }: OpenRating) {
 
   async function send() {
     const { oss, ...scores } = form.values;
-    const outcome = await submit({ sourceType, sourceId, scores, oss });
+    const outcome = await submit({ sourceType, sourceId, scores, oss, partner });
     if (outcome.state === 'refused') return form.refuse(outcome.failure);
     showToast({ text: t(outcome.state === 'saved' ? 'rating.sent' : 'outbox.queued') });
     leave();

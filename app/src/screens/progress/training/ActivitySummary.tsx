@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { asFailure, isUnreachable } from '@/api/failure';
-import { useActivityQuery } from '@/api/training';
+import { activityRead } from '@/api/training';
 import { Row, Stack } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Loaded } from '@/components/States';
+import { useRead } from '@/hooks/useRead';
 
 import { Heatmap } from '../charts/Heatmap';
 import { Figure } from '../Figures';
@@ -43,6 +44,6 @@ export function OwnActivity() {
 }
 
 export function AthleteActivity({ athleteId }: { athleteId: string }) {
-  const query = useActivityQuery(athleteId);
+  const query = useRead(activityRead, athleteId);
   return <Loaded query={query}>{(activity) => <ActivitySummary {...activity} />}</Loaded>;
 }

@@ -6,11 +6,12 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteSession, editSession, logSession, useSessionQuery, type SessionEntry } from '@/api/training';
+import { deleteSession, editSession, logSession, sessionRead, type SessionEntry } from '@/api/training';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
+import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { useLanguage } from '@/i18n';
 import { useFormat } from '@/i18n/format';
@@ -36,12 +37,13 @@ function SessionForm({ session, isNew, draftKey }: { session: SessionEntry; isNe
       write={isNew ? logSession : editSession}
       draftKey={draftKey}
       entry={{ ...values, id, inviteId, durationMin: minutes ?? 0 }}
+      original={isNew ? undefined : session}
       problems={{
         date: isNew || values.date !== date ? checkPastDate(values.date, lifetime) : undefined,
         durationMin: checkNumber(minutes, LIMITS.durationMin),
         notes: checkText(values.notes, LIMITS.longText),
       }}
-      removal={isNew ? undefined : { write: deleteSession, id, body: t('training.deleteBody') }}
+      removal={isNew ? undefined : { write: deleteSession, body: t('training.deleteBody') }}
     >
       <DateTimeField mode="date" label={t('training.date')} {...form.field('date')} />
       <ChoiceField
@@ -71,7 +73,7 @@ export function EditSessionScreen({ route: { params } }: ScreenProps<'EditSessio
   const { draft } = useWrite(editSession, params.draft);
   const listed = useSessions().sessions.find(({ id }) => id === params.id);
   const known = useFirstFound<SessionEntry>(draft ?? listed);
-  const query = useSessionQuery(params.id, { skip: known !== undefined });
+  const query = useRead(sessionRead, params.id, { skip: known !== undefined });
   const session = useFirstFound(known ?? query.currentData);
   return session ? (
     <SessionForm session={session} draftKey={params.draft} />

@@ -1,8 +1,9 @@
 import type { SuggestedSession } from '@jiu-jitsu/domain/schemas/training';
 
-import { logSession, useSuggestedSessionsQuery, type SessionEntry } from '@/api/training';
+import { logSession, suggestedSessionsRead, type SessionEntry } from '@/api/training';
+import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay } from '@/store/outbox/defineWrite';
+import { overlay } from '@/store/outbox/overlays';
 
 const OVERLAYS = [
   overlay<SuggestedSession[], SessionEntry>(logSession, (suggestions, { inviteId }) =>
@@ -12,7 +13,7 @@ const OVERLAYS = [
 
 /** The log entry that a completed invite offers, until it has been logged. */
 export function useSuggestedSession(inviteId: string | undefined) {
-  const query = useSuggestedSessionsQuery(undefined, { skip: !inviteId });
+  const query = useRead(suggestedSessionsRead, undefined, { skip: !inviteId });
   const suggestions = useWithQueuedWrites(query.currentData?.items, OVERLAYS);
   return suggestions?.find((each) => each.inviteId === inviteId);
 }

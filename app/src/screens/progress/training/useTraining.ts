@@ -2,28 +2,26 @@ import type { Activity } from '@jiu-jitsu/domain/schemas/training';
 import { streaksOn, weekRuns } from '@jiu-jitsu/domain/training';
 
 import {
+  activityRead,
   deleteSession,
   editSession,
   logSession,
-  useActivityQuery,
-  useTrainingLogInfiniteQuery,
+  trainingLogRead,
   type SessionEntry,
 } from '@/api/training';
 import { useItems } from '@/components/PagedList';
 import { useMe } from '@/hooks/useMe';
+import { usePagedRead, useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import type { Shown } from '@/store/outbox/defineWrite';
+import { recordOverlays, type Overlay, type Shown } from '@/store/outbox/overlays';
 
-import { entryOverlays, latestFirst, useLifetime } from '../entries';
+import { latestFirst, useLifetime } from '../entries';
 
-type Dated = Pick<SessionEntry, 'id' | 'date'>;
-
-const LOG_OVERLAYS = entryOverlays([logSession, editSession], deleteSession);
-const DATE_OVERLAYS = entryOverlays<Dated>([logSession, editSession], deleteSession);
+const OVERLAYS = recordOverlays<SessionEntry>({ add: logSession, edit: editSession, remove: deleteSession });
 
 export function useSessions() {
-  const query = useTrainingLogInfiniteQuery();
-  return { query, sessions: latestFirst(useWithQueuedWrites(useItems<Shown<SessionEntry>>(query), LOG_OVERLAYS)) };
+  const query = usePagedRead(trainingLogRead);
+  return { query, sessions: latestFirst(useWithQueuedWrites(useItems<Shown<SessionEntry>>(query), OVERLAYS)) };
 }
 
 export type ShownActivity = Pick<Activity, 'today' | 'currentStreak' | 'bestStreak'> & {
@@ -34,10 +32,10 @@ export type ShownActivity = Pick<Activity, 'today' | 'currentStreak' | 'bestStre
 export function useOwnActivity() {
   const me = useMe();
   const { today } = useLifetime();
-  const query = useActivityQuery(me.id);
+  const query = useRead(activityRead, me.id);
   const read = query.currentData;
   const known = read?.days.flatMap(({ date, sessionIds }) => sessionIds.map((id) => ({ id, date }))) ?? [];
-  const sessions = useWithQueuedWrites(known, DATE_OVERLAYS);
+  const sessions = useWithQueuedWrites(known, OVERLAYS as Overlay<typeof known>[]);
   if (read && sessions === known && read.today === today) return { query, activity: read };
 
   const counts = new Map<string, number>();

@@ -1,0 +1,145 @@
+import type { Page } from '@jiu-jitsu/domain/schemas/common';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useStore } from 'react-redux';
+
+import { baseApi, type ReadCall } from '@/api/baseApi';
+import { callOf, type BlockFilter, type Read } from '@/api/defineRead';
+import { asFailure, NOT_AVAILABLE, type Failure } from '@/api/failure';
+import type { RootState } from '@/store';
+import { selectIsBlocked } from '@/store/blocked';
+import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+
+export interface ReadResult<Data> {
+  /** The reply to the current argument. What the server now calls unavailable is never shown from memory. */
+  currentData?: Data;
+  /** The same, or while it loads, the reply to the argument before. */
+  data?: Data;
+  error?: Failure;
+  /** A first load, a retry or a next page is under way. A refresh is not told of, so that it redraws nothing. */
+  isFetching: boolean;
+  refetch(): void;
+}
+
+export interface PagedResult<Reply> extends ReadResult<{ pages: Reply[] }> {
+  hasNextPage: boolean;
+  fetchNextPage(): void;
+}
+
+interface ReadOptions {
+  skip?: boolean;
+  /** False, or an age in seconds, spares the request that each mount otherwise makes. */
+  refetchOnMountOrArgChange?: boolean | number;
+}
+
+type ReadArgs<Arg> = undefined extends Arg ? [arg?: Arg, options?: ReadOptions] : [arg: Arg, options?: ReadOptions];
+
+interface QueryState {
+  data?: unknown;
+  currentData?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+}
+
+function selectFromResult({ data, currentData, error, isFetching, hasNextPage, isFetchingNextPage }: QueryState) {
+  const isRefresh = currentData !== undefined && !error && !isFetchingNextPage;
+  return { data, currentData, error, isFetching: isFetching && !isRefresh, hasNextPage };
+}
+
+/** The one place where blocked people leave what was read. */
+function useWithoutBlocked<Data>(
+  { url }: ReadCall,
+  query: QueryState & { refetch(): unknown },
+  filter: BlockFilter<Data>,
+): ReadResult<Data> {
+  const isBlocked = useStoreSelector(selectIsBlocked);
+  const { data: stored, currentData, error, isFetching, refetch } = query;
+  const data = useMemo(
+    () => (stored === undefined ? undefined : filter(stored as Data, isBlocked)),
+    [stored, filter, isBlocked],
+  );
+  const isCurrent = currentData !== undefined;
+  const isTheirPage = isBlocked(/^\/users\/([^/]+)/.exec(url)?.[1]);
+
+  return useMemo(() => {
+    const failure = isTheirPage || (isCurrent && data === null) ? NOT_AVAILABLE : asFailure(error);
+    const shown = failure?.status === 404 ? undefined : (data ?? undefined);
+    const result = { data: shown, currentData: isCurrent ? shown : undefined, error: failure, isFetching };
+    return { ...result, refetch: () => void refetch() };
+  }, [data, error, isCurrent, isFetching, isTheirPage, refetch]);
+}
+
+/** What a read gives, from the server or else from the device's copy, without blocked people. */
+export function useRead<Arg, Reply>(
+  read: Read<Arg, Reply>,
+  ...[arg, options]: ReadArgs<NoInfer<Arg>>
+): ReadResult<Reply> {
+  const call = callOf(read, arg as Arg);
+  const endpoint = baseApi.endpoints[read.isBrief ? 'briefReply' : 'reply'];
+  return useWithoutBlocked(call, endpoint.useQuery(call, { ...options, selectFromResult }), read.withoutBlocked);
+}
+
+/** The same for a list that is paged by cursor. */
+export function usePagedRead<Arg, Reply extends Page<unknown>>(
+  read: Read<Arg, Reply>,
+  ...[arg, options]: ReadArgs<NoInfer<Arg>>
+): PagedResult<Reply> {
+  const dispatch = useStoreDispatch();
+  const call = callOf(read, arg as Arg);
+  const name = read.isBrief ? 'briefPages' : 'pages';
+  const query = baseApi.endpoints[name].useInfiniteQuery(call, { ...options, selectFromResult });
+  const filter = useCallback<BlockFilter<{ pages: Reply[] }>>(
+    ({ pages }, isBlocked) => {
+      const kept = pages.flatMap((page) => read.withoutBlocked(page, isBlocked) ?? []);
+      return kept.length > 0 ? { pages: kept } : null;
+    },
+    [read],
+  );
+  const result = useWithoutBlocked(call, query, filter);
+
+  const callJson = JSON.stringify(call);
+  const fetchNextPage = useCallback(() => {
+    const sameCall = JSON.parse(callJson) as ReadCall;
+    void dispatch(async (_dispatch, getState) => {
+      // RTK Query ignores this while a refresh runs, and a list reports its end only once.
+      const refresh = () => dispatch(baseApi.util.getRunningQueryThunk(name, sameCall));
+      const isAsked = () => baseApi.endpoints[name].select(sameCall)(getState()).isFetchingNextPage;
+      while (refresh() && !isAsked()) await refresh();
+      await dispatch(baseApi.endpoints[name].initiate(sameCall, { direction: 'forward', subscribe: false }));
+    });
+  }, [dispatch, name, callJson]);
+
+  const hasNextPage = Boolean(result.currentData && query.hasNextPage);
+  return useMemo(() => ({ ...result, hasNextPage, fetchNextPage }), [result, hasNextPage, fetchNextPage]);
+}
+
+/** Loads a list to its end while `isWanted`, so that all of it is on the device when the signal goes. */
+export function useEveryPage(query: PagedResult<unknown>, isWanted = true): void {
+  const { hasNextPage, isFetching, error, fetchNextPage, currentData } = query;
+  const needsMore = isWanted && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (needsMore) fetchNextPage();
+  }, [needsMore, fetchNextPage, currentData]);
+}
+
+/** The item with this id from the loaded pages of a list, so that a screen opens offline on the row that led to it. */
+export function useListedItem<Arg, Reply extends Page<{ id: string }>>(
+  read: Read<Arg, Reply>,
+  id: string,
+): Reply['items'][number] | undefined {
+  const store = useStore<RootState>();
+  const isBlocked = useStoreSelector(selectIsBlocked);
+  return useMemo(() => {
+    const name = read.isBrief ? 'briefPages' : 'pages';
+    const state = store.getState();
+    return baseApi.util
+      .selectCachedArgsForQuery(state, name)
+      .filter(({ readId }) => readId === read.id)
+      .map((call) => baseApi.endpoints[name].select(call)(state))
+      .sort((first, second) => (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0))
+      .flatMap(({ data }) => data?.pages ?? [])
+      .flatMap((page) => read.withoutBlocked(page as Reply, isBlocked)?.items ?? [])
+      .find((item) => item.id === id);
+  }, [store, read, id, isBlocked]);
+}
