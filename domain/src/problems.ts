@@ -1,6 +1,6 @@
-import type { Range } from './limits';
+import { LIMITS, type Range } from './limits';
 import { hasAtMostDecimals } from './numbers';
-import { characters } from './text';
+import { characters, hasPiledMarks, isBlank } from './text';
 
 /** What is wrong with one field. The app words it by `code`, with `limit` filled in. */
 export interface Problem {
@@ -10,10 +10,19 @@ export interface Problem {
 
 export type Problems<Field extends string = string> = Partial<Record<Field, Problem>>;
 
+export const OVERLONG_CHARACTER: Problem = { code: 'character_too_long', limit: LIMITS.codePointsPerCharacter };
+
+const isOverlong = (character: string) => character.length > 2 && [...character].length > LIMITS.codePointsPerCharacter;
+
 export function checkText(text: string, { min, max }: Range): Problem | undefined {
-  const length = characters(text.trim()).length;
-  if (length < min) return length === 0 ? { code: 'required' } : { code: 'too_short', limit: min };
-  return length > max ? { code: 'too_long', limit: max } : undefined;
+  if (hasPiledMarks(text)) return OVERLONG_CHARACTER;
+  if (min > 0 && isBlank(text)) return { code: 'required' };
+  const found = characters(text.trim());
+  if (found.length < min) return { code: 'too_short', limit: min };
+  if (found.length > max) return { code: 'too_long', limit: max };
+  if (found.some(isOverlong)) return OVERLONG_CHARACTER;
+  const bytes = new TextEncoder().encode(text.trim()).length;
+  return bytes > LIMITS.textBytes ? { code: 'too_many_kilobytes', limit: LIMITS.textBytes / 1024 } : undefined;
 }
 
 export function checkNumber(value: number | null, { min, max }: Range, decimals = 0): Problem | undefined {

@@ -41,6 +41,20 @@ describe('text', () => {
     expect(checkText(character.repeat(141), LIMITS.prize)).toEqual({ code: 'too_long', limit: 140 });
   });
 
+  test('a character may have 32 code points, and a text 16 kB', () => {
+    const overlong = { code: 'character_too_long', limit: 32 };
+    expect(checkText(`x${'\u0301'.repeat(31)}`, { min: 1, max: 1 })).toBeUndefined();
+    expect(checkText(`x${'\u0301'.repeat(32)}`, LIMITS.longText)).toEqual(overlong);
+    expect(checkText(`x${'\u0301\u200B'.repeat(32)}`, LIMITS.longText)).toEqual(overlong);
+    expect(checkText(`👨${'\u200D👩'.repeat(16)}`, LIMITS.longText)).toEqual(overlong);
+    expect(checkText('👍🏽'.repeat(2000), LIMITS.longText)).toBeUndefined();
+    expect(checkText('👨‍👩‍👧‍👦'.repeat(700), LIMITS.longText)).toEqual({ code: 'too_many_kilobytes', limit: 16 });
+  });
+
+  test.each(['\u200B', '\u200D\u2060 \uFEFF', '\u3164', '\u2800\n', '\uFE0F'])('%j counts as empty', (text) => {
+    expect(checkText(text, LIMITS.shortText)).toEqual({ code: 'required' });
+  });
+
   test('a line loses stray spaces, controls and direction overrides, and nothing else', () => {
     expect(tidyLine(' \u202e<b>Joa\u0303o</b>\u3000\n Li ')).toBe('<b>João</b> Li');
   });

@@ -1,11 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 
-import { createMailer } from './auth/mailer';
 import { authenticate } from './auth/sessions';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { FEATURES } from './features';
 import { buildApp } from './http/app';
+import { createMailer } from './mail/mailer';
 import { MIGRATIONS } from './migrations';
 import type { Clock, Services } from './services';
 import { OperatorError, type Settings } from './settings';
@@ -29,7 +29,7 @@ export async function openServices(settings: Settings, clock: Clock = { now: () 
     await database.close();
     throw error;
   }
-  return { database, clock, mailer: createMailer(settings), features: FEATURES };
+  return { database, clock, mailer: createMailer(settings), publicUrl: settings.publicUrl, features: FEATURES };
 }
 
 export async function sweep(services: Services, onFailure: (error: unknown) => void): Promise<void> {

@@ -2,9 +2,9 @@ import type { FastifyInstance } from 'fastify';
 
 import type { AcademyRow } from './academies/tables';
 import type { AthleteRow } from './athletes/tables';
-import type { Mailer } from './auth/mailer';
 import type { Database, Db } from './db/database';
 import type { Route } from './http/route';
+import type { Mailer } from './mail/mailer';
 import type { MemberRow } from './members/tables';
 
 export interface Clock {
@@ -14,7 +14,10 @@ export interface Clock {
 export interface Services {
   database: Database;
   clock: Clock;
-  mailer: Mailer;
+  /** Null without `SMTP_URL`. */
+  mailer: Mailer | null;
+  /** Null without `PUBLIC_URL`. */
+  publicUrl: string | null;
   features: readonly Feature[];
 }
 

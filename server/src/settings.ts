@@ -8,6 +8,8 @@ export interface Settings {
   databaseUrl: string | null;
   smtpUrl: string | null;
   mailFrom: string;
+  /** The address in mailed links, with no slash at its end. A request's Host never stands in for it. */
+  publicUrl: string | null;
   /** How many proxies stand in front, or their addresses. */
   trustProxy: number | string | false;
 }
@@ -33,6 +35,14 @@ function readMailFrom(value = ''): string {
   if (value === '') return 'Jiu Jitsu Social <no-reply@localhost>';
   if (/^([^\s<>@]+@[^\s<>@]+|[^\p{Cc}<>]*<[^\s<>@]+@[^\s<>@]+>)$/u.test(value)) return value;
   throw new OperatorError(`MAIL_FROM must be an address, alone or as Name <address>, not "${value}"`);
+}
+
+function readPublicUrl(env: NodeJS.ProcessEnv): string | null {
+  const text = readUrl(env, 'PUBLIC_URL', ['https://', 'http://']);
+  if (text === null) return null;
+  const url = URL.canParse(text) ? new URL(text) : null;
+  if (url && url.href === `${url.origin}/`) return url.origin;
+  throw new OperatorError('PUBLIC_URL must look like https://mats.example.com, with no path, query or password');
 }
 
 function isProxyAddress(text: string): boolean {
@@ -64,6 +74,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     databaseUrl: readUrl(env, 'DATABASE_URL', ['postgres://', 'postgresql://']),
     smtpUrl: readSmtpUrl(env),
     mailFrom: readMailFrom(env.MAIL_FROM?.trim()),
+    publicUrl: readPublicUrl(env),
     trustProxy: readTrustProxy(env.TRUST_PROXY?.trim().toLowerCase()),
   };
 }

@@ -1,17 +1,22 @@
 import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
+import { createServer } from 'node:net';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@jiu-jitsu/domain/calendar';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { readSignInLink } from '@jiu-jitsu/domain/signIn';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { createMailer } from '../src/auth/mailer';
+import { createMailer, requiresTls } from '../src/mail/mailer';
 import { readSettings } from '../src/settings';
+import { startSmtpServer } from './support/smtpServer';
 import { serverForTests } from './support/testServer';
 
-const server = serverForTests();
+const server = serverForTests({ env: { PUBLIC_URL: 'https://mats.example.com/' } });
 const ask = (email, headers?) => server.api.post('/auth/code', { email }, headers);
-const answer = (email, code = server.lastCode(email)) => server.api.post('/auth/verify', { email, code });
+const answer = (email, code = server.lastCode(email), headers?) =>
+  server.api.post('/auth/verify', { email, code }, headers);
+const from = (address) => ({ 'x-forwarded-for': address });
+const lastLink = (email) => /^https:\S+/m.exec(server.mails.findLast(({ to }) => to === email).text)[0];
+const lastToken = (email) => readSignInLink(new URL(lastLink(email)).hash).token;
 const errorOf = async (reply) => (await reply).body.error?.code;
 
 test('two spellings of an email are one account, and a pasted code with a space works', async () => {
@@ -35,7 +40,7 @@ test('a code works once, for ten minutes, until the next is sent', async () => {
   expect(await errorOf(answer(email))).toBe('code_expired');
 });
 
-test('five wrong tries end a code, and twenty throttle the email for a day', async () => {
+test('five wrong tries end a code, and twenty throttle that network address for a day', async () => {
   const email = 'guess@example.com';
   for (let round = 0; round < 4; round++) {
     await ask(email);
@@ -45,10 +50,65 @@ test('five wrong tries end a code, and twenty throttle the email for a day', asy
   }
   await ask(email);
   expect(await errorOf(answer(email))).toBe('too_many_wrong_codes');
+  expect((await answer(email, undefined, from('elsewhere'))).status).toBe(200);
 
   server.clock.advance(DAY_MS + HOUR_MS);
   await ask(email);
   expect((await answer(email)).status).toBe(200);
+});
+
+test("no stranger's requests or tries end the owner's code", async () => {
+  const email = 'owner@example.com';
+  await ask(email, from('home'));
+  const code = server.lastCode(email);
+  for (let round = 0; round < 6; round++) {
+    await ask(email, from('stranger'));
+    for (let tries = 0; tries < 5; tries++) await answer(email, 'wrong', from('stranger'));
+  }
+  expect((await answer(email, code, from('on-the-bus'))).status).toBe(200);
+});
+
+test('strangers on many networks can lock the code, but a live link can always be had', async () => {
+  const email = 'besieged@example.com';
+  for (let stranger = 0; stranger < 20; stranger++) {
+    expect((await ask(email, from(`stranger${stranger}`))).status).toBe(204);
+    for (let tries = 0; tries < 5; tries++) {
+      expect(await errorOf(answer(email, 'wrong', from(`stranger${stranger}`)))).toBe('code_wrong');
+    }
+  }
+  expect(await errorOf(answer(email, undefined, from('home')))).toBe('too_many_wrong_codes');
+
+  server.clock.advance(4 * MINUTE_MS);
+  const refused = await server.app.inject({ method: 'POST', url: '/api/v1/auth/code', body: { email } });
+  expect([refused.json().error.code, refused.headers['retry-after']]).toEqual(['code_just_sent', '60']);
+  expect((await answer(email, lastToken(email), from('stranger0'))).status).toBe(200);
+  server.clock.advance(MINUTE_MS);
+  expect([(await ask(email, from('home'))).status, (await ask(email, from('work'))).status]).toEqual([204, 429]);
+});
+
+test('the addresses of one IPv6 network count as one', async () => {
+  const replies = await Promise.all(
+    [1, 2, 3, 4, 5, 6].map((host) => ask('six@example.com', from(`2001:db8::${host}`))),
+  );
+  expect(replies.filter(({ status }) => status === 429)).toHaveLength(1);
+});
+
+test('the link works once, for ten minutes and for its own email', async () => {
+  const email = 'link+mats@example.com';
+  await server.api.post('/auth/code', { email, next: '/inbox?tab=upcoming' }, { host: 'elsewhere.example' });
+  const link = new URL(lastLink(email));
+  expect(link.origin + link.pathname + link.search).toBe('https://mats.example.com/sign-in');
+  const { token, ...rest } = readSignInLink(link.hash);
+  expect(rest).toEqual({ email, next: '/inbox?tab=upcoming' });
+
+  expect(await errorOf(answer('other@example.com', token))).toBe('code_expired');
+  expect((await answer(email, ` ${token.toUpperCase()}\n`)).status).toBe(200);
+  expect([await errorOf(answer(email, token)), await errorOf(answer(email))]).toEqual(['code_expired', 'code_expired']);
+
+  await ask(email);
+  server.clock.advance(10 * MINUTE_MS);
+  expect(await errorOf(answer(email, lastToken(email)))).toBe('code_expired');
+  expect(await errorOf(server.api.post('/auth/code', { email, next: '//elsewhere.example' }))).toBe('invalid_input');
 });
 
 test('an hour allows 5 codes for one email and 300 for one address', async () => {
@@ -81,33 +141,71 @@ test('an athlete gets 1,200 requests a minute, at no cost to others', async () =
     server.app.inject({ url: '/api/v1/regions/BR', headers: { authorization: `Bearer ${busy.token}` } });
   // Onboarding was the first.
   const replies = await Promise.all(Array.from({ length: 1200 }, request));
-  expect(replies.filter(({ statusCode }) => statusCode === 429)).toHaveLength(1);
+  const refused = replies.filter(({ statusCode }) => statusCode === 429);
+  expect(refused.map(({ headers }) => headers['retry-after'])).toEqual(['60']);
   expect((await calm.get('/me')).status).toBe(200);
   server.clock.advance(MINUTE_MS);
   expect((await busy.get('/me')).status).toBe(200);
 });
 
-test('the code goes out by SMTP, in the chosen language', async () => {
-  const mails = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onData: async (stream, { envelope }, done) => {
-      mails.push({ to: envelope.rcptTo.map(({ address }) => address), text: await text(stream) });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const { mailer } = server.services;
-  server.services.mailer = createMailer(readSettings({ SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` }));
-  onTestFinished(() => {
-    server.services.mailer = mailer;
-    smtp.close();
+describe('by SMTP', () => {
+  const MAIL = { to: 'lena@example.com', subject: 'Oss', text: 'Oss' };
+  const mailerAt = (url, timeoutMs?) => createMailer(readSettings({ SMTP_URL: url }), timeoutMs);
+
+  function mailThrough(url) {
+    const before = { ...server.services };
+    Object.assign(server.services, { mailer: mailerAt(url), publicUrl: null });
+    onTestFinished(() => void Object.assign(server.services, before));
+  }
+
+  test('the mail is in the chosen language, and without PUBLIC_URL its token stands alone', async () => {
+    const smtp = await startSmtpServer();
+    mailThrough(smtp.url);
+    await server.api.post('/auth/code', { email: 'Lena@Example.com', language: 'de' });
+    const [{ to, raw }] = smtp.mails;
+    expect(to).toEqual(['lena@example.com']);
+    expect(raw).toMatch(/Anmeldecode lautet \d{6}/);
+    expect(raw).not.toContain('http');
+    expect((await answer('lena@example.com', /^[0-9a-f]{32}\r$/m.exec(raw)[0])).status).toBe(200);
   });
 
-  await server.api.post('/auth/code', { email: 'Lena@Example.com', language: 'de' });
-  expect(mails.map(({ to }) => to)).toEqual([['lena@example.com']]);
-  const [, code] = /Anmeldecode lautet (\d{6})/.exec(mails[0].text);
-  expect((await answer('lena@example.com', code)).status).toBe(200);
+  test.each([
+    [550, '5.1.1 <lena@example.com>: User unknown', 'address', 'email_refused'],
+    [554, '5.7.1 <lena@example.com>: Relay access denied', 'configuration', 'mail_unavailable'],
+    [553, '5.1.8 Sender address rejected', 'configuration', 'mail_unavailable'],
+    [451, '4.7.1 Greylisted', 'temporary', 'mail_unavailable'],
+  ])('%i %s is a fault of the kind "%s"', async (responseCode, reply, kind, code) => {
+    const refusal = Object.assign(new Error(reply), { responseCode });
+    const smtp = await startSmtpServer({ onRcptTo: (_address, _session, done) => done(refusal) });
+    const error = await mailerAt(smtp.url)
+      .send(MAIL)
+      .catch((thrown) => thrown);
+    expect(error).toMatchObject({ kind, message: expect.stringContaining(reply.slice(-10)) });
+    expect(error.message).not.toContain(MAIL.to);
+    mailThrough(smtp.url);
+    expect(await errorOf(ask(MAIL.to))).toBe(code);
+  });
+
+  test('mail to another machine needs TLS, unless the operator opts out', async () => {
+    const urls = ['mail.example.com', '127.example.com', 'localhost:25', '[::1]', 'mail.example.com?requireTLS=false'];
+    expect(urls.map((url) => requiresTls(`smtp://${url}`))).toEqual([true, true, false, false, false]);
+
+    const smtp = await startSmtpServer();
+    await expect(mailerAt(`${smtp.url}?requireTLS=true`).send(MAIL)).rejects.toMatchObject({
+      kind: 'configuration',
+      message: expect.stringContaining('requireTLS=false'),
+    });
+    expect(smtp.mails).toEqual([]);
+  });
+
+  test('a mail server that drips its reply is given up on', async () => {
+    const dripping = createServer((socket) => {
+      const drip = setInterval(() => socket.write('220-wait\r\n'), 20);
+      socket.on('error', () => {}).on('close', () => clearInterval(drip));
+    });
+    await once(dripping.listen(0, '127.0.0.1'), 'listening');
+    onTestFinished(() => void dripping.close());
+    const mailer = mailerAt(`smtp://127.0.0.1:${dripping.address().port}`, 200);
+    await expect(mailer.send(MAIL)).rejects.toMatchObject({ kind: 'temporary' });
+  });
 });

@@ -1,5 +1,7 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { CodeAnswer, CodeRequest, SignedIn } from '@jiu-jitsu/domain/schemas/auth';
-import { normalizeCode, normalizeEmail } from '@jiu-jitsu/domain/signIn';
+import { normalizeEmail } from '@jiu-jitsu/domain/signIn';
+import type { FastifyRequest } from 'fastify';
 
 import { findAthlete } from '../athletes/lookup';
 import { ownProfile } from '../athletes/profiles';
@@ -9,17 +11,19 @@ import { ApiError, invalidInput } from '../http/errors';
 import { dropOldReplies } from '../http/idempotency';
 import { route, type RequestContext } from '../http/route';
 import type { Feature } from '../services';
-import { dropOldCodes, redeemCode, sendCode } from './codes';
+import { dropOldCodes, redeem, sendCode, type Asker } from './codes';
 import { dropIdleSessions, endSession, startSession } from './sessions';
 
-function requireEmail(typed: string): string {
-  const email = normalizeEmail(typed);
+function askerOf(request: FastifyRequest, typedEmail: string): Asker {
+  const email = normalizeEmail(typedEmail);
   if (!email) throw invalidInput({ email: { code: 'invalid_email' } });
-  return email;
+  // One home or gym holds a whole IPv6 /64, which counts as one address.
+  return { email, address: normalizeIP(request.ip) };
 }
 
-async function signIn(context: RequestContext<null>, email: string, code: string): Promise<SignedIn | ApiError> {
-  const language = await redeemCode(context, email, code);
+async function signIn(context: RequestContext<null>, asker: Asker, typed: string): Promise<SignedIn | ApiError> {
+  const { email } = asker;
+  const language = await redeem(context, asker, typed);
   if (language instanceof ApiError) return language;
 
   const account = await context.db
@@ -41,24 +45,32 @@ async function signIn(context: RequestContext<null>, email: string, code: string
 export const auth: Feature = {
   routes: [
     route(
-      { method: 'POST', url: '/auth/code', summary: 'Mail a sign-in code', access: 'public', body: CodeRequest },
+      {
+        method: 'POST',
+        url: '/auth/code',
+        summary: 'Mail a sign-in code and link',
+        access: 'public',
+        body: CodeRequest,
+      },
       (context, { body, request }) =>
-        sendCode(context, requireEmail(body.email), request.ip, body.language ?? context.language),
+        sendCode(context, {
+          ...askerOf(request, body.email),
+          language: body.language ?? context.language,
+          next: body.next,
+        }),
     ),
     route(
       {
         method: 'POST',
         url: '/auth/verify',
-        summary: 'Trade a code for a token',
+        summary: 'Trade a code or a mailed link for a token',
         access: 'public',
         body: CodeAnswer,
         reply: SignedIn,
       },
-      async (context, { body }) => {
-        const email = requireEmail(body.email);
-        const outcome = await inTransaction(context.db, (db) =>
-          signIn({ ...context, db }, email, normalizeCode(body.code)),
-        );
+      async (context, { body, request }) => {
+        const asker = askerOf(request, body.email);
+        const outcome = await inTransaction(context.db, (db) => signIn({ ...context, db }, asker, body.code));
         if (outcome instanceof ApiError) throw outcome;
         return outcome;
       },

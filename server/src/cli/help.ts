@@ -5,8 +5,9 @@ const SETTINGS = {
   HOST: 'The address to serve on (127.0.0.1).',
   DATA_DIR: 'The folder of the embedded database (data).',
   DATABASE_URL: 'Use this PostgreSQL, and not the embedded database.',
-  SMTP_URL: 'Mail sign-in codes through this server. Without it they are printed.',
+  SMTP_URL: 'Send mail through this server. Without it, sign-in codes are printed.',
   MAIL_FROM: 'The sender of that mail.',
+  PUBLIC_URL: 'The address in mailed links. Without it, only sign-in codes are mailed.',
   TRUST_PROXY: 'How many proxies stand in front, or their addresses (none).',
   NODE_ENV: 'With production, the server refuses to start without SMTP_URL.',
 };

@@ -1,5 +1,5 @@
 import { lockAthletes } from '../athletes/lookup';
-import { digest } from '../auth/sessions';
+import { forgetEmail } from '../auth/codes';
 import { eraseRepliesAbout } from '../http/idempotency';
 import { route } from '../http/route';
 import type { Context, Feature } from '../services';
@@ -14,7 +14,7 @@ async function deleteAccount(context: Context, id: string): Promise<void> {
   const [athlete] = await lockAthletes(db, [id]);
   if (athlete) for (const feature of services.features) await feature.onAthleteDeleting?.(context, athlete);
 
-  await db.deleteFrom('signInCodes').where('emailHash', '=', digest(account.email)).execute();
+  await forgetEmail(db, account.email);
   await db.deleteFrom('accounts').where('id', '=', id).execute();
   if (athlete) await eraseRepliesAbout(context, id);
   for (const feature of services.features) await feature.onSessionsEnded?.(context, id);

@@ -11,7 +11,7 @@ import Type from 'typebox';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { replyWithError } from './errorReplies';
-import { ApiError, notFound } from './errors';
+import { ApiError, notFound, tooMany } from './errors';
 import { mountRoute } from './mountRoute';
 import { route, type Account, type Route, type Viewer } from './route';
 import { validatorCompiler } from './validation';
@@ -43,7 +43,7 @@ const serviceRoutes = [
 
 async function serveApi(api: FastifyInstance, services: Services, authenticate: Authenticate): Promise<void> {
   // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
-  await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['retry-after'] });
   await api.register(multipart);
   await api.register(rateLimit, { global: false });
   const countRequest = api.createRateLimit({
@@ -60,7 +60,9 @@ async function serveApi(api: FastifyInstance, services: Services, authenticate: 
 
     const count = await countRequest(request);
     if (!count.isAllowed && count.isExceeded) {
-      throw new ApiError(429, 'too_many_requests', `At most ${LIMITS.requestsPerMinute} requests a minute.`);
+      const limit = LIMITS.requestsPerMinute;
+      const restOfMinute = MINUTE_MS - (services.clock.now().getTime() % MINUTE_MS);
+      throw tooMany('too_many_requests', `At most ${limit} requests a minute.`, limit, restOfMinute);
     }
     if (access === 'athlete' && !('belt' in account)) {
       throw new ApiError(403, 'onboarding_required', 'Create your profile with PUT /me first.');

@@ -9,6 +9,8 @@ const FOREIGN_KEY_VIOLATION = '23503';
 const UNREACHABLE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|57P|53300)/;
 const UNREACHABLE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
 
+const DEFAULT_RETRY_MS: Record<number, number | undefined> = { 429: 60_000, 503: 5000 };
+
 function asApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
@@ -25,8 +27,10 @@ function asApiError(error: FastifyError): ApiError {
 }
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, detail } = asApiError(error);
+  const { status, detail, retryAfterMs = DEFAULT_RETRY_MS[status] } = asApiError(error);
+  if (retryAfterMs) void reply.header('retry-after', Math.ceil(retryAfterMs / 1000));
   // The route's pattern and the stack only: addresses and database details can hold positions and names.
-  if (status >= 500) request.log.error({ route: request.routeOptions.url, stack: error.stack }, detail.code);
+  const { stack } = error.cause instanceof Error ? error.cause : error;
+  if (status >= 500) request.log.error({ route: request.routeOptions.url, stack }, detail.code);
   void reply.status(status).send({ error: detail });
 }

@@ -4,6 +4,8 @@ import type { ErrorDetail } from '@jiu-jitsu/domain/schemas/common';
 /** A refusal. The app words it by `code`; `message` is for people who call the API themselves. */
 export class ApiError extends Error {
   readonly detail: ErrorDetail;
+  /** Sent as Retry-After. */
+  retryAfterMs?: number;
 
   constructor(
     readonly status: number,
@@ -19,6 +21,22 @@ export class ApiError extends Error {
 /** The one answer for whatever is unknown, blocked or someone else's, so that none can be told apart. */
 export function notFound(): ApiError {
   return new ApiError(404, 'not_found', 'This is not available.');
+}
+
+/** The refusal past a limit that lifts after `retryAfterMs`. */
+export function tooMany(code: string, message: string, limit: number, retryAfterMs: number): ApiError {
+  return Object.assign(new ApiError(429, code, message, { values: { limit } }), { retryAfterMs });
+}
+
+/** How long until fewer than `limit` of `times`, newest first, lie within the last `windowMs`. Zero if that is so now. */
+export function waitUnderLimit(
+  times: readonly { createdAt: Date }[],
+  limit: number,
+  windowMs: number,
+  now: Date,
+): number {
+  const last = times[limit - 1];
+  return last ? Math.max(0, last.createdAt.getTime() + windowMs - now.getTime()) : 0;
 }
 
 export function invalidInput(problems: Problems): ApiError {

@@ -1,7 +1,8 @@
 import { isCalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { Range } from '@jiu-jitsu/domain/limits';
 import { hasAtMostDecimals } from '@jiu-jitsu/domain/numbers';
-import { checkText, type Problem } from '@jiu-jitsu/domain/problems';
+import { checkText, OVERLONG_CHARACTER, type Problem, type Problems } from '@jiu-jitsu/domain/problems';
+import { hasPiledMarks } from '@jiu-jitsu/domain/text';
 import { Ajv, type ErrorObject } from 'ajv';
 import type { FastifySchemaCompiler } from 'fastify';
 
@@ -52,12 +53,15 @@ function problemOf({ keyword, schema, data }: ErrorObject): Problem | undefined 
   return code ? { code, limit: schema as number } : { code: 'wrong_format' };
 }
 
-function findUnstorable(value: unknown, path: string): string | undefined {
-  if (typeof value === 'string') return UNSTORABLE.test(value) ? path : undefined;
-  if (typeof value === 'number') return Number.isFinite(value) ? undefined : path;
+/** The first value that no field may hold, whatever its schema says. */
+function findUnusable(value: unknown, path: string): Problems | undefined {
+  if (typeof value === 'string' && hasPiledMarks(value)) return { [path]: OVERLONG_CHARACTER };
+  if (typeof value === 'string' ? UNSTORABLE.test(value) : typeof value === 'number' && !Number.isFinite(value)) {
+    return { [path]: { code: 'invalid_characters' } };
+  }
   if (typeof value !== 'object' || value === null) return undefined;
   for (const [key, inner] of Object.entries(value)) {
-    const found = findUnstorable(inner, path ? `${path}.${key}` : key);
+    const found = findUnusable(inner, path ? `${path}.${key}` : key);
     if (found) return found;
   }
   return undefined;
@@ -72,8 +76,8 @@ export function compileCheck(schema: object, source: 'body' | 'address' = 'body'
       const path = [...failure.instancePath.split('/'), failure.params.missingProperty].filter(Boolean);
       throw invalidInput({ [path.join('.') || source]: problemOf(failure) });
     }
-    const unstorable = findUnstorable(value, '');
-    if (unstorable !== undefined) throw invalidInput({ [unstorable]: { code: 'invalid_characters' } });
+    const unusable = findUnusable(value, '');
+    if (unusable) throw invalidInput(unusable);
   };
 }
 

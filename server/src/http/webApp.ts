@@ -17,6 +17,8 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
         upgradeInsecureRequests: null,
       },
     },
+    // The operator's other subdomains may not speak HTTPS.
+    strictTransportSecurity: { includeSubDomains: false },
   });
   await app.register(staticFiles, { root: builtFile('web'), serve: false, preCompressed: true });
 

@@ -4,6 +4,7 @@ import { sendCode } from '../../src/auth/codes';
 import { startSession } from '../../src/auth/sessions';
 import { newId } from '../../src/db/ids';
 import { photoForm } from '../support/photo';
+import { codeIn } from '../support/testServer';
 
 /** Stands in every text that only its writer, or the two who meet, may read. */
 export const PRIVATE_TEXT = 'for-our-eyes-only';
@@ -70,8 +71,8 @@ export async function createScene(host, owner) {
 
     async mailedCode(email) {
       let mailed;
-      const services = { mailer: { sendCode: async (_email, code) => void (mailed = code) } };
-      await sendCode({ db, now: host.now(), services }, email, newId(), 'en');
+      const services = { mailer: { send: async ({ text }) => void (mailed = codeIn(text)) } };
+      await sendCode({ db, now: host.now(), services }, { email, address: newId(), language: 'en' });
       return mailed;
     },
   };

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 import { builtFile } from '../../src/paths';
 
-const SETTINGS = /^(PORT|HOST|DATA_DIR|DATABASE_URL|SMTP_URL|MAIL_FROM|TRUST_PROXY|NODE_ENV)$/;
+const SETTINGS = /^(PORT|HOST|DATA_DIR|DATABASE_URL|SMTP_URL|MAIL_FROM|PUBLIC_URL|TRUST_PROXY|NODE_ENV)$/;
 const running = new Set();
 process.once('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 

@@ -25,6 +25,9 @@ export const PROFILE = {
   region: CITIES.saoPaulo,
 };
 
+/** The sign-in code in a mail's text. */
+export const codeIn = (text) => /^.*?\b(\d{6})\n/.exec(text)?.[1];
+
 /** Stands still where it was last set; with `start` null it follows real time until then. */
 function settableClock(start) {
   let fixed = start && new Date(start);
@@ -38,19 +41,21 @@ function settableClock(start) {
 
 /** The real server for one test file: on an in-memory database, or on PostgreSQL under `test:postgres`. */
 export function serverForTests({ now = '2027-01-06T15:00:00Z', env = {} } = {}) {
-  const codes = new Map();
+  const mails = [];
   let running;
 
   const server = {
     clock: settableClock(now),
-    lastCode: (email) => codes.get(email),
+    /** What was mailed, oldest first, unless `env` names a mail server. */
+    mails,
+    lastCode: (email) => mails.map(({ to, text }) => to === email && codeIn(text)).findLast(Boolean),
     /** Runs the timed work now. */
     sweep: () => sweep(server.services, (error) => expect.fail(String(error))),
 
     async signIn(email = `${newId()}@example.com`) {
       // An address each, so that many sign-ins do not meet one network's limit.
       await server.api.post('/auth/code', { email }, { 'x-forwarded-for': newId() });
-      const { status, body } = await server.api.post('/auth/verify', { email, code: codes.get(email) });
+      const { status, body } = await server.api.post('/auth/verify', { email, code: server.lastCode(email) });
       expect(status, JSON.stringify(body)).toBe(200);
       return { ...apiClient(server.url, body.token), id: body.accountId, email };
     },
@@ -72,7 +77,7 @@ export function serverForTests({ now = '2027-01-06T15:00:00Z', env = {} } = {}) 
       dataDir: null,
     };
     const services = await openServices(settings, server.clock);
-    if (!settings.smtpUrl) services.mailer = { sendCode: async (email, code) => void codes.set(email, code) };
+    services.mailer ??= { send: async (mail) => void mails.push(mail) };
     running = await startServer(services, settings);
     Object.assign(server, {
       services,
