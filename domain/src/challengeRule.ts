@@ -205,3 +205,8 @@ export function acceptingReasons(...sending: Parameters<typeof sendingReasons>):
     (reason) => isBeltReason(reason) || reason.code === 'belt_recently_lowered' || reason.code === 'academy_required',
   );
 }
+
+/** What a new time for an invite must pass, so that an agreed session is not given up for one that cannot be accepted. */
+export function reschedulingReasons(...sending: Parameters<typeof sendingReasons>): Reason[] {
+  return sendingReasons(...sending).filter(({ code }) => code === 'academy_required' || code === 'start_in_past');
+}

@@ -26,6 +26,13 @@ const SUBJECTS = {
       'invite_cancelled',
       'invite_completed',
       'invite_expired',
+      'invite_withdrawn',
+      'invite_time_accepted',
+      'invite_time_declined',
+      'invite_time_kept',
+      'invite_reminder',
+      'invite_place_moved',
+      'invite_place_lost',
     ],
   },
   challenge: {
@@ -41,8 +48,17 @@ const SUBJECTS = {
       'challenge_disputed',
       'challenge_completed',
       'challenge_expired',
+      'challenge_withdrawn',
+      'challenge_not_held',
+      'challenge_ruled_out',
+      'challenge_reminder',
+      'challenge_place_moved',
+      'challenge_place_lost',
     ],
   },
+  // These open the inbox, since the meetup's own screen would tell a block from a deletion.
+  lost_invite: { topic: 'invites', address: () => '/inbox?tab=upcoming', kinds: ['invite_called_off'] },
+  lost_challenge: { topic: 'challenges', address: () => '/inbox?tab=upcoming', kinds: ['challenge_called_off'] },
   chat: { topic: 'messages', address: (id) => `/chat/${id}`, kinds: ['message'] },
 } as const satisfies Record<string, Subject>;
 

@@ -66,6 +66,7 @@ export const PublicProfile = Type.Object({
   wins: Type.Integer(),
   losses: Type.Integer(),
   draws: Type.Integer(),
+  unsettled: Type.Integer({ description: 'Opponents of the last 12 months with whom a challenge was left unsettled.' }),
   currentStreak: Type.Integer(),
   bestStreak: Type.Integer(),
   createdAt: Instant,

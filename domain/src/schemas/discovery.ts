@@ -40,6 +40,7 @@ export const PlaceMatch = Type.Object({
   name: Type.String(),
   regionLabel: Type.String(),
   location: Point,
+  isMember: Type.Optional(Type.Boolean({ description: 'In the list of your academies, whether you are a member.' })),
 });
 export type PlaceMatch = Static<typeof PlaceMatch>;
 

@@ -13,7 +13,21 @@ import {
   VERDICTS,
 } from '../meetups';
 import { AthleteSummary } from './athletes';
-import { Belt, Currency, Cursor, Id, Instant, Money, NewId, Nullable, OneOf, Point, Text, Whole } from './common';
+import {
+  Belt,
+  Currency,
+  Cursor,
+  Id,
+  Instant,
+  Money,
+  NewId,
+  Nullable,
+  OneOf,
+  Point,
+  Text,
+  UtcOffsets,
+  Whole,
+} from './common';
 
 const PairReason = Type.Unsafe<RuleReason>(
   Type.Object({
@@ -35,11 +49,23 @@ export type Eligibility = Static<typeof Eligibility>;
 const Place = Type.Object({ ...Point.properties, label: Text(LIMITS.shortText) });
 const Rules = Type.Object({ timeLimitMin: Whole(TIME_LIMIT_MIN), attire: OneOf(ATTIRES), format: OneOf(FORMATS) });
 
+/** It needs one of the two. */
+export const StartInput = Type.Object({
+  startAt: Type.Optional(Instant),
+  localStart: Type.Optional(
+    Type.String({
+      pattern: '^\\d{4}-\\d\\d-\\d\\dT([01]\\d|2[0-3]):[0-5]\\d$',
+      description: 'The start by the clocks of the place, `YYYY-MM-DDTHH:mm`. It takes the place of `startAt`.',
+    }),
+  ),
+});
+export type StartInput = Static<typeof StartInput>;
+
 const TermsInput = Type.Object({
   id: Type.Optional(NewId),
   place: Place,
   academyId: Type.Optional(Nullable(Id)),
-  startAt: Instant,
+  ...StartInput.properties,
   price: Money,
   currency: Currency,
 });
@@ -61,20 +87,20 @@ export const ChallengeInput = Type.Object({
 });
 export type ChallengeInput = Static<typeof ChallengeInput>;
 
-export const NewTime = Type.Object({ startAt: Instant });
+/** The meetup as it was seen. If any of this has changed since, the move is refused. */
+export const SeenVersion = Type.Partial(
+  Type.Object({ startAt: Instant, status: OneOf(MEETUP_STATUSES), ...Point.properties }),
+);
+export type SeenVersion = Static<typeof SeenVersion>;
 
-export const Acceptance = Type.Object({
-  startAt: Type.Optional(
-    Type.String({
-      format: 'date-time',
-      description: 'The start that was seen. If it has changed since, nothing is accepted.',
-    }),
-  ),
-});
+export const TimeZoneQuery = Type.Object({ ...Point.properties, academyId: Type.Optional(Id) });
+export const PlaceZone = Type.Object({ timeZone: Type.String(), utcOffsets: UtcOffsets });
+export type PlaceZone = Static<typeof PlaceZone>;
 
 export const ResultInput = Type.Object({
   winnerId: Nullable(Id),
-  method: Text(LIMITS.shortText),
+  notHeld: Type.Optional(Type.Boolean({ description: 'The match did not take place. `winnerId` is then null.' })),
+  method: Type.Optional(Text({ ...LIMITS.shortText, min: 0 })),
   note: Type.Optional(Text(LIMITS.longText)),
 });
 export type ResultInput = Static<typeof ResultInput>;
@@ -87,6 +113,24 @@ const Result = Type.Object({
 });
 export type Result = Static<typeof Result>;
 
+/** One party to a challenge: as they are while it is pending, and as they were when it was answered. */
+const Contender = Type.Object({
+  belt: Belt,
+  weightKg: Type.Number(),
+  /** Only while it is pending. */
+  background: Nullable(
+    Type.Object({
+      beltConfirmed: Type.Boolean(),
+      wins: Type.Integer(),
+      losses: Type.Integer(),
+      draws: Type.Integer(),
+      opponentCount: Type.Integer(),
+      unsettled: Type.Integer(),
+    }),
+  ),
+});
+export type Contender = Static<typeof Contender>;
+
 const shared = {
   id: Id,
   status: OneOf(MEETUP_STATUSES),
@@ -98,6 +142,7 @@ const shared = {
   place: Nullable(Place),
   academyId: Nullable(Id),
   startAt: Instant,
+  ...PlaceZone.properties,
   price: Type.Number(),
   currency: Type.String(),
 };
@@ -111,6 +156,9 @@ export const Invite = Type.Object({
   note: Type.String(),
   fromInstructor: Type.Boolean(),
   rescheduled: Type.Boolean({ description: 'Pending again, with a new time.' }),
+  agreedStartAt: Nullable(
+    Type.String({ format: 'date-time', description: 'While a new time is pending, the agreed one that can be kept.' }),
+  ),
 });
 export type Invite = Static<typeof Invite>;
 
@@ -124,6 +172,10 @@ export const Challenge = Type.Object({
   reasons: Type.Array(PairReason, {
     description: 'Why a pending challenge cannot be accepted after a change of belt.',
   }),
+  /** Null for a deleted account, and for a challenge that was answered under 0.1.0. */
+  challenger: Nullable(Contender),
+  opponent: Nullable(Contender),
+  settleBy: Type.String({ format: 'date-time', description: 'When it stops waiting for a second result.' }),
   resultByChallenger: Nullable(Result),
   resultByOpponent: Nullable(Result),
   winnerId: Nullable(Id),

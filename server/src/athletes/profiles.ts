@@ -2,6 +2,7 @@ import { ageOn } from '@jiu-jitsu/domain/age';
 import { maySetPrice } from '@jiu-jitsu/domain/challengeRule';
 import type { OwnProfile, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 
+import { countUnsettled } from '../challenges/unsettled';
 import type { RequestContext } from '../http/route';
 import { profileTotals } from '../progress/totals';
 import { presentRegion, regionChain } from '../regions/gazetteer';
@@ -23,6 +24,7 @@ export async function publicProfile(context: RequestContext<unknown>, athlete: A
     alsoKnownAs: athlete.alsoKnownAs,
     bio: athlete.bio,
     lessonRate: maySetPrice({ ...athlete, isMinor: minor }) ? lessonRateOf(athlete) : null,
+    unsettled: await countUnsettled(context, athlete.id),
     weightKg: athlete.weightKg,
     style: athlete.style,
     age: minor ? null : ageOf(athlete, context.now),

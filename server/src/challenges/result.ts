@@ -1,5 +1,14 @@
 import { LIMITS } from '@jiu-jitsu/domain/limits';
-import { otherSide, SIDES, statusAfter, type Verdict } from '@jiu-jitsu/domain/meetups';
+import {
+  mayWinBy,
+  otherSide,
+  resultDeadline,
+  SIDES,
+  statusAfter,
+  type MeetupStatus,
+  type Verdict,
+} from '@jiu-jitsu/domain/meetups';
+import type { NotificationKind } from '@jiu-jitsu/domain/notifications';
 import { checkText } from '@jiu-jitsu/domain/problems';
 import type { ResultInput } from '@jiu-jitsu/domain/schemas/meetups';
 import { tidyLine } from '@jiu-jitsu/domain/text';
@@ -13,21 +22,33 @@ import { changeMeetup } from '../meetups/store';
 import type { MeetupRow } from '../meetups/tables';
 import { recordChallengeResult } from '../progress/challengeResults';
 
-function verdictFor(challenge: MeetupRow, winnerId: string | null): Verdict {
-  const verdict = winnerId === null ? 'draw' : SIDES.find((side) => partyOn(challenge, side) === winnerId);
-  if (!verdict) throw invalidInput({ winnerId: { code: 'unknown_choice' } });
-  return verdict;
+function verdictFor(challenge: MeetupRow, { winnerId, notHeld }: ResultInput): Verdict {
+  if (winnerId === null) return notHeld ? 'not_held' : 'draw';
+  const winner = SIDES.find((side) => partyOn(challenge, side) === winnerId);
+  if (!winner || notHeld) throw invalidInput({ winnerId: { code: 'unknown_choice' } });
+  return winner;
 }
+
+function methodFor({ format }: MeetupRow, verdict: Verdict, input: ResultInput): string {
+  const method = verdict === 'not_held' ? '' : tidyLine(input.method ?? '');
+  if (input.winnerId === null) return method;
+  refuseProblems({
+    method: mayWinBy(format, method) ? checkText(method, LIMITS.shortText) : { code: 'no_points_win' },
+  });
+  return method;
+}
+
+const NEWS: Partial<Record<MeetupStatus, NotificationKind>> = {
+  completed: 'challenge_completed',
+  disputed: 'challenge_disputed',
+  cancelled: 'challenge_not_held',
+};
 
 /** Stores the viewer's result. If the other party's agrees, the challenge completes and both records change. */
 export async function submitResult(context: RequestContext, id: string, input: ResultInput): Promise<void> {
   const { meetup, parties } = await beginMove(context, 'challenge', id, 'result');
-  const [verdict, method, note] = [
-    verdictFor(meetup, input.winnerId),
-    tidyLine(input.method),
-    input.note?.trim() ?? '',
-  ];
-  refuseProblems({ method: checkText(method, LIMITS.shortText) });
+  const verdict = verdictFor(meetup, input);
+  const [method, note] = [methodFor(meetup, verdict, input), input.note?.trim() ?? ''];
 
   const claim =
     meetup.side === 'from'
@@ -35,7 +56,8 @@ export async function submitResult(context: RequestContext, id: string, input: R
       : { toVerdict: verdict, toMethod: method, toNote: note };
   const status = statusAfter({ ...meetup, ...claim }, 'result');
   const completedAt = status === 'completed' ? context.now : null;
-  const challenge = await changeMeetup(context, meetup, { ...claim, status, completedAt });
+  const remindAt = context.now < resultDeadline(meetup) ? resultDeadline(meetup) : meetup.remindAt;
+  const challenge = await changeMeetup(context, meetup, { ...claim, status, completedAt, remindAt });
 
   if (status === 'completed') {
     await recordChallengeResult(context, {
@@ -50,6 +72,5 @@ export async function submitResult(context: RequestContext, id: string, input: R
   }
   // A mended method or note is not worth an alert.
   if (verdict === meetup[`${meetup.side}Verdict`]) return publishUpdate(context, challenge);
-  const news = status === 'completed' || status === 'disputed' ? status : 'result_submitted';
-  await announce(context, challenge, `challenge_${news}`, [otherSide(meetup.side)]);
+  await announce(context, challenge, NEWS[status] ?? 'challenge_result_submitted', [otherSide(meetup.side)]);
 }

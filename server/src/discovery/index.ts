@@ -27,7 +27,7 @@ import { moveInCells } from './cells';
 import { dealCards, skipAthlete } from './deck';
 import { nearestCity } from './nearestCity';
 import { findPins } from './pins';
-import { followedAcademies, searchPlaces } from './places';
+import { ownAcademies, searchPlaces } from './places';
 import { listSpot } from './spot';
 
 const mapRoutes = [
@@ -80,10 +80,10 @@ const placeRoutes = [
     {
       method: 'GET',
       url: '/places/followed',
-      summary: 'The academies that you follow',
+      summary: 'The academies that you follow or are a member of',
       reply: Page(PlaceMatch),
     },
-    async (context) => ({ items: await followedAcademies(context), nextCursor: null }),
+    async (context) => ({ items: await ownAcademies(context), nextCursor: null }),
   ),
   route(
     { method: 'GET', url: '/places/nearest-city', summary: 'The city nearest to a point', query: Point, reply: Region },

@@ -8,13 +8,14 @@ import { isNamedLike } from '../academies/nameWords';
 import type { AcademyRow } from '../academies/tables';
 import type { Db } from '../db/database';
 import type { RequestContext } from '../http/route';
+import { academiesOf } from '../members/fellows';
 import { presentRegion, regionLabel } from '../regions/gazetteer';
 import { suggestRegions } from '../regions/suggest';
 import { ownPosition } from './area';
 
 const ACADEMIES_SUGGESTED = 6;
 const REGIONS_SUGGESTED = 6;
-const FOLLOWED_OFFERED = 100;
+const OWN_OFFERED = 100;
 
 export const academyPlaces = (db: Db) => db.selectFrom('academies').select(['id', 'name', 'lat', 'lng', 'cityId']);
 
@@ -25,22 +26,29 @@ export function presentAcademy(
   return { id, kind: 'academy', name, regionLabel: regionLabel(cityId, language), location: { lat, lng } };
 }
 
-const followedBy = (athleteId: string) =>
-  sql<boolean>`id in (select academy_id from follows where athlete_id = ${athleteId})`;
+const isOwnTo = (athleteId: string) =>
+  sql<boolean>`id in (select academy_id from follows where athlete_id = ${athleteId} union ${academiesOf(athleteId)})`;
 
-export async function followedAcademies({ db, viewer, language }: RequestContext): Promise<PlaceMatch[]> {
-  const rows = await academyPlaces(db).where(followedBy(viewer.id)).orderBy('name').limit(FOLLOWED_OFFERED).execute();
-  return rows.map((row) => presentAcademy(row, language));
+/** Those where the viewer is a member, an owner's own among them, and then those that they only follow. */
+export async function ownAcademies({ db, viewer, language }: RequestContext): Promise<PlaceMatch[]> {
+  const rows = await academyPlaces(db)
+    .select(sql<boolean>`id in ${academiesOf(viewer.id)}`.as('isMember'))
+    .where(isOwnTo(viewer.id))
+    .orderBy('isMember', 'desc')
+    .orderBy('name')
+    .limit(OWN_OFFERED)
+    .execute();
+  return rows.map((row) => ({ ...presentAcademy(row, language), isMember: row.isMember }));
 }
 
-/** The followed first, then the nearest. */
+/** The viewer's own first, then the nearest. */
 async function suggestAcademies(context: RequestContext, typed: string) {
   const isNamed = isNamedLike(typed);
   if (!isNamed) return [];
   const { lat, lng } = await ownPosition(context);
   return academyPlaces(context.db)
     .where(isNamed)
-    .orderBy(followedBy(context.viewer.id), 'desc')
+    .orderBy(isOwnTo(context.viewer.id), 'desc')
     .orderBy(sql`point(lng, lat) <-> point(${lng}, ${lat})`)
     .limit(ACADEMIES_SUGGESTED)
     .execute();

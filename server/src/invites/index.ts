@@ -1,23 +1,13 @@
-import { otherSide, statusAfter } from '@jiu-jitsu/domain/meetups';
 import { IdParams } from '@jiu-jitsu/domain/schemas/common';
-import { Invite, InviteInput, NewTime } from '@jiu-jitsu/domain/schemas/meetups';
+import { Invite, InviteInput, SeenVersion, StartInput } from '@jiu-jitsu/domain/schemas/meetups';
 
-import { route, type RequestContext } from '../http/route';
-import { announce } from '../meetups/announce';
+import { route } from '../http/route';
 import { kindRoutes, readMeetup } from '../meetups/kindRoutes';
-import { beginMove } from '../meetups/moves';
-import { refuseReasons } from '../meetups/reasons';
 import { sendMeetup } from '../meetups/send';
-import { changeMeetup } from '../meetups/store';
 import type { Feature } from '../services';
+import { keepAgreedTime, proposeTime } from './reschedule';
 
-async function proposeTime(context: RequestContext, id: string, startAt: Date): Promise<void> {
-  const { meetup } = await beginMove(context, 'invite', id, 'reschedule');
-  if (startAt <= context.now) refuseReasons([{ code: 'start_in_past' }]);
-  const turn = otherSide(meetup.side);
-  const changes = { status: statusAfter(meetup, 'reschedule'), startAt, turn, rescheduled: true };
-  await announce(context, await changeMeetup(context, meetup, changes), 'invite_rescheduled', [turn]);
-}
+const MOVE = { method: 'POST', params: IdParams, query: SeenVersion, reply: Invite } as const;
 
 export const invites: Feature = {
   routes: [
@@ -31,15 +21,20 @@ export const invites: Feature = {
     ...kindRoutes('invite'),
     route(
       {
-        method: 'POST',
+        ...MOVE,
         url: '/invites/:id/reschedule',
         summary: 'Propose a new time, which the other party then answers',
-        params: IdParams,
-        body: NewTime,
-        reply: Invite,
+        body: StartInput,
       },
-      async (context, { params, body }) => {
-        await proposeTime(context, params.id, new Date(body.startAt));
+      async (context, { params, query, body }) => {
+        await proposeTime(context, params.id, body, query);
+        return readMeetup(context, 'invite', params.id);
+      },
+    ),
+    route(
+      { ...MOVE, url: '/invites/:id/keep', summary: 'Drop a proposed time, and keep the agreed one' },
+      async (context, { params, query }) => {
+        await keepAgreedTime(context, params.id, query);
         return readMeetup(context, 'invite', params.id);
       },
     ),

@@ -1,4 +1,4 @@
-import { OPEN_STATUSES, type InboxTab } from '@jiu-jitsu/domain/meetups';
+import type { InboxTab } from '@jiu-jitsu/domain/meetups';
 import { Id, Instant, type Page } from '@jiu-jitsu/domain/schemas/common';
 import type { AwaitingCounts, Meetup } from '@jiu-jitsu/domain/schemas/meetups';
 import { sql } from 'kysely';
@@ -8,17 +8,16 @@ import { keysetPaging } from '../http/paging';
 import type { RequestContext } from '../http/route';
 import { asOwn, meetupsOf } from './lookup';
 import { presenterFor } from './present';
-import { statusAtSql } from './status';
+import { isCurrentSql, statusAtSql } from './status';
 
 const paging = keysetPaging(Type.Object({ startAt: Instant, id: Id }));
 
 /** The domain's `inboxTabOf`. */
 function tabSql({ viewer, now }: RequestContext) {
-  const status = statusAtSql(now);
   return sql<InboxTab>`(case
-    when ${status} = 'pending' then
+    when ${statusAtSql(now)} = 'pending' then
       case when (meetups.turn = 'from') = (meetups.from_id = ${viewer.id}) then 'incoming' else 'outgoing' end
-    when ${status} in (${sql.join(OPEN_STATUSES)}) then 'upcoming'
+    when ${isCurrentSql(now)} then 'upcoming'
     else 'past' end)`;
 }
 
@@ -46,7 +45,7 @@ export function countAwaiting(context: RequestContext): Promise<AwaitingCounts> 
   const ownVerdict = sql`case when meetups.from_id = ${viewer.id} then meetups.from_verdict else meetups.to_verdict end`;
   const owesResult = sql<boolean>`${status} = 'disputed' or (${status} = 'awaiting_result' and ${ownVerdict} is null)`;
   return meetupsOf(db, viewer.id)
-    .where('meetups.status', 'in', OPEN_STATUSES)
+    .where(isCurrentSql(now))
     .select(({ fn }) => [
       fn.countAll<number>().filterWhere(tabSql(context), '=', 'incoming').as('answers'),
       fn.countAll<number>().filterWhere(owesResult).as('results'),

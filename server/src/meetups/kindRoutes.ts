@@ -1,11 +1,11 @@
 import type { MeetupKind } from '@jiu-jitsu/domain/meetups';
 import { IdParams } from '@jiu-jitsu/domain/schemas/common';
-import { Acceptance, Challenge, Invite, type Meetup } from '@jiu-jitsu/domain/schemas/meetups';
+import { Challenge, Invite, SeenVersion, type Meetup } from '@jiu-jitsu/domain/schemas/meetups';
 
 import { notFound } from '../http/errors';
 import { route, type RequestContext, type Route } from '../http/route';
 import { requireMeetup } from './lookup';
-import { answerMeetup } from './moves';
+import { answerMeetup, type Answer } from './moves';
 import { presenterFor } from './present';
 
 export async function readMeetup<Kind extends MeetupKind>(context: RequestContext, kind: Kind, id: string) {
@@ -18,11 +18,11 @@ export async function readMeetup<Kind extends MeetupKind>(context: RequestContex
 export function kindRoutes(kind: MeetupKind): Route[] {
   const url = `/${kind}s/:id`;
   const schemas = { params: IdParams, reply: kind === 'invite' ? Invite : Challenge };
-  const answer = (move: 'accept' | 'decline' | 'cancel', summary: string) =>
+  const answer = (move: Answer, summary: string) =>
     route(
-      { method: 'POST', url: `${url}/${move}`, summary, ...schemas, ...(move === 'accept' && { query: Acceptance }) },
+      { method: 'POST', url: `${url}/${move}`, summary, ...schemas, query: SeenVersion },
       async (context, { params, query }) => {
-        await answerMeetup(context, kind, params.id, move, query.startAt);
+        await answerMeetup(context, kind, params.id, move, query);
         return readMeetup(context, kind, params.id);
       },
     );

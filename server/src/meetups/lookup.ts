@@ -19,13 +19,17 @@ export type PartyContext = Context & { viewer: { id: string } };
 
 export const partyOn = (meetup: MeetupRow, side: Side) => (side === 'from' ? meetup.fromId : meetup.toId);
 
+/** Whether the athlete is a party to a row of `meetups`. */
+export const involves = (athleteId: string) =>
+  sql<boolean>`(meetups.from_id = ${athleteId} or meetups.to_id = ${athleteId})`;
+
 /** The viewer's meetups, without those whose other party is blocked or suspended. That party is joined as `athletes`. */
 export function meetupsOf(db: Db, viewerId: string) {
   const otherId = sql<string>`case when meetups.from_id = ${viewerId} then meetups.to_id else meetups.from_id end`;
   return db
     .selectFrom('meetups')
     .leftJoin('athletes', (join) => join.on('athletes.id', '=', otherId))
-    .where((row) => row.or([row('meetups.fromId', '=', viewerId), row('meetups.toId', '=', viewerId)]))
+    .where(involves(viewerId))
     .where((row) => row.or([row('athletes.id', 'is', null), visibleTo(viewerId)]));
 }
 

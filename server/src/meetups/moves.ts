@@ -1,5 +1,6 @@
 import { acceptingReasons } from '@jiu-jitsu/domain/challengeRule';
 import {
+  isSamePlace,
   moveRefusal,
   otherSide,
   statusAfter,
@@ -7,14 +8,19 @@ import {
   type Move,
   type MoveRefusal,
 } from '@jiu-jitsu/domain/meetups';
+import type { NotificationKind } from '@jiu-jitsu/domain/notifications';
+import type { SeenVersion } from '@jiu-jitsu/domain/schemas/meetups';
 
 import { noteChallengeEntered } from '../athletes/standing';
+import { keptColumns } from '../challenges/contenders';
 import { ApiError, notFound } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { announce } from './announce';
 import { requireMeetup, type OwnMeetup } from './lookup';
 import { enforce, lockParties, type Parties } from './reasons';
+import { agreedColumns } from './status';
 import { changeMeetup } from './store';
+import type { MeetupRow } from './tables';
 
 const CAUSES: Record<MoveRefusal, string> = {
   is_pending: 'It has not been accepted yet.',
@@ -34,12 +40,29 @@ function refuseMove(meetup: OwnMeetup, move: Move): void {
   if (refusal) throw new ApiError(refusal.startsWith('is_') ? 409 : 403, refusal, CAUSES[refusal]);
 }
 
+/** Keeps a move that was made offline, or on a stale screen, from answering terms that its maker never saw. */
+function refuseChanged({ status, startAt, placeLat, placeLng }: OwnMeetup, seen: SeenVersion): void {
+  // Any other status is refused under its own name.
+  if (status !== 'pending' && status !== 'accepted') return;
+  if (seen.startAt && Date.parse(seen.startAt) !== startAt.getTime()) {
+    throw new ApiError(409, 'time_changed', 'The time has changed since you saw it.');
+  }
+  if (seen.status === 'pending' && status === 'accepted') {
+    throw new ApiError(409, 'accepted_since', 'It was accepted since you saw it.');
+  }
+  const [lat, lng] = [placeLat ?? 0, placeLng ?? 0];
+  if (!isSamePlace({ lat, lng }, { lat: seen.lat ?? lat, lng: seen.lng ?? lng })) {
+    throw new ApiError(409, 'place_changed', 'The academy has moved since you saw it.');
+  }
+}
+
 /** Locks the meetup and its parties, and throws unless the viewer may make `move` now. */
 export async function beginMove(
   context: RequestContext,
   kind: MeetupKind,
   id: string,
   move: Move,
+  version: SeenVersion = {},
 ): Promise<{ meetup: OwnMeetup; parties: Parties }> {
   const seen = await requireMeetup(context, id);
   if (seen.kind !== kind) throw notFound();
@@ -53,28 +76,39 @@ export async function beginMove(
   // The timed work takes only this lock.
   await context.db.selectFrom('meetups').select('id').where('id', '=', id).forNoKeyUpdate().execute();
   const meetup = await requireMeetup(context, id);
+  refuseChanged(meetup, version);
   refuseMove(meetup, move);
   return { meetup, parties };
 }
 
-const ANSWERS = { accept: 'accepted', decline: 'declined', cancel: 'cancelled' } as const;
+export type Answer = Extract<Move, 'accept' | 'decline' | 'cancel'>;
 
-/** `seenStartAt` keeps an acceptance that was queued offline from agreeing to a time proposed since. */
+/** What the other party is told. It depends on what was answered, and on whether the two had agreed before. */
+function newsOf({ kind, side, rescheduled, agreedStartAt }: OwnMeetup, answer: Answer): NotificationKind {
+  if (answer === 'accept') return rescheduled ? 'invite_time_accepted' : `${kind}_accepted`;
+  if (agreedStartAt) return `${kind}_cancelled`;
+  if (answer === 'decline' && rescheduled) return 'invite_time_declined';
+  return side === 'from' ? `${kind}_withdrawn` : `${kind}_declined`;
+}
+
 export async function answerMeetup(
   context: RequestContext,
   kind: MeetupKind,
   id: string,
-  move: keyof typeof ANSWERS,
-  seenStartAt?: string,
+  answer: Answer,
+  version: SeenVersion,
 ): Promise<void> {
-  const { meetup, parties } = await beginMove(context, kind, id, move);
-  if (move === 'accept') {
-    if (seenStartAt && Date.parse(seenStartAt) !== meetup.startAt.getTime()) {
-      throw new ApiError(409, 'time_changed', 'A new time was proposed since you saw it.');
-    }
+  const { meetup, parties } = await beginMove(context, kind, id, answer, version);
+  const changes: Partial<MeetupRow> = { status: statusAfter(meetup, answer), rescheduled: false };
+  if (answer === 'accept') {
     await enforce(context, acceptingReasons, parties, meetup);
-    if (kind === 'challenge') await noteChallengeEntered(context, parties.recipient);
+    Object.assign(changes, agreedColumns(meetup.startAt, context.now));
+    if (kind === 'challenge') {
+      Object.assign(changes, keptColumns(parties));
+      await noteChallengeEntered(context, parties.recipient);
+    }
   }
-  const answered = await changeMeetup(context, meetup, { status: statusAfter(meetup, move), rescheduled: false });
-  await announce(context, answered, `${kind}_${ANSWERS[move]}`, [otherSide(meetup.side)]);
+  await announce(context, await changeMeetup(context, meetup, changes), newsOf(meetup, answer), [
+    otherSide(meetup.side),
+  ]);
 }

@@ -9,6 +9,7 @@ import {
 import { isMinor, lockAthletes } from '../athletes/lookup';
 import type { AthleteRow } from '../athletes/tables';
 import { ApiError, notFound } from '../http/errors';
+import { academiesOf } from '../members/fellows';
 import type { Context } from '../services';
 import type { MeetupRow } from './tables';
 
@@ -20,7 +21,7 @@ const MESSAGES = {
   price_under_18: 'Athletes under 18 cannot set a price.',
   prize_under_18: 'Athletes under 18 cannot offer a prize.',
   price_needs_instructor: 'Only instructors and black belts can set a price.',
-  academy_required: 'An adult and an athlete under 18 can meet only at an academy that both follow.',
+  academy_required: 'An adult and an athlete under 18 can meet only at an academy where both are members.',
   start_in_past: 'The start must be in the future.',
 };
 
@@ -46,16 +47,16 @@ export async function lockParties({ db }: Context, fromId: string, toId: string)
   return { sender, recipient };
 }
 
-async function allFollow({ db }: Context, academyId: string | null, athletes: AthleteRow[]): Promise<boolean> {
+async function areBothMembers({ db }: Context, academyId: string | null, parties: Parties): Promise<boolean> {
   if (academyId === null) return false;
-  const athleteIds = athletes.map(({ id }) => id);
-  const follows = await db
-    .selectFrom('follows')
-    .select('athleteId')
-    .where('academyId', '=', academyId)
-    .where('athleteId', 'in', athleteIds)
-    .execute();
-  return follows.length === athleteIds.length;
+  const shared = await db
+    .selectFrom('academies')
+    .select('id')
+    .where('id', '=', academyId)
+    .where('id', 'in', academiesOf(parties.sender.id))
+    .where('id', 'in', academiesOf(parties.recipient.id))
+    .executeTakeFirst();
+  return shared !== undefined;
 }
 
 /** Gathers what the domain's rule needs, and throws a 422 with the reasons that `rule` finds. */
@@ -64,11 +65,10 @@ export async function enforce(
   rule: typeof sendingReasons,
   parties: Parties,
   meetup: Pick<MeetupRow, 'kind' | 'price' | 'prize' | 'startAt' | 'academyId'>,
-  mustFollow = [parties.sender, parties.recipient],
 ): Promise<void> {
   const withAge = (athlete: AthleteRow): Sender => ({ ...athlete, isMinor: isMinor(athlete, context.now) });
   const [sender, recipient] = [withAge(parties.sender), withAge(parties.recipient)];
   const isAtSharedAcademy =
-    needsSharedAcademy(sender, recipient) && (await allFollow(context, meetup.academyId, mustFollow));
+    needsSharedAcademy(sender, recipient) && (await areBothMembers(context, meetup.academyId, parties));
   refuseReasons(rule(meetup.kind, sender, recipient, { ...meetup, isAtSharedAcademy }, context.now));
 }

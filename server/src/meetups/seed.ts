@@ -1,16 +1,25 @@
 import { DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { mayChallenge, teaches } from '@jiu-jitsu/domain/challengeRule';
-import { ATTIRES, endOf, FORMATS, type MeetupKind, type MeetupStatus } from '@jiu-jitsu/domain/meetups';
+import {
+  ATTIRES,
+  endOf,
+  FORMATS,
+  settlingDeadline,
+  type MeetupKind,
+  type MeetupStatus,
+} from '@jiu-jitsu/domain/meetups';
 import { currencyOf } from '@jiu-jitsu/domain/money';
 
 import { isMinor } from '../athletes/lookup';
 import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
+import { keptColumns } from '../challenges/contenders';
 import { findCity } from '../regions/gazetteer';
 import type { World } from '../seed/world';
 import { dateIn, instantAt } from '../timeZones';
+import { pinColumns } from './place';
 import { STARTING_COLUMNS } from './row';
-import { dueAtOf } from './status';
+import { agreedColumns, dueAtOf } from './status';
 import type { MeetupRow } from './tables';
 
 const MOST_MEETUPS = 150_000;
@@ -46,8 +55,8 @@ function madeUpMeetup({ random, now }: World, from: AthleteRow, to: AthleteRow, 
     status,
     fromId: from.id,
     toId: to.id,
-    placeLat: city?.location.lat ?? null,
-    placeLng: city?.location.lng ?? null,
+    ...pinColumns(city?.location ?? { lat: 0, lng: 0 }),
+    timeZone: from.timeZone,
     placeLabel: city?.name ?? '',
     academyId: null,
     startAt,
@@ -55,11 +64,14 @@ function madeUpMeetup({ random, now }: World, from: AthleteRow, to: AthleteRow, 
     price: teaches(from) && random.chance(0.3) ? 50 : 0,
     currency: currencyOf(from.countryId),
     fromInstructor: teaches(from),
-    dueAt: null,
     createdAt: new Date(Math.min(now.getTime(), startAt.getTime()) - 2 * DAY_MS),
   };
   if (kind === 'invite') meetup.note = random.pick(NOTES);
-  else Object.assign(meetup, { attire: random.pick(ATTIRES), format: random.pick(FORMATS) });
+  else {
+    const rules = { attire: random.pick(ATTIRES), format: random.pick(FORMATS), settleBy: settlingDeadline(startAt) };
+    Object.assign(meetup, rules, keptColumns({ sender: from, recipient: to }));
+  }
+  if (status !== 'pending' && status !== 'declined') Object.assign(meetup, agreedColumns(startAt, now));
 
   if (kind === 'challenge' && (status === 'completed' || status === 'disputed')) {
     const verdict = random.chance(0.1) ? 'draw' : random.pick(['from', 'to'] as const);
@@ -87,6 +99,14 @@ function* madeUpMeetups(world: World): Generator<MeetupRow> {
   for (const [at, plan] of SHOWCASE.entries()) {
     const other = nearFirst[at % nearFirst.length];
     if (other) yield at % 4 < 2 ? madeUpMeetup(world, other, first, plan) : madeUpMeetup(world, first, other, plan);
+  }
+  const [silent, mover] = [nearFirst[0], nearFirst.at(-1)];
+  if (silent && mover) {
+    // One opponent left a result unanswered, and another asks to move an agreed session.
+    const unanswered = madeUpMeetup(world, first, silent, ['challenge', 'expired', -20]);
+    yield { ...unanswered, fromVerdict: 'from', fromMethod: 'submission' };
+    const moved = madeUpMeetup(world, mover, first, ['invite', 'pending', 8]);
+    yield { ...moved, rescheduled: true, agreedStartAt: new Date(moved.startAt.getTime() - DAY_MS) };
   }
 
   for (let made = 0; made < Math.min(MOST_MEETUPS, adults.length * 2); made++) {

@@ -1,35 +1,33 @@
 import { DAY_MS } from '@jiu-jitsu/domain/calendar';
 import { sendingReasons, teaches } from '@jiu-jitsu/domain/challengeRule';
 import { LIMITS } from '@jiu-jitsu/domain/limits';
-import { checkText } from '@jiu-jitsu/domain/problems';
+import { OPEN_STATUSES, settlingDeadline } from '@jiu-jitsu/domain/meetups';
 import type { TermsInput } from '@jiu-jitsu/domain/schemas/meetups';
-import { tidyLine } from '@jiu-jitsu/domain/text';
 
-import { isMinor, requireVisibleAthlete } from '../athletes/lookup';
+import { requireVisibleAthlete } from '../athletes/lookup';
 import { noteChallengeEntered } from '../athletes/standing';
+import { keptColumns } from '../challenges/contenders';
 import { newId } from '../db/ids';
-import { ApiError, invalidInput, refuseProblems } from '../http/errors';
+import { ApiError } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { announce } from './announce';
+import { placeColumns, readStart } from './place';
 import { enforce, lockParties } from './reasons';
 import { STARTING_COLUMNS } from './row';
 import { dueAtOf } from './status';
 import type { MeetupRow } from './tables';
 
-async function placeColumns({ db }: RequestContext, { place, academyId }: TermsInput) {
-  if (!academyId) {
-    const placeLabel = tidyLine(place.label);
-    refuseProblems({ 'place.label': checkText(placeLabel, LIMITS.shortText) });
-    return { academyId: null, placeLat: place.lat, placeLng: place.lng, placeLabel };
-  }
-  // The name too comes from the academy, or a label could send someone under 18 elsewhere.
-  const academy = await db
-    .selectFrom('academies')
-    .select(['id as academyId', 'lat as placeLat', 'lng as placeLng', 'name as placeLabel'])
-    .where('id', '=', academyId)
+/** Refuses a meetup that its sender already has open with the same person, of the same kind, for the same start. */
+export async function refuseDuplicate({ db }: RequestContext, meetup: MeetupRow): Promise<void> {
+  const { id, kind, fromId, toId, startAt } = meetup;
+  const twin = await db
+    .selectFrom('meetups')
+    .select('id')
+    .where((row) => row.and({ kind, fromId, toId, startAt }))
+    .where('status', 'in', OPEN_STATUSES)
+    .where('id', '<>', id)
     .executeTakeFirst();
-  if (!academy) throw invalidInput({ academyId: { code: 'academy_gone' } });
-  return academy;
+  if (twin) throw new ApiError(409, 'duplicate_meetup', `The two of you already have an open ${kind} for this start.`);
 }
 
 async function refusePastDailyLimit({ db, viewer, now }: RequestContext): Promise<void> {
@@ -58,28 +56,28 @@ export async function sendMeetup(
   await requireVisibleAthlete(context, toId);
   await refusePastDailyLimit(context);
 
+  const place = await placeColumns(context, terms);
+  const startAt = readStart(terms, place.timeZone);
   const meetup: MeetupRow = {
     ...STARTING_COLUMNS,
-    ...(await placeColumns(context, terms)),
+    ...place,
+    ...(details.kind === 'challenge' && { ...keptColumns(parties), settleBy: settlingDeadline(startAt) }),
     id: terms.id ?? newId(),
     fromId: context.viewer.id,
     toId,
-    startAt: new Date(terms.startAt),
+    startAt,
     price: terms.price,
     currency: terms.currency.toUpperCase(),
     fromInstructor: teaches(parties.sender),
-    dueAt: null,
     createdAt: context.now,
     ...details,
   };
-  // A minor's follow is checked last of all, so that it is learned only by a send that they see.
-  const isToMinor = isMinor(parties.recipient, context.now);
-  await enforce(context, sendingReasons, parties, meetup, isToMinor ? [parties.sender] : undefined);
+  await enforce(context, sendingReasons, parties, meetup);
+  await refuseDuplicate(context, meetup);
   await context.db
     .insertInto('meetups')
     .values({ ...meetup, dueAt: dueAtOf(meetup) })
     .execute();
-  if (isToMinor) await enforce(context, sendingReasons, parties, meetup);
   if (meetup.kind === 'challenge') await noteChallengeEntered(context, parties.sender);
   await announce(context, meetup, `${meetup.kind}_received`, ['to']);
   return meetup.id;

@@ -5,9 +5,11 @@ import { aboutSomeone } from './accounts';
 import { forAnyone, forOwner, forUnblocked } from './example';
 import { GYM, made, PRIVATE_TEXT } from './scene';
 
+// Each has a start of its own, since a duplicate is refused.
+let sentCount = 0;
 const terms = (scene) => ({
   place: { ...GYM, label: PRIVATE_TEXT },
-  startAt: scene.inDays(2),
+  startAt: new Date(Date.parse(scene.inDays(2)) + sentCount++).toISOString(),
   price: 0,
   currency: 'BRL',
 });
@@ -66,8 +68,15 @@ export const MEETUP_EXAMPLES = {
   ...answers('/challenges'),
   'POST /invites/{id}/reschedule': forOwner(async (scene) => ({
     ...(await asReceiver('/invites')(scene)),
-    body: { startAt: scene.inDays(3) },
+    body: { startAt: scene.inDays(3 + sentCount) },
   })),
+  'POST /invites/{id}/keep': forOwner(async (scene) => {
+    const id = await sent(scene, '/invites');
+    await made(scene.partner.post(`/invites/${id}/accept`));
+    await made(scene.partner.post(`/invites/${id}/reschedule`, { startAt: scene.inDays(4 + sentCount) }));
+    return { params: { id } };
+  }),
+  'GET /places/time-zone': forAnyone(() => ({ query: GYM })),
   'PUT /challenges/{id}/result': forOwner(async (scene) => ({
     params: { id: await held(scene, '/challenges') },
     body: { winnerId: scene.owner.id, method: 'points' },

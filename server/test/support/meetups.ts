@@ -16,10 +16,12 @@ export const expectedReason = (challenger, opponent) => EXPECTED[challenger][BEL
 
 /** Sends invites and challenges that start in an hour, on `server`'s clock. */
 export function meetupHelpers(server) {
-  const inHours = (hours) => new Date(server.clock.now().getTime() + hours * HOUR).toISOString();
+  const inHours = (hours) => new Date(server.clock.now().getTime() + Math.round(hours * HOUR)).toISOString();
+  // Each starts a millisecond before the last, since a second one for the same start is refused.
+  let sent = 0;
   const terms = () => ({
     place: { lat: -23.55, lng: -46.63, label: 'Ibirapuera mats' },
-    startAt: inHours(1),
+    startAt: inHours(1 - sent++ / HOUR),
     price: 0,
     currency: 'BRL',
   });

@@ -1,6 +1,6 @@
 import { isBeltReason, mayOfferPrize } from '@jiu-jitsu/domain/challengeRule';
 import { LIMITS } from '@jiu-jitsu/domain/limits';
-import { ATTIRES, FORMATS, TIME_LIMIT_MIN } from '@jiu-jitsu/domain/meetups';
+import { ATTIRES, FORMATS, settlingDeadline, TIME_LIMIT_MIN } from '@jiu-jitsu/domain/meetups';
 import { checkText } from '@jiu-jitsu/domain/problems';
 import type { Challenge } from '@jiu-jitsu/domain/schemas/meetups';
 import { characters } from '@jiu-jitsu/domain/text';
@@ -52,6 +52,9 @@ export function ChallengeEditorScreen({ route: { params }, navigation }: ScreenP
       rules: { timeLimitMin, attire, format },
       prize: prize.trim() || null,
       reasons: [],
+      challenger: null,
+      opponent: null,
+      settleBy: settlingDeadline(new Date(shared.startAt)).toISOString(),
       resultByChallenger: null,
       resultByOpponent: null,
       winnerId: null,

@@ -20,7 +20,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { InboxTabs } from './InboxTabs';
 import { MeetupBadges, MeetupFacts, OtherParty, STATUS_TONES, TurnLine } from './MeetupParts';
-import type { ShownMeetup } from './meetupState';
+import { stateOf, type ShownMeetup } from './meetupState';
 import { MoveButtons } from './MoveButtons';
 import { NewTimeSheet } from './NewTimeSheet';
 import { useAwaitingCounts } from './useAwaitingCount';
@@ -32,7 +32,7 @@ function useInbox(tab: InboxTab) {
   const meetups = useMemo(
     () =>
       all
-        .filter((meetup) => inboxTabOf(meetup, meetup.side) === tab)
+        .filter((meetup) => inboxTabOf(stateOf(meetup), meetup.side, new Date()) === tab)
         .sort((a, b) => (Date.parse(a.startAt) - Date.parse(b.startAt)) * (tab === 'past' ? -1 : 1)),
     [all, tab],
   );

@@ -47,6 +47,7 @@ export function InviteEditorScreen({ route: { params } }: ScreenProps<'InviteEdi
       note: note.trim(),
       fromInstructor: teaches(me),
       rescheduled: false,
+      agreedStartAt: null,
     }),
   });
   const { field } = editor.form;

@@ -43,7 +43,7 @@ function ResultForm({ challenge, onDone }: { challenge: Challenge; onDone(): voi
       note: checkText(note, LIMITS.longText),
     };
     if (!form.check(problems) || !verdict) return;
-    const winnerId = { from: challenge.challengerId, to: challenge.opponentId, draw: null }[verdict];
+    const winnerId = { from: challenge.challengerId, to: challenge.opponentId, draw: null, not_held: null }[verdict];
     const outcome = await submit({ id, winnerId, method, note });
     if (outcome.state === 'refused') form.refuse(outcome.failure);
     else leave(onDone);

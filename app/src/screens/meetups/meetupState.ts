@@ -15,6 +15,8 @@ export function stateOf(meetup: Meetup): MeetupState {
     startAt: new Date(meetup.startAt),
     durationMin: meetup.kind === 'invite' ? meetup.durationMin : meetup.rules.timeLimitMin,
     fromVerdict: challenge?.resultByChallenger?.verdict ?? null,
+    agreedStartAt: meetup.kind === 'invite' && meetup.agreedStartAt ? new Date(meetup.agreedStartAt) : null,
+    settleBy: challenge?.settleBy ? new Date(challenge.settleBy) : null,
     toVerdict: challenge?.resultByOpponent?.verdict ?? null,
   };
 }

@@ -1,4 +1,3 @@
-import { inboxTabOf } from '@jiu-jitsu/domain/meetups';
 import type { AwaitingCounts } from '@jiu-jitsu/domain/schemas/meetups';
 
 import { awaitingCountsRead, moveMeetup, type MoveInput } from '@/api/meetups';
@@ -9,7 +8,7 @@ import { overlay } from '@/store/outbox/overlays';
 const NONE: AwaitingCounts = { answers: 0, results: 0 };
 const OVERLAYS = [
   overlay<AwaitingCounts, MoveInput>(moveMeetup, (counts, { meetup }, isWaiting) =>
-    isWaiting && inboxTabOf(meetup, meetup.side) === 'incoming'
+    isWaiting && meetup.status === 'pending' && meetup.turn === meetup.side
       ? { ...counts, answers: Math.max(0, counts.answers - 1) }
       : counts,
   ),

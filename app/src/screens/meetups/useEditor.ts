@@ -101,7 +101,15 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
     if (!recipient || !place || !startAt || price === null) return;
 
     const { academyId = null, ...spot } = place;
-    const terms = { place: spot, academyId, startAt: startAt.toISOString(), price, currency };
+    const terms = {
+      place: spot,
+      academyId,
+      startAt: startAt.toISOString(),
+      price,
+      currency,
+      timeZone: '',
+      utcOffsets: [],
+    };
     const outcome = await submit(
       spec.build(values, { id, status: 'pending', side: 'from', turn: 'to', other: recipient, ...terms }),
     );
