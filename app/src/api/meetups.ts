@@ -84,15 +84,18 @@ export interface MoveInput {
   /** As it stood when the move was made. */
   meetup: Meetup;
   move: Exclude<Move, 'result'>;
-  /** The proposed time. */
+  /** The proposed time, as the device worked it out and as it was typed. */
   startAt?: string;
+  localStart?: string;
 }
 
-function moveRequest({ meetup, move, startAt = meetup.startAt }: MoveInput): RouteRequest<Meetup> {
-  const params = { id: meetup.id };
-  if (move === 'reschedule') return route('POST /invites/:id/reschedule', { params, body: { startAt } });
-  if (move === 'accept') return route(`POST /${meetup.kind}s/:id/accept`, { params, query: { startAt } });
-  return route(`POST /${meetup.kind}s/:id/${move}`, { params });
+/** Every move names the version that was seen, so that it is refused if the meetup has changed since. */
+function moveRequest({ meetup, move, startAt, localStart }: MoveInput): RouteRequest<Meetup> {
+  const { id, status, place } = meetup;
+  const target = { params: { id }, query: { startAt: meetup.startAt, status, lat: place?.lat, lng: place?.lng } };
+  if (move === 'reschedule') return route('POST /invites/:id/reschedule', { ...target, body: { startAt, localStart } });
+  if (move === 'keep') return route('POST /invites/:id/keep', target);
+  return route(`POST /${meetup.kind}s/:id/${move}`, target);
 }
 
 function moveLabel({ meetup, move }: MoveInput) {
