@@ -40,7 +40,7 @@ function settableClock(start) {
 }
 
 /** The real server for one test file: on an in-memory database, or on PostgreSQL under `test:postgres`. */
-export function serverForTests({ now = '2027-01-06T15:00:00Z', env = {} } = {}) {
+export function serverForTests({ now = '2027-01-06T15:00:00Z', env = {}, dataDir = null } = {}) {
   const mails = [];
   let running;
 
@@ -74,13 +74,14 @@ export function serverForTests({ now = '2027-01-06T15:00:00Z', env = {} } = {}) 
     const databaseUrl = clusterUrl && (await createDatabase(clusterUrl));
     const settings = {
       ...readSettings({ PORT: '0', TRUST_PROXY: '1', DATABASE_URL: databaseUrl, ...env }),
-      dataDir: null,
+      dataDir,
     };
     const services = await openServices(settings, server.clock);
     services.mailer ??= { send: async (mail) => void mails.push(mail) };
     running = await startServer(services, settings);
     Object.assign(server, {
       services,
+      databaseUrl,
       db: services.database.db,
       app: running.app,
       url: running.url,
