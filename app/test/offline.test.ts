@@ -5,25 +5,36 @@ import fc from 'fast-check';
 
 import { sendMessage } from '@/api/chat';
 import { client } from '@/api/client';
+import { editOf } from '@/api/defineWrite';
+import { markRead } from '@/api/notifications';
 import { cachedReply, cacheReply } from '@/api/readCache';
 import { deleteSession, editSession, logSession } from '@/api/training';
+import { showToast } from '@/components/Toasts';
 import { createStore } from '@/store';
 import { deleteEverywhere } from '@/store/accountDeletion';
 import { abandonWrite } from '@/store/outbox/flush';
+import { selectUnsent } from '@/store/outbox/slice';
 import { submitWrite } from '@/store/outbox/submit';
 import { beginSession, restoreSession } from '@/store/sessionActions';
+import { logError } from '@/utils/logError';
 import { sleep } from '@/utils/timing';
 
 import releasedQueue from './fixtures/queue-0.1.0.json';
 import { createAthlete, uniqueWord } from './support/app';
 
-jest.mock('@/utils/timing', () => ({ ...jest.requireActual('@/utils/timing'), backoffMs: () => 5 }));
+jest.mock('@/utils/timing', () => {
+  const actual = jest.requireActual('@/utils/timing');
+  return { backoffMs: () => 5, sleep: jest.fn((milliseconds) => actual.sleep(Math.min(milliseconds, 10))) };
+});
+jest.mock('@/utils/logError');
+jest.mock('@/components/Toasts');
 
 // A closed app does nothing more: its requests, and whatever waits for them, never go on.
-const mockOpenApp = { store: null };
+const mockOpenApp = { stores: [] };
 jest.mock('@/api/client', () => {
   const actual = jest.requireActual('@/api/client');
-  const isOpen = (dispatch) => dispatch((_dispatch, getState) => getState()) === mockOpenApp.store.getState();
+  const isOpen = (dispatch) =>
+    mockOpenApp.stores.some((store) => store.getState() === dispatch((_dispatch, getState) => getState()));
   async function send(dispatch, ...request) {
     const whileOpen = (action) => isOpen(dispatch) && dispatch(action);
     const answer = isOpen(dispatch) && (await actual.send(whileOpen, ...request));
@@ -55,6 +66,12 @@ async function phoneOf(athlete, faults = []) {
       open();
       await phone.store.dispatch(restoreSession());
     },
+    async openTab() {
+      const tab = createStore();
+      mockOpenApp.stores.push(tab);
+      await tab.dispatch(restoreSession());
+      return tab;
+    },
     async drained() {
       phone.isCut = false;
       await until(() => phone.outbox().every(({ state }) => state === 'refused'));
@@ -65,6 +82,9 @@ async function phoneOf(athlete, faults = []) {
   async function carry(config) {
     const fault = phone.isCut ? 'before' : config.method !== 'get' && faults.shift();
     if (fault === 'before') throw noReply(config);
+    if (fault === 'bug') throw new TypeError('A fault in the app');
+    if (fault === 'busy')
+      return { status: 429, data: { error: { code: 'too_many_requests' } }, headers: { 'retry-after': '7' }, config };
     if (fault === 'portal') return { status: 200, data: '<html>', headers: {}, config };
     if (fault === 'error' || (phone.poison && config.data?.includes(phone.poison)))
       return { status: 500, data: { error: { code: 'server_error' } }, headers: {}, config };
@@ -74,7 +94,8 @@ async function phoneOf(athlete, faults = []) {
   }
 
   function open() {
-    phone.store = mockOpenApp.store = createStore();
+    phone.store = createStore();
+    mockOpenApp.stores = [phone.store];
   }
 
   client.defaults.adapter = carry;
@@ -200,6 +221,94 @@ test('a queue stored by release 0.1.0 outlives a dead token, and is sent at the 
   await phone.signIn(rita);
   expect(await phone.drained()).toEqual([]);
   expect(await notesOnServer(rita)).toEqual(['Guard retention']);
+});
+
+test('an edit sends only what was changed, so another device’s change stays', async () => {
+  const rita = await createAthlete();
+  const opened = entry(uniqueWord(), 'First');
+  await rita.api.post('/training-sessions', opened);
+  await rita.api.patch(`/training-sessions/${opened.id}`, { notes: 'From the other device' });
+  const phone = await phoneOf(rita);
+  expect(await phone.write(editSession, editOf(opened, { ...opened, durationMin: 90 }))).toMatchObject({
+    reply: { durationMin: 90, notes: 'From the other device' },
+  });
+});
+
+test('a refusal that comes after its form has closed waits under Unsent changes, and read marks never do', async () => {
+  const phone = await phoneOf(await createAthlete());
+  await phone.write(logSession, entry(uniqueWord(), 'Form open', 0));
+  await phone.store.dispatch(submitWrite(logSession, entry(uniqueWord(), 'Form closed', 0), () => false));
+  phone.isCut = true;
+  await phone.write(markRead, { upTo: 1 });
+  expect(phone.outbox()).toHaveLength(2);
+  expect(selectUnsent(phone.store.getState())).toMatchObject([{ state: 'refused', typedText: 'Form closed' }]);
+});
+
+test('a fault in the app is logged and refuses the write, and is not taken for a lost connection', async () => {
+  const phone = await phoneOf(await createAthlete(), ['bug']);
+  expect(await phone.write(logSession, entry(uniqueWord(), 'A'))).toMatchObject({ failure: { code: 'app_error' } });
+  expect(phone.store.getState().connection.isOnline).toBe(true);
+  expect(logError).toHaveBeenLastCalledWith(expect.any(String), expect.any(TypeError));
+});
+
+test('a write waits as long as the server’s Retry-After says', async () => {
+  const rita = await createAthlete();
+  const phone = await phoneOf(rita, ['busy']);
+  await phone.write(logSession, entry(uniqueWord(), 'A'));
+  expect(await phone.drained()).toEqual([]);
+  expect(sleep).toHaveBeenCalledWith(7000);
+  expect(await notesOnServer(rita)).toEqual(['A']);
+});
+
+describe('on a full device', () => {
+  const setItem = AsyncStorage.setItem.getMockImplementation();
+  const fillUp = (isFull) =>
+    AsyncStorage.setItem.mockImplementation((...what) =>
+      isFull() ? Promise.reject(new Error('The disk is full')) : setItem(...what),
+    );
+  afterEach(() => AsyncStorage.setItem.mockImplementation(setItem));
+
+  test('offline copies make room for a write, and with no room at all it is refused and not sent', async () => {
+    const rita = await createAthlete();
+    const phone = await phoneOf(rita);
+    cacheReply('/large', 'x');
+    fillUp(() => cachedReply('/large') !== undefined);
+    expect(await phone.write(logSession, entry(uniqueWord(), 'Fits'))).toMatchObject({ state: 'saved' });
+
+    fillUp(() => true);
+    const outcome = await phone.write(logSession, entry(uniqueWord(), 'No room'));
+    expect(outcome).toMatchObject({ failure: { code: 'device_storage_full' } });
+    expect(await phone.drained()).toEqual([]);
+    expect(await notesOnServer(rita)).toEqual(['Fits']);
+  });
+
+  test('signing in still works, and says that it will not last', async () => {
+    const rita = await createAthlete();
+    fillUp(() => true);
+    showToast.mockClear();
+    const phone = await phoneOf(rita);
+    expect(phone.store.getState().session.accountId).toBe(rita.id);
+    await waitFor(() => expect(showToast).toHaveBeenCalledWith(expect.objectContaining({ tone: 'warning' })));
+    expect(logError).toHaveBeenLastCalledWith('The session could not be stored', expect.any(Error));
+  });
+});
+
+test('two tabs share one queue: each write arrives once and in order, and one discarded in either never does', async () => {
+  const rita = await createAthlete();
+  const phone = await phoneOf(rita);
+  const id = uniqueWord();
+  phone.isCut = true;
+  await phone.write(logSession, entry(uniqueWord(), 'Discarded'));
+  const tab = await phone.openTab();
+  await until(() => !tab.getState().connection.isOnline);
+  await phone.write(logSession, entry(id, 'From the first tab'));
+  await tab.dispatch(submitWrite(editSession, entry(id, 'From the second tab')));
+  await phone.store.dispatch(abandonWrite(phone.outbox()[0]));
+
+  expect(await phone.drained()).toEqual([]);
+  await until(() => tab.getState().outbox.length === 0);
+  expect(await notesOnServer(rita)).toEqual(['From the second tab']);
+  await waitFor(async () => expect(await storedKeys(rita)).toEqual([]));
 });
 
 test('the cache drops its oldest replies at its cap', () => {

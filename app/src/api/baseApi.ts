@@ -25,6 +25,8 @@ export interface ReadCall {
 }
 
 const COPIES_REFRESHED = 20;
+// A hidden tab is not subscribed, and should come back with all its pages.
+const KEPT_SECONDS = 30 * 60;
 
 const addressOf = ({ url, params, cacheAs }: ReadCall) => cacheAs ?? client.getUri({ baseURL: '', url, params });
 
@@ -55,6 +57,21 @@ const readThroughCache: BaseQueryFn<ReadCall, unknown, Failure> = async (call, {
   const lastCopy = isUnreachable(error) ? cachedReply(addressOf(call)) : undefined;
   return lastCopy === undefined ? { error } : { data: lastCopy };
 };
+
+const lastWrittenAt = new Map<Tag, number>();
+
+/** Notes that the server has taken a write, which the copies stored so far under its tags do not show. */
+export function noteWritten(tags: readonly Tag[]): void {
+  for (const tag of tags) lastWrittenAt.set(tag, Date.now());
+}
+
+/** The device's copy, to show while the server is asked, unless it would take back the person's own change. */
+export function copyToStartWith(call: ReadCall): unknown {
+  // A copy kept under another address may be of a different request.
+  if (call.cacheAs) return undefined;
+  const writtenAt = [...lastWrittenAt].flatMap(([tag, instant]) => (isOutdatedBy(call, [tag]) ? instant : []));
+  return cachedReply(addressOf(call), Math.max(...writtenAt));
+}
 
 /** Renews the latest offline copies under `tags` that were stored by `instant`. Gives false if that must be tried again. */
 export async function refreshCopies(dispatch: Dispatch, tags: readonly Tag[], instant: number): Promise<boolean> {
@@ -87,6 +104,7 @@ export const baseApi = createApi({
   tagTypes: ['Read'],
   // By default one slow read would hold up every refetch, a new message's too.
   invalidationBehavior: 'immediately',
+  keepUnusedDataFor: KEPT_SECONDS,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   refetchOnFocus: true,

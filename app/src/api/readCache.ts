@@ -36,9 +36,12 @@ export async function loadReadCache(): Promise<void> {
   for (const [key, text] of stored.sort((a, b) => ((a[1] ?? '') < (b[1] ?? '') ? -1 : 1))) if (text) keep(key, text);
 }
 
-export function cachedReply<Reply>(address: string): Reply | undefined {
+/** With `since`, only a reply that was stored after that instant. */
+export function cachedReply<Reply>(address: string, since = -Infinity): Reply | undefined {
   const text = entries.get(PREFIX + address);
-  return text === undefined ? undefined : (JSON.parse(text) as Entry<Reply>)[1];
+  if (text === undefined) return undefined;
+  const [storedAt, reply] = JSON.parse(text) as Entry<Reply>;
+  return storedAt > since ? reply : undefined;
 }
 
 /** The sources of the replies stored by `instant`, newest first. */

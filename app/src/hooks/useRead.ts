@@ -1,8 +1,9 @@
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import { useCallback, useEffect, useMemo } from 'react';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { baseApi, type ReadCall } from '@/api/baseApi';
+import { baseApi, copyToStartWith, type ReadCall } from '@/api/baseApi';
 import { callOf, type BlockFilter, type Read } from '@/api/defineRead';
 import { asFailure, NOT_AVAILABLE, type Failure } from '@/api/failure';
 import type { RootState } from '@/store';
@@ -47,20 +48,46 @@ function selectFromResult({ data, currentData, error, isFetching, hasNextPage, i
   return { data, currentData, error, isFetching: isFetching && !isRefresh, hasNextPage };
 }
 
-/** The one place where blocked people leave what was read. */
-function useWithoutBlocked<Data>(
-  { url }: ReadCall,
+/** The reply in memory. Until there is one: the last that this call showed, or else the device's copy. */
+function useLatestReply(callKey: string | null, inMemory: unknown, readCopy: () => unknown): unknown {
+  const start = () => ({ callKey, inMemory, reply: inMemory ?? (callKey ? readCopy() : undefined) });
+  const [held, setHeld] = useState(start);
+  if (held.callKey === callKey && held.inMemory === inMemory) return held.reply;
+
+  const next =
+    held.callKey === callKey
+      ? { callKey, inMemory, reply: copyWithStructuralSharing(held.reply, inMemory ?? held.reply) }
+      : start();
+  setHeld(next);
+  return next.reply;
+}
+
+interface Shape<Data> {
+  /** What the query's data would be if the server gave this reply. */
+  fromCopy(copy: unknown): unknown;
+  withoutBlocked: BlockFilter<Data>;
+}
+
+/** What screens see of a query. This is the one place where blocked people leave what was read. */
+function useResult<Data>(
+  call: ReadCall | null,
   query: QueryState & { refetch(): unknown },
-  filter: BlockFilter<Data>,
+  { fromCopy, withoutBlocked }: Shape<Data>,
 ): ReadResult<Data> {
   const isBlocked = useStoreSelector(selectIsBlocked);
-  const { data: stored, currentData, error, isFetching, refetch } = query;
+  const { error, refetch } = query;
+  const current = useLatestReply(call && JSON.stringify(call), query.currentData, () => {
+    const copy = call ? copyToStartWith(call) : undefined;
+    return copy && fromCopy(copy);
+  });
+  const latest = current ?? query.data;
   const data = useMemo(
-    () => (stored === undefined ? undefined : filter(stored as Data, isBlocked)),
-    [stored, filter, isBlocked],
+    () => (latest === undefined ? undefined : withoutBlocked(latest as Data, isBlocked)),
+    [latest, withoutBlocked, isBlocked],
   );
-  const isCurrent = currentData !== undefined;
-  const isTheirPage = isBlocked(/^\/users\/([^/]+)/.exec(url)?.[1]);
+  const isCurrent = current !== undefined;
+  const isTheirPage = isBlocked(call?.url.match(/^\/users\/([^/]+)/)?.[1]);
+  const isFetching = query.isFetching && (!isCurrent || query.currentData !== undefined || error !== undefined);
 
   return useMemo(() => {
     const failure = isTheirPage || (isCurrent && data === null) ? NOT_AVAILABLE : asFailure(error);
@@ -70,15 +97,21 @@ function useWithoutBlocked<Data>(
   }, [data, error, isCurrent, isFetching, isTheirPage, refetch]);
 }
 
-/** What a read gives, from the server or else from the device's copy, without blocked people. */
+/** What a read gives, from the device's copy at once and then from the server, without blocked people. */
 export function useRead<Arg, Reply>(
   read: Read<Arg, Reply>,
   ...[arg, options]: ReadArgs<NoInfer<Arg>>
 ): ReadResult<Reply> {
   const call = callOf(read, arg as Arg);
   const endpoint = baseApi.endpoints[read.isBrief ? 'briefReply' : 'reply'];
-  return useWithoutBlocked(call, endpoint.useQuery(call, { ...options, selectFromResult }), read.withoutBlocked);
+  const query = endpoint.useQuery(call, { ...options, selectFromResult });
+  return useResult(options?.skip ? null : call, query, {
+    fromCopy: (copy) => copy,
+    withoutBlocked: read.withoutBlocked,
+  });
 }
+
+const fromCopy = (firstPage: unknown) => ({ pages: [firstPage], pageParams: [''] });
 
 /** The same for a list that is paged by cursor. */
 export function usePagedRead<Arg, Reply extends Page<unknown>>(
@@ -89,14 +122,14 @@ export function usePagedRead<Arg, Reply extends Page<unknown>>(
   const call = callOf(read, arg as Arg);
   const name = read.isBrief ? 'briefPages' : 'pages';
   const query = baseApi.endpoints[name].useInfiniteQuery(call, { ...options, selectFromResult });
-  const filter = useCallback<BlockFilter<{ pages: Reply[] }>>(
+  const withoutBlocked = useCallback<BlockFilter<{ pages: Reply[] }>>(
     ({ pages }, isBlocked) => {
       const kept = pages.flatMap((page) => read.withoutBlocked(page, isBlocked) ?? []);
       return kept.length > 0 ? { pages: kept } : null;
     },
     [read],
   );
-  const result = useWithoutBlocked(call, query, filter);
+  const result = useResult(options?.skip ? null : call, query, { fromCopy, withoutBlocked });
 
   const callJson = JSON.stringify(call);
   const fetchNextPage = useCallback(() => {

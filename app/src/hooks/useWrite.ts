@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { Write } from '@/api/defineWrite';
@@ -19,25 +19,38 @@ export function useWrite<Input, Reply>(write: Write<Input, Reply>, draftKey?: st
   );
   const last = useRef<{ json: string; outcome: Promise<Outcome<Reply>> } | null>(null);
 
-  async function perform(input: Input): Promise<Outcome<Reply>> {
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
+  async function perform(input: Input, showsRefusal?: () => boolean): Promise<Outcome<Reply>> {
     setUnderWay((count) => count + 1);
-    const outcome = await dispatch(submitWrite(write, input));
+    const outcome = await dispatch(submitWrite(write, input, showsRefusal));
     last.current = null;
     setUnderWay((count) => count - 1);
     if (draft && outcome.state !== 'refused') await dispatch(discardWrites([draft]));
     return outcome;
   }
 
-  /** For forms, which show a refusal beside their fields. A double tap makes one write. */
-  async function submit(input: Input): Promise<Outcome<Reply>> {
+  /** A double tap makes one write. */
+  function performOnce(input: Input, showsRefusal?: () => boolean): Promise<Outcome<Reply>> {
     const json = JSON.stringify([input]);
-    if (last.current?.json !== json) last.current = { json, outcome: perform(input) };
+    if (last.current?.json !== json) last.current = { json, outcome: perform(input, showsRefusal) };
     return last.current.outcome;
+  }
+
+  /** For forms, which show a refusal beside their fields. If the form has closed by then, it is shown elsewhere. */
+  async function submit(input: Input): Promise<Outcome<Reply>> {
+    const outcome = await performOnce(input, () => isMounted.current);
+    if (outcome.state === 'refused' && !isMounted.current) showFailure(outcome.failure);
+    return outcome;
   }
 
   /** For buttons: tells of a refusal or a wait in a toast, and gives false if refused. */
   async function run(input: Input): Promise<boolean> {
-    const outcome = await submit(input);
+    const outcome = await performOnce(input);
     if (outcome.state === 'refused') showFailure(outcome.failure);
     if (outcome.state === 'waiting') showToast({ text: i18n.t('outbox.queued') });
     return outcome.state !== 'refused';

@@ -1,14 +1,16 @@
+import type { Language } from '@jiu-jitsu/domain/languages';
 import type { SignedIn } from '@jiu-jitsu/domain/schemas/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { changeProfile } from '@/api/athletes';
 import { endToken } from '@/api/auth';
 import { baseApi } from '@/api/baseApi';
 import { currentToken, send, setToken } from '@/api/client';
 import { isTemporary } from '@/api/failure';
 import { forgetReplies, loadReadCache } from '@/api/readCache';
 import { route } from '@/api/route';
-import { showToast } from '@/components/Toasts';
-import { i18n } from '@/i18n';
+import { hideToast, showToast } from '@/components/Toasts';
+import { chooseLanguage, currentLanguage, i18n } from '@/i18n';
 import { forgetDrafts } from '@/utils/drafts';
 import { logError } from '@/utils/logError';
 import { secureStorage } from '@/utils/secureStorage';
@@ -17,6 +19,7 @@ import type { Thunk } from '.';
 import { flushOutbox } from './outbox/flush';
 import { outboxLoaded } from './outbox/slice';
 import { loadWrites, removeWrites, storeMakingRoom } from './outbox/storage';
+import { submitWrite } from './outbox/submit';
 import { deletionDoubted, sessionChanged, type Session } from './session';
 
 const SESSION_KEY = 'session';
@@ -39,6 +42,9 @@ function reportUnsavedSession(error: unknown): void {
 
 export const hasStoredSession = async () => (await AsyncStorage.getItem(SESSION_KEY)) !== null;
 
+/** The language that Welcome opened in. Any other was picked there. */
+let languageAtWelcome: Language | undefined;
+
 const resume =
   (token: string, session: Session & { accountId: string }): Thunk =>
   async (dispatch) => {
@@ -51,6 +57,7 @@ const resume =
   };
 
 export const restoreSession = (): Thunk => async (dispatch) => {
+  languageAtWelcome = currentLanguage();
   const [token, stored] = await Promise.all([
     secureStorage.get(TOKEN_KEY),
     AsyncStorage.getItem(SESSION_KEY),
@@ -67,12 +74,23 @@ export const beginSession =
   async (dispatch) => {
     await forgetReplies();
     await secureStorage.set(TOKEN_KEY, token).catch(reportUnsavedSession);
+
+    // The account's language is applied, unless another was just picked, which then becomes the account's.
+    const language = currentLanguage();
+    const differs = user !== null && user.language !== language;
+    const wasPicked = language !== (languageAtWelcome ?? language);
+    if (differs && !wasPicked) {
+      await chooseLanguage(user.language).catch((error) => logError('The language could not be applied', error));
+    }
     await dispatch(resume(token, { accountId, user }));
+    if (differs && wasPicked) void dispatch(submitWrite(changeProfile, { changes: { language } }));
   };
 
 /** Forgets the token and all that was read with it. The stored queue stays, for the account's next sign-in. */
 const leaveSession = (): Thunk => async (dispatch) => {
   setToken(null);
+  hideToast();
+  languageAtWelcome = currentLanguage();
   dispatch(sessionChanged({ accountId: null, user: null }));
   dispatch(outboxLoaded([]));
   dispatch(baseApi.util.resetApiState());

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, WaitingBadge } from '@/components/Badge';
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { confirmDiscard } from '@/components/ConfirmDialog';
-import { Card, Row } from '@/components/Layout';
-import { ListRow } from '@/components/ListRow';
+import { Row, Stack } from '@/components/Layout';
+import { ListRow, ListSection } from '@/components/ListRow';
 import { FailureNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
@@ -17,12 +17,15 @@ import { selectUnsent, type QueuedWrite } from '@/store/outbox/slice';
 
 function UnsentWrite({ write }: { write: QueuedWrite }) {
   const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
   const format = useFormat();
+  const dispatch = useStoreDispatch();
   const { about, failure, reopen, typedText } = write;
-  const details = [...(about?.details ?? []).map((key) => t(key) as string), about?.date && format.date(about.date)];
-  const summary = [about?.name, ...details].filter(Boolean).join(' · ');
   const isRefused = write.state === 'refused';
+  const [title = '', ...details] = [
+    about?.name,
+    ...[write.label, ...(about?.details ?? [])].map((key) => t(key) as string),
+    about?.date && format.date(about.date),
+  ].flatMap((part) => part || []);
 
   async function discard() {
     const losesNothing = isRefused && !typedText;
@@ -30,23 +33,27 @@ function UnsentWrite({ write }: { write: QueuedWrite }) {
   }
 
   return (
-    <Card title={t(write.label)} edge={isRefused ? 'danger' : 'warning'} gap="sm">
-      {about && <ListRow title={summary || t('outbox.open')} onPress={() => openLink(about.link)} />}
-      {isRefused ? <Badge tone="danger" label={t('outbox.refused')} /> : <WaitingBadge />}
+    <Stack gap="xs" testID="unsent-write">
+      <ListRow
+        title={title}
+        detail={details.join(' · ')}
+        onPress={about && (() => openLink(about.link))}
+        trailing={<IconButton icon="trash-2" label={t('common.discard')} onPress={discard} />}
+      >
+        <Row>{isRefused ? <Badge tone="danger" label={t('outbox.refused')} /> : <WaitingBadge />}</Row>
+      </ListRow>
       {typedText ? <Text selectable>{typedText}</Text> : null}
       <FailureNotice failure={failure} />
       {failure && !isRefused && <Text variant="caption">{t('outbox.stuck')}</Text>}
-      <Row wraps>
-        {isRefused && reopen && (
-          <Button
-            icon="edit-2"
-            label={t('common.edit')}
-            onPress={() => openLink({ name: reopen.name, params: { ...reopen.params, draft: write.key } })}
-          />
-        )}
-        <Button kind="danger" label={t('common.discard')} onPress={discard} />
-      </Row>
-    </Card>
+      {isRefused && reopen && (
+        <Button
+          kind="outline"
+          icon="edit-2"
+          label={t('common.edit')}
+          onPress={() => openLink({ name: reopen.name, params: { ...reopen.params, draft: write.key } })}
+        />
+      )}
+    </Stack>
   );
 }
 
@@ -55,10 +62,13 @@ export function OutboxScreen() {
   const unsent = useStoreSelector(selectUnsent);
   return (
     <Screen title={t('outbox.title')} width="form">
-      {unsent.map((write) => (
-        <UnsentWrite key={write.key} write={write} />
-      ))}
-      {unsent.length === 0 && (
+      {unsent.length > 0 ? (
+        <ListSection>
+          {unsent.map((write) => (
+            <UnsentWrite key={write.key} write={write} />
+          ))}
+        </ListSection>
+      ) : (
         <EmptyState icon="check" tone="success" title={t('outbox.empty')} body={t('outbox.emptyBody')} />
       )}
     </Screen>

@@ -14,13 +14,13 @@ import { inTurn, loadWrites, saveWrite } from './storage';
 export type Outcome<Reply> =
   { state: 'saved'; reply: Reply } | { state: 'waiting' } | { state: 'refused'; failure: Failure };
 
-/** By key, the screens that are still open and waiting to hear how their write went. */
-const awaitedWrites = new Map<string, (outcome: Outcome<unknown>) => void>();
+/** By key, the screens that are waiting to hear how their write went. */
+const awaitedWrites = new Map<string, { resolve(outcome: Outcome<unknown>): void; showsRefusal(): boolean }>();
 /** Set while the queue waits before its next try. */
 let endBackoff: (() => void) | undefined;
 
 function tell(key: string, outcome: Outcome<unknown>): void {
-  awaitedWrites.get(key)?.(outcome);
+  awaitedWrites.get(key)?.resolve(outcome);
   awaitedWrites.delete(key);
 }
 
@@ -57,7 +57,7 @@ const deliver =
     }
 
     const wasDelayed = !awaitedWrites.has(write.key);
-    if (error && (!wasDelayed || write.isHousekeeping)) {
+    if (error && (awaitedWrites.get(write.key)?.showsRefusal() || write.isHousekeeping)) {
       // A form that is still open has what was typed, and shows the refusal itself.
       await dispatch(discardWrites([write]));
     } else {
@@ -128,11 +128,11 @@ export const abandonWrite =
 
 /** How a queued write went, or `waiting` as soon as it is clear that it cannot be sent now. */
 export const outcomeOf =
-  <Reply>(key: string): Thunk<Promise<Outcome<Reply>>> =>
+  <Reply>(key: string, showsRefusal: () => boolean): Thunk<Promise<Outcome<Reply>>> =>
   async (dispatch, getState) => {
     if (endBackoff || !getState().connection.isOnline) return { state: 'waiting' };
     return new Promise((resolve) => {
-      awaitedWrites.set(key, resolve as (outcome: Outcome<unknown>) => void);
+      awaitedWrites.set(key, { resolve: resolve as (outcome: Outcome<unknown>) => void, showsRefusal });
       void dispatch(flushOutbox());
     });
   };

@@ -1,4 +1,4 @@
-import { baseApi, invalidate, isOutdatedBy, refreshCopies, type ReadCall, type Tag } from '@/api/baseApi';
+import { baseApi, invalidate, isOutdatedBy, noteWritten, refreshCopies, type ReadCall, type Tag } from '@/api/baseApi';
 
 import type { Thunk } from '..';
 import { oneAtATime } from '../oneAtATime';
@@ -31,6 +31,7 @@ export const settleSentWrites = oneAtATime(async (dispatch, getState) => {
 
   const startedAt = Date.now();
   const tags = tagsOf(sent);
+  noteWritten(tags);
   dispatch(invalidate(tags));
   await dispatch(readsFinished(tags));
 

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { invalidate } from '@/api/baseApi';
+import { invalidate, noteWritten } from '@/api/baseApi';
 import { send } from '@/api/client';
 import type { Write } from '@/api/defineWrite';
 import { isUnreachable, NEEDS_CONNECTION } from '@/api/failure';
@@ -19,9 +19,12 @@ function nextKey(queued: QueuedWrite[]): string {
   return `${String(lastPosition).padStart(15, '0')}-${nanoid()}`;
 }
 
-/** The one path of every write. Online, it resolves with the server's answer; otherwise as `waiting`. */
+/**
+ * The one path of every write. Online, it resolves with the server's answer; otherwise as `waiting`.
+ * A refusal waits under Unsent changes unless `showsRefusal` says, when it comes, that the caller still can.
+ */
 export const submitWrite =
-  <Input, Reply>(write: Write<Input, Reply>, input: Input): Thunk<Promise<Outcome<Reply>>> =>
+  <Input, Reply>(write: Write<Input, Reply>, input: Input, showsRefusal = () => true): Thunk<Promise<Outcome<Reply>>> =>
   async (dispatch, getState) => {
     const key = nextKey(getState().outbox);
     const request = write.request(input);
@@ -30,6 +33,7 @@ export const submitWrite =
     if ('needsConnection' in write) {
       const { data, error } = await send(dispatch, request, { headers: { 'Idempotency-Key': key } });
       if (error && isUnreachable(error)) return { state: 'refused', failure: NEEDS_CONNECTION };
+      noteWritten(invalidates);
       dispatch(invalidate(invalidates));
       return error ? { state: 'refused', failure: error } : { state: 'saved', reply: data };
     }
@@ -60,5 +64,5 @@ export const submitWrite =
       logError('A change could not be stored', error);
       return { state: 'refused', failure: { status: 0, code: 'device_storage_full' } };
     }
-    return isSignedIn() ? dispatch(outcomeOf<Reply>(key)) : { state: 'waiting' };
+    return isSignedIn() ? dispatch(outcomeOf<Reply>(key, showsRefusal)) : { state: 'waiting' };
   };
