@@ -47,7 +47,7 @@ test('settings change the visibility, and update and remove the position', async
   fireEvent.press(await screen.findByRole('radio', { name: 'Hidden' }));
   await saved({ locationVisibility: 'hidden' });
   await press('Use my current position');
-  await screen.findByText(/Your location is not available/);
+  await screen.findByText(/Location is turned off for this app/);
 
   requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
   getCurrentPositionAsync.mockResolvedValueOnce({ coords: { latitude: -23.5, longitude: -46.6 } });

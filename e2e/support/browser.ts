@@ -41,7 +41,7 @@ export function browserForTests(server) {
 
   return {
     /** Opens `path` on a new phone, signed in as `athlete` unless that is null. `options` go to Playwright's context. */
-    async open(athlete, path = '/', options = {}) {
+    async open(athlete, path = '/', { hasIdleTime = false, ...options } = {}) {
       const context = await browser.newContext({
         baseURL: server.url,
         viewport: PHONE,
@@ -53,6 +53,8 @@ export function browserForTests(server) {
       context.setDefaultTimeout(20_000);
       // The page's clock starts where the server's is, so that no test depends on the day it runs.
       await context.clock.setSystemTime(server.clock.now());
+      // Tabs that mount in idle time would put a second copy of a name in the page at no fixed moment.
+      if (!hasIdleTime) await context.addInitScript('globalThis.requestIdleCallback = () => 0');
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack));
       await page.goto(path);

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -27,11 +28,33 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+const IOS_FADE_MS = 450;
+let lastClosedAt = 0;
+
+/** iOS drops a modal that is presented while the last one is still fading, so there the next one waits its turn. */
+function useIsPresentable(): boolean {
+  const [isPresentable, setIsPresentable] = useState(Platform.OS !== 'ios');
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'ios') return;
+    const timer = setTimeout(
+      () => setIsPresentable(true),
+      Math.min(IOS_FADE_MS, lastClosedAt + IOS_FADE_MS - Date.now()),
+    );
+    return () => {
+      clearTimeout(timer);
+      lastClosedAt = Date.now();
+    };
+  }, []);
+  return isPresentable;
+}
+
 /** A layer over the dimmed app. Render it only while it is open. */
 export function Overlay({ title, onClose, children, style }: OverlayProps & { style: StyleProp<ViewStyle> }) {
   return (
     <Modal
       transparent
+      visible={useIsPresentable()}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

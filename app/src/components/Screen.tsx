@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ComponentType, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { colors, contentWidths, space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { Header } from '@/navigation/Header';
-import { SyncBanner } from '@/navigation/SyncBanner';
 
 import { ProblemScroller } from './ProblemScroller';
+
+export interface HeaderProps {
+  title: string;
+  maxWidth: number;
+}
+
+/** The navigator provides what stands above every screen's content. */
+export const HeaderContext = createContext<ComponentType<HeaderProps>>(() => null);
 
 interface ScreenProps {
   title: string;
@@ -23,6 +29,7 @@ interface ScreenProps {
 
 export function Screen({ title, width = 'list', isFixed, isFlush, footer, children }: ScreenProps) {
   const navigation = useNavigation();
+  const Header = useContext(HeaderContext);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   const isWide = !useBreakpoint().isPhone && contentWidths[width] > contentWidths.form;
   const column = [styles.column, { maxWidth: contentWidths[width] }];
@@ -30,7 +37,6 @@ export function Screen({ title, width = 'list', isFixed, isFlush, footer, childr
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header title={title} maxWidth={contentWidths[width]} />
-      <SyncBanner maxWidth={contentWidths[width]} />
       <View role="main" style={styles.screen}>
         {isFixed ? (
           <View style={[column, styles.fixed, isFlush && styles.flush]}>{children}</View>

@@ -1,6 +1,3 @@
-// Phones have no Intl.PluralRules, and without it i18next picks wrong plurals in silence.
-import 'intl-pluralrules';
-
 import { closestLanguage, type Language } from '@jiu-jitsu/domain/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createInstance, type ParseKeys } from 'i18next';
@@ -31,9 +28,26 @@ export function useLanguage(): Language {
   return closestLanguage(useTranslation().i18n.language);
 }
 
+let needsAllTexts = false;
+let wanted: Language | undefined;
+
 async function showLanguage(language: Language): Promise<void> {
-  i18n.addResourceBundle(language, 'translation', await loadTranslations(language));
-  await i18n.changeLanguage(language);
+  wanted = language;
+  const isAll = needsAllTexts;
+  const texts = await loadTranslations(language, isAll).catch((error: unknown) => {
+    if (wanted === language) wanted = currentLanguage();
+    throw error;
+  });
+  // Sign-in can end while its own texts are still on their way.
+  if (isAll !== needsAllTexts && wanted === language) return showLanguage(language);
+  if (isAll === needsAllTexts) i18n.addResourceBundle(language, 'translation', texts);
+  if (wanted === language) await i18n.changeLanguage(language);
+}
+
+/** From now on a language comes with all its texts, and not only with those of the sign-in page. */
+export async function loadAllTexts(): Promise<void> {
+  needsAllTexts = true;
+  if (wanted) await showLanguage(wanted);
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {

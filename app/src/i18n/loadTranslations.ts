@@ -1,3 +1,6 @@
+// Phones have no Intl.PluralRules, and without it i18next picks wrong plurals in silence.
+import 'intl-pluralrules';
+
 import type { Language } from '@jiu-jitsu/domain/languages';
 
 import ar from '@/generated/locales/ar.json';
@@ -14,6 +17,6 @@ import zhHans from '@/generated/locales/zh-Hans.json';
 
 const TRANSLATIONS: Record<Language, object> = { en, 'pt-BR': ptBR, es, fr, de, it, ru, ja, ko, 'zh-Hans': zhHans, ar };
 
-export async function loadTranslations(language: Language): Promise<object> {
+export async function loadTranslations(language: Language, _needsAll: boolean): Promise<object> {
   return TRANSLATIONS[language];
 }

@@ -1,5 +1,4 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,30 +6,34 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
-import { Overlay } from '@/components/Overlay';
+import type { HeaderProps } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { colors, space, TOUCH_SIZE } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
-import { Menu } from './Menu';
 import { goBack } from './navigationRef';
-import { isSection } from './sections';
+import { isSection, isTab } from './sections';
+import { useOpenDrawer } from './Shell';
+import { SyncBanner } from './SyncBanner';
 
-interface HeaderProps {
-  title: string;
-  maxWidth: number;
+export function Header(props: HeaderProps) {
+  return (
+    <>
+      <TitleBar {...props} />
+      <SyncBanner maxWidth={props.maxWidth} />
+    </>
+  );
 }
 
-export function Header({ title, maxWidth }: HeaderProps) {
+function TitleBar({ title, maxWidth }: HeaderProps) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const { isDesktop } = useBreakpoint();
-  const route = useRoute();
-  const first = useNavigationState((state) => state.routes[0]);
-  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
-  const closeDrawer = () => setIsDrawerOpen(false);
-  const isRoot = first?.key === route.key && isSection(route.name);
-  const back = isRoot ? null : <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />;
+  const { name } = useRoute();
+  const openDrawer = useOpenDrawer();
+  // On a desktop, the sidebar is the way out of the screens that it lists.
+  const hasBack = !isTab(name) && !(isDesktop && isSection(name));
+  const back = hasBack ? <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} /> : null;
 
   if (isDesktop) {
     return (
@@ -48,14 +51,7 @@ export function Header({ title, maxWidth }: HeaderProps) {
       <Text variant="heading" role="heading" isCentered numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      <IconButton icon="menu" label={t('nav.menu')} onPress={() => setIsDrawerOpen(true)} />
-      {isDrawerOpen && (
-        <Overlay title={t('nav.menu')} onClose={closeDrawer} style={styles.drawerSide}>
-          <View style={[styles.drawer, { paddingTop: top, paddingBottom: bottom }]}>
-            <Menu current={first?.name} onClose={closeDrawer} />
-          </View>
-        </Overlay>
-      )}
+      <IconButton icon="menu" label={t('nav.menu')} onPress={openDrawer} />
     </Row>
   );
 }
@@ -71,6 +67,4 @@ const styles = StyleSheet.create({
   phone: { paddingHorizontal: space.sm, paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: colors.line },
   side: { width: TOUCH_SIZE, alignItems: 'center' },
   title: { flex: 1 },
-  drawerSide: { alignItems: 'flex-end' },
-  drawer: { flex: 1, width: 320, maxWidth: '88%', backgroundColor: colors.page },
 });

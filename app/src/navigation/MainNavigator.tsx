@@ -1,38 +1,77 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType } from 'react';
+import {
+  createNavigatorFactory,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type NavigationAction,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useIsRightToLeft } from '@/components/Direction';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { colors, radii, space } from '@/constants/theme';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { HeaderContext } from '@/components/Screen';
+import { colors } from '@/constants/theme';
 import { ScreenKeyContext } from '@/hooks/useFormActivity';
 import { LiveUpdates } from '@/screens/messaging/LiveUpdates';
 import { KeepTrainingCached } from '@/screens/progress/training/KeepTrainingCached';
 import { useForgetBlocked } from '@/screens/safety/useForgetBlocked';
+import { startAddress } from '@/utils/startAddress';
 
-import { BottomBar } from './BottomBar';
-import { Menu } from './Menu';
-import { navigationRef } from './navigationRef';
+import { createStack } from './createStack';
+import { Header } from './Header';
+import { navigationRef, openSection } from './navigationRef';
 import { SCREENS } from './screens';
-import type { ScreenList, ScreenName } from './types';
+import { BAR_SECTIONS, isTab } from './sections';
+import { Shell } from './Shell';
+import { TabNavigator } from './TabNavigator';
+import type { RootList, ScreenLink, ScreenName } from './types';
 
-const Stack = createNativeStackNavigator<ScreenList>();
-const screens = Object.entries(SCREENS) as [ScreenName, { path: string; getComponent(): ComponentType }][];
+const Stack = createStack<ParamListBase>();
+const Tab = createNavigatorFactory(TabNavigator)();
+
+const TABS = BAR_SECTIONS.map(({ screen }) => screen);
+const STACKED = (Object.keys(SCREENS) as ScreenName[]).filter((name) => !isTab(name));
+const componentOf = (name: ScreenName) => SCREENS[name].getComponent as () => ComponentType;
+const pathsOf = (names: ScreenName[]) => Object.fromEntries(names.map((name) => [name, SCREENS[name].path]));
+
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
-const linking: LinkingOptions<ScreenList> = {
+const linking: LinkingOptions<RootList> = {
   prefixes: ['jiujitsusocial://'],
-  config: { screens: Object.fromEntries(screens.map(([name, { path }]) => [name, path])) },
+  getInitialURL: startAddress,
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACKED) } },
 };
+
+// From iOS 26 a drag anywhere on a screen goes back by default, which takes the drags meant for sliders and maps.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+function screenLayout({ route, children }: { route: { key: string }; children: ReactElement }) {
+  return (
+    <ScreenKeyContext value={route.key}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </ScreenKeyContext>
+  );
+}
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenLayout={screenLayout}>
+      {TABS.map((name) => (
+        <Tab.Screen key={name} name={name} getComponent={componentOf(name)} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** The stack does not know the tabs' names, so a screen's link to a tab ends here. */
+function openLinkedTab({ payload }: NavigationAction): void {
+  const link = payload as ScreenLink | undefined;
+  if (link && isTab(link.name)) openSection(link.name, link.params);
+}
 
 export function MainNavigator() {
   const { t } = useTranslation();
-  const { isDesktop } = useBreakpoint();
-  const [section, setSection] = useState<string>();
-  const noteSection = () => setSection(navigationRef.getRootState()?.routes[0]?.name);
   useForgetBlocked();
 
   return (
@@ -42,47 +81,24 @@ export function MainNavigator() {
       linking={linking}
       direction={useIsRightToLeft() ? 'rtl' : 'ltr'}
       documentTitle={{ formatter: (options) => [options?.title, t('app.name')].filter(Boolean).join(' · ') }}
-      onReady={noteSection}
-      onStateChange={noteSection}
+      onUnhandledAction={openLinkedTab}
     >
-      <SafeAreaView edges={['left', 'right']} style={[styles.fill, isDesktop && styles.sideBySide]}>
-        {isDesktop && (
-          <View role="navigation" aria-label={t('nav.main')} testID="main-navigation" style={styles.sidebar}>
-            <Menu current={section} />
-          </View>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        screenLayout={screenLayout}
+        layout={({ state, children }) => (
+          <Shell state={state}>
+            <HeaderContext value={Header}>{children}</HeaderContext>
+          </Shell>
         )}
-        <View style={styles.fill}>
-          <Stack.Navigator
-            initialRouteName="Map"
-            screenOptions={{ headerShown: false }}
-            screenLayout={({ route, children }) => (
-              <ScreenKeyContext value={route.key}>
-                <ErrorBoundary>{children}</ErrorBoundary>
-              </ScreenKeyContext>
-            )}
-          >
-            {screens.map(([name, { getComponent }]) => (
-              <Stack.Screen key={name} name={name} getComponent={getComponent} />
-            ))}
-          </Stack.Navigator>
-        </View>
-        {!isDesktop && <BottomBar current={section} />}
-      </SafeAreaView>
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {STACKED.map((name) => (
+          <Stack.Screen key={name} name={name} getComponent={componentOf(name)} />
+        ))}
+      </Stack.Navigator>
       <LiveUpdates />
       <KeepTrainingCached />
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1, backgroundColor: colors.page },
-  sideBySide: { flexDirection: 'row' },
-  sidebar: {
-    width: 300,
-    margin: space.md,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: radii.lg,
-    overflow: 'hidden',
-  },
-});

@@ -7,7 +7,9 @@ import { useStartup } from '@/hooks/useStartup';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 import { useStoreSelector } from '@/store/hooks';
 
-import { SignedInApp } from './signedInEntry';
+import { prefetchSignedInApp, SignedInApp } from './signedInEntry';
+
+prefetchSignedInApp();
 
 export function Root() {
   const isReady = useStartup();

@@ -1,20 +1,42 @@
-import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  TabActions,
+  TabRouter,
+  type ParamListBase,
+  type TabNavigationState,
+} from '@react-navigation/native';
 
-import type { ScreenLink, ScreenList, ScreenName } from './types';
+import { nanoid } from '@reduxjs/toolkit';
 
-export const navigationRef = createNavigationContainerRef<ScreenList>();
+import { isTab } from './sections';
+import type { RootList, ScreenLink, ScreenName } from './types';
+
+export const navigationRef = createNavigationContainerRef<RootList>();
 
 export function openLink({ name, params }: ScreenLink): void {
   navigationRef.dispatch(CommonActions.navigate(name, params));
 }
 
-/** Starts afresh at one of the menu's screens. */
-export function openSection(name: ScreenName, params?: ScreenLink['params']): void {
-  navigationRef.dispatch(CommonActions.reset({ routes: [{ name, params }] }));
+function withTabOpen(tabs: TabNavigationState<ParamListBase>, { name, params }: ScreenLink) {
+  const kept = tabs.routes.find((route) => route.name === name)?.params;
+  const options = { routeNames: tabs.routeNames, routeParamList: {}, routeGetIdList: {} };
+  return TabRouter({}).getStateForAction(tabs, TabActions.jumpTo(name, params ?? kept), options) ?? tabs;
 }
 
-/** A screen that was opened by its address has nothing behind it but home. */
+/** Closes the open screens, and shows a tab as it was left, or one of the menu's other screens over the tabs. */
+export function openSection(name: ScreenName, params?: ScreenLink['params']): void {
+  const root = navigationRef.getRootState();
+  const tabs = root?.routes[0];
+  if (!tabs) return;
+  const routes = isTab(name)
+    ? [{ ...tabs, state: withTabOpen(tabs.state as TabNavigationState<ParamListBase>, { name, params }) }]
+    : [tabs, { key: `${name}-${nanoid()}`, name, params }];
+  // One action does it all, so that a form which asks before it is left can repeat the whole of it.
+  navigationRef.dispatch({ type: 'RESET', target: root.key, payload: { ...root, index: routes.length - 1, routes } });
+}
+
+/** The tabs lie under every other screen, also under one that was opened by its address. */
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.goBack();
-  else openSection('Map');
 }

@@ -28,6 +28,8 @@ export const MENU_SECTIONS: Section[] = [
   { screen: 'Settings', label: 'nav.settings', icon: 'settings' },
 ];
 
+export const isTab = (screen: string) => BAR_SECTIONS.some((section) => section.screen === screen);
+
 export function isSection(screen: string): boolean {
   return [...BAR_SECTIONS, ...MENU_SECTIONS].some((section) => section.screen === screen);
 }

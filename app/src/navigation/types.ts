@@ -1,3 +1,4 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
@@ -7,6 +8,7 @@ export interface ScreenParams {}
 
 export type ScreenName = keyof ScreenParams;
 export type ScreenList = { [Name in ScreenName]: ScreenParams[Name] };
+export type RootList = ScreenList & { Tabs: NavigatorScreenParams<ScreenList> };
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenList, Name>;
 
 export interface ScreenLink {

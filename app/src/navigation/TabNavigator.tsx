@@ -1,0 +1,36 @@
+import { TabRouter, useIsFocused, useNavigationBuilder } from '@react-navigation/native';
+import { startTransition, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { whenIdle } from '@/utils/timing';
+
+import { Pane } from './Pane';
+
+/** Keeps each tab mounted once it has been opened, and mounts the others one by one while the device is idle. */
+export function TabNavigator(props: Parameters<typeof useNavigationBuilder>[1]) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(TabRouter, props);
+  const [mounted, setMounted] = useState<string[]>([]);
+  // A screen that is opened by its address lies over the tabs, and does not wait for the one under it.
+  const open = useIsFocused() ? state.routes[state.index]?.name : undefined;
+  if (open && !mounted.includes(open)) setMounted([...mounted, open]);
+
+  const next = state.routeNames.find((name) => !mounted.includes(name));
+  useEffect(() => {
+    if (next) return whenIdle(() => startTransition(() => setMounted((names) => [...names, next])));
+  }, [next, open]);
+
+  return (
+    <NavigationContent>
+      <View style={{ flex: 1 }}>
+        {state.routes.map(
+          ({ key, name }, index) =>
+            mounted.includes(name) && (
+              <Pane key={key} isShown={index === state.index}>
+                {descriptors[key]?.render()}
+              </Pane>
+            ),
+        )}
+      </View>
+    </NavigationContent>
+  );
+}
