@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useContext, useEffect, type ComponentType, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { colors, contentWidths, space } from '@/constants/theme';
@@ -13,7 +13,7 @@ export interface HeaderProps {
 }
 
 /** The navigator provides what stands above every screen's content. */
-export const HeaderContext = createContext<ComponentType<HeaderProps>>(() => null);
+export const HeaderContext = createContext<(props: HeaderProps) => ReactNode>(() => null);
 
 interface ScreenProps {
   title: string;
@@ -29,14 +29,14 @@ interface ScreenProps {
 
 export function Screen({ title, width = 'list', isFixed, isFlush, footer, children }: ScreenProps) {
   const navigation = useNavigation();
-  const Header = useContext(HeaderContext);
+  const renderHeader = useContext(HeaderContext);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   const isWide = !useBreakpoint().isPhone && contentWidths[width] > contentWidths.form;
   const column = [styles.column, { maxWidth: contentWidths[width] }];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Header title={title} maxWidth={contentWidths[width]} />
+      {renderHeader({ title, maxWidth: contentWidths[width] })}
       <View role="main" style={styles.screen}>
         {isFixed ? (
           <View style={[column, styles.fixed, isFlush && styles.flush]}>{children}</View>

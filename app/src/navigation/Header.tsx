@@ -16,16 +16,16 @@ import { isSection, isTab } from './sections';
 import { useOpenDrawer } from './Shell';
 import { SyncBanner } from './SyncBanner';
 
-export function Header(props: HeaderProps) {
+export function renderHeader(props: HeaderProps) {
   return (
     <>
-      <TitleBar {...props} />
+      <Header {...props} />
       <SyncBanner maxWidth={props.maxWidth} />
     </>
   );
 }
 
-function TitleBar({ title, maxWidth }: HeaderProps) {
+function Header({ title, maxWidth }: HeaderProps) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { isDesktop } = useBreakpoint();

@@ -20,7 +20,7 @@ import { useForgetBlocked } from '@/screens/safety/useForgetBlocked';
 import { startAddress } from '@/utils/startAddress';
 
 import { createStack } from './createStack';
-import { Header } from './Header';
+import { renderHeader } from './Header';
 import { navigationRef, openSection } from './navigationRef';
 import { SCREENS } from './screens';
 import { BAR_SECTIONS, isTab } from './sections';
@@ -88,7 +88,7 @@ export function MainNavigator() {
         screenLayout={screenLayout}
         layout={({ state, children }) => (
           <Shell state={state}>
-            <HeaderContext value={Header}>{children}</HeaderContext>
+            <HeaderContext value={renderHeader}>{children}</HeaderContext>
           </Shell>
         )}
       >
