@@ -49,7 +49,7 @@ test('every key is used', () => {
     return (name) =>
       source.includes(`'${name}'`) || source.includes(`"${name}"`) || patterns.some((pattern) => pattern.test(name));
   };
-  const isKey = namedIn(app, /`((?!errors\.\$|problems\.\$)[a-z]\w*\.[\w.]*\$\{[^`]*)`/g);
+  const isKey = namedIn(everything, /`((?!errors\.\$|problems\.\$)[a-z]\w*\.[\w.]*\$\{[^`]*)`/g);
   const isCode = namedIn(everything, /`([a-z]+_\$\{[\w.]+\})`/g);
   const isUsed = (key) => isKey(key) || (/^(errors|problems)\./.test(key) && isCode(key.split('.')[1]));
   expect([...english.keys()].filter((key) => !isUsed(key) && !isUsed(key.replace(PLURAL, '')))).toEqual([]);

@@ -1,4 +1,4 @@
-import { NOTIFICATION_TOPICS } from '@jiu-jitsu/domain/notifications';
+import { ALERT_SWITCHES } from '@jiu-jitsu/domain/alertSwitches';
 import type { AlertSwitches, ReadMark } from '@jiu-jitsu/domain/schemas/notifications';
 
 import { defineRead, dropItems, keepAll } from './defineRead';
@@ -43,7 +43,7 @@ export const switchAlerts = defineWrite({
   request: (body: Partial<AlertSwitches>) => route('PATCH /notifications/switches', { body }),
   invalidates: ['Notifications'],
   about: (switches) => ({
-    details: NOTIFICATION_TOPICS.filter((topic) => topic in switches).map(
+    details: ALERT_SWITCHES.filter((topic) => topic in switches).map(
       (topic) => `notifications.topics.${topic}` as const,
     ),
     link: { name: 'Settings' },

@@ -55,5 +55,12 @@ export const AlertSwitches = Type.Object({
   academies: Type.Boolean(),
   classes: Type.Boolean(),
   fees: Type.Boolean(),
+  mail: Type.Boolean({ description: 'Whether what stays unread is mailed.' }),
 });
 export type AlertSwitches = Static<typeof AlertSwitches>;
+
+export const AlertSettings = Type.Object({
+  ...AlertSwitches.properties,
+  canMail: Type.Boolean({ description: 'Whether this server is set up to mail notifications.' }),
+});
+export type AlertSettings = Static<typeof AlertSettings>;

@@ -1,3 +1,4 @@
+import { canMail } from '../notifications/mailQueue';
 import { startServer } from '../server';
 import { OperatorError, type Settings } from '../settings';
 import { withServices } from './database';
@@ -12,6 +13,8 @@ export async function serve(settings: Settings): Promise<void> {
     const stopAsked = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
     console.log(`Serving on ${server.url}`);
     if (!settings.smtpUrl) console.log('SMTP_URL is not set, so sign-in codes are printed here.');
+    if (!canMail(services))
+      console.log('Unread notifications are not mailed. Set SMTP_URL and PUBLIC_URL to turn that on.');
     await stopAsked;
     await server.stop();
   });

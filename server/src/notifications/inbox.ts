@@ -50,7 +50,7 @@ export async function unreadNotifications({ db, viewer, language }: RequestConte
 export async function markRead(context: RequestContext, { upTo, subjectId, kinds }: ReadMark): Promise<void> {
   let update = context.db
     .updateTable('notifications')
-    .set({ isRead: true })
+    .set({ isRead: true, mailAt: null })
     .where('athleteId', '=', context.viewer.id)
     .where((row) => row.not(row.ref('isRead')))
     .where('position', '<=', upTo);

@@ -1,5 +1,6 @@
 import { CursorQuery, Page } from '@jiu-jitsu/domain/schemas/common';
 import {
+  AlertSettings,
   AlertSwitches,
   Notification,
   Position,
@@ -9,14 +10,23 @@ import {
 import Type from 'typebox';
 
 import { keysetPaging } from '../http/paging';
-import { route } from '../http/route';
+import { route, type RequestContext } from '../http/route';
 import type { Feature } from '../services';
 import { markRead, notificationsOf, presentNotification, unreadNotifications } from './inbox';
+import { canMail, mailUnread } from './mailQueue';
 import { alertSwitches, changeAlertSwitches } from './switches';
+import { serveUnsubscribe } from './unsubscribe';
 
 const paging = keysetPaging(Position);
 
+async function alertSettings({ db, viewer, services }: RequestContext): Promise<AlertSettings> {
+  return { ...(await alertSwitches(db, viewer.id)), canMail: canMail(services) };
+}
+
 export const notifications: Feature = {
+  attach: serveUnsubscribe,
+  sweep: mailUnread,
+
   routes: [
     route(
       {
@@ -46,8 +56,8 @@ export const notifications: Feature = {
       (context, { body }) => markRead(context, body),
     ),
     route(
-      { method: 'GET', url: '/notifications/switches', summary: 'Which kinds alert me', reply: AlertSwitches },
-      ({ db, viewer }) => alertSwitches(db, viewer.id),
+      { method: 'GET', url: '/notifications/switches', summary: 'Which kinds alert me', reply: AlertSettings },
+      alertSettings,
     ),
     route(
       {
@@ -55,11 +65,11 @@ export const notifications: Feature = {
         url: '/notifications/switches',
         summary: 'Switch kinds of alert on or off',
         body: Type.Partial(AlertSwitches),
-        reply: AlertSwitches,
+        reply: AlertSettings,
       },
-      async ({ db, viewer }, { body }) => {
-        await changeAlertSwitches(db, viewer.id, body);
-        return alertSwitches(db, viewer.id);
+      async (context, { body }) => {
+        await changeAlertSwitches(context.db, context.viewer.id, body);
+        return alertSettings(context);
       },
     ),
   ],

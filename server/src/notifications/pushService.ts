@@ -7,6 +7,7 @@ import type { Account } from '../http/route';
 import { hubOf } from '../realtime/hub';
 import { publish } from '../realtime/publish';
 import type { Context } from '../services';
+import { canMail, MAIL_DELAY_MS } from './mailQueue';
 
 /** It holds no sentence: the reader's device or mail words it, in their language. */
 export interface PushPayload {
@@ -40,7 +41,9 @@ export function pushService(context: Context): PushService {
       actor_id: actorId,
       details,
     }));
+    const mailAt = canMail(services) ? new Date(now.getTime() + MAIL_DELAY_MS) : null;
     // A repeat replaces the earlier one, so a chat keeps one line however many messages it has.
+    // It keeps the earlier one's turn for mail, or a steady talker would put that off for ever.
     // What is switched off is listed as read, so it neither alerts nor counts.
     await sql`
       with sent as (
@@ -53,11 +56,15 @@ export function pushService(context: Context): PushService {
           and old.athlete_id = any (array(select athlete_id from sent))
           and (old.actor_id, old.details -> 'date', old.details -> 'period')
             is not distinct from (sent.actor_id, sent.details -> 'date', sent.details -> 'period')
+        returning old.athlete_id, old.subject_id, old.mail_at
       )
-      insert into notifications (athlete_id, kind, subject_id, actor_id, details, is_read, created_at)
-      select athlete_id, kind, subject_id, actor_id, details,
-             exists (select from muted_topics where (athlete_id, topic) = (sent.athlete_id, sent.topic)), ${now}
-      from sent`.execute(db);
+      insert into notifications (athlete_id, kind, subject_id, actor_id, details, is_read, created_at, mail_at)
+      select athlete_id, kind, subject_id, actor_id, details, muted.topic is not null, ${now},
+             case when muted.topic is null then least(earlier.mail_at, ${mailAt}::timestamptz) end
+      from sent
+      left join muted_topics muted using (athlete_id, topic)
+      left join (select athlete_id, subject_id, min(mail_at) as mail_at from replaced group by 1, 2) earlier
+        using (athlete_id, subject_id)`.execute(db);
     const readers = notifications.map(({ userId }) => userId);
     await publish(context, readers, { type: 'notification:update' });
   };

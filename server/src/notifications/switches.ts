@@ -1,4 +1,4 @@
-import { NOTIFICATION_TOPICS } from '@jiu-jitsu/domain/notifications';
+import { ALERT_SWITCHES } from '@jiu-jitsu/domain/alertSwitches';
 import type { AlertSwitches } from '@jiu-jitsu/domain/schemas/notifications';
 
 import type { Db } from '../db/database';
@@ -6,12 +6,12 @@ import type { Db } from '../db/database';
 export async function alertSwitches(db: Db, athleteId: string): Promise<AlertSwitches> {
   const muted = await db.selectFrom('mutedTopics').select('topic').where('athleteId', '=', athleteId).execute();
   return Object.fromEntries(
-    NOTIFICATION_TOPICS.map((topic) => [topic, !muted.some((row) => row.topic === topic)]),
+    ALERT_SWITCHES.map((topic) => [topic, !muted.some((row) => row.topic === topic)]),
   ) as AlertSwitches;
 }
 
 export async function changeAlertSwitches(db: Db, athleteId: string, changes: Partial<AlertSwitches>): Promise<void> {
-  for (const topic of NOTIFICATION_TOPICS) {
+  for (const topic of ALERT_SWITCHES) {
     if (changes[topic] === true) {
       await db
         .deleteFrom('mutedTopics')

@@ -1,6 +1,7 @@
-import type { NotificationKind, NotificationTopic } from '@jiu-jitsu/domain/notifications';
+import type { AlertSwitch } from '@jiu-jitsu/domain/alertSwitches';
+import type { NotificationKind } from '@jiu-jitsu/domain/notifications';
 import type { NotificationDetails } from '@jiu-jitsu/domain/schemas/notifications';
-import type { Generated } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 
 declare module '../db/database' {
   interface Tables {
@@ -11,9 +12,13 @@ declare module '../db/database' {
       subjectId: string;
       actorId: string | null;
       details: Generated<NotificationDetails>;
+      /** When it is mailed if still unread, or tried again. Null if it needs no mail. */
+      mailAt: Date | null;
       isRead: boolean;
       createdAt: Date;
     };
-    mutedTopics: { athleteId: string; topic: NotificationTopic };
+    mutedTopics: { athleteId: string; topic: AlertSwitch };
+    /** `recentMails` holds the times of the last day's mails, in milliseconds. */
+    mailReaders: { athleteId: string; unsubscribeToken: string; recentMails: JSONColumnType<number[]> };
   }
 }

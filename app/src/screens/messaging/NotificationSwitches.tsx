@@ -1,5 +1,5 @@
-import { NOTIFICATION_TOPICS } from '@jiu-jitsu/domain/notifications';
-import type { AlertSwitches } from '@jiu-jitsu/domain/schemas/notifications';
+import { ALERT_SWITCHES } from '@jiu-jitsu/domain/alertSwitches';
+import type { AlertSettings, AlertSwitches } from '@jiu-jitsu/domain/schemas/notifications';
 import { useTranslation } from 'react-i18next';
 
 import { alertSwitchesRead, switchAlerts } from '@/api/notifications';
@@ -13,7 +13,7 @@ import { useWithQueuedWrites, useWrite } from '@/hooks/useWrite';
 import { overlay, type Shown } from '@/store/outbox/overlays';
 
 const OVERLAYS = [
-  overlay<Shown<AlertSwitches>, Partial<AlertSwitches>>(switchAlerts, (switches, changes, isWaiting) => ({
+  overlay<Shown<AlertSettings>, Partial<AlertSwitches>>(switchAlerts, (switches, changes, isWaiting) => ({
     ...switches,
     ...changes,
     isWaiting,
@@ -24,7 +24,7 @@ const OVERLAYS = [
 export function NotificationSwitches() {
   const { t } = useTranslation();
   const query = useRead(alertSwitchesRead);
-  const currentData = useWithQueuedWrites<Shown<AlertSwitches> | undefined>(query.currentData, OVERLAYS);
+  const currentData = useWithQueuedWrites<Shown<AlertSettings> | undefined>(query.currentData, OVERLAYS);
   const { run } = useWrite(switchAlerts);
 
   return (
@@ -32,7 +32,7 @@ export function NotificationSwitches() {
       <Text variant="caption">{t('notifications.switchesHint')}</Text>
       <Loaded query={{ ...query, currentData }}>
         {(switches) =>
-          NOTIFICATION_TOPICS.map((topic) => (
+          ALERT_SWITCHES.filter((topic) => topic !== 'mail' || switches.canMail).map((topic) => (
             <ToggleField
               key={topic}
               label={t(`notifications.topics.${topic}`)}
