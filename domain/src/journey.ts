@@ -4,35 +4,56 @@ import { LIMITS } from './limits';
 import type { Problems } from './problems';
 import { checkPastDate, type Lifetime } from './training';
 
-interface Step {
-  id: string;
+export interface Rank {
   belt: Belt;
   stripes: number;
+}
+
+export interface Step extends Rank {
+  id: string;
   date: CalendarDate;
   /** The step to the rank that the profile shows. */
   isCurrent?: boolean;
+  /** Orders the changes of one day. An earlier promotion that was added later has 0. */
+  sequence?: number;
+  /** The rank at onboarding, whose `date` is the day of joining until the athlete gives the real one. */
+  isJoinedAs?: boolean;
+  loweredFrom?: Belt | null;
 }
 
-const rankOf = ({ belt, stripes }: Step) => beltRank(belt) * (LIMITS.stripes.max + 1) + stripes;
+export const rankOf = ({ belt, stripes }: Rank) => beltRank(belt) * (LIMITS.stripes.max + 1) + stripes;
 
 /** Oldest first. The current rank is last, even if a move to another time zone gave it an earlier date. */
 export function inJourneyOrder<Item extends Step>(steps: readonly Item[]): Item[] {
   const last = (step: Step) => Number(step.isCurrent ?? false);
-  return [...steps].sort((a, b) => last(a) - last(b) || a.date.localeCompare(b.date) || rankOf(a) - rankOf(b));
+  return [...steps].sort(
+    (a, b) =>
+      last(a) - last(b) ||
+      a.date.localeCompare(b.date) ||
+      (a.sequence ?? 0) - (b.sequence ?? 0) ||
+      rankOf(a) - rankOf(b),
+  );
+}
+
+function isOutOfOrder(step: Step, journey: readonly Step[]): boolean {
+  const ordered = inJourneyOrder(journey);
+  const at = ordered.findIndex(({ id }) => id === step.id);
+  // A listed step keeps its place, since the ranks of a journey with a lowering do not only rise.
+  if (at >= 0) return step.date < (ordered[at - 1] ?? step).date || step.date > (ordered[at + 1] ?? step).date;
+  return journey.some((other) =>
+    other.date < step.date ? rankOf(other) > rankOf(step) : other.date > step.date && rankOf(other) < rankOf(step),
+  );
 }
 
 /** Whether `step` may be added to `journey`, or given a new date if it is already there. */
 export function checkPromotion(step: Step, journey: readonly Step[], lifetime: Lifetime): Problems<'belt' | 'date'> {
-  const others = journey.filter(({ id }) => id !== step.id);
   const rank = rankOf(step);
-  if (others.length === journey.length) {
-    if (others.some((other) => rankOf(other) === rank)) return { belt: { code: 'rank_listed' } };
-    if (others.some((other) => other.isCurrent && rankOf(other) < rank)) return { belt: { code: 'rank_not_reached' } };
+  if (!journey.some(({ id }) => id === step.id)) {
+    if (journey.some((other) => rankOf(other) === rank)) return { belt: { code: 'rank_listed' } };
+    if (journey.some((other) => other.isCurrent && rankOf(other) < rank)) return { belt: { code: 'rank_not_reached' } };
   }
-  const isOutOfOrder = others.some((other) =>
-    other.date < step.date ? rankOf(other) > rank : other.date > step.date && rankOf(other) < rank,
-  );
-  return { date: checkPastDate(step.date, lifetime) ?? (isOutOfOrder ? { code: 'rank_out_of_order' } : undefined) };
+  const misplaced = isOutOfOrder(step, journey) ? { code: 'rank_out_of_order' } : undefined;
+  return { date: checkPastDate(step.date, lifetime) ?? misplaced };
 }
 
 function wholeMonths(from: CalendarDate, to: CalendarDate): number {
@@ -43,19 +64,22 @@ function wholeMonths(from: CalendarDate, to: CalendarDate): number {
 interface BeltPeriod<Item> {
   belt: Belt;
   steps: Item[];
-  /** Until the next belt, or until today. */
-  months: number;
+  /** Until the next belt, or until today. It is null when either end is not known. */
+  months: number | null;
 }
 
 export function beltPeriods<Item extends Step>(steps: readonly Item[], today: CalendarDate): BeltPeriod<Item>[] {
-  const periods: { belt: Belt; since: CalendarDate; steps: Item[] }[] = [];
+  const periods: { first: Item; steps: Item[] }[] = [];
   for (const step of inJourneyOrder(steps)) {
     const period = periods.at(-1);
-    if (period?.belt === step.belt) period.steps.push(step);
-    else periods.push({ belt: step.belt, since: step.date, steps: [step] });
+    if (period?.first.belt === step.belt) period.steps.push(step);
+    else periods.push({ first: step, steps: [step] });
   }
-  return periods.map(({ since, ...period }, index) => ({
-    ...period,
-    months: wholeMonths(since, periods[index + 1]?.since ?? today),
-  }));
+  return periods.map(({ first, steps: own }, index) => {
+    const next = periods[index + 1]?.first;
+    // When a belt is missing between the two, some of the time belongs to that one.
+    const isEndKnown = !next || (!next.isJoinedAs && beltRank(next.belt) <= beltRank(first.belt) + 1);
+    const months = isEndKnown && !first.isJoinedAs ? wholeMonths(first.date, next?.date ?? today) : null;
+    return { belt: first.belt, steps: own, months };
+  });
 }

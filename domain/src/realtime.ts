@@ -5,6 +5,8 @@ export type LiveEvent =
   | { type: 'message:new'; message: Message }
   | { type: 'invite:update' | 'challenge:update'; id: string; status?: string }
   | { type: 'notification:update' }
+  /** The athlete's own profile, belt or ratings. */
+  | { type: 'profile:update' }
   /** Anything may have changed. It names no cause, so it tells nobody of a block. */
   | { type: 'resync' };
 

@@ -1,6 +1,7 @@
 import { academies } from './academies';
 import { athletes } from './athletes';
 import { auth } from './auth';
+import { belts } from './belts';
 import { blocking } from './blocking';
 import { challenges } from './challenges';
 import { chat } from './chat';
@@ -23,6 +24,7 @@ import { sockets } from './sockets';
 export const FEATURES: readonly Feature[] = [
   auth,
   athletes,
+  belts,
   regions,
   photos,
   search,

@@ -24,7 +24,7 @@ async function giveWin(athleteId) {
   const fight = { id: newId(), challengeId: newId(), date: '2027-01-01', result: 'win', method: 'points' };
   await server.db
     .insertInto('fights')
-    .values({ ...fight, athleteId, createdAt: server.clock.now() })
+    .values({ ...fight, athleteId, deletedOpponentKey: newId(), createdAt: server.clock.now() })
     .execute();
   await recountScores(server.db, [athleteId]);
   server.clock.advance(1000);

@@ -1,7 +1,7 @@
-import type { Fight, Promotion, RankingQuery } from '@jiu-jitsu/domain/schemas/record';
+import type { Fight, RankingQuery } from '@jiu-jitsu/domain/schemas/record';
 
-import { defineRead, dropItems, keepAll, unnameItems } from './defineRead';
-import { changesIn, defineWrite, type Edit, type WriteSubject } from './defineWrite';
+import { defineRead, dropItems, unnameItems } from './defineRead';
+import { changesIn, defineWrite, type Edit } from './defineWrite';
 import { route } from './route';
 
 declare module './baseApi' {
@@ -28,14 +28,7 @@ export const rankingRead = defineRead({
   withoutBlocked: dropItems(({ id }) => id),
 });
 
-export const journeyRead = defineRead({
-  request: (id: string) => route('GET /users/:id/promotions', { params: { id } }),
-  tags: ['Record'],
-  withoutBlocked: keepAll,
-});
-
 export type FightEntry = Pick<Fight, 'id' | 'opponentName' | 'date' | 'result' | 'method' | 'event'>;
-export type PromotionEntry = Pick<Promotion, 'id' | 'belt' | 'stripes' | 'date'>;
 
 const onFight = {
   invalidates: ['Record'],
@@ -66,32 +59,4 @@ export const deleteFight = defineWrite({
   kind: 'fight.delete',
   label: 'record.delete',
   request: ({ id }: FightEntry) => route('DELETE /fights/:id', { params: { id } }),
-});
-
-const onPromotion = {
-  invalidates: ['Record'],
-  about: ({ belt, date }: PromotionEntry): WriteSubject => ({ details: [`belts.${belt}`], date, link: { name: 'Me' } }),
-} as const;
-
-export const addPromotion = defineWrite({
-  ...onPromotion,
-  kind: 'promotion.add',
-  label: 'journey.add',
-  request: (body: PromotionEntry) => route('POST /promotions', { body }),
-  reopen: () => ({ name: 'NewPromotion' }),
-});
-
-export const redatePromotion = defineWrite({
-  ...onPromotion,
-  kind: 'promotion.redate',
-  label: 'journey.edit',
-  request: ({ id, date }: PromotionEntry) => route('PATCH /promotions/:id', { params: { id }, body: { date } }),
-  reopen: ({ id }) => ({ name: 'EditPromotion', params: { id } }),
-});
-
-export const deletePromotion = defineWrite({
-  ...onPromotion,
-  kind: 'promotion.delete',
-  label: 'journey.delete',
-  request: ({ id }: PromotionEntry) => route('DELETE /promotions/:id', { params: { id } }),
 });

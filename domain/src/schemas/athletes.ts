@@ -51,9 +51,19 @@ export const Standing = Type.Object({
 });
 export type Standing = Static<typeof Standing>;
 
+/** The coach who vouches for a belt. Others get it only if they may see the coach and the athlete is an adult. */
+export const Voucher = Type.Object({
+  coachId: Id,
+  coachName: Type.String(),
+  academyName: Nullable(Type.String()),
+  date: CalendarDate,
+});
+export type Voucher = Static<typeof Voucher>;
+
 export const PublicProfile = Type.Object({
   ...AthleteSummary.properties,
   ...Standing.properties,
+  confirmedBy: Nullable(Voucher),
   alsoKnownAs: Type.String(),
   bio: Type.String(),
   lessonRate: Nullable(LessonRate),
@@ -63,10 +73,13 @@ export const PublicProfile = Type.Object({
   isMinor: Type.Boolean(),
   isInstructor: Type.Boolean(),
   ossCount: Type.Integer(),
+  ossGiverCount: Type.Integer({ description: 'How many different people gave the Oss.' }),
   wins: Type.Integer(),
   losses: Type.Integer(),
   draws: Type.Integer(),
   unsettled: Type.Integer({ description: 'Opponents of the last 12 months with whom a challenge was left unsettled.' }),
+  beatenCount: Type.Integer({ description: 'How many different people the wins are against.' }),
+  opponentCount: Type.Integer({ description: 'How many different people the whole record is against.' }),
   currentStreak: Type.Integer(),
   bestStreak: Type.Integer(),
   createdAt: Instant,
@@ -118,7 +131,15 @@ export const ProfileInput = Type.Object({
 });
 export type ProfileInput = Static<typeof ProfileInput>;
 
-export const ProfileChanges = Type.Partial(ProfileInput);
+export const ProfileChanges = Type.Object({
+  ...Type.Partial(ProfileInput).properties,
+  changedOn: Type.Optional(
+    Type.String({
+      format: 'date',
+      description: 'The day of a change of rank that was made offline. Today unless given.',
+    }),
+  ),
+});
 export type ProfileChanges = Static<typeof ProfileChanges>;
 
 export const StoredPhoto = Type.Object({ id: Id, url: Type.String() });

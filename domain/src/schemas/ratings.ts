@@ -22,6 +22,7 @@ export type OpenRating = Static<typeof OpenRating>;
 export const Skills = Type.Object({
   means: Means,
   ratingCount: Type.Integer({ description: 'How many ratings the last 12 months hold.' }),
+  raterCount: Type.Integer({ description: 'How many different people gave them.' }),
   history: Type.Array(Type.Object({ month: Type.String({ description: 'YYYY-MM' }), means: Means }), {
     description: 'The means as they stood at the end of each month, oldest first. The last are today’s.',
   }),

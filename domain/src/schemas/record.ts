@@ -3,7 +3,7 @@ import Type, { type Static } from 'typebox';
 import { LIMITS } from '../limits';
 import { FIGHT_RESULTS, RANKING_METRICS } from '../record';
 import { AthleteSummary } from './athletes';
-import { Belt, CalendarDate, Id, NewId, Nullable, OneOf, Page, Text, Whole } from './common';
+import { Belt, CalendarDate, Id, NewId, Nullable, OneOf, Page, Text } from './common';
 
 const FightResult = OneOf(FIGHT_RESULTS);
 
@@ -44,10 +44,14 @@ export type FightChanges = Static<typeof FightChanges>;
 export const RankingQuery = Type.Object({
   region: Type.Optional(Type.String({ maxLength: 100, description: 'Your own city unless given.' })),
   by: Type.Optional(OneOf(RANKING_METRICS)),
+  belt: Type.Optional(Belt),
 });
 export type RankingQuery = Static<typeof RankingQuery>;
 
-const standing = { position: Type.Integer(), score: Type.Integer() };
+const standing = {
+  position: Type.Integer(),
+  score: Type.Integer({ description: 'Counts at most one from each other person in a calendar month (UTC).' }),
+};
 const RankedAthlete = Type.Object({ ...AthleteSummary.properties, ...standing });
 
 export const Ranking = Type.Object({
@@ -55,20 +59,3 @@ export const Ranking = Type.Object({
   own: Nullable(Type.Object(standing, { description: 'Null if you live elsewhere or have not scored.' })),
 });
 export type Ranking = Static<typeof Ranking>;
-
-export const Promotion = Type.Object({
-  id: Id,
-  belt: Belt,
-  stripes: Type.Integer(),
-  date: CalendarDate,
-  isCurrent: Type.Boolean(),
-});
-export type Promotion = Static<typeof Promotion>;
-
-export const PromotionInput = Type.Object({
-  id: Type.Optional(NewId),
-  belt: Belt,
-  stripes: Whole(LIMITS.stripes),
-  date: CalendarDate,
-});
-export type PromotionInput = Static<typeof PromotionInput>;

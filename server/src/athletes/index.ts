@@ -3,8 +3,9 @@ import { IdParams } from '@jiu-jitsu/domain/schemas/common';
 
 import { notFound } from '../http/errors';
 import { route } from '../http/route';
+import { publish } from '../realtime/publish';
 import type { Feature } from '../services';
-import { findAthlete, lockAthletes, requireVisibleAthlete } from './lookup';
+import { findAthlete, lockAthletes, lockViewer, requireVisibleAthlete } from './lookup';
 import { ownProfile, publicProfile } from './profiles';
 import { asInput, saveProfile } from './save';
 
@@ -33,8 +34,7 @@ export const athletes: Feature = {
     route(
       { method: 'PATCH', url: '/me', summary: 'Change your profile', body: ProfileChanges, reply: OwnProfile },
       async (context, { body }) => {
-        const [before] = await lockAthletes(context.db, [context.viewer.id]);
-        if (!before) throw notFound();
+        const before = await lockViewer(context);
         return ownProfile(context, await saveProfile(context, before.id, { ...asInput(before), ...body }, before));
       },
     ),
@@ -49,4 +49,9 @@ export const athletes: Feature = {
       async (context, { params }) => publicProfile(context, await requireVisibleAthlete(context, params.id)),
     ),
   ],
+
+  async onAthleteSaved(context, athlete, before) {
+    // The athlete's other devices then show the change.
+    if (before) await publish(context, [athlete.id], { type: 'profile:update' });
+  },
 };

@@ -1,8 +1,10 @@
+import type { Lifetime } from '@jiu-jitsu/domain/training';
 import type { Expression } from 'kysely';
 
 import type { Db } from '../db/database';
 import { notFound } from '../http/errors';
 import type { RequestContext } from '../http/route';
+import { dateIn } from '../timeZones';
 import type { AthleteRow } from './tables';
 import { visibleTo } from './visibility';
 
@@ -28,6 +30,22 @@ export async function requireVisibleAthlete({ db, viewer }: RequestContext, id: 
  */
 export function lockAthletes(tx: Db, ids: string[] | Expression<string>): Promise<AthleteRow[]> {
   return tx.selectFrom('athletes').selectAll().where('id', 'in', ids).orderBy('id').forNoKeyUpdate().execute();
+}
+
+/** Locks the viewer, so that their writes take turns. */
+export async function lockViewer({ db, viewer }: RequestContext): Promise<AthleteRow> {
+  const [athlete] = await lockAthletes(db, [viewer.id]);
+  if (!athlete) throw notFound();
+  return athlete;
+}
+
+/** The dates that an athlete's past can have. */
+export function lifetimeOf({ birthDate, timeZone }: AthleteRow, now: Date): Lifetime {
+  return { birthDate, today: dateIn(timeZone, now) };
+}
+
+export async function lockLifetime(context: RequestContext): Promise<Lifetime> {
+  return lifetimeOf(await lockViewer(context), context.now);
 }
 
 export function isMinor({ adultAt }: Pick<AthleteRow, 'adultAt'>, now: Date): boolean {

@@ -3,6 +3,7 @@ import { maySetPrice } from '@jiu-jitsu/domain/challengeRule';
 import type { OwnProfile, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 
 import { countUnsettled } from '../challenges/unsettled';
+import { confirmedBy } from '../belts/vouchers';
 import type { RequestContext } from '../http/route';
 import { profileTotals } from '../progress/totals';
 import { presentRegion, regionChain } from '../regions/gazetteer';
@@ -15,12 +16,16 @@ import type { AthleteRow } from './tables';
 
 const ageOf = ({ birthDate, timeZone }: AthleteRow, now: Date) => ageOn(birthDate, dateIn(timeZone, now));
 
-export async function publicProfile(context: RequestContext<unknown>, athlete: AthleteRow): Promise<PublicProfile> {
+export async function publicProfile(
+  context: RequestContext<{ id: string }>,
+  athlete: AthleteRow,
+): Promise<PublicProfile> {
   const minor = isMinor(athlete, context.now);
   return {
     ...summarize(athlete, context.language),
     ...(await profileTotals(context, athlete)),
     ...standingOf(athlete, context.now),
+    confirmedBy: await confirmedBy(context, athlete),
     alsoKnownAs: athlete.alsoKnownAs,
     bio: athlete.bio,
     lessonRate: maySetPrice({ ...athlete, isMinor: minor }) ? lessonRateOf(athlete) : null,
@@ -41,7 +46,7 @@ export async function ownProfile(context: RequestContext<unknown>, athlete: Athl
     .where('id', '=', athlete.id)
     .executeTakeFirstOrThrow();
   return {
-    ...(await publicProfile(context, athlete)),
+    ...(await publicProfile({ ...context, viewer: athlete }, athlete)),
     ...account,
     age: ageOf(athlete, context.now),
     birthDate: athlete.birthDate,

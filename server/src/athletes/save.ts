@@ -7,10 +7,11 @@ import {
   checkDisplayName,
   startingVisibility,
 } from '@jiu-jitsu/domain/profile';
-import type { ProfileInput } from '@jiu-jitsu/domain/schemas/athletes';
+import type { ProfileChanges, ProfileInput } from '@jiu-jitsu/domain/schemas/athletes';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 import { startingWeightUnit } from '@jiu-jitsu/domain/weight';
 
+import { applyRankChange } from '../belts/rankChange';
 import { invalidInput, refuseProblems } from '../http/errors';
 import { claimPhoto, deletePhotos } from '../photos/store';
 import { findCity } from '../regions/gazetteer';
@@ -35,7 +36,7 @@ export async function writeAthlete(context: Context, athlete: AthleteRow, before
 export async function saveProfile(
   context: Context,
   id: string,
-  input: ProfileInput,
+  input: ProfileInput & ProfileChanges,
   before: AthleteRow | null,
 ): Promise<AthleteRow> {
   const { db, now } = context;
@@ -65,7 +66,7 @@ export async function saveProfile(
   const oldPhotoId = before?.photoId ?? null;
   if (photoId && photoId !== oldPhotoId) await claimPhoto(db, id, photoId, 'photoId');
 
-  const athlete: AthleteRow = {
+  const edited: AthleteRow = {
     ...STARTING_ATHLETE,
     ...before,
     id,
@@ -86,6 +87,7 @@ export async function saveProfile(
     createdAt: before?.createdAt ?? now,
     ...derivedColumns(city, input.location ?? null, visibility, input.birthDate),
   };
+  const athlete = before ? await applyRankChange(context, edited, before, input.changedOn) : edited;
   await writeAthlete(context, athlete, before);
 
   if (oldPhotoId && oldPhotoId !== photoId) await deletePhotos(db, [oldPhotoId]);

@@ -1,4 +1,4 @@
-import { higherBelt } from '@jiu-jitsu/domain/belts';
+import { BELTS, higherBelt } from '@jiu-jitsu/domain/belts';
 import { beltsOpenTo, heldBeltAt, type Ranked, type Standing } from '@jiu-jitsu/domain/challengeRule';
 import type * as Schemas from '@jiu-jitsu/domain/schemas/athletes';
 import { sql, type RawBuilder } from 'kysely';
@@ -34,8 +34,15 @@ export function mayBeChallengedBy(challenger: Ranked, now: Date, alias = 'athlet
 }
 
 /** Notes that an athlete, whom the caller has locked, sent or accepted a challenge under today's belt. */
-export async function noteChallengeEntered({ db }: Context, athlete: AthleteRow): Promise<void> {
-  const provenBelt = higherBelt(athlete.belt, athlete.provenBelt);
-  if (provenBelt === athlete.provenBelt) return;
-  await db.updateTable('athletes').set({ provenBelt }).where('id', '=', athlete.id).execute();
+export async function noteChallengeEntered({ db }: Context, { id, belt, provenBelt }: AthleteRow): Promise<void> {
+  if (higherBelt(belt, provenBelt) !== provenBelt) {
+    await db.updateTable('athletes').set({ provenBelt: belt }).where('id', '=', id).execute();
+  }
+  await db
+    .updateTable('promotions')
+    .set({ challengedUnder: belt })
+    .where('athleteId', '=', id)
+    .where('correctedOn', 'is not', null)
+    .where((step) => step('challengedUnder', 'is', null).or('challengedUnder', 'in', BELTS.slice(BELTS.indexOf(belt))))
+    .execute();
 }

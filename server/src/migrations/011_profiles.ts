@@ -1,7 +1,12 @@
 import type { Migration } from '../db/migrate';
+import { scoreTotals } from '../progress/totals';
 
 const BELTS = `array['white', 'blue', 'purple', 'brown', 'black']`;
 const rankOf = (belt: string) => `array_position(${BELTS}, ${belt}::text)`;
+
+const rankingIndex = (region: string, by: string) =>
+  `create index on progress_totals (${region}_id, ${by}_score desc, ${by}_at, athlete_id, listed_from, belt)
+   where ${by}_score > 0;`;
 
 export const profiles: Migration = {
   sql: `
@@ -40,5 +45,49 @@ from (
   group by athletes.id
 ) proven
 where athletes.id = proven.id;
+
+create table belt_confirmations (
+  athlete_id text collate "C" primary key references athletes on delete cascade,
+  coach_id text collate "C" references athletes on delete set null,
+  academy_id text collate "C" references academies on delete set null,
+  date date not null
+);
+create index on belt_confirmations (coach_id);
+create index on belt_confirmations (academy_id);
+
+alter table promotions
+  add sequence integer not null default 0,
+  add is_joined_as boolean not null default false,
+  add lowered_from belt,
+  add held_until timestamptz,
+  add corrected_on date,
+  add challenged_under belt,
+  add coach_id text collate "C" references athletes on delete set null,
+  add academy_id text collate "C" references academies on delete set null;
+create index on promotions (coach_id) where coach_id is not null;
+create index on promotions (academy_id) where academy_id is not null;
+
+-- The rank at onboarding is the first step that still bears the day of joining.
+update promotions set is_joined_as = true
+where id in (
+  select distinct on (athlete_id) promotions.id from promotions join athletes on athletes.id = athlete_id
+  where date = (created_at at time zone time_zone)::date
+  order by athlete_id, is_current, ${rankOf('promotions.belt')}, promotions.stripes);
+
+alter table fights add deleted_opponent_key text collate "C";
+
+-- Dropping the two columns drops the old rankings' indexes.
+alter table progress_totals drop oss_at, drop wins_at;
+alter table progress_totals
+  add belt belt,
+  add oss_giver_count integer not null default 0,
+  add oss_score integer not null default 0,
+  add oss_at timestamptz,
+  add opponent_count integer not null default 0,
+  add beaten_count integer not null default 0,
+  add wins_score integer not null default 0,
+  add wins_at timestamptz;
+${['city', 'state', 'country'].flatMap((region) => ['oss', 'wins'].map((by) => rankingIndex(region, by))).join('\n')}
 `,
+  rebuild: [scoreTotals],
 };

@@ -3,13 +3,12 @@ import { Fight, FightChanges, FightInput, FightPage } from '@jiu-jitsu/domain/sc
 import { checkFight, tidyFight, type FightResult } from '@jiu-jitsu/domain/record';
 import { sql } from 'kysely';
 
-import { requireVisibleAthlete } from '../athletes/lookup';
+import { lockLifetime, requireVisibleAthlete } from '../athletes/lookup';
 import { isHiddenMinor, visibleTo } from '../athletes/visibility';
 import { newId } from '../db/ids';
 import { ApiError, notFound, refuseProblems } from '../http/errors';
 import { route, type RequestContext } from '../http/route';
 import { byDate } from './byDate';
-import { lockViewer } from './lifetime';
 import type { FightRow } from './tables';
 
 interface Opponent {
@@ -76,7 +75,7 @@ export const fightRoutes = [
     { method: 'POST', url: '/fights', summary: 'Log a fight', body: FightInput, reply: Fight, status: 201 },
     async (context, { body: { id = newId(), ...fields } }) => {
       const { db, viewer, now } = context;
-      refuseProblems(checkFight(fields, await lockViewer(context)));
+      refuseProblems(checkFight(fields, await lockLifetime(context)));
       const fight = await db
         .insertInto('fights')
         .values({ ...tidyFight(fields), id, athleteId: viewer.id, createdAt: now })
@@ -91,7 +90,7 @@ export const fightRoutes = [
   route(
     { ...one, method: 'PATCH', summary: 'Change a fight that you logged', body: FightChanges, reply: Fight },
     async (context, { params, body }) => {
-      const lifetime = await lockViewer(context);
+      const lifetime = await lockLifetime(context);
       const before = await requireSelfLogged(context, params.id);
       const edited = { ...before, opponentName: before.opponentName ?? '', ...body };
       refuseProblems(checkFight(edited, lifetime));

@@ -1,4 +1,4 @@
-import { RANKING_SIZE, type RankingMetric } from '@jiu-jitsu/domain/record';
+import { RANKING_SIZE } from '@jiu-jitsu/domain/record';
 import { Ranking, RankingQuery } from '@jiu-jitsu/domain/schemas/record';
 import { sql } from 'kysely';
 
@@ -9,18 +9,22 @@ import { route, type RequestContext } from '../http/route';
 import { allRegions, type RegionRecord } from '../regions/gazetteer';
 
 const COLUMNS = {
-  oss: { score: sql.ref('ossCount'), reachedAt: sql.ref('ossAt') },
-  wins: { score: sql.ref('wins'), reachedAt: sql.ref('winsAt') },
+  oss: { score: sql.ref('ossScore'), reachedAt: sql.ref('ossAt') },
+  wins: { score: sql.ref('winsScore'), reachedAt: sql.ref('winsAt') },
 };
 
-async function readRanking(context: RequestContext, region: RegionRecord, metric: RankingMetric): Promise<Ranking> {
+async function readRanking(
+  context: RequestContext,
+  region: RegionRecord,
+  { by = 'oss', belt }: RankingQuery,
+): Promise<Ranking> {
   const { db, viewer, now, language } = context;
-  const { score, reachedAt } = COLUMNS[metric];
+  const { score, reachedAt } = COLUMNS[by];
   // Positions count only whom the viewer may see, so that no gap tells of a block. The totals carry
   // what `visibleTo` and `isHiddenMinor` would read, so counting stays within one index.
   const ranked = sql`(
     select athlete_id, ${score} as score, ${reachedAt} as reached_at from progress_totals
-    where ${sql.ref(`${region.kind}Id`)} = ${region.id} and ${score} > 0
+    where ${sql.ref(`${region.kind}Id`)} = ${region.id} and ${score} > 0 ${belt ? sql`and belt = ${belt}` : sql``}
       and (listed_from <= ${now} or athlete_id = ${viewer.id}) and athlete_id not in ${blockedWith(viewer.id)})`;
 
   const top = await sql<SummaryRow & { score: number }>`
@@ -52,6 +56,6 @@ export const rankingRoute = route(
   async (context, { query }) => {
     const region = allRegions().get(query.region ?? context.viewer.cityId);
     if (!region) throw invalidInput({ region: { code: 'unknown_choice' } });
-    return readRanking(context, region, query.by ?? 'oss');
+    return readRanking(context, region, query);
   },
 );

@@ -9,6 +9,7 @@ import { newId } from '../db/ids';
 import { ApiError, notFound } from '../http/errors';
 import { route } from '../http/route';
 import { requireMeetup } from '../meetups/lookup';
+import { publish } from '../realtime/publish';
 import { completedAtSql, completedMeetups } from './completedMeetups';
 import { recountScores } from './totals';
 
@@ -59,6 +60,7 @@ export const ratingRoutes = [
         .executeTakeFirst();
       if (!stored) throw new ApiError(409, 'already_rated', `You have already rated this ${kind}.`);
       if (oss) await recountScores(db, [otherId]);
+      await publish(context, [otherId], { type: 'profile:update' });
       return { ...rating, ...body, createdAt: now.toISOString() };
     },
   ),

@@ -10,7 +10,7 @@ import { bulkInsert } from '../db/bulkInsert';
 import { madeUpPerson } from '../seed/names';
 import type { World } from '../seed/world';
 import { dateIn } from '../timeZones';
-import { recountScores } from './totals';
+import { recountAllScores } from './totals';
 
 const ATHLETES_WITH_LOGS = 1000;
 const TYPES: SessionType[] = ['class', 'sparring', 'open_mat', 'drilling', 'private'];
@@ -110,13 +110,12 @@ export async function seedProgress(world: World): Promise<void> {
   const { db, athletes } = world;
   await sql`analyze athletes, meetups`.execute(db);
   await sql`
-    insert into promotions (id, athlete_id, belt, stripes, date, is_current)
-    select id, id, belt, stripes, (created_at at time zone time_zone)::date, true from athletes order by id`.execute(
-    db,
-  );
+    insert into promotions (id, athlete_id, belt, stripes, date, is_current, sequence, is_joined_as)
+    select id, id, belt, stripes, (created_at at time zone time_zone)::date, true, 1, id <> ${athletes[0]?.id ?? ''}
+    from athletes order by id`.execute(db);
   await seedFromMeetups(world);
   await seedLogs(world);
   if (athletes[0]) await seedPast(world, athletes[0]);
   await sql`analyze fights, ratings`.execute(db);
-  await recountScores(db, sql`select athlete_id from fights union select ratee_id from ratings`);
+  await recountAllScores(db);
 }

@@ -2,6 +2,7 @@ import { CursorQuery, IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
 import { SessionChanges, SessionInput, SuggestedSession, TrainingSession } from '@jiu-jitsu/domain/schemas/training';
 import { checkPastDate } from '@jiu-jitsu/domain/training';
 
+import { lockLifetime, lockViewer } from '../athletes/lookup';
 import { newId } from '../db/ids';
 import { ApiError, notFound, refuseProblems } from '../http/errors';
 import { route, type RequestContext } from '../http/route';
@@ -9,7 +10,6 @@ import { requireMeetup } from '../meetups/lookup';
 import { dateIn } from '../timeZones';
 import { byDate } from './byDate';
 import { completedMeetups } from './completedMeetups';
-import { lockViewer } from './lifetime';
 import type { SessionRow } from './tables';
 import { recountStreaks } from './totals';
 
@@ -47,7 +47,7 @@ export const sessionRoutes = [
     { ...all, method: 'POST', summary: 'Log a session', body: SessionInput, reply: TrainingSession, status: 201 },
     async (context, { body: { id = newId(), notes = '', inviteId = null, ...fields } }) => {
       const { db, viewer } = context;
-      refuseProblems({ date: checkPastDate(fields.date, await lockViewer(context)) });
+      refuseProblems({ date: checkPastDate(fields.date, await lockLifetime(context)) });
       if (inviteId) await refuseUnlessLoggable(context, inviteId);
 
       const session = { ...fields, id, athleteId: viewer.id, notes, inviteId, classId: null, classDate: null };
@@ -62,7 +62,7 @@ export const sessionRoutes = [
   route(
     { ...one, method: 'PATCH', summary: 'Change a session', body: SessionChanges, reply: TrainingSession },
     async (context, { params, body }) => {
-      const lifetime = await lockViewer(context);
+      const lifetime = await lockLifetime(context);
       const before = await requireOwnSession(context, params.id);
       const session = { ...before, ...body };
       // A class in another time zone can be dated tomorrow, and must stay editable.

@@ -21,16 +21,25 @@ export const skillsRoute = route(
     const thisMonth = now.getUTCFullYear() * 12 + now.getUTCMonth();
     const firstMonth = thisMonth - HISTORY_MONTHS + 1;
 
+    const isRecent = sql<boolean>`created_at > ${now}::timestamptz - make_interval(months => ${MEAN_MONTHS})`;
+
     const { rows } = await sql<MonthSums>`
       select (date_part('year', created_at at time zone 'UTC') * 12
           + date_part('month', created_at at time zone 'UTC') - 1)::integer as month,
-        created_at > ${now}::timestamptz - make_interval(months => ${MEAN_MONTHS}) as is_recent,
+        ${isRecent} as is_recent,
         count(*), ${sql.join(SKILLS.map((skill) => sql`sum(${sql.ref(skill)}) as ${sql.ref(skill)}`))}
       from ratings
       where ratee_id = ${athlete.id} and created_at >= ${monthStart(firstMonth - MEAN_MONTHS + 1)}
       group by 1, 2`.execute(db);
 
-    const recent = rows.filter(({ isRecent }) => isRecent);
+    const { raterCount } = await db
+      .selectFrom('ratings')
+      .select(({ fn }) => fn.count<number>('raterId').distinct().as('raterCount'))
+      .where('rateeId', '=', athlete.id)
+      .where(isRecent)
+      .executeTakeFirstOrThrow();
+
+    const recent = rows.filter((sums) => sums.isRecent);
     const endingWith = (last: number) =>
       last === thisMonth ? recent : rows.filter(({ month }) => month <= last && month > last - MEAN_MONTHS);
     const history = Array.from({ length: HISTORY_MONTHS }, (_, index) => ({
@@ -39,6 +48,6 @@ export const skillsRoute = route(
         .slice(0, 7),
       means: meansOf(endingWith(firstMonth + index)),
     }));
-    return { means: meansOf(recent), ratingCount: countOf(recent), history };
+    return { means: meansOf(recent), ratingCount: countOf(recent), raterCount, history };
   },
 );

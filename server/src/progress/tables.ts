@@ -1,7 +1,7 @@
+import type { Belt } from '@jiu-jitsu/domain/belts';
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { BySkill } from '@jiu-jitsu/domain/ratings';
 import type { FightResult } from '@jiu-jitsu/domain/record';
-import type { Promotion } from '@jiu-jitsu/domain/schemas/record';
 import type { SessionType, WeekRuns } from '@jiu-jitsu/domain/training';
 import type { Generated } from 'kysely';
 
@@ -40,17 +40,22 @@ export interface FightRow {
   createdAt: Date;
 }
 
-export type PromotionRow = Promotion & { athleteId: string };
-
 interface TotalsTable extends WeekRuns {
   athleteId: string;
   ossCount: Generated<number>;
-  /** When the count was reached, which settles ties. */
+  ossGiverCount: Generated<number>;
+  /** What rankings count: at most one a month from each other person. */
+  ossScore: Generated<number>;
+  /** When the score was reached, which settles ties. */
   ossAt: Date | null;
+  opponentCount: Generated<number>;
   wins: Generated<number>;
+  beatenCount: Generated<number>;
+  winsScore: Generated<number>;
   winsAt: Date | null;
   losses: Generated<number>;
   draws: Generated<number>;
+  belt: Belt | null;
   cityId: string | null;
   stateId: string | null;
   countryId: string | null;
@@ -62,8 +67,8 @@ declare module '../db/database' {
   interface Tables {
     trainingSessions: SessionRow;
     ratings: RatingRow;
-    fights: FightRow;
-    promotions: PromotionRow;
+    /** `deletedOpponentKey` is random. It keeps a deleted opponent's fights counted as one person's. */
+    fights: FightRow & { deletedOpponentKey: string | null };
     progressTotals: TotalsTable;
   }
 }

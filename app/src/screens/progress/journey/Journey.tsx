@@ -40,7 +40,7 @@ export function Journey({ athleteId, isEditable }: { athleteId: string; isEditab
           <Stack key={index} gap="xxs" style={index > 0 && styles.laterPeriod}>
             <Row wraps style={styles.spread}>
               <BeltWithName belt={period.belt} />
-              <Text variant="strong">{duration(period.months)}</Text>
+              {period.months !== null && <Text variant="strong">{duration(period.months)}</Text>}
             </Row>
             {period.steps.map(({ id, belt, stripes, date, isWaiting }) => {
               const step = `${format.date(date)} · ${beltName(belt, stripes)}`;

@@ -4,7 +4,7 @@ import { LIMITS } from '@jiu-jitsu/domain/limits';
 import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { addPromotion, deletePromotion, redatePromotion } from '@/api/record';
+import { addPromotion, deletePromotion, redatePromotion } from '@/api/belts';
 import { BeltWithName } from '@/components/Belt';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateTimeField } from '@/components/form/DateTimeField';

@@ -1,4 +1,4 @@
-import { addPromotion, deletePromotion, journeyRead, redatePromotion, type PromotionEntry } from '@/api/record';
+import { addPromotion, deletePromotion, journeyRead, redatePromotion, type PromotionEntry } from '@/api/belts';
 import { useMe } from '@/hooks/useMe';
 import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
