@@ -23,9 +23,17 @@ export interface PromotionsTable extends Rank, Vouching {
   challengedUnder: Belt | null;
 }
 
+/** A coach's promotion of a member with an account, until they answer. A later one replaces it. */
+export interface OfferRow extends Rank, Omit<Vouching, 'academyId'> {
+  id: string;
+  memberId: string;
+  athleteId: string;
+}
+
 declare module '../db/database' {
   interface Tables {
     promotions: PromotionsTable;
+    promotionOffers: OfferRow;
     beltConfirmations: Vouching & { athleteId: string };
   }
 }

@@ -15,6 +15,7 @@ import { members } from './013_members';
 import { timetable } from './014_timetable';
 import { visitors } from './015_visitors';
 import { soundSearch } from './016_sound_search';
+import { promotionOffers } from './017_promotion_offers';
 
 /** Applied in order, on both databases. A released migration never changes: add another. */
 export const MIGRATIONS: Migrations = {
@@ -34,4 +35,5 @@ export const MIGRATIONS: Migrations = {
   '014_timetable': timetable,
   '015_visitors': visitors,
   '016_sound_search': soundSearch,
+  '017_promotion_offers': promotionOffers,
 };

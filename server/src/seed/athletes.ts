@@ -5,6 +5,7 @@ import { startingWeightUnit } from '@jiu-jitsu/domain/weight';
 
 import { derivedColumns, STARTING_ATHLETE } from '../athletes/row';
 import type { AthleteRow } from '../athletes/tables';
+import { madeUpExtras } from '../belts/seed';
 import { bulkInsert } from '../db/bulkInsert';
 import { allRegions, isCity, type City } from '../regions/gazetteer';
 import { dateIn } from '../timeZones';
@@ -70,6 +71,7 @@ export async function seedAthletes(world: World, count: number): Promise<void> {
   }
   const today = dateIn('UTC', world.now);
   world.athletes = busiestCityFirst(Array.from({ length: count }, () => madeUpAthlete(world, today, citiesOf)));
+  world.athletes.forEach((athlete, index) => Object.assign(athlete, madeUpExtras(athlete, index, world.now)));
 
   await bulkInsert(
     world.db,
