@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { Failure } from '@/api/failure';
 import { colors, radii, space, tones, TOUCH_SIZE, type Tone } from '@/constants/theme';
@@ -10,6 +9,7 @@ import { describeFailure } from '@/i18n/describe';
 import { announce } from '@/utils/announce';
 
 import { Text } from './Text';
+import { hideToast, presentToast, ToastLayer } from './ToastLayer';
 import { Touchable } from './Touchable';
 
 interface ToastMessage {
@@ -21,21 +21,21 @@ interface ToastMessage {
 }
 
 export function showToast(message: ToastMessage): void {
-  Toast.show({ type: 'message', props: message, visibilityTime: message.onUndo ? 8000 : 5000 });
+  presentToast(<ToastCard {...message} />, message.onUndo ? 8000 : 5000);
   announce(message.text);
 }
 
-export const hideToast = () => Toast.hide();
+export { hideToast };
 
 export function showFailure(failure: Failure): void {
   showToast({ text: describeFailure(failure), tone: 'danger' });
 }
 
-function ToastCard({ text, tone = 'info', onPress, onUndo, hide }: ToastMessage & { hide(): void }) {
+function ToastCard({ text, tone = 'info', onPress, onUndo }: ToastMessage) {
   const { isDesktop } = useBreakpoint();
   const { t } = useTranslation();
   const closing = (action?: () => unknown) => () => {
-    hide();
+    hideToast();
     action?.();
   };
   return (
@@ -69,12 +69,8 @@ function ToastCard({ text, tone = 'info', onPress, onUndo, hide }: ToastMessage 
   );
 }
 
-const config: ToastConfig = {
-  message: ({ props, isVisible, hide }) => (isVisible ? <ToastCard {...(props as ToastMessage)} hide={hide} /> : null),
-};
-
 export function Toasts() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />;
+  return <ToastLayer top={useSafeAreaInsets().top + space.xs} />;
 }
 
 const styles = StyleSheet.create({

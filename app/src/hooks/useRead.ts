@@ -1,5 +1,5 @@
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+import { copyWithStructuralSharing, skipToken } from '@reduxjs/toolkit/query/react';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 
@@ -9,6 +9,8 @@ import { asFailure, NOT_AVAILABLE, type Failure } from '@/api/failure';
 import type { RootState } from '@/store';
 import { selectIsBlocked } from '@/store/blocked';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+
+import { useWhileAwake } from './useWhileAwake';
 
 export interface ReadResult<Data> {
   /** The reply to the current argument. What the server now calls unavailable is never shown from memory. */
@@ -43,9 +45,36 @@ interface QueryState {
   isFetchingNextPage?: boolean;
 }
 
-function selectFromResult({ data, currentData, error, isFetching, hasNextPage, isFetchingNextPage }: QueryState) {
+function selectFromResult(state: QueryState & { isUninitialized: boolean }) {
+  const { data, currentData, error, hasNextPage, isFetchingNextPage } = state;
+  // A read is asked for just after its first render.
+  const isFetching = state.isFetching || state.isUninitialized;
   const isRefresh = currentData !== undefined && !error && !isFetchingNextPage;
   return { data, currentData, error, isFetching: isFetching && !isRefresh, hasNextPage };
+}
+
+type Endpoint = keyof typeof baseApi.endpoints;
+
+/** Asks for the reply and keeps it fresh, except while its tab is hidden. Gives the function that asks again. */
+function useSubscription(endpoint: Endpoint, call: ReadCall, options: ReadOptions = {}): () => void {
+  const { skip, refetchOnMountOrArgChange = true } = options;
+  const dispatch = useStoreDispatch();
+  const callJson = JSON.stringify(call);
+  const ask = useCallback(
+    (how: { subscribe?: boolean; forceRefetch: boolean | number }) => {
+      // All four endpoints are started in the same way.
+      const { initiate } = baseApi.endpoints[endpoint as 'reply'];
+      return skip ? undefined : dispatch(initiate(JSON.parse(callJson) as ReadCall, how));
+    },
+    [dispatch, endpoint, callJson, skip],
+  );
+  useWhileAwake(
+    useCallback(() => {
+      const subscription = ask({ forceRefetch: refetchOnMountOrArgChange });
+      return () => subscription?.unsubscribe();
+    }, [ask, refetchOnMountOrArgChange]),
+  );
+  return useCallback(() => void ask({ subscribe: false, forceRefetch: true }), [ask]);
 }
 
 /** The reply in memory. Until there is one: the last that this call showed, or else the device's copy. */
@@ -71,11 +100,12 @@ interface Shape<Data> {
 /** What screens see of a query. This is the one place where blocked people leave what was read. */
 function useResult<Data>(
   call: ReadCall | null,
-  query: QueryState & { refetch(): unknown },
+  query: QueryState,
+  refetch: () => void,
   { fromCopy, withoutBlocked }: Shape<Data>,
 ): ReadResult<Data> {
   const isBlocked = useStoreSelector(selectIsBlocked);
-  const { error, refetch } = query;
+  const { error } = query;
   const current = useLatestReply(call && JSON.stringify(call), query.currentData, () => {
     const copy = call ? copyToStartWith(call) : undefined;
     return copy && fromCopy(copy);
@@ -87,13 +117,13 @@ function useResult<Data>(
   );
   const isCurrent = current !== undefined;
   const isTheirPage = isBlocked(call?.url.match(/^\/users\/([^/]+)/)?.[1]);
-  const isFetching = query.isFetching && (!isCurrent || query.currentData !== undefined || error !== undefined);
+  const isFetching =
+    call !== null && query.isFetching && (!isCurrent || query.currentData !== undefined || error !== undefined);
 
   return useMemo(() => {
     const failure = isTheirPage || (isCurrent && data === null) ? NOT_AVAILABLE : asFailure(error);
     const shown = failure?.status === 404 ? undefined : (data ?? undefined);
-    const result = { data: shown, currentData: isCurrent ? shown : undefined, error: failure, isFetching };
-    return { ...result, refetch: () => void refetch() };
+    return { data: shown, currentData: isCurrent ? shown : undefined, error: failure, isFetching, refetch };
   }, [data, error, isCurrent, isFetching, isTheirPage, refetch]);
 }
 
@@ -103,9 +133,9 @@ export function useRead<Arg, Reply>(
   ...[arg, options]: ReadArgs<NoInfer<Arg>>
 ): ReadResult<Reply> {
   const call = callOf(read, arg as Arg);
-  const endpoint = baseApi.endpoints[read.isBrief ? 'briefReply' : 'reply'];
-  const query = endpoint.useQuery(call, { ...options, selectFromResult });
-  return useResult(options?.skip ? null : call, query, {
+  const name = read.isBrief ? 'briefReply' : 'reply';
+  const query = baseApi.endpoints[name].useQueryState(options?.skip ? skipToken : call, { selectFromResult });
+  return useResult(options?.skip ? null : call, query, useSubscription(name, call, options), {
     fromCopy: (copy) => copy,
     withoutBlocked: read.withoutBlocked,
   });
@@ -121,7 +151,7 @@ export function usePagedRead<Arg, Reply extends Page<unknown>>(
   const dispatch = useStoreDispatch();
   const call = callOf(read, arg as Arg);
   const name = read.isBrief ? 'briefPages' : 'pages';
-  const query = baseApi.endpoints[name].useInfiniteQuery(call, { ...options, selectFromResult });
+  const query = baseApi.endpoints[name].useInfiniteQueryState(options?.skip ? skipToken : call, { selectFromResult });
   const withoutBlocked = useCallback<BlockFilter<{ pages: Reply[] }>>(
     ({ pages }, isBlocked) => {
       const kept = pages.flatMap((page) => read.withoutBlocked(page, isBlocked) ?? []);
@@ -129,7 +159,10 @@ export function usePagedRead<Arg, Reply extends Page<unknown>>(
     },
     [read],
   );
-  const result = useResult(options?.skip ? null : call, query, { fromCopy, withoutBlocked });
+  const result = useResult(options?.skip ? null : call, query, useSubscription(name, call, options), {
+    fromCopy,
+    withoutBlocked,
+  });
 
   const callJson = JSON.stringify(call);
   const fetchNextPage = useCallback(() => {

@@ -12,6 +12,7 @@ import { colors, space, TOUCH_SIZE } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { goBack } from './navigationRef';
+import { NotificationBell } from './NotificationBell';
 import { isSection, isTab } from './sections';
 import { useOpenDrawer } from './Shell';
 import { SyncBanner } from './SyncBanner';
@@ -46,11 +47,12 @@ function Header({ title, maxWidth }: HeaderProps) {
     );
   }
   return (
-    <Row role="banner" gap="xs" style={[styles.phone, { paddingTop: top + space.xs }]}>
+    <Row role="banner" gap="xxs" style={[styles.phone, { paddingTop: top + space.xs }]}>
       <View style={styles.side}>{back ?? <Logo />}</View>
-      <Text variant="heading" role="heading" isCentered numberOfLines={2} style={styles.title}>
+      <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
+      <NotificationBell />
       <IconButton icon="menu" label={t('nav.menu')} onPress={openDrawer} />
     </Row>
   );

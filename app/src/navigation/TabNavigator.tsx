@@ -1,10 +1,38 @@
 import { TabRouter, useIsFocused, useNavigationBuilder } from '@react-navigation/native';
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { createTabWork, TabWorkContext } from '@/hooks/useWhileAwake';
 import { whenIdle } from '@/utils/timing';
 
 import { Pane } from './Pane';
+
+/** A tab that is mounted ahead gets this long to load, before it falls asleep like any hidden one. */
+const LOADING_MS = 1500;
+
+function Tab({ isShown, children }: { isShown: boolean; children: ReactNode }) {
+  const [work] = useState(createTabWork);
+  const [isAhead, setIsAhead] = useState(!isShown);
+  if (isAhead && isShown) setIsAhead(false);
+
+  useEffect(() => {
+    // The change of tab is drawn first.
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(
+      () => (timer = setTimeout(() => work.setAwake(isShown), isAhead ? LOADING_MS : 0)),
+    );
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [work, isShown, isAhead]);
+
+  return (
+    <Pane isShown={isShown}>
+      <TabWorkContext value={work}>{children}</TabWorkContext>
+    </Pane>
+  );
+}
 
 /** Keeps each tab mounted once it has been opened, and mounts the others one by one while the device is idle. */
 export function TabNavigator(props: Parameters<typeof useNavigationBuilder>[1]) {
@@ -25,9 +53,9 @@ export function TabNavigator(props: Parameters<typeof useNavigationBuilder>[1]) 
         {state.routes.map(
           ({ key, name }, index) =>
             mounted.includes(name) && (
-              <Pane key={key} isShown={index === state.index}>
+              <Tab key={key} isShown={index === state.index}>
                 {descriptors[key]?.render()}
-              </Pane>
+              </Tab>
             ),
         )}
       </View>

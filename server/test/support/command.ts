@@ -8,9 +8,9 @@ const running = new Set();
 process.once('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 
 /** Starts the built command. Its settings come from `env` alone, never from the caller's shell. */
-export function spawnCommand(args, env, nodeArgs = []) {
+export function spawnCommand(args, env, nodeArgs = [], file = builtFile('cli.js')) {
   const inherited = Object.entries(process.env).filter(([name]) => !SETTINGS.test(name));
-  const child = spawn(process.execPath, [...nodeArgs, builtFile('cli.js'), ...args], {
+  const child = spawn(process.execPath, [...nodeArgs, file, ...args], {
     env: { ...Object.fromEntries(inherited), PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -46,7 +46,7 @@ export function spawnCommand(args, env, nodeArgs = []) {
 /** Runs a command to its end, and gives `{ code, stdout, stderr }`. */
 export const runCommand = (args, env) => spawnCommand(args, env).ended;
 
-export async function spawnServer(env, nodeArgs) {
-  const command = spawnCommand([], env, nodeArgs);
+export async function spawnServer(env, nodeArgs, file) {
+  const command = spawnCommand([], env, nodeArgs, file);
   return { ...command, url: await command.printed((text) => /(http:\/\/\S+)\s/.exec(text)?.[1]) };
 }
