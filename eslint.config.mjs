@@ -3,9 +3,28 @@ import expo from 'eslint-config-expo/flat.js';
 
 const notInHermes = 'Hermes, the engine on phones, does not have this.';
 
+/** Each folder, and the folders that import it and so may not be imported by it. */
+const LAYERS = {
+  'app/src/api': ['store', 'hooks', 'components', 'screens'],
+  'app/src/store': ['screens'],
+  'app/src/hooks': ['screens'],
+  'app/src/components': ['navigation', 'screens'],
+  'app/src/screens/progress': ['meetups'],
+  'server/src/athletes': ['progress', 'profiles'],
+};
+
+const layerRules = Object.entries(LAYERS).map(([folder, above]) => {
+  const pattern = {
+    regex: `^(@/(screens/)?|(\\.\\./)+)(${above.join('|')})(/|$)`,
+    message: `Imports run towards ${folder}, not from it: see docs/architecture.md.`,
+  };
+  return { files: [`${folder}/**`], rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] } };
+});
+
 export default defineConfig([
   { ignores: ['dist', 'app/src/generated', 'data', '**/.expo', 'app/ios', 'app/android'] },
   expo,
+  ...layerRules,
   {
     // The compiler and the test runners resolve every import; these rules would only repeat that, slowly.
     rules: {

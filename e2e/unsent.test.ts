@@ -22,7 +22,7 @@ test('Unsent changes counts the person’s own changes, says whom and what each 
   await press(page, 'Edit profile');
   await page.getByLabel('Display name').waitFor();
   await press(page, 'Back');
-  await page.getByTestId('main-navigation').getByText('Inbox').click();
+  await page.getByTestId('main-navigation').getByText('Invites').click();
   await seeText(page, 'Bia Lopes');
   await page.context().setOffline(true);
   await press(page, /^Accept/);

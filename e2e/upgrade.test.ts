@@ -7,7 +7,7 @@ describe.each(RELEASES)('a browser that last ran %s', (release) => {
   const { server, owner, storage, screens } = upgradedFrom(release);
   const browser = browserForTests(server);
 
-  test('opens every screen with no signal, then sends its whole queue', async () => {
+  test('says that it needs a signal once, opens every screen while its queue waits, then sends its whole queue', async () => {
     const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
     const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
     const page = await browser.open(null, 'about:blank', { storageState, serviceWorkers: 'block' });
@@ -15,10 +15,20 @@ describe.each(RELEASES)('a browser that last ran %s', (release) => {
     page.on('console', (message) => /TypeError|RangeError/.test(message.text()) && errors.push(message.text()));
     await page.route('**/api/v1/**', (route) => route.abort());
     await page.routeWebSocket('**/socket', (socket) => socket.close());
+    await page.goto('/');
+    await seeText(page, 'Connect once to finish the update.');
 
+    const failing = { status: 503, json: { error: { code: 'server_error', message: '' } } };
+    await page.route('**/api/v1/**', (route) =>
+      route.request().method() === 'GET' ? route.continue() : route.fulfill(failing),
+    );
     for (const address of [...screens, '/unsent']) {
-      await page.goto(address);
-      await page.getByTestId('offline-banner').filter({ visible: true }).waitFor();
+      await page.goto(address, { waitUntil: 'networkidle' });
+      await page
+        .getByTestId(address === '/unsent' ? 'unsent-write' : 'refused-banner')
+        .filter({ visible: true })
+        .first()
+        .waitFor();
       expect(errors, address).toEqual([]);
     }
     await seeText(page, 'Guard retention, then rounds');

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, writeFileSync } from 'node:fs';
 
 import type { Route } from '../server/src/http/route';
@@ -63,10 +64,24 @@ function entryOf(route: Route, named: Map<string, string>): string {
   return `  '${route.method} ${route.url}': { input: { ${parts.join('; ')} }; reply: ${reply} };`;
 }
 
+/** Changes when the shape of one of the replies does, and not when only its description is reworded. */
+function shapeOf(routes: Route[]): string {
+  const types = routes.map(({ url, reply = {} }) => url + typeOf(reply as JsonSchema, new Map()));
+  return createHash('sha256').update(types.sort().join()).digest('hex').slice(0, 8);
+}
+
 /** Writes each route's input and reply as types, so that the app is checked against them without compiling the server. */
 export async function buildRouteTypes(): Promise<void> {
   const [{ FEATURES }, named] = await Promise.all([import('../server/src/features'), namedTypes()]);
-  const entries = FEATURES.flatMap((feature) => feature.routes).map((route) => entryOf(route, named));
-  const lines = ["import type { Static } from 'typebox';", 'export interface Routes {', ...entries, '}', ''];
-  writeFileSync('app/src/generated/routes.ts', lines.join('\n'));
+  const routes = FEATURES.flatMap((feature) => feature.routes);
+  const reads = routes.filter(({ method }) => method === 'GET');
+  const lines = [
+    "import type { Static } from 'typebox';",
+    'export interface Routes {',
+    ...routes.map((route) => entryOf(route, named)),
+    '}',
+    `export const REPLIES_SHAPE = '${shapeOf(reads)}';`,
+    `export const PROFILE_SHAPE = '${shapeOf(reads.filter(({ url }) => url === '/me'))}';`,
+  ];
+  writeFileSync('app/src/generated/routes.ts', `${lines.join('\n')}\n`);
 }

@@ -11,11 +11,10 @@ import { cachedReply, cacheReply } from '@/api/readCache';
 import { deleteSession, editSession, logSession } from '@/api/training';
 import { showToast } from '@/components/Toasts';
 import { createStore } from '@/store';
-import { deleteEverywhere } from '@/store/accountDeletion';
 import { abandonWrite } from '@/store/outbox/flush';
 import { selectUnsent } from '@/store/outbox/slice';
 import { submitWrite } from '@/store/outbox/submit';
-import { beginSession, restoreSession } from '@/store/sessionActions';
+import { beginSession, deleteEverywhere, restoreSession } from '@/store/sessionActions';
 import { logError } from '@/utils/logError';
 import { sleep } from '@/utils/timing';
 
@@ -168,7 +167,7 @@ test('a write that the server keeps failing on says why, and those behind it go 
 test.each([
   ['went through', 'after'],
   ['never arrived', 'before'],
-])('a deletion with no reply that %s is settled after a restart, and unsent writes with it', async (_, fault) => {
+])('a deletion with no reply that %s is called done, and clears unsent writes, only if it was', async (_, fault) => {
   const rita = await createAthlete();
   const phone = await phoneOf(rita, [null, fault]);
   phone.isCut = true;
@@ -176,14 +175,14 @@ test.each([
   await phone.drained();
   expect(await phone.store.dispatch(deleteEverywhere())).toMatchObject({ code: 'needs_connection' });
   await phone.restart();
-  await until(() => !phone.store.getState().session.mayBeDeleted);
-
-  if (fault === 'before') {
-    await rita.api.post('/auth/sign-out', {});
-    await phone.write(logSession, entry(uniqueWord(), 'Later'));
-  }
+  showToast.mockClear();
+  if (fault === 'before') await rita.api.post('/auth/sign-out', {});
+  await phone.write(logSession, entry(uniqueWord(), 'Later'));
   await until(() => !phone.store.getState().session.accountId);
   await waitFor(async () => expect(await storedKeys(rita)).toHaveLength(fault === 'after' ? 0 : 2));
+  await waitFor(() =>
+    expect(showToast.mock.calls.map(([{ tone }]) => tone)).toEqual([fault === 'after' ? 'success' : undefined]),
+  );
 });
 
 test('a refused write says why, keeps its text and holds up nothing', async () => {

@@ -5,6 +5,8 @@ import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 
+import { PROFILE_SHAPE } from '../../app/src/generated/routes';
+
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
@@ -23,7 +25,7 @@ export function launchChromium() {
 export function signedInStorage(origin, { token, id, profile }) {
   const localStorage = [
     { name: 'token', value: token },
-    { name: 'session', value: JSON.stringify({ accountId: id, user: profile }) },
+    { name: 'session', value: JSON.stringify({ accountId: id, user: profile, profileShape: PROFILE_SHAPE }) },
   ];
   return { cookies: [], origins: [{ origin, localStorage }] };
 }

@@ -1,5 +1,4 @@
 import { academies } from './academies';
-import { athletes } from './athletes';
 import { auth } from './auth';
 import { belts } from './belts';
 import { blocking } from './blocking';
@@ -15,6 +14,7 @@ import { members } from './members';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { photos } from './photos';
+import { profiles } from './profiles';
 import { progress } from './progress';
 import { regions } from './regions';
 import { search } from './search';
@@ -23,7 +23,7 @@ import { sockets } from './sockets';
 
 export const FEATURES: readonly Feature[] = [
   auth,
-  athletes,
+  profiles,
   belts,
   regions,
   photos,

@@ -7,14 +7,14 @@ import { currentLanguage } from '@/i18n';
 import { logError } from '@/utils/logError';
 
 import { reachabilityChanged } from './connection';
-import { APP_ERROR, type Answer } from './failure';
+import { APP_ERROR, type Answer, type Failure } from './failure';
 import type { PlainRequest, RouteRequest } from './route';
 
 export const SERVER_URL =
   process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') ||
   (Platform.OS === 'web' ? window.location.origin : 'http://localhost:8000');
 
-export const tokenRejected = createAction('session/tokenRejected');
+export const tokenRejected = createAction<Failure>('session/tokenRejected');
 
 export const client = create({ baseURL: `${SERVER_URL}/api/v1`, timeout: 12_000, paramsSerializer: { indexes: null } });
 
@@ -66,7 +66,7 @@ export async function send<Reply>(
   }
   dispatch(reachabilityChanged(answer !== UNREACHABLE));
   const usedSessionToken = sentToken !== null && sentToken === token && !options.headers?.Authorization;
-  if (answer.error?.status === 401 && usedSessionToken) dispatch(tokenRejected());
+  if (answer.error?.status === 401 && usedSessionToken) dispatch(tokenRejected(answer.error));
   return answer;
 }
 

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { REPLIES_SHAPE } from '@/generated/routes';
+
 import type { Tag } from './baseApi';
 
 /** How to fetch a reply again, and the tags that outdate it. */
@@ -7,7 +9,7 @@ export interface Source {
   read: { url: string; params?: object };
   tags: readonly Tag[];
 }
-type Entry<Reply = unknown> = [storedAt: number, reply: Reply, source?: Source | null];
+type Entry<Reply = unknown> = [storedAt: number, reply: Reply, source?: Source | null, shape?: string];
 
 const PREFIX = 'cache/';
 // Android gives AsyncStorage 6 MB in all and 2 MB an entry, and the queue must always find room.
@@ -29,11 +31,17 @@ function keep(key: string, text: string): void {
   total += key.length + text.length;
 }
 
+/** Screens cannot read the replies of a release whose API was different. Entries under other names are the app's own notes. */
+const isReadable = (key: string, text: string) => !key.startsWith(`${PREFIX}/`) || text.endsWith(`"${REPLIES_SHAPE}"]`);
+
 // An entry starts with its time, so its text sorts by age.
 export async function loadReadCache(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX) && !entries.has(key));
   const stored = keys.length > 0 ? [...(await AsyncStorage.multiGet(keys))] : [];
-  for (const [key, text] of stored.sort((a, b) => ((a[1] ?? '') < (b[1] ?? '') ? -1 : 1))) if (text) keep(key, text);
+  for (const [key, text] of stored.sort((a, b) => ((a[1] ?? '') < (b[1] ?? '') ? -1 : 1))) {
+    if (text && isReadable(key, text)) keep(key, text);
+    else void drop(key);
+  }
 }
 
 /** With `since`, only a reply that was stored after that instant. */
@@ -54,7 +62,7 @@ export function copiesStoredBy(instant: number): Source[] {
 
 export function cacheReply(address: string, reply: unknown, source?: Source): void {
   const key = PREFIX + address;
-  const text = JSON.stringify([Date.now(), reply, source]);
+  const text = JSON.stringify([Date.now(), reply, source, REPLIES_SHAPE]);
   void drop(key);
   if (text.length > ENTRY_CHARACTERS) return;
   keep(key, text);

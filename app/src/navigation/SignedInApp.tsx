@@ -1,6 +1,12 @@
 import type { OwnProfile } from '@jiu-jitsu/domain/schemas/athletes';
+import { useTranslation } from 'react-i18next';
 
 import { changeProfile, ownProfileRead, type ProfileEdit } from '@/api/athletes';
+import { BarePage } from '@/components/BarePage';
+import { Button } from '@/components/Button';
+import { Splash } from '@/components/Splash';
+import { EmptyState } from '@/components/States';
+import { PROFILE_SHAPE } from '@/generated/routes';
 import { MeContext } from '@/hooks/useMe';
 import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
@@ -14,13 +20,26 @@ const PROFILE_OVERLAYS = [
   overlay<OwnProfile, ProfileEdit>(changeProfile, (me, { changes, preview }) => ({ ...me, ...changes, ...preview })),
 ];
 
+function UpdateNeedsServer({ onRetry }: { onRetry(): void }) {
+  const { t } = useTranslation();
+  return (
+    <BarePage>
+      <EmptyState icon="wifi-off" tone="warning" title={t('outbox.updateTitle')} body={t('outbox.updateBody')}>
+        <Button kind="outline" icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </BarePage>
+  );
+}
+
 export function SignedInApp() {
   const stored = useStoreSelector(({ session }) => session.user);
   const me = useWithQueuedWrites(stored, PROFILE_OVERLAYS);
+  const isOutdated = useStoreSelector(({ session }) => session.profileShape !== PROFILE_SHAPE);
   // Its replies keep the session's copy fresh.
-  useRead(ownProfileRead, undefined, { skip: !stored });
+  const { error, refetch } = useRead(ownProfileRead, undefined, { skip: !stored });
 
   if (!me) return <OnboardingScreen />;
+  if (isOutdated) return error ? <UpdateNeedsServer onRetry={refetch} /> : <Splash />;
   return (
     <MeContext value={me}>
       <MainNavigator />

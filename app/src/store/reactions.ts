@@ -7,7 +7,7 @@ import { backoffMs, sleep } from '@/utils/timing';
 import type { RootState, Thunk } from '.';
 import { flushOutbox } from './outbox/flush';
 import { oneAtATime } from './oneAtATime';
-import { checkDeletion, endLostSession, finishSignOut, storeSession } from './sessionActions';
+import { endLostSession, finishSignOut, storeSession } from './sessionActions';
 
 const probeUntilOnline = oneAtATime(async (dispatch, getState) => {
   for (let attempt = 0; !getState().connection.isOnline; attempt++) {
@@ -23,14 +23,13 @@ export const reactions: Middleware = (store) => (next) => (action) => {
   const result = next(action);
   const after = store.getState() as RootState;
 
-  if (tokenRejected.match(action)) dispatch(endLostSession());
+  if (tokenRejected.match(action)) dispatch(endLostSession(action.payload));
   if (after.session !== before.session) void storeSession(after.session);
   if (baseApi.internalActions.onFocus.match(action)) dispatch(flushOutbox());
   if (before.connection.isOnline && !after.connection.isOnline) dispatch(probeUntilOnline());
   if (!before.connection.isOnline && after.connection.isOnline) {
     dispatch(flushOutbox());
     dispatch(finishSignOut());
-    dispatch(checkDeletion());
     store.dispatch(baseApi.internalActions.onOnline());
   }
   return result;

@@ -5,11 +5,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { changeProfile } from '@/api/athletes';
 import { endToken } from '@/api/auth';
 import { baseApi } from '@/api/baseApi';
-import { currentToken, send, setToken } from '@/api/client';
-import { isTemporary } from '@/api/failure';
+import { currentToken, setToken } from '@/api/client';
+import type { Failure } from '@/api/failure';
 import { forgetReplies, loadReadCache } from '@/api/readCache';
-import { route } from '@/api/route';
+import { deleteAccount } from '@/api/safety';
 import { hideToast, showToast } from '@/components/Toasts';
+import { PROFILE_SHAPE } from '@/generated/routes';
 import { chooseLanguage, currentLanguage, i18n } from '@/i18n';
 import { forgetDrafts } from '@/utils/drafts';
 import { logError } from '@/utils/logError';
@@ -20,7 +21,7 @@ import { flushOutbox } from './outbox/flush';
 import { outboxLoaded } from './outbox/slice';
 import { loadWrites, removeWrites, storeMakingRoom } from './outbox/storage';
 import { submitWrite } from './outbox/submit';
-import { deletionDoubted, sessionChanged, type Session } from './session';
+import { sessionChanged, type Session } from './session';
 
 const SESSION_KEY = 'session';
 const TOKEN_KEY = 'token';
@@ -53,7 +54,6 @@ const resume =
     dispatch(outboxLoaded(writes));
     dispatch(sessionChanged(session));
     void dispatch(flushOutbox());
-    void dispatch(checkDeletion());
   };
 
 export const restoreSession = (): Thunk => async (dispatch) => {
@@ -82,7 +82,7 @@ export const beginSession =
     if (differs && !wasPicked) {
       await chooseLanguage(user.language).catch((error) => logError('The language could not be applied', error));
     }
-    await dispatch(resume(token, { accountId, user }));
+    await dispatch(resume(token, { accountId, user, profileShape: PROFILE_SHAPE }));
     if (differs && wasPicked) void dispatch(submitWrite(changeProfile, { changes: { language } }));
   };
 
@@ -104,25 +104,27 @@ export const clearDevice = (): Thunk => async (dispatch, getState) => {
   if (accountId) await removeWrites(await loadWrites(accountId));
 };
 
-export const leaveDeletedAccount = (): Thunk => async (dispatch) => {
+const leaveDeletedAccount = (): Thunk => async (dispatch) => {
   await dispatch(clearDevice());
   showToast({ text: i18n.t('settings.deleted'), tone: 'success' });
 };
 
 /** For a token that no longer works. The queue waits for the next sign-in, unless the account went with the token. */
-export const endLostSession = (): Thunk => async (dispatch, getState) => {
-  const { accountId, mayBeDeleted } = getState().session;
-  if (!accountId) return;
-  if (mayBeDeleted) return dispatch(leaveDeletedAccount());
-  await dispatch(leaveSession());
-  showToast({ text: i18n.t('errors.signed_out') });
-};
+export const endLostSession =
+  ({ values }: Failure): Thunk =>
+  async (dispatch, getState) => {
+    if (!getState().session.accountId) return;
+    if (values?.cause === 'deleted') return dispatch(leaveDeletedAccount());
+    await dispatch(leaveSession());
+    showToast({ text: i18n.t('errors.signed_out') });
+  };
 
-/** Finds out what became of a deletion whose reply was lost. If it went through, this request meets the dead token. */
-export const checkDeletion = (): Thunk => async (dispatch, getState) => {
-  if (!getState().session.mayBeDeleted) return;
-  const { error } = await send(dispatch, route('GET /me'));
-  if (!error || !isTemporary(error)) dispatch(deletionDoubted(false));
+/** Deletes the account and clears the device, or gives the reason. If the reply is lost, the next request tells. */
+export const deleteEverywhere = (): Thunk<Promise<Failure | null>> => async (dispatch) => {
+  const outcome = await dispatch(submitWrite(deleteAccount, undefined));
+  if (outcome.state === 'refused') return outcome.failure;
+  await dispatch(leaveDeletedAccount());
+  return null;
 };
 
 export const signOut = (): Thunk => async (dispatch) => {

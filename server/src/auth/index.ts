@@ -4,7 +4,7 @@ import { normalizeEmail } from '@jiu-jitsu/domain/signIn';
 import type { FastifyRequest } from 'fastify';
 
 import { findAthlete } from '../athletes/lookup';
-import { ownProfile } from '../athletes/profiles';
+import { ownProfile } from '../profiles/present';
 import { newId } from '../db/ids';
 import { inTransaction } from '../db/transaction';
 import { ApiError, invalidInput } from '../http/errors';

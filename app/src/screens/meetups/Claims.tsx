@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { methodName } from '@/i18n/methodName';
 
 import { resultsOf } from './meetupState';
-import { methodName } from './methodName';
 
 /** The results that the two have given so far. */
 export function Claims({ challenge }: { challenge: Challenge }) {

@@ -16,12 +16,12 @@ import { ErrorState, Loaded } from '@/components/States';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useWrite } from '@/hooks/useWrite';
+import { methodName } from '@/i18n/methodName';
 import type { ScreenProps } from '@/navigation/types';
 
 import { Claims } from './Claims';
 import { OtherParty } from './MeetupParts';
 import { resultsOf } from './meetupState';
-import { methodName } from './methodName';
 import { useMeetup } from './useMeetup';
 
 const checkChosen = (value: string | null) => (value ? undefined : { code: 'unknown_choice' });

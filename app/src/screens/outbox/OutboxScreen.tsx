@@ -23,7 +23,9 @@ function UnsentWrite({ write }: { write: QueuedWrite }) {
   const isRefused = write.state === 'refused';
   const [title = '', ...details] = [
     about?.name,
-    ...[write.label, ...(about?.details ?? [])].map((key) => t(key) as string),
+    // An earlier release may have stored a text's key that is gone.
+    t(write.label, { defaultValue: t('outbox.change') }) as string,
+    ...(about?.details ?? []).map((key) => t(key, { defaultValue: '' }) as string),
     about?.date && format.date(about.date),
   ].flatMap((part) => part || []);
 

@@ -5,8 +5,8 @@ import { send } from '@/api/client';
 import { isUnreachable, NEEDS_CONNECTION, type Failure } from '@/api/failure';
 import { route } from '@/api/route';
 import { confirm } from '@/components/ConfirmDialog';
-import { deleteEverywhere } from '@/store/accountDeletion';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { deleteEverywhere } from '@/store/sessionActions';
 
 /** Asks, then deletes the account and clears the device. */
 export function useAccountDeletion() {

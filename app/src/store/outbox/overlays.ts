@@ -1,4 +1,5 @@
 import { changesIn, type Edit, type Write } from '@/api/defineWrite';
+import { REPLIES_SHAPE } from '@/generated/routes';
 
 import type { QueuedWrite } from './slice';
 
@@ -18,13 +19,14 @@ export function overlay<Data, Input>(
   return { kind: write.kind, apply: (data, { input, state }) => apply(data, input as Input, state === 'waiting') };
 }
 
+/** A write left by a release with other replies is sent and listed like any other, but screens could not show it. */
 export function applyOverlays<Data>(
   data: Data,
   outbox: readonly QueuedWrite[],
   overlays: readonly Overlay<Data>[],
 ): Data {
   return outbox
-    .filter(({ state }) => state !== 'refused')
+    .filter(({ state, inputShape }) => state !== 'refused' && inputShape === REPLIES_SHAPE)
     .reduce((shown, queued) => overlays.find(({ kind }) => kind === queued.kind)?.apply(shown, queued) ?? shown, data);
 }
 

@@ -15,6 +15,8 @@ export interface QueuedWrite {
   accountId: string;
   kind: string;
   input: unknown;
+  /** The `REPLIES_SHAPE` of the release that made it. An input can hold parts of replies. */
+  inputShape?: string;
   request: PlainRequest & { frame?: SocketFrame };
   invalidates: readonly Tag[];
   label: TextKey;

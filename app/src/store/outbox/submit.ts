@@ -4,6 +4,7 @@ import { invalidate, noteWritten } from '@/api/baseApi';
 import { send } from '@/api/client';
 import type { Write } from '@/api/defineWrite';
 import { isUnreachable, NEEDS_CONNECTION } from '@/api/failure';
+import { REPLIES_SHAPE } from '@/generated/routes';
 import { logError } from '@/utils/logError';
 
 import type { Thunk } from '..';
@@ -47,6 +48,7 @@ export const submitWrite =
       accountId,
       kind,
       input,
+      inputShape: REPLIES_SHAPE,
       request: { ...request, frame: write.frame?.(input) },
       invalidates,
       label,

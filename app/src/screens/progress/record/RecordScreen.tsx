@@ -11,10 +11,10 @@ import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useMe } from '@/hooks/useMe';
 import { useFormat } from '@/i18n/format';
+import { methodName } from '@/i18n/methodName';
 import type { ScreenProps } from '@/navigation/types';
 import type { Shown } from '@/store/outbox/overlays';
 
-import { methodName } from '../../meetups/methodName';
 import { AthleteGate } from '../AthleteGate';
 import { EntryCard } from '../EntryCard';
 import { Tally } from '../Figures';

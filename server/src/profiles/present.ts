@@ -2,17 +2,17 @@ import { ageOn } from '@jiu-jitsu/domain/age';
 import { maySetPrice } from '@jiu-jitsu/domain/challengeRule';
 import type { OwnProfile, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 
-import { countUnsettled } from '../challenges/unsettled';
+import { isMinor } from '../athletes/lookup';
+import { givenPosition, lessonRateOf } from '../athletes/row';
+import { standingOf } from '../athletes/standing';
+import { summarize } from '../athletes/summary';
+import type { AthleteRow } from '../athletes/tables';
 import { confirmedBy } from '../belts/vouchers';
+import { countUnsettled } from '../challenges/unsettled';
 import type { RequestContext } from '../http/route';
 import { profileTotals } from '../progress/totals';
 import { presentRegion, regionChain } from '../regions/gazetteer';
 import { dateIn, utcOffsetsOf } from '../timeZones';
-import { isMinor } from './lookup';
-import { givenPosition, lessonRateOf } from './row';
-import { standingOf } from './standing';
-import { summarize } from './summary';
-import type { AthleteRow } from './tables';
 
 const ageOf = ({ birthDate, timeZone }: AthleteRow, now: Date) => ageOn(birthDate, dateIn(timeZone, now));
 

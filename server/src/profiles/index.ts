@@ -1,15 +1,15 @@
 import { OwnProfile, ProfileChanges, ProfileInput, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 import { IdParams } from '@jiu-jitsu/domain/schemas/common';
 
+import { findAthlete, lockAthletes, lockViewer, requireVisibleAthlete } from '../athletes/lookup';
+import { asInput, saveProfile } from '../athletes/save';
 import { notFound } from '../http/errors';
 import { route } from '../http/route';
 import { publish } from '../realtime/publish';
 import type { Feature } from '../services';
-import { findAthlete, lockAthletes, lockViewer, requireVisibleAthlete } from './lookup';
-import { ownProfile, publicProfile } from './profiles';
-import { asInput, saveProfile } from './save';
+import { ownProfile, publicProfile } from './present';
 
-export const athletes: Feature = {
+export const profiles: Feature = {
   routes: [
     route({ method: 'GET', url: '/me', summary: 'Your own profile', reply: OwnProfile }, async (context) => {
       const athlete = await findAthlete(context.db, context.viewer.id);

@@ -1,6 +1,6 @@
 import { RESULT_METHODS } from '@jiu-jitsu/domain/meetups';
 
-import { i18n } from '@/i18n';
+import { i18n } from '.';
 
 /** A method of the result form in the reader's language, and any other as it was written. */
 export function methodName(method: string): string {
