@@ -1,6 +1,12 @@
-import { isMinorOn } from './age';
+import { checkPhone } from './academy';
+import { ageOn, isMinorOn } from './age';
 import { BELTS } from './belts';
 import type { CalendarDate } from './calendar';
+import { LIMITS } from './limits';
+import { checkText, type Problem, type Problems } from './problems';
+import type { MemberFields } from './schemas/members';
+import { normalizeEmail } from './signIn';
+import { tidyLine } from './text';
 
 /** Fewest rights first. Each role may do all that the ones before it may. */
 export const ROLES = ['visitor', 'member', 'coach', 'owner'] as const;
@@ -27,8 +33,10 @@ export const MEMBER_LIMITS = {
   members: 5000,
   fileBytes: 5 * 1024 * 1024,
   fileRows: 5000,
-  email: { min: 0, max: 254 },
-  phone: { min: 0, max: 40 },
+  fileColumns: 100,
+  openRequests: 20,
+  name: { min: 1, max: LIMITS.displayName.max },
+  guardian: { min: 0, max: LIMITS.shortText.max },
 } as const;
 
 interface AgeSigns {
@@ -41,4 +49,34 @@ interface AgeSigns {
 export function isChild({ birthDate, belt, guardian }: AgeSigns, today: CalendarDate): boolean {
   if (birthDate) return isMinorOn(birthDate, today);
   return guardian !== null || (belt !== null && isYouthBelt(belt));
+}
+
+function checkBirthDate(birthDate: CalendarDate, today: CalendarDate): Problem | undefined {
+  return birthDate > today || ageOn(birthDate, today) > LIMITS.age.max ? { code: 'not_a_birth_date' } : undefined;
+}
+
+/** What is wrong with the fields that are given. The form, the API and an import all ask this. */
+export function checkMemberFields(fields: MemberFields, today: CalendarDate): Problems<keyof MemberFields> {
+  const { name, email, phone, birthDate, guardian, note } = fields;
+  return {
+    name: name === undefined ? undefined : checkText(tidyLine(name), MEMBER_LIMITS.name),
+    email: email?.trim() && !normalizeEmail(email) ? { code: 'invalid_email' } : undefined,
+    phone: checkPhone(phone ?? ''),
+    birthDate: birthDate ? checkBirthDate(birthDate, today) : undefined,
+    guardian: checkText(guardian ?? '', MEMBER_LIMITS.guardian),
+    note: checkText(note ?? '', LIMITS.longText),
+  };
+}
+
+/** The fields that are given, as they are stored. An emptied one is null. */
+export function tidyMemberFields<Fields extends MemberFields>(fields: Fields): Fields {
+  const { name, email, phone, guardian, note } = fields;
+  return {
+    ...fields,
+    ...(typeof name === 'string' && { name: tidyLine(name) }),
+    ...(typeof email === 'string' && { email: normalizeEmail(email) }),
+    ...(typeof phone === 'string' && { phone: tidyLine(phone) || null }),
+    ...(typeof guardian === 'string' && { guardian: tidyLine(guardian) || null }),
+    ...(typeof note === 'string' && { note: note.trim() }),
+  };
 }

@@ -23,23 +23,37 @@ const DropIn = Nullable(
   Type.Object({ price: Money, currency: Currency }, { description: 'What one class costs a visitor.' }),
 );
 
+/** How the viewer stands to an academy. */
+const Ties = Type.Object({
+  role: OneOf(ROLES),
+  membership: OneOf(['none', 'requested', 'offered', 'member']),
+  teaching: OneOf(['none', 'asked', 'listed']),
+  isOfferedOwnership: Type.Boolean(),
+});
+export type Ties = Static<typeof Ties>;
+
+export const OwnAcademy = Type.Object({ ...AcademySummary.properties, ...Ties.properties });
+export type OwnAcademy = Static<typeof OwnAcademy>;
+
 export const Academy = Type.Object({
-  ...AcademySummary.properties,
+  ...OwnAcademy.properties,
   ownerId: Nullable(Type.String({ description: 'Null if the owner is not someone you can see.' })),
   description: Type.String(),
-  address: Type.Optional(Type.String()),
-  phone: Type.Optional(Type.String()),
-  link: Type.Optional(Type.String()),
-  dropIn: Type.Optional(DropIn),
-  visitorNote: Type.Optional(Type.String()),
-  isPublished: Type.Optional(Type.Boolean()),
-  role: Type.Optional(OneOf(ROLES)),
+  address: Type.String(),
+  phone: Type.String(),
+  link: Type.String(),
+  dropIn: DropIn,
+  visitorNote: Type.String(),
+  isPublished: Type.Boolean(),
   timeZone: Type.String(),
   utcOffsets: UtcOffsets,
   photos: Type.Array(Type.String()),
   photoFiles: Type.Array(StoredPhoto),
   instructorIds: Type.Array(Id),
   instructors: Type.Array(AthleteSummary),
+  askedInstructors: Type.Array(AthleteSummary, { description: 'Who has yet to accept. Empty but for the owner.' }),
+  nextOwner: Nullable(Type.Object(AthleteSummary.properties, { description: 'Whom you have offered the academy.' })),
+  requestCount: Type.Integer({ description: 'How many wait to be admitted. 0 but for staff.' }),
   followerCount: Type.Integer(),
   isFollowing: Type.Boolean(),
   hasFees: Type.Boolean({ description: 'Whether you have or had a fee here.' }),

@@ -1,4 +1,4 @@
-import { Academy, AcademyChanges, AcademySummary, NewAcademy } from '@jiu-jitsu/domain/schemas/academies';
+import { Academy, AcademyChanges, AcademySummary, NewAcademy, OwnAcademy } from '@jiu-jitsu/domain/schemas/academies';
 import { IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
 
 import { newId } from '../db/ids';
@@ -7,6 +7,7 @@ import { requireRole } from '../members/roles';
 import { requireAcademy } from './lookup';
 import { presentAcademy, selectSummaries, summarizeAcademy } from './present';
 import { changeAcademy, createAcademy, deleteAcademy } from './save';
+import { academiesTiedTo, tieColumns } from './ties';
 
 const url = '/academies/:id';
 
@@ -23,6 +24,22 @@ export const academyRoutes = [
     },
   ),
   route(
+    {
+      method: 'GET',
+      url: '/me/memberships',
+      summary: 'The academies where you are a member or an instructor, have asked to join, or have been asked',
+      reply: Page(OwnAcademy),
+    },
+    async ({ db, viewer, language }) => {
+      const tied = await selectSummaries(db)
+        .select(tieColumns(viewer.id))
+        .where('academies.id', 'in', academiesTiedTo(viewer.id))
+        .orderBy('name')
+        .execute();
+      return { items: tied.map((row) => ({ ...row, ...summarizeAcademy(row, language) })), nextCursor: null };
+    },
+  ),
+  route(
     { method: 'GET', url, summary: 'An academy’s page', params: IdParams, reply: Academy },
     async (context, { params }) => presentAcademy(context, await requireAcademy(context, params.id)),
   ),
@@ -35,7 +52,7 @@ export const academyRoutes = [
     {
       method: 'DELETE',
       url,
-      summary: 'Delete your academy, with its photos, classes, attendance and fees',
+      summary: 'Delete your academy, with its photos, roster, classes, attendance and fees',
       params: IdParams,
     },
     async (context, { params }) => deleteAcademy(context, await requireRole(context, params.id, 'owner')),

@@ -1,22 +1,20 @@
 import type { Feature } from '../services';
 import { academyRoutes } from './academyRoutes';
-import { releaseClassesOfFormerInstructors } from '../classes/classes';
 import { followRoutes } from './followRoutes';
+import { instructorRoutes, removeInstructors } from './instructors';
+import { writeAcademy } from './save';
 
 export const academies: Feature = {
-  routes: [...academyRoutes, ...followRoutes],
+  routes: [...academyRoutes, ...followRoutes, ...instructorRoutes],
 
-  /** Neither of the two stays an instructor at an academy that the other owns. */
+  /** Neither of the two stays an instructor, or the next owner, at an academy that the other owns. */
   async onBlocked(context, blockerId, blockedId) {
     const pair = [blockerId, blockedId];
     const owned = await context.db.selectFrom('academies').selectAll().where('ownerId', 'in', pair).execute();
     for (const academy of owned) {
-      const athleteId = academy.ownerId === blockerId ? blockedId : blockerId;
-      await context.db
-        .deleteFrom('academyInstructors')
-        .where((row) => row.and({ academyId: academy.id, athleteId }))
-        .execute();
-      await releaseClassesOfFormerInstructors(context, academy);
+      const otherId = academy.ownerId === blockerId ? blockedId : blockerId;
+      await removeInstructors(context, academy, [otherId]);
+      if (academy.nextOwnerId === otherId) await writeAcademy(context, academy, { nextOwnerId: null });
     }
   },
 };

@@ -1,15 +1,18 @@
 import type { Language } from '@jiu-jitsu/domain/languages';
+import { hasRole } from '@jiu-jitsu/domain/members';
 import type { Academy, AcademySummary } from '@jiu-jitsu/domain/schemas/academies';
 
 import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
+import { visibleTo } from '../athletes/visibility';
 import type { Db } from '../db/database';
+import { notFound } from '../http/errors';
 import type { RequestContext } from '../http/route';
-import { roleIn } from '../members/roles';
 import { photoUrl } from '../photos/store';
 import { regionLabel } from '../regions/gazetteer';
 import { utcOffsetsOf } from '../timeZones';
 import { mayBeNamed } from './lookup';
 import type { AcademyRow } from './tables';
+import { tieColumns } from './ties';
 
 type SummaryRow = Pick<AcademyRow, 'id' | 'name' | 'lat' | 'lng' | 'cityId'> & { coverId: string | null };
 
@@ -56,29 +59,43 @@ export function dropInOf({ dropInPrice: price, dropInCurrency: currency }: Acade
 
 export async function presentAcademy(context: RequestContext, academy: AcademyRow): Promise<Academy> {
   const { db, viewer, language } = context;
-  const photoIds = await photoIdsOf(db, academy.id);
-  const instructors = await db
-    .selectFrom('academyInstructors')
-    .innerJoin('athletes', 'athletes.id', 'athleteId')
-    .select(SUMMARY_COLUMNS)
-    .where('academyId', '=', academy.id)
-    .where(mayBeNamed(context, academy))
-    .orderBy('position')
-    .execute();
-
+  const isOwner = academy.ownerId === viewer.id;
+  const people = db.selectFrom('athletes').select(SUMMARY_COLUMNS).where(mayBeNamed(context, academy));
   const follows = db.selectFrom('follows').where('academyId', '=', academy.id);
   const ownFees = db.selectFrom('feeTerms').where((row) => row.and({ academyId: academy.id, memberId: viewer.id }));
   const owner = db.selectFrom('athletes').where('id', '=', academy.ownerId).where(mayBeNamed(context, academy));
-  const facts = await db
-    .selectNoFrom(({ exists, fn }) => [
-      follows.select(fn.countAll<number>().as('count')).$asScalar().$notNull().as('followerCount'),
-      exists(follows.select('athleteId').where('athleteId', '=', viewer.id))
-        .$castTo<boolean>()
-        .as('isFollowing'),
-      exists(ownFees.select('memberId')).$castTo<boolean>().as('hasFees'),
-      owner.select('id').as('ownerId'),
-    ])
-    .executeTakeFirstOrThrow();
+  const requests = db
+    .selectFrom('joinRequests')
+    .innerJoin('athletes', 'athletes.id', 'athleteId')
+    .where('academyId', '=', academy.id)
+    .where(visibleTo(viewer.id));
+
+  const [photoIds, listed, facts, nextOwner] = await Promise.all([
+    photoIdsOf(db, academy.id),
+    people
+      .innerJoin('academyInstructors', 'athleteId', 'athletes.id')
+      .select('isAccepted')
+      .where('academyId', '=', academy.id)
+      .orderBy('position')
+      .execute(),
+    db
+      .selectFrom('academies')
+      .select(tieColumns(viewer.id))
+      .select(({ exists, fn }) => [
+        follows.select(fn.countAll<number>().as('count')).$asScalar().$notNull().as('followerCount'),
+        requests.select(fn.countAll<number>().as('count')).$asScalar().$notNull().as('requestCount'),
+        exists(follows.select('athleteId').where('athleteId', '=', viewer.id))
+          .$castTo<boolean>()
+          .as('isFollowing'),
+        exists(ownFees.select('memberId')).$castTo<boolean>().as('hasFees'),
+        owner.select('id').as('ownerId'),
+      ])
+      .where('academies.id', '=', academy.id)
+      .executeTakeFirstOrThrow(notFound),
+    isOwner && academy.nextOwnerId ? people.where('id', '=', academy.nextOwnerId).executeTakeFirst() : undefined,
+  ]);
+  const instructors = listed.filter(({ isAccepted }) => isAccepted);
+  const asked = listed.filter(({ isAccepted }) => isOwner && !isAccepted);
 
   return {
     ...summarizeAcademy({ ...academy, coverId: photoIds[0] ?? null }, language),
@@ -90,7 +107,9 @@ export async function presentAcademy(context: RequestContext, academy: AcademyRo
     dropIn: dropInOf(academy),
     visitorNote: academy.visitorNote,
     isPublished: academy.isPublished,
-    role: await roleIn(db, academy, viewer.id),
+    requestCount: hasRole(facts.role, 'coach') ? facts.requestCount : 0,
+    nextOwner: nextOwner ? summarize(nextOwner, language) : null,
+    askedInstructors: asked.map((instructor) => summarize(instructor, language)),
     timeZone: academy.timeZone,
     utcOffsets: utcOffsetsOf(academy.timeZone, context.now),
     photos: photoIds.map(photoUrl),

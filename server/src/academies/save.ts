@@ -2,15 +2,15 @@ import { ACADEMY_LIMITS, checkLink, checkPhone, checkPin, checkTitle, tidyLink }
 import type { AcademyChanges, AcademyInput } from '@jiu-jitsu/domain/schemas/academies';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 
-import { lockAthletes, requireVisibleAthlete } from '../athletes/lookup';
+import { lockAthletes } from '../athletes/lookup';
 import { bulkInsert } from '../db/bulkInsert';
 import { ApiError, invalidInput, notFound, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { recordFromAccount, todayAt } from '../members/records';
 import { claimPhoto, deletePhotos } from '../photos/store';
 import { findCity } from '../regions/gazetteer';
-import { releaseClassesOfFormerInstructors } from '../classes/classes';
 import type { Context } from '../services';
+import { setInstructors } from './instructors';
 import { nameWordsOf } from './nameWords';
 import { dropInOf, photoIdsOf } from './present';
 import type { AcademyRow } from './tables';
@@ -59,23 +59,17 @@ async function setPhotos({ db, viewer }: RequestContext, academyId: string, ids:
   );
 }
 
-async function setInstructors(context: RequestContext, academy: AcademyRow, ids: string[]): Promise<void> {
-  const { db, viewer } = context;
-  const after = [...new Set(ids)];
-  await lockAthletes(db, [viewer.id, ...after]);
-  for (const id of after) await requireVisibleAthlete(context, id);
-  await db.deleteFrom('academyInstructors').where('academyId', '=', academy.id).execute();
-  await bulkInsert(
-    db,
-    'academyInstructors',
-    after.map((athleteId, position) => ({ academyId: academy.id, athleteId, position, isAccepted: true })),
-  );
-  await releaseClassesOfFormerInstructors(context, academy);
-}
-
 async function setLists(context: RequestContext, academy: AcademyRow, lists: AcademyChanges): Promise<void> {
   if (lists.photoIds) await setPhotos(context, academy.id, lists.photoIds);
   if (lists.instructorIds) await setInstructors(context, academy, lists.instructorIds);
+}
+
+export async function requireRoomToOwn({ db, viewer }: RequestContext): Promise<void> {
+  const owned = await db.selectFrom('academies').select('id').where('ownerId', '=', viewer.id).execute();
+  const limit = ACADEMY_LIMITS.ownedByOne;
+  if (owned.length >= limit) {
+    throw new ApiError(422, 'too_many_academies', `One athlete may own ${limit} academies.`, { values: { limit } });
+  }
 }
 
 export async function createAcademy(context: RequestContext, id: string, input: AcademyInput): Promise<AcademyRow> {
@@ -83,11 +77,7 @@ export async function createAcademy(context: RequestContext, id: string, input: 
   const academy = { id, ownerId: viewer.id, nextOwnerId: null, createdAt: now, ...columnsOf(input) };
   const [owner] = await lockAthletes(db, [viewer.id]);
   if (!owner) throw notFound();
-  const owned = await db.selectFrom('academies').select('id').where('ownerId', '=', viewer.id).execute();
-  const limit = ACADEMY_LIMITS.ownedByOne;
-  if (owned.length >= limit) {
-    throw new ApiError(422, 'too_many_academies', `One athlete may own ${limit} academies.`, { values: { limit } });
-  }
+  await requireRoomToOwn(context);
   await db.insertInto('academies').values(academy).execute();
   await db
     .insertInto('members')

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { tell } from '../academies/tell';
 import type { AcademyRow } from '../academies/tables';
 import { findAthlete } from '../athletes/lookup';
 import type { AthleteRow } from '../athletes/tables';
@@ -52,6 +53,7 @@ export async function requireAttendee(context: RequestContext, academyId: string
 export async function admit(context: RequestContext, academy: AcademyRow, record: MemberRow): Promise<MemberRow> {
   const { db } = context;
   if (record.isAccepted) return record;
+  if (record.status !== 'active') await requireRoom(db, academy.id, 1);
   const member =
     record.status === 'active'
       ? record
@@ -67,6 +69,7 @@ export async function admit(context: RequestContext, academy: AcademyRow, record
     .where((row) => row.and({ academyId: academy.id, athleteId: member.athleteId ?? '' }))
     .returning('athleteId')
     .executeTakeFirst();
+  await tell(context, academy, [member.athleteId], request ? 'member_admitted' : 'member_offered');
   return request ? acceptMembership(context, member) : member;
 }
 
@@ -85,7 +88,6 @@ async function refuseBlockedOffers({ db, viewer }: RequestContext, members: Memb
 export async function enrol(context: RequestContext, academy: AcademyRow, ids: string[]): Promise<MemberRow[]> {
   const known = await findMembers(context.db, academy.id, ids);
   await refuseBlockedOffers(context, [...known.values()]);
-  await requireRoom(context.db, academy.id, new Set(ids.filter((id) => known.get(id)?.status !== 'active')).size);
 
   const enrolled = new Map<string, MemberRow>();
   for (const id of ids) {

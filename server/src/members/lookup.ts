@@ -43,6 +43,16 @@ export function findOwnRecord(db: Db, academyId: string, athleteId: string): Pro
     .executeTakeFirst();
 }
 
+/** The members who have an account, and those who hold an offer. */
+export async function athleteIdsOnRoster(db: Db, academyId: string): Promise<string[]> {
+  const active = await db
+    .selectFrom('members')
+    .select('athleteId')
+    .where((row) => row.and({ academyId, status: 'active' }))
+    .execute();
+  return active.flatMap(({ athleteId }) => athleteId ?? []);
+}
+
 export const MEMBER_COLUMNS = [
   'members.id',
   'members.name',

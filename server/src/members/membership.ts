@@ -1,4 +1,5 @@
 import type { AcademyRow } from '../academies/tables';
+import { ApiError } from '../http/errors';
 import type { Context } from '../services';
 import { todayAt, updateRecord } from './records';
 import type { MemberRow } from './tables';
@@ -10,18 +11,25 @@ export async function acceptMembership(context: Context, offered: MemberRow): Pr
   return member;
 }
 
-/** Ends a membership or an offer. The record stays, with its history. */
-export async function endMembership(context: Context, academy: AcademyRow, active: MemberRow): Promise<MemberRow> {
-  const { db } = context;
-  const member = await updateRecord(db, active.id, {
-    status: 'left',
-    isAccepted: false,
-    role: 'student',
-    leftOn: todayAt(context, academy),
-  });
+/** Takes from a record all that only a membership can hold. */
+async function revoke({ db }: Context, academy: AcademyRow, member: MemberRow, columns: Partial<MemberRow>) {
+  if (member.athleteId === academy.ownerId) {
+    throw new ApiError(422, 'owner_cannot_leave', 'The owner stays a member until the academy is handed over.');
+  }
   if (member.athleteId && member.athleteId === academy.nextOwnerId) {
     await db.updateTable('academies').set({ nextOwnerId: null }).where('id', '=', academy.id).execute();
   }
+  return updateRecord(db, member.id, { ...columns, isAccepted: false, role: 'student' });
+}
+
+/** Ends a membership or an offer. The record stays, with its history. */
+export async function endMembership(context: Context, academy: AcademyRow, active: MemberRow): Promise<MemberRow> {
+  const member = await revoke(context, academy, active, { status: 'left', leftOn: todayAt(context, academy) });
   for (const feature of context.services.features) await feature.onMembershipEnded?.(context, member);
   return member;
+}
+
+/** Parts a record from an account that was linked to it by mistake. The record is then the academy's own. */
+export function unlink(context: Context, academy: AcademyRow, member: MemberRow): Promise<MemberRow> {
+  return revoke(context, academy, member, { athleteId: null, nameSource: 'staff', isBeltFromAccount: false });
 }

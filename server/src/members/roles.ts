@@ -1,4 +1,5 @@
 import { hasRole, type Role } from '@jiu-jitsu/domain/members';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { AcademyRow } from '../academies/tables';
 import type { Db } from '../db/database';
@@ -10,17 +11,17 @@ type Owned = Pick<AcademyRow, 'id' | 'ownerId'>;
 /** An academy, with the viewer's role in it. */
 export type AcademyWithRole = AcademyRow & { role: Role };
 
-const memberships = (db: Db, academyId: string) =>
-  db
-    .selectFrom('members')
-    .where('academyId', '=', academyId)
-    .where((row) => row.ref('isAccepted'));
+/** The athlete's role in the `academies` row of a query. */
+export function roleOf(athleteId: string): RawBuilder<Role> {
+  return sql<Role>`case when academies.owner_id = ${athleteId} then 'owner' else coalesce((
+    select case role when 'coach' then 'coach' else 'member' end from members
+    where academy_id = academies.id and athlete_id = ${athleteId} and is_accepted), 'visitor') end`;
+}
 
 export async function roleIn(db: Db, academy: Owned, athleteId: string): Promise<Role> {
   if (academy.ownerId === athleteId) return 'owner';
-  const own = await memberships(db, academy.id).select('role').where('athleteId', '=', athleteId).executeTakeFirst();
-  if (!own) return 'visitor';
-  return own.role === 'coach' ? 'coach' : 'member';
+  const query = db.selectFrom('academies').select(roleOf(athleteId).as('role')).where('id', '=', academy.id);
+  return (await query.executeTakeFirst())?.role ?? 'visitor';
 }
 
 /** An academy that a write holds until its commit, so that changes to its roster take turns. */
@@ -50,6 +51,10 @@ export async function requireRole({ db, viewer }: RequestContext, id: string, le
 
 /** The athlete ids of the owner and the coaches. */
 export async function staffIds(db: Db, academy: Owned): Promise<string[]> {
-  const coaches = await memberships(db, academy.id).select('athleteId').where('role', '=', 'coach').execute();
+  const coaches = await db
+    .selectFrom('members')
+    .select('athleteId')
+    .where((row) => row.and({ academyId: academy.id, role: 'coach' }))
+    .execute();
   return [...new Set([academy.ownerId, ...coaches.flatMap(({ athleteId }) => athleteId ?? [])])];
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Migration } from '../db/migrate';
 
 const TABLES = `
@@ -42,6 +44,7 @@ create table members (
 );
 create index members_by_name on members (academy_id, status, lower(normalize(name, nfd) collate "C"), id);
 create index on members (academy_id) where is_accepted;
+create index on members (academy_id) where role = 'coach';
 
 create table member_promotions (
   member_id text collate "C" not null references members on delete cascade,
@@ -81,4 +84,14 @@ from (
 join athletes on athletes.id = athlete_id;
 `;
 
-export const members: Migration = { sql: TABLES + RECORDS };
+export const members: Migration = {
+  sql: TABLES + RECORDS,
+  // Instructors were listed without being asked, so they are told, and can step down.
+  async run(tx, now) {
+    await sql`
+      insert into notifications (athlete_id, kind, subject_id, details, is_read, created_at)
+      select athlete_id, 'instructor_listed', academy_id, jsonb_build_object('academy', name), false, ${now}
+      from academy_instructors join academies on academies.id = academy_id
+      where athlete_id <> owner_id`.execute(tx);
+  },
+};

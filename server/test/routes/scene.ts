@@ -8,6 +8,8 @@ import { codeIn } from '../support/testServer';
 
 /** Stands in every text that only its writer, or the two who meet, may read. */
 export const PRIVATE_TEXT = 'for-our-eyes-only';
+/** Stands in the details of a roster's record. */
+export const ROSTER_TEXT = 'for-staff-only';
 export const CITY = '3448439';
 export const GYM = { lat: -23.56, lng: -46.65 };
 

@@ -33,5 +33,15 @@ export function academyHelpers(server) {
       await athlete.put(`${path}/follow`);
       return athlete;
     },
+
+    /** An athlete who asked to join and was admitted. `memberId` is their record's. */
+    async member({ path, owner }, profile = {}, role = 'student') {
+      const athlete = await server.athlete(profile);
+      await athlete.post(`${path}/join`);
+      const { status, body } = await owner.post(`${path}/members`, { athleteId: athlete.id });
+      expect(status, JSON.stringify(body)).toBe(201);
+      if (role === 'coach') expect((await owner.patch(`${path}/members/${body.id}`, { role })).status).toBe(200);
+      return { ...athlete, memberId: body.id };
+    },
   };
 }

@@ -41,6 +41,24 @@ function valuesOf(academy: Academy): AcademyValues {
 }
 
 /** `academy` is missing for a new one. */
+const NEW_ACADEMY = {
+  followerCount: 0,
+  isFollowing: false,
+  hasFees: false,
+  address: '',
+  phone: '',
+  link: '',
+  dropIn: null,
+  visitorNote: '',
+  isPublished: false,
+  role: 'owner',
+  membership: 'member',
+  teaching: 'none',
+  isOfferedOwnership: false,
+  nextOwner: null,
+  requestCount: 0,
+} as const;
+
 export function useAcademyEditor(academy: Academy | undefined, draftKey: string | undefined) {
   const { t } = useTranslation();
   const me = useMe();
@@ -76,7 +94,7 @@ export function useAcademyEditor(academy: Academy | undefined, draftKey: string 
     const outcome = await submit({
       input: { ...details, photoIds: photos.map((photo) => photo.id) },
       preview: {
-        ...(academy ?? { id, ownerId: me.id, followerCount: 0, isFollowing: false, hasFees: false }),
+        ...(academy ?? { ...NEW_ACADEMY, id, ownerId: me.id, askedInstructors: [] }),
         ...details,
         regionLabel: region.label,
         timeZone: region.timeZone ?? me.timeZone,

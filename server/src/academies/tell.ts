@@ -1,0 +1,19 @@
+import { NOTIFICATION_KINDS } from '@jiu-jitsu/domain/notifications';
+
+import { pushService } from '../notifications/pushService';
+import type { Context } from '../services';
+import type { AcademyRow } from './tables';
+
+/** Notifies athletes of something at an academy. `actorId` is the person whom the text names, if it names one. */
+export function tell(
+  context: Context,
+  { id, name }: Pick<AcademyRow, 'id' | 'name'>,
+  athleteIds: string[],
+  wanted: string,
+  actorId?: string,
+): Promise<void> {
+  const kind = NOTIFICATION_KINDS.find((known) => known === wanted);
+  if (!kind) return Promise.resolve();
+  const notice = { kind, subjectId: id, actorId, details: { academy: name } };
+  return pushService(context).notifyMany(athleteIds.map((userId) => ({ userId, ...notice })));
+}
