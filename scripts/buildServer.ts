@@ -5,7 +5,11 @@ import { build } from 'esbuild';
 export async function buildServer(): Promise<void> {
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as { dependencies: object };
   await build({
-    entryPoints: { cli: 'server/src/cli/main.ts', 'embedded-worker': 'server/src/db/embedded/worker.ts' },
+    entryPoints: {
+      cli: 'server/src/cli/main.ts',
+      'embedded-worker': 'server/src/db/embedded/worker.ts',
+      'heic-worker': 'server/src/photos/heicWorker.ts',
+    },
     outdir: 'dist',
     bundle: true,
     platform: 'node',

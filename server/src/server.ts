@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { authenticate } from './auth/sessions';
+import { authenticate, endedByDeletion } from './auth/sessions';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { FEATURES } from './features';
@@ -11,7 +11,7 @@ import type { Clock, Services } from './services';
 import { OperatorError, type Settings } from './settings';
 
 const SWEEP_MS = 10_000;
-const GRACE_MS = 10_000;
+const GRACE_MS = 9000;
 
 export interface RunningServer {
   app: FastifyInstance;
@@ -64,13 +64,14 @@ async function finishRequests(app: FastifyInstance): Promise<void> {
 }
 
 export async function startServer(services: Services, settings: Settings): Promise<RunningServer> {
-  const app = await buildApp(services, settings, authenticate);
+  const app = await buildApp(services, settings, { authenticate, endedByDeletion });
   const url = await listen(app, settings);
   // The stack only: a database error's other fields can hold a whole row.
   const logFailure = (error: unknown) => app.log.error({ stack: (error as Error).stack }, 'Timed work failed');
 
   let sweeping: Promise<void> | null = null;
   const timer = setInterval(() => {
+    if (!services.database.hasRoom()) return;
     sweeping ??= sweep(services, logFailure).finally(() => (sweeping = null));
   }, SWEEP_MS);
 

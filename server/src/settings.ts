@@ -12,6 +12,8 @@ export interface Settings {
   publicUrl: string | null;
   /** How many proxies stand in front, or their addresses. */
   trustProxy: number | string | false;
+  /** How long a request may go unanswered, its upload aside. The app gives up after 12 seconds. */
+  requestTimeoutMs: number;
 }
 
 /** A fault that the operator can mend, shown without a stack trace. */
@@ -76,5 +78,6 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     mailFrom: readMailFrom(env.MAIL_FROM?.trim()),
     publicUrl: readPublicUrl(env),
     trustProxy: readTrustProxy(env.TRUST_PROXY?.trim().toLowerCase()),
+    requestTimeoutMs: 10_000,
   };
 }

@@ -1,4 +1,5 @@
-import { existsSync, fstatSync, fsyncSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { existsSync, fstatSync, fsyncSync, mkdtempSync, readdirSync, rmSync, statfsSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -10,12 +11,15 @@ import { startEngine } from '../src/db/embedded/engine';
 import { embeddedFolder, openEmbedded } from '../src/db/embedded/open';
 import { tidyEmbedded } from '../src/db/embedded/upkeep';
 import { Random } from '../src/seed/random';
+import { openServices, startServer } from '../src/server';
+import { readSettings } from '../src/settings';
+import { apiClient } from './support/apiClient';
 import { spawnCommand } from './support/command';
 import { startServerProcess } from './support/serverProcess';
 
 vi.mock('node:fs', async (original) => {
   const real = await original();
-  return { ...real, fsyncSync: vi.fn(real.fsyncSync) };
+  return { ...real, fsyncSync: vi.fn(real.fsyncSync), statfsSync: vi.fn(real.statfsSync) };
 });
 
 // Making a database takes seconds, so the tests share the one that the first leaves behind.
@@ -85,6 +89,38 @@ test('kill -9 during writes, 20 times, loses nothing acknowledged and doubles no
   expect(acknowledged).toHaveLength(sent);
   expect(stored.sort()).toEqual(acknowledged.sort());
 }, 300_000);
+
+test('on a nearly full disk writes get a clear 503 and reads go on, until there is room again', async () => {
+  const settings = readSettings({ PORT: '0', DATA_DIR });
+  const services = await openServices(settings);
+  const running = await startServer({ ...services, mailer: { send: async () => {} } }, settings);
+  onTestFinished(() => running.stop().then(() => services.database.close()));
+  const api = apiClient(running.url);
+  const write = () => api.post('/auth/code', { email: 'rita@example.com' });
+
+  vi.mocked(statfsSync).mockReturnValue({ blocks: 40_000, bsize: 4096, bavail: 100 });
+  const replies = [await write(), await api.get('/health')];
+  vi.mocked(statfsSync).mockReset();
+  expect(replies).toMatchObject([{ status: 503, body: { error: { code: 'disk_full' } } }, { status: 200 }]);
+  expect((await write()).status).toBe(204);
+});
+
+test.skipIf(spawnSync('prlimit').error)(
+  'a write that the disk refuses ends the server, with nothing lost',
+  async () => {
+    const server = await startServerProcess({ DATA_DIR });
+    const rita = await server.athlete({ stripes: 1 });
+    execFileSync('prlimit', [`--pid=${server.pid}`, '--fsize=0']);
+    expect((await rita.patch('/me', { stripes: 2 })).body.error.code).toBe('disk_full');
+    expect(await server.ended).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^The disk of DATA_DIR .* is full/m),
+    });
+
+    const restarted = await startServerProcess({ DATA_DIR });
+    expect((await restarted.as(rita).get('/me')).body.stripes).toBe(1);
+  },
+);
 
 test('a commit is synced to the disk before it is answered', async () => {
   const engine = await startEngine(embeddedFolder(DATA_DIR));

@@ -1,7 +1,14 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+
 import { DAY_MS } from '@jiu-jitsu/domain/calendar';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
+import { UPLOAD_LIMITS } from '../src/http/uploads';
+import { createQueues } from '../src/http/waiting';
 import { serverForTests } from './support/testServer';
 
 const server = serverForTests();
@@ -39,6 +46,48 @@ test.each(['png', 'webp', 'avif', 'gif', 'tiff'])(
     expect((await upload(await server.athlete(), await picture(32, 32).toFormat(format).toBuffer())).status).toBe(201);
   },
 );
+
+test("an iPhone's HEIC file is stored as any other photo", async () => {
+  // A teal picture of 96 by 64 pixels, made with libheif's heif-enc.
+  const heic = readFileSync(new URL('fixtures/teal.heic', import.meta.url));
+  const rita = await server.athlete();
+  const stored = sharp(await (await download((await upload(rita, heic)).body.url)).arrayBuffer());
+  expect(await stored.metadata()).toMatchObject({ format: 'jpeg', width: 96, height: 64 });
+  const colour = (await stored.stats()).channels.map(({ mean }) => mean);
+  expect(colour).toEqual([0, 128, 128].map((value) => expect.closeTo(value, -1)));
+  expect((await upload(rita, heic.subarray(0, -20))).body.error.code).toBe('not_an_image');
+});
+
+test('stalled uploads hold a bounded memory for a bounded time', async () => {
+  const before = { ...UPLOAD_LIMITS };
+  onTestFinished(() => void Object.assign(UPLOAD_LIMITS, before));
+  Object.assign(UPLOAD_LIMITS, { bytesInMemory: 2 ** 20, silenceMs: 2000 });
+  const rita = await server.athlete();
+  async function stall() {
+    const headers = { authorization: `Bearer ${rita.token}`, 'content-type': 'multipart/form-data; boundary=x' };
+    const sending = request(`${server.url}/api/v1/photos`, { method: 'POST', headers });
+    sending.write(`--x\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\n${'a'.repeat(700_000)}`);
+    const [response] = await once(sending, 'response');
+    return (await json(response).finally(() => sending.destroy())).error.code;
+  }
+  expect((await Promise.all([stall(), stall()])).sort()).toEqual(['server_busy', 'upload_stalled']);
+
+  const padded = Buffer.concat([await picture(8, 8).jpeg().toBuffer(), Buffer.alloc(700_000)]);
+  expect((await upload(rita, padded)).status).toBe(201);
+});
+
+test('a queue runs one job of a key at a time, and never starts one that waited too long', async () => {
+  const inTurn = createQueues(1, 20);
+  const started = [];
+  let finishFirst;
+  const first = inTurn('large', () => new Promise((resolve) => (finishFirst = resolve)));
+  await expect(inTurn('large', async () => started.push('late'))).rejects.toMatchObject({ status: 503 });
+  await inTurn('everyday', async () => started.push('other key'));
+  finishFirst();
+  await first;
+  await inTurn('large', async () => started.push('next'));
+  expect(started).toEqual(['other key', 'next']);
+});
 
 test('what is no photo, or too large, is refused with its cause', async () => {
   const rita = await server.athlete();

@@ -135,6 +135,13 @@ test('a token is stored hashed, and ends at sign-out or after 30 days unused', a
   expect([(await active.get('/me')).status, (await idle.get('/me')).status]).toEqual([200, 401]);
 });
 
+test('a token that a deletion ended says so, and no other does', async () => {
+  const [deleted, leaving] = [await server.athlete(), await server.athlete()];
+  await Promise.all([deleted.delete('/me'), leaving.post('/auth/sign-out')]);
+  const causeFor = async (athlete) => (await athlete.get('/me')).body.error.values?.cause;
+  expect([await causeFor(deleted), await causeFor(leaving)]).toEqual(['deleted', undefined]);
+});
+
 test('an athlete gets 1,200 requests a minute, at no cost to others', async () => {
   const [busy, calm] = [await server.athlete(), await server.athlete()];
   const request = () =>

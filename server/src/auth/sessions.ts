@@ -45,16 +45,29 @@ export async function authenticate({ database, clock }: Services, token: string)
   const idleMs = now.getTime() - session.lastUsedMs;
   if (idleMs >= IDLE_MS) return null;
   // Noting every use would turn each read into a write.
-  if (idleMs > 10 * MINUTE_MS) {
+  if (idleMs > 10 * MINUTE_MS && database.hasRoom()) {
     await database.db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
   }
 
   return session.belt ? Object.assign(session, { tokenHash }) : { id: session.id, tokenHash };
 }
 
+/** Keeps the hashes of the account's tokens, and nothing else of it, so that its devices can be told why they ended. */
+export async function rememberDeletedSessions({ db }: Context, accountId: string): Promise<void> {
+  const sessions = db.selectFrom('sessions').select(['tokenHash', 'lastUsedAt']).where('accountId', '=', accountId);
+  await db.insertInto('deletedSessions').columns(['tokenHash', 'lastUsedAt']).expression(sessions).execute();
+}
+
+export async function endedByDeletion({ database }: Services, token: string): Promise<boolean> {
+  const found = database.db.selectFrom('deletedSessions').select('tokenHash').where('tokenHash', '=', digest(token));
+  return (await found.executeTakeFirst()) !== undefined;
+}
+
 export async function dropIdleSessions({ db, now }: Context): Promise<void> {
-  await db
-    .deleteFrom('sessions')
-    .where('lastUsedAt', '<=', new Date(now.getTime() - IDLE_MS))
-    .execute();
+  for (const table of ['sessions', 'deletedSessions'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('lastUsedAt', '<=', new Date(now.getTime() - IDLE_MS))
+      .execute();
+  }
 }

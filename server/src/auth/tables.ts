@@ -9,6 +9,7 @@ declare module '../db/database' {
   interface Tables {
     accounts: { id: string; email: string; language: Language; madeUp: Generated<boolean>; createdAt: Date };
     sessions: { tokenHash: string; accountId: string; lastUsedAt: Date };
+    deletedSessions: { tokenHash: string; lastUsedAt: Date };
     /** Kept for an hour, to count against the sign-in limits. */
     signInCodes: {
       id: Generated<number>;

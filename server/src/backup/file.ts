@@ -9,6 +9,7 @@ import { OperatorError } from '../settings';
 
 const FORMAT = 'jiu-jitsu-social backup';
 const VERSION = 1;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 export interface Header {
   createdAt: string;
@@ -38,12 +39,20 @@ export async function writeBackupFile(file: string, header: Header, entries: Asy
   }
 
   const draft = `${file}.${process.pid}.partial`;
+  // The listener is gone when the signal is raised again, so the process then ends as it would have.
+  const interrupt = (signal: NodeJS.Signals) => {
+    rmSync(draft, { force: true });
+    process.off(signal, interrupt).kill(process.pid, signal);
+  };
+  for (const signal of STOP_SIGNALS) process.on(signal, interrupt);
   try {
     await pipeline(lines, createGzip(), createWriteStream(draft, { mode: 0o600, flags: 'wx', flush: true }));
     renameSync(draft, file);
   } catch (error) {
     if (existsSync(draft)) rmSync(draft);
     throw isSystemError(error) ? new OperatorError(`The backup was not written: ${error.message}`) : error;
+  } finally {
+    for (const signal of STOP_SIGNALS) process.off(signal, interrupt);
   }
 }
 

@@ -18,6 +18,12 @@ export interface Database {
   runPrepared<Row>(statement: Statement, values: string[]): Promise<Row[]>;
   /** Hears `pg_notify` from every server. `onGap` is called when some may have been missed. */
   listen(channel: string, onPayload: (payload: string) => void, onGap: () => void): Promise<void>;
+  /** From now on no statement, lock or open transaction may last long. Migrations, seeds and backups come without it. */
+  boundWaits(): Promise<void>;
+  /** False while the disk is too full to write safely. */
+  hasRoom(): boolean;
+  /** Resolves with the cause if the database stops for good. The process should then end. */
+  failed: Promise<Error>;
   close(): Promise<void>;
 }
 

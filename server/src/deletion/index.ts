@@ -1,5 +1,6 @@
 import { lockAthletes } from '../athletes/lookup';
 import { forgetEmail } from '../auth/codes';
+import { rememberDeletedSessions } from '../auth/sessions';
 import { eraseRepliesAbout } from '../http/idempotency';
 import { route } from '../http/route';
 import type { Context, Feature } from '../services';
@@ -14,6 +15,7 @@ async function deleteAccount(context: Context, id: string): Promise<void> {
   const [athlete] = await lockAthletes(db, [id]);
   if (athlete) for (const feature of services.features) await feature.onAthleteDeleting?.(context, athlete);
 
+  await rememberDeletedSessions(context, id);
   await forgetEmail(db, account.email);
   await db.deleteFrom('accounts').where('id', '=', id).execute();
   if (athlete) await eraseRepliesAbout(context, id);

@@ -12,14 +12,18 @@ import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { replyWithError } from './errorReplies';
 import { ApiError, notFound, tooMany } from './errors';
-import { mountRoute } from './mountRoute';
+import { routeMounter } from './mountRoute';
 import { route, type Account, type Route, type Viewer } from './route';
+import { UPLOAD_LIMITS } from './uploads';
 import { validatorCompiler } from './validation';
 import { serveWebApp } from './webApp';
 
 const API_PREFIX = '/api/v1';
 
-type Authenticate = (services: Services, token: string) => Promise<Account | Viewer | null>;
+interface Tokens {
+  authenticate(services: Services, token: string): Promise<Account | Viewer | null>;
+  endedByDeletion(services: Services, token: string): Promise<boolean>;
+}
 
 const serviceRoutes = [
   route(
@@ -41,7 +45,7 @@ const serviceRoutes = [
   ),
 ];
 
-async function serveApi(api: FastifyInstance, services: Services, authenticate: Authenticate): Promise<void> {
+async function serveApi(api: FastifyInstance, services: Services, settings: Settings, tokens: Tokens): Promise<void> {
   // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
   await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: ['retry-after'] });
   await api.register(multipart);
@@ -54,8 +58,11 @@ async function serveApi(api: FastifyInstance, services: Services, authenticate: 
 
   async function admit(request: FastifyRequest, { access = 'athlete' }: Route): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const account = token ? await authenticate(services, token) : null;
-    if (!account) throw new ApiError(401, 'signed_out', 'Sign in, and send the token as a bearer header.');
+    const account = token ? await tokens.authenticate(services, token) : null;
+    if (!account) {
+      const cause = token && (await tokens.endedByDeletion(services, token)) ? { values: { cause: 'deleted' } } : {};
+      throw new ApiError(401, 'signed_out', 'Sign in, and send the token as a bearer header.', cause);
+    }
     request.account = account;
 
     const count = await countRequest(request);
@@ -69,22 +76,19 @@ async function serveApi(api: FastifyInstance, services: Services, authenticate: 
     }
   }
 
-  api.decorateRequest('account', null);
   api.setNotFoundHandler(() => Promise.reject(notFound()));
-  for (const each of [...serviceRoutes, ...services.features.flatMap((feature) => feature.routes)]) {
-    mountRoute(api, services, each, admit);
-  }
+  const mount = routeMounter(api, services, settings.requestTimeoutMs, admit);
+  for (const each of [...serviceRoutes, ...services.features.flatMap((feature) => feature.routes)]) mount(each);
   for (const feature of services.features) await feature.attach?.(api, services);
 }
 
-export async function buildApp(
-  services: Services,
-  settings: Settings,
-  authenticate: Authenticate,
-): Promise<FastifyInstance> {
+export async function buildApp(services: Services, settings: Settings, tokens: Tokens): Promise<FastifyInstance> {
   const { trustProxy } = settings;
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
+    // These end a request that arrives too slowly, and a connection on which nothing moves.
+    requestTimeout: UPLOAD_LIMITS.totalMs,
+    connectionTimeout: UPLOAD_LIMITS.totalMs,
     trustProxy: typeof trustProxy === 'number' ? (_address, hop) => hop < trustProxy : trustProxy,
     logger: { level: 'warn' },
     frameworkErrors: replyWithError,
@@ -110,7 +114,7 @@ export async function buildApp(
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });
-  await app.register((api) => serveApi(api, services, authenticate), { prefix: API_PREFIX });
+  await app.register((api) => serveApi(api, services, settings, tokens), { prefix: API_PREFIX });
   await app.register(serveWebApp);
   return app;
 }

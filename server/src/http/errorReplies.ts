@@ -1,12 +1,13 @@
 import { LIMITS } from '@jiu-jitsu/domain/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError } from './errors';
+import { ApiError, diskFull } from './errors';
 
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
-// Socket errors, PostgreSQL's connection and shutdown classes, and what `pg` says without a code.
-const UNREACHABLE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|57P|53300)/;
+const DISK_FULL = '53100';
+// Socket errors, PostgreSQL's connection, shutdown and timeout codes, and what `pg` says without a code.
+const UNREACHABLE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|57|53300|55P03|25P03)/;
 const UNREACHABLE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
 
 const DEFAULT_RETRY_MS: Record<number, number | undefined> = { 429: 60_000, 503: 5000 };
@@ -20,6 +21,7 @@ function asApiError(error: FastifyError): ApiError {
   if (error.code === UNIQUE_VIOLATION)
     return new ApiError(409, 'already_exists', 'This record, or its id, exists already.');
   if (error.code === FOREIGN_KEY_VIOLATION) return new ApiError(404, 'not_found', 'This is not available.');
+  if (error.code === DISK_FULL) return diskFull();
   if (UNREACHABLE_CODE.test(error.code ?? '') || UNREACHABLE_MESSAGE.test(error.message)) {
     return new ApiError(503, 'database_unavailable', 'The database cannot be reached. Try again shortly.');
   }

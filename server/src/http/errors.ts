@@ -23,6 +23,14 @@ export function notFound(): ApiError {
   return new ApiError(404, 'not_found', 'This is not available.');
 }
 
+export function diskFull(): ApiError {
+  return new ApiError(
+    503,
+    'disk_full',
+    "The server's disk is full, so nothing can be saved until its operator frees some.",
+  );
+}
+
 /** The refusal past a limit that lifts after `retryAfterMs`. */
 export function tooMany(code: string, message: string, limit: number, retryAfterMs: number): ApiError {
   return Object.assign(new ApiError(429, code, message, { values: { limit } }), { retryAfterMs });

@@ -31,7 +31,7 @@ export interface RequestContext<Who = Viewer> extends Context {
   language: Language;
 }
 
-interface RouteSpec<Who extends Access, Params, Query, Body, Reply> {
+interface RouteSpec<Who extends Access, Params, Query, Body, Reply, Upload = unknown> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   summary: string;
@@ -40,18 +40,18 @@ interface RouteSpec<Who extends Access, Params, Query, Body, Reply> {
   params?: Params;
   query?: Query;
   body?: Body;
-  /** Reads a multipart upload before the transaction opens. Its result is the handler's `upload`. */
-  readUpload?: (request: FastifyRequest) => Promise<Buffer[]>;
+  /** Reads a file, through `withUploadedFile`, before the transaction opens. Its result is the handler's `upload`. */
+  readUpload?: (request: FastifyRequest) => Promise<Upload>;
   /** Without one the route answers 204, unless its handler sends bytes. */
   reply?: Reply;
   status?: 201;
 }
 
-interface RouteInput<Params, Query, Body> {
+interface RouteInput<Params, Query, Body, Upload = unknown> {
   params: Params;
   query: Query;
   body: Body;
-  upload: Buffer[];
+  upload: Upload;
   request: FastifyRequest;
   response: FastifyReply;
 }
@@ -67,11 +67,12 @@ export function route<
   Body extends TSchema,
   Reply extends TSchema,
   Who extends Access = 'athlete',
+  Upload = undefined,
 >(
-  spec: RouteSpec<Who, Params, Query, Body, Reply>,
+  spec: RouteSpec<Who, Params, Query, Body, Reply, Upload>,
   handle: (
     context: RequestContext<ViewerByAccess[Who]>,
-    input: RouteInput<Static<Params>, Static<Query>, Static<Body>>,
+    input: RouteInput<Static<Params>, Static<Query>, Static<Body>, Upload>,
   ) => Promise<NoInfer<Static<Reply>>>,
 ): Route {
   return { ...spec, handle: handle as Route['handle'] };

@@ -14,6 +14,9 @@ create table wrong_codes (
 create index on wrong_codes (email_hash);
 create index on wrong_codes (created_at);
 
+create table deleted_sessions (token_hash text collate "C" primary key, last_used_at timestamptz not null);
+create index on deleted_sessions (last_used_at);
+
 drop index reports_reporter_id_idx;
 create index on reports (reporter_id, created_at);
 `;

@@ -1,8 +1,12 @@
+import { DAY_MS } from '@jiu-jitsu/domain/calendar';
+import { LIMITS } from '@jiu-jitsu/domain/limits';
 import type { Report, ReportInput } from '@jiu-jitsu/domain/schemas/safety';
 
 import type { AthleteRow } from '../athletes/tables';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
+import { lockName } from '../db/transaction';
+import { tooMany, waitUnderLimit } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import type { Context } from '../services';
 import { redact } from './redact';
@@ -17,6 +21,13 @@ export interface ListedReport extends ReportRow {
 }
 
 export async function fileReport({ db, now, viewer }: RequestContext, input: ReportInput): Promise<Report> {
+  await lockName(db, `reports ${viewer.id}`);
+  const limit = LIMITS.reportsPerDay;
+  const latest = db.selectFrom('reports').select('createdAt').where('reporterId', '=', viewer.id);
+  const waitMs = waitUnderLimit(await latest.orderBy('createdAt', 'desc').limit(limit).execute(), limit, DAY_MS, now);
+  if (waitMs > 0)
+    throw tooMany('too_many_reports', `An athlete may send at most ${limit} reports a day.`, limit, waitMs);
+
   const { id = newId(), targetId, reason } = input;
   const report = { id, reporterId: viewer.id, targetId, reason: reason.trim() };
   await db

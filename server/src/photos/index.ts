@@ -26,8 +26,7 @@ export const photos: Feature = {
         status: 201,
         reply: StoredPhoto,
       },
-      async ({ db, viewer, now }, { upload }) => {
-        const [large, small] = upload as [Buffer, Buffer];
+      async ({ db, viewer, now }, { upload: [large, small] }) => {
         const id = newId();
         const surplus = db
           .selectFrom('photos')

@@ -1,11 +1,23 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
 import { LIMITS } from '@jiu-jitsu/domain/limits';
 import type { FastifyRequest } from 'fastify';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../http/errors';
+import { withUploadedFile } from '../http/uploads';
+import { createQueues } from '../http/waiting';
+import { builtFile } from '../paths';
 
 const LARGE_PIXELS = 1280;
 const SMALL_PIXELS = 192;
+const DECODE_SECONDS = 30;
+/** What most phones take. */
+const EVERYDAY_PIXELS = 13_000_000;
+
+// A decoder can hold 8 bytes a pixel, so one everyday photo and one larger are all that is decoded at once.
+const inDecodersTurn = createQueues(1, 20_000);
 
 // Only photo formats reach a decoder; an SVG, for one, could name other files.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -15,7 +27,7 @@ sharp.unblock({
 sharp.cache(false);
 
 const notAnImage = () =>
-  new ApiError(422, 'not_an_image', 'Send one JPEG, PNG, WebP, AVIF, GIF or TIFF image as a multipart file.');
+  new ApiError(422, 'not_an_image', 'Send one JPEG, PNG, HEIC, WebP, AVIF, GIF or TIFF image as a multipart file.');
 
 function tooLarge(): ApiError {
   const values = { megabytes: LIMITS.photoBytes / 2 ** 20, megapixels: LIMITS.photoPixels / 1e6 };
@@ -27,31 +39,39 @@ function tooLarge(): ApiError {
   );
 }
 
-async function readFile(request: FastifyRequest): Promise<Buffer> {
+/** sharp reads a HEIC file's size, but is built without its codec. */
+async function decodeHeic(bytes: Buffer): Promise<Sharp> {
+  const worker = new Worker(builtFile('heic-worker.js'), { workerData: bytes, execArgv: [], stdout: true });
   try {
-    const file = await request.file({ limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 5 } });
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if ((error as { code?: string }).code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
+    const [decoded] = await once(worker, 'message', { signal: AbortSignal.timeout(DECODE_SECONDS * 1000) });
+    const { width, height, data } = decoded as { width: number; height: number; data: Uint8ClampedArray };
+    return sharp(data, { raw: { width, height, channels: 4 } });
+  } finally {
+    await worker.terminate();
   }
-  throw notAnImage();
 }
 
-/** The upload as a large and a small JPEG, upright and without metadata. */
-export async function readPhoto(request: FastifyRequest): Promise<Buffer[]> {
-  const bytes = await readFile(request);
-  try {
-    const image = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
-    const { width, height } = await image.metadata();
-    if (width * height > LIMITS.photoPixels) throw tooLarge();
+async function resize(bytes: Buffer): Promise<[large: Buffer, small: Buffer]> {
+  const image = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
+  const { width, height, compression } = await image.metadata();
+  if (width * height > LIMITS.photoPixels) throw tooLarge();
 
-    const large = await image
+  return inDecodersTurn(width * height > EVERYDAY_PIXELS ? 'large' : 'everyday', async () => {
+    const large = await (compression === 'hevc' ? await decodeHeic(bytes) : image)
       .resize(LARGE_PIXELS, LARGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 82 })
+      .timeout({ seconds: DECODE_SECONDS })
       .toBuffer();
     return [large, await sharp(large).resize(SMALL_PIXELS, SMALL_PIXELS).jpeg({ quality: 80 }).toBuffer()];
-  } catch (error) {
-    throw error instanceof ApiError ? error : notAnImage();
-  }
+  });
+}
+
+/** The upload as a large and a small JPEG, upright and without metadata. */
+export function readPhoto(request: FastifyRequest) {
+  return withUploadedFile(request, { maxBytes: LIMITS.photoBytes, tooLarge, notAFile: notAnImage }, (bytes) =>
+    resize(bytes).catch((error: unknown) => {
+      throw error instanceof ApiError ? error : notAnImage();
+    }),
+  );
 }

@@ -75,6 +75,8 @@ export function serverForTests({ now = '2027-01-06T15:00:00Z', env = {}, dataDir
     const settings = {
       ...readSettings({ PORT: '0', TRUST_PROXY: '1', DATABASE_URL: databaseUrl, ...env }),
       dataDir,
+      // Some tests send a thousand requests at once.
+      requestTimeoutMs: 100_000,
     };
     const services = await openServices(settings, server.clock);
     services.mailer ??= { send: async (mail) => void mails.push(mail) };

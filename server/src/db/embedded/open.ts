@@ -1,16 +1,14 @@
 import { EventEmitter } from 'node:events';
 import { resolve } from 'node:path';
-import { Worker } from 'node:worker_threads';
 
 import { CompiledQuery, sql } from 'kysely';
 
-import { builtFile } from '../../paths';
-import { OperatorError } from '../../settings';
 import { createDb, type Database, type Statement } from '../database';
 import { embeddedDialect } from './dialect';
+import { hasRoomIn } from './diskSpace';
 import { lockFolder } from './folderLock';
+import { startThread } from './thread';
 import { tidyEmbedded } from './upkeep';
-import type { WorkerMessage, WorkerRequest, WorkerRows } from './worker';
 
 const UPKEEP_MS = 15_000;
 
@@ -18,48 +16,23 @@ export const embeddedFolder = (dataDir: string) => resolve(dataDir, 'postgres');
 
 export async function openEmbedded(dataDir: string | null): Promise<Database> {
   const unlock = dataDir === null ? () => {} : lockFolder(dataDir);
-  const worker = new Worker(builtFile('embedded-worker.js'), {
-    workerData: dataDir === null ? null : embeddedFolder(dataDir),
-    execArgv: [],
-  });
-
+  const hasRoom = () => dataDir === null || hasRoomIn(dataDir);
   const channels = new EventEmitter();
-  const awaited: { resolve(rows: WorkerRows): void; reject(error: Error): void }[] = [];
-  const nextReply = () => new Promise<WorkerRows>((resolve, reject) => awaited.push({ resolve, reject }));
-  const send = (request: WorkerRequest) => {
-    worker.postMessage(request);
-    return nextReply();
-  };
-  worker.on('message', (message: WorkerMessage) => {
-    if ('channel' in message) channels.emit(message.channel, message.payload);
-    else if ('result' in message) awaited.shift()?.resolve(message.result);
-    else awaited.shift()?.reject(Object.assign(new Error(), message.failure));
+  const thread = await startThread(dataDir, dataDir && embeddedFolder(dataDir), (channel, payload) =>
+    channels.emit(channel, payload),
+  ).catch((error: unknown) => {
+    unlock();
+    throw error;
   });
 
-  // After the start a worker's error goes unheard on purpose: a server without its database must end.
-  const failStart = (error: Error) => {
-    unlock();
-    awaited
-      .shift()
-      ?.reject(new OperatorError(`The database in DATA_DIR (${dataDir}) cannot be opened: ${error.message}`));
-  };
-  worker.once('error', failStart);
-  await nextReply();
-  worker.off('error', failStart);
-
-  const db = createDb(
-    embeddedDialect(send, async () => {
-      await send('close');
-      await worker.terminate();
-      unlock();
-    }),
-  );
+  const db = createDb(embeddedDialect(thread.send, () => thread.stop().finally(unlock)));
   const plainDb = db.withoutPlugins();
   // Kysely closes only a driver that it has used.
   await sql`select`.execute(db);
 
   let upkeep = Promise.resolve();
   const upkeepTimer = setInterval(() => {
+    if (!hasRoom()) return;
     upkeep = upkeep.then(() => tidyEmbedded(plainDb)).catch((error) => console.error('Database upkeep failed:', error));
   }, UPKEEP_MS).unref();
 
@@ -71,6 +44,10 @@ export async function openEmbedded(dataDir: string | null): Promise<Database> {
       channels.on(channel, onPayload);
       await sql`listen ${sql.id(channel)}`.execute(plainDb);
     },
+    // It has one connection, so nothing waits for a lock, and it ignores `statement_timeout`.
+    boundWaits: async () => {},
+    hasRoom,
+    failed: thread.failed,
     async close() {
       clearInterval(upkeepTimer);
       await upkeep;

@@ -11,10 +11,15 @@ export interface WorkerRows {
 export type WorkerMessage =
   | { result: WorkerRows }
   | { failure: { message: string; code?: string; constraint?: string } }
+  | { diskFault: string }
   | { channel: string; payload: string };
 
-const engine = await startEngine(workerData as string | null);
 const post = (message: WorkerMessage) => parentPort?.postMessage(message);
+const engine = await startEngine(workerData as string | null, ({ message }) => {
+  post({ diskFault: message });
+  // This ends the thread alone, as a kill would. The next start recovers from the log.
+  process.exit();
+});
 
 async function run(request: WorkerRequest): Promise<WorkerRows> {
   if (request === 'close') return engine.close().then(() => ({ rows: [] }));
