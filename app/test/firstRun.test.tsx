@@ -21,8 +21,6 @@ test('a new athlete signs in by code and onboards with location denied', async (
 
   await type('Display name', 'Rita Prado');
   await press('Continue');
-  await type('Weight (kg)', '７２');
-  await press('Continue');
   await type('City', 'Munich');
   fireEvent.press((await screen.findAllByTestId('region-suggestion'))[0]);
   await press('Continue');
@@ -30,7 +28,11 @@ test('a new athlete signs in by code and onboards with location denied', async (
   await press('Birth date');
   fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, new Date(1995, 4, 20));
   await press('Continue');
+  await type('Weight (kg)', '７２');
+  await press('Continue');
   await press('Use my location');
+  expect(await screen.findByTestId('location-problem')).toBeOnTheScreen();
+  await press('Use my city instead');
 
   await press('Profile');
   expect(await screen.findByText('72 kg')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import type { Belt } from './belts';
 import { LIMITS } from './limits';
 import { checkNumber, type Problem, type Problems } from './problems';
 import type { Style } from './profile';
+import { checkWeight, type WeightUnit } from './weight';
 
 export const SKIP_DAYS = 7;
 
@@ -21,9 +22,13 @@ export interface DeckFilters {
 export const RANGE_FILTERS = ['minWeightKg', 'maxWeightKg', 'minAge', 'maxAge'] as const;
 export type RangeFilter = (typeof RANGE_FILTERS)[number];
 
-/** A null bound is text that is not a number. */
-export function checkDeckRanges(bounds: Partial<Record<RangeFilter, number | null>>): Problems<RangeFilter> {
-  const weight = (kg?: number | null) => (kg === undefined ? undefined : checkNumber(kg, FILTER_RANGES.weightKg, 2));
+/** A null bound is text that is not a number. The weights are in `unit`. */
+export function checkDeckRanges(
+  bounds: Partial<Record<RangeFilter, number | null>>,
+  unit: WeightUnit = 'kg',
+): Problems<RangeFilter> {
+  const weight = (value?: number | null) =>
+    value === undefined ? undefined : checkWeight(value, unit, FILTER_RANGES.weightKg);
   const age = (years?: number | null) => (years === undefined ? undefined : checkNumber(years, FILTER_RANGES.age));
   const order = (min?: number | null, max?: number | null): Problem | undefined =>
     (max ?? Infinity) < (min ?? 0) ? { code: 'too_small', limit: min ?? 0 } : undefined;

@@ -2,7 +2,7 @@ import { ageOn, isMinorOn } from './age';
 import { isCalendarDate, type CalendarDate } from './calendar';
 import { snapToGrid, type Point } from './geo';
 import { LIMITS } from './limits';
-import { checkNumber, checkText, type Problem } from './problems';
+import { checkText, type Problem } from './problems';
 import { tidyLine } from './text';
 
 export const STYLES = ['gi', 'no_gi', 'both'] as const;
@@ -23,10 +23,6 @@ export function checkAlsoKnownAs(name: string): Problem | undefined {
 }
 
 export const BIO_LENGTH = { min: 0, max: 300 };
-
-export function checkWeight(weightKg: number | null): Problem | undefined {
-  return checkNumber(weightKg, LIMITS.weightKg, 2);
-}
 
 /** `storedBirthDate` is the one on record, which may be corrected only on the same side of 18. */
 export function checkBirthDate(

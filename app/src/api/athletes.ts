@@ -18,14 +18,15 @@ export const ownProfileRead = defineRead({ request: () => route('GET /me'), tags
 export const athleteRead = defineRead({
   request: (id: string) => route('GET /users/:id', { params: { id } }),
   tags: ['Athletes'],
-  withoutBlocked: keepAll,
+  withoutBlocked: (athlete, isBlocked) =>
+    isBlocked(athlete.confirmedBy?.coachId) ? { ...athlete, confirmedBy: null } : athlete,
 });
 
 export const createProfile = defineWrite({
   kind: 'profile.create',
   label: 'profile.change',
   needsConnection: true,
-  request: (body: ProfileInput) => route('PUT /me', { body }),
+  request: (body: ProfileInput) => route('PUT /me', { query: { keepExisting: true }, body }),
   invalidates: [],
 });
 
@@ -41,6 +42,12 @@ const FIELD_LABELS: Partial<Record<keyof ProfileChanges, TextKey>> = {
   belt: 'profile.belt',
   stripes: 'profile.stripes',
   weightKg: 'profile.weight',
+  weightUnit: 'weight.unitLabel',
+  alsoKnownAs: 'profile.alsoKnownAs',
+  bio: 'profile.bio',
+  lessonRate: 'profile.lessonRate',
+  acceptsChallenges: 'profile.acceptsChallenges',
+  womenTraining: 'profile.womenTraining',
   style: 'profile.style',
   isInstructor: 'profile.teaches',
   region: 'profile.city',
@@ -60,6 +67,6 @@ export const changeProfile = defineWrite({
     details: Object.keys(changes).flatMap((field) => FIELD_LABELS[field as keyof ProfileChanges] ?? []),
     link: { name: 'Me' },
   }),
-  typedText: ({ changes }) => changes.displayName,
+  typedText: ({ changes }) => [changes.displayName, changes.alsoKnownAs, changes.bio].filter(Boolean).join('\n'),
   reopen: () => ({ name: 'EditProfile' }),
 });

@@ -2,7 +2,7 @@ import type { PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/i18n/format';
+import { useWeight } from '@/hooks/useWeight';
 
 import { Badge } from './Badge';
 import { Row } from './Layout';
@@ -15,10 +15,10 @@ interface AthleteFactsProps {
 
 export function AthleteFacts({ athlete: { weightKg, age, style }, children }: AthleteFactsProps) {
   const { t } = useTranslation();
-  const { number } = useFormat();
+  const weight = useWeight();
   return (
     <Row gap="xs" wraps>
-      <Badge label={t('common.kilograms', { value: number(weightKg) })} />
+      <Badge label={weight.format(weightKg)} />
       <Badge label={age === null ? t('profile.under18') : t('profile.age', { count: age })} />
       <Badge label={t(`styles.${style}`)} />
       {children}

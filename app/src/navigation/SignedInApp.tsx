@@ -35,8 +35,8 @@ export function SignedInApp() {
   const stored = useStoreSelector(({ session }) => session.user);
   const me = useWithQueuedWrites(stored, PROFILE_OVERLAYS);
   const isOutdated = useStoreSelector(({ session }) => session.profileShape !== PROFILE_SHAPE);
-  // Its replies keep the session's copy fresh.
-  const { error, refetch } = useRead(ownProfileRead, undefined, { skip: !stored });
+  // Its replies keep the session's copy fresh, and end an onboarding whose profile was since made elsewhere.
+  const { error, refetch } = useRead(ownProfileRead);
 
   if (!me) return <OnboardingScreen />;
   if (isOutdated) return error ? <UpdateNeedsServer onRetry={refetch} /> : <Splash />;

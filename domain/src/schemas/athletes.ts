@@ -131,6 +131,12 @@ export const ProfileInput = Type.Object({
 });
 export type ProfileInput = Static<typeof ProfileInput>;
 
+export const ProfileQuery = Type.Object({
+  keepExisting: Type.Optional(
+    Type.Boolean({ description: 'If there is a profile already, it is returned unchanged.' }),
+  ),
+});
+
 export const ProfileChanges = Type.Object({
   ...Type.Partial(ProfileInput).properties,
   changedOn: Type.Optional(

@@ -1,6 +1,6 @@
 import Type, { type Static } from 'typebox';
 
-import { AthleteSummary, Style } from './athletes';
+import { AthleteSummary, Standing, Style } from './athletes';
 import { Belt, Cursor, Id, Latitude, Longitude, Nullable, OneOf, Page, Point } from './common';
 
 export const Box = Type.Object({ west: Longitude, south: Latitude, east: Longitude, north: Latitude });
@@ -80,6 +80,7 @@ export type DeckQuery = Static<typeof DeckQuery>;
 
 export const DeckCard = Type.Object({
   ...AthleteSummary.properties,
+  ...Standing.properties,
   weightKg: Type.Number(),
   style: Style,
   age: Nullable(Type.Integer({ description: 'Null under 18.' })),

@@ -17,7 +17,7 @@ export const coachRoutes = [
     {
       method: 'GET',
       url: '/academies/:id/members/:memberId/belt',
-      summary: 'The belt on a member’s own profile; staff only',
+      summary: 'The belt on a member’s own profile. Staff only',
       params: MemberParams,
       reply: MemberBelt,
     },
@@ -38,7 +38,7 @@ export const coachRoutes = [
     {
       method: 'POST',
       url: '/academies/:id/members/:memberId/confirm-belt',
-      summary: 'Confirm the belt on a member’s profile; staff only',
+      summary: 'Confirm the belt on a member’s profile. Staff only',
       params: MemberParams,
       body: BeltConfirmation,
     },
@@ -48,7 +48,7 @@ export const coachRoutes = [
     {
       method: 'POST',
       url: '/academies/:id/promotions',
-      summary: 'Promote members, all or none; staff only',
+      summary: 'Promote members, all or none. Staff only',
       params: IdParams,
       body: MemberPromotions,
     },

@@ -10,6 +10,7 @@ import { sql, type RawBuilder } from 'kysely';
 import Type from 'typebox';
 
 import { isMinor, requireVisibleAthlete } from '../athletes/lookup';
+import { STANDING_COLUMNS, standingOf } from '../athletes/standing';
 import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import { refuseProblems } from '../http/errors';
 import { keysetPaging } from '../http/paging';
@@ -75,7 +76,16 @@ export async function dealCards(context: RequestContext, query: DeckQuery): Prom
     return db
       .selectFrom(nearest.as('nearest'))
       .innerJoin('athletes', 'athletes.id', 'nearest.id')
-      .select([...SUMMARY_COLUMNS, 'metres', 'weightKg', 'style', 'birthDate', 'adultAt', 'timeZone'])
+      .select([
+        ...SUMMARY_COLUMNS,
+        ...STANDING_COLUMNS,
+        'metres',
+        'weightKg',
+        'style',
+        'birthDate',
+        'adultAt',
+        'timeZone',
+      ])
       .orderBy('metres')
       .orderBy('athletes.id')
       .execute();
@@ -93,6 +103,7 @@ export async function dealCards(context: RequestContext, query: DeckQuery): Prom
     ({ metres, id }) => ({ metres, id }),
     (row): DeckCard => ({
       ...summarize(row, language),
+      ...standingOf(row, now),
       weightKg: row.weightKg,
       style: row.style,
       age: isMinor(row, now) ? null : ageOn(row.birthDate, dateIn(row.timeZone, now)),

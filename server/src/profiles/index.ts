@@ -1,4 +1,10 @@
-import { OwnProfile, ProfileChanges, ProfileInput, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
+import {
+  OwnProfile,
+  ProfileChanges,
+  ProfileInput,
+  ProfileQuery,
+  PublicProfile,
+} from '@jiu-jitsu/domain/schemas/athletes';
 import { IdParams } from '@jiu-jitsu/domain/schemas/common';
 
 import { findAthlete, lockAthletes, lockViewer, requireVisibleAthlete } from '../athletes/lookup';
@@ -22,11 +28,13 @@ export const profiles: Feature = {
         url: '/me',
         summary: 'Create your profile',
         access: 'account',
+        query: ProfileQuery,
         body: ProfileInput,
         reply: OwnProfile,
       },
-      async (context, { body }) => {
+      async (context, { query, body }) => {
         const [before = null] = await lockAthletes(context.db, [context.viewer.id]);
+        if (before && query.keepExisting) return ownProfile(context, before);
         const input = { ...(before && asInput(before)), ...body };
         return ownProfile(context, await saveProfile(context, context.viewer.id, input, before));
       },

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { seedAcademies } from '../academies/seed';
+import { seedBelts } from '../belts/seed';
 import { seedBlocking } from '../blocking/seed';
 import { seedChat } from '../chat/seed';
 import { seedClasses } from '../classes/seed';
@@ -23,6 +24,7 @@ const STEPS = [
   seedMeetups,
   seedChat,
   seedProgress,
+  seedBelts,
   seedBlocking,
   seedDiscovery,
 ];

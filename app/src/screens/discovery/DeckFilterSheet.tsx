@@ -1,6 +1,7 @@
 import { checkDeckRanges, RANGE_FILTERS, type DeckFilters, type RangeFilter } from '@jiu-jitsu/domain/deck';
 import { parseDecimal } from '@jiu-jitsu/domain/numbers';
 import type { Style } from '@jiu-jitsu/domain/profile';
+import { fromKg, toKg } from '@jiu-jitsu/domain/weight';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +13,7 @@ import { Row, Stack } from '@/components/Layout';
 import { Sheet } from '@/components/Overlay';
 import { Text } from '@/components/Text';
 import { useForm } from '@/hooks/useForm';
+import { useWeight } from '@/hooks/useWeight';
 import { useLanguage } from '@/i18n';
 import { useFormat } from '@/i18n/format';
 
@@ -23,6 +25,8 @@ interface DeckFilterSheetProps {
   onClose(filters: DeckFilters): void;
 }
 
+const isWeight = (name: RangeFilter) => name === 'minWeightKg' || name === 'maxWeightKg';
+
 const eachRange = <Value,>(valueOf: (name: RangeFilter) => Value) =>
   Object.fromEntries(RANGE_FILTERS.map((name) => [name, valueOf(name)])) as Record<RangeFilter, Value>;
 
@@ -30,19 +34,22 @@ export function DeckFilterSheet({ filters, onClose }: DeckFilterSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { typedNumber } = useFormat();
+  const { unit } = useWeight();
+  const converted = (name: RangeFilter, value: number, convert: typeof toKg) =>
+    isWeight(name) ? convert(value, unit) : value;
   const form = useForm({
     belt: filters.belt ?? [],
     style: filters.style ?? ('both' as Style),
-    ...eachRange((name) => (filters[name] === undefined ? '' : typedNumber(filters[name]))),
+    ...eachRange((name) => (filters[name] === undefined ? '' : typedNumber(converted(name, filters[name], fromKg)))),
   });
 
   /** Gives false if something typed has to be mended first. */
   function apply(): boolean {
     const { belt, style, ...typed } = form.values;
     const bounds = eachRange((name) => (typed[name].trim() === '' ? undefined : parseDecimal(typed[name], language)));
-    if (!form.check(checkDeckRanges(bounds))) return false;
+    if (!form.check(checkDeckRanges(bounds, unit))) return false;
     onClose({
-      ...eachRange((name) => bounds[name] ?? undefined),
+      ...eachRange((name) => (typeof bounds[name] === 'number' ? converted(name, bounds[name], toKg) : undefined)),
       belt: belt.length > 0 ? belt : undefined,
       style: style === 'both' ? undefined : style,
     });
@@ -53,7 +60,12 @@ export function DeckFilterSheet({ filters, onClose }: DeckFilterSheetProps) {
     <Row style={styles.range}>
       {names.map((name) => (
         <Stack key={name} grows>
-          <TextField label={t(`deck.${name}`)} inputMode={inputMode} onSubmitEditing={apply} {...form.field(name)} />
+          <TextField
+            label={isWeight(name) ? t(`weight.${name}`, { unit: t(`weight.unit.${unit}`) }) : t(`deck.${name}`)}
+            inputMode={inputMode}
+            onSubmitEditing={apply}
+            {...form.field(name)}
+          />
         </Stack>
       ))}
     </Row>

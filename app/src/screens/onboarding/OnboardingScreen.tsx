@@ -5,6 +5,7 @@ import { BarePage } from '@/components/BarePage';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/Icon';
 import { Card, Row, Stack } from '@/components/Layout';
+import { LocationNotice } from '@/components/LocationNotice';
 import { FailureNotice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
@@ -18,7 +19,7 @@ import { STEPS, useOnboarding } from './useOnboarding';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
-  const { form, step, index, isBusy, isLocating, next, back, finish } = useOnboarding();
+  const { form, step, index, isBusy, locating, next, back, finishAtCity } = useOnboarding();
   const upload = usePhotoUpload((photo) => form.set({ photo }));
   const signOut = useSignOut();
   const deletion = useAccountDeletion();
@@ -43,6 +44,7 @@ export function OnboardingScreen() {
           <>
             <IconTile name="map-pin" size={56} />
             <Text>{t(isMinor ? 'onboarding.locationBodyMinor' : 'onboarding.locationBody')}</Text>
+            <LocationNotice problem={locating.problem} />
             <FailureNotice failure={form.failure} />
           </>
         )}
@@ -54,15 +56,10 @@ export function OnboardingScreen() {
             <Button
               icon="navigation"
               label={t('onboarding.allowLocation')}
-              isBusy={isLocating || isBusy}
-              onPress={() => finish(true)}
+              isBusy={locating.isLocating || isBusy}
+              onPress={locating.locate}
             />
-            <Button
-              kind="outline"
-              label={t('onboarding.skipLocation')}
-              disabled={isBusy}
-              onPress={() => finish(false)}
-            />
+            <Button kind="outline" label={t('onboarding.skipLocation')} disabled={isBusy} onPress={finishAtCity} />
           </>
         ) : (
           <Button label={t('common.continue')} disabled={upload.progress !== null} onPress={next} />

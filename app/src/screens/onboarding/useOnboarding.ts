@@ -1,41 +1,37 @@
-import { useEffect, useState } from 'react';
+import type { Point } from '@jiu-jitsu/domain/geo';
+import { startingWeightUnit } from '@jiu-jitsu/domain/weight';
+import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { createProfile } from '@/api/athletes';
+import type { Failure } from '@/api/failure';
+import { regionRead } from '@/api/regions';
+import { useDraft } from '@/hooks/useDraft';
 import { useForm } from '@/hooks/useForm';
+import { useLocate } from '@/hooks/useLocate';
+import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { useLanguage } from '@/i18n';
 import { useStoreDispatch } from '@/store/hooks';
 import { sessionChanged } from '@/store/session';
-import { devicePosition } from '@/utils/devicePosition';
 
-import { checkProfile, toProfileInput, type ProfileValues } from '../profile/profileForm';
+import { BLANK_PROFILE, checkProfile, toProfileInput } from '../profile/profileForm';
 
-export const STEPS = ['identity', 'rank', 'home', 'location'] as const;
-
-const BLANK: ProfileValues = {
-  displayName: '',
-  photo: null,
-  belt: 'white',
-  stripes: 0,
-  weightKg: '',
-  style: 'both',
-  isInstructor: false,
-  birthDate: '',
-  region: null,
-};
+/** The city comes before the weight, since it decides the weight's starting unit. */
+export const STEPS = ['identity', 'home', 'rank', 'location'] as const;
 
 export function useOnboarding() {
   const dispatch = useStoreDispatch();
   const language = useLanguage();
-  const form = useForm(BLANK);
+  const form = useForm(BLANK_PROFILE, { draftName: 'onboarding' });
+  const [index, setIndex, forgetIndex] = useDraft('onboarding-step', 0);
   const { submit, isBusy } = useWrite(createProfile);
-  const [index, setIndex] = useState(0);
-  const [isLocating, setIsLocating] = useState(false);
+  const { region, weightKg } = form.values;
+  const country = useRead(regionRead, region?.id ?? '', { skip: !region }).currentData?.wider.at(-1);
   const step = STEPS[index] ?? 'location';
   const problems = checkProfile(form.values, language);
 
-  // Android's Back would otherwise close the app, and lose all that was typed.
+  // Android's Back would otherwise close the app.
   useEffect(() => {
     if (Platform.OS !== 'android' || index === 0) return;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -43,31 +39,49 @@ export function useOnboarding() {
       return true;
     });
     return () => listener.remove();
-  }, [index]);
+  });
 
-  async function finish(asksForLocation: boolean) {
-    setIsLocating(asksForLocation);
-    const location = asksForLocation ? await devicePosition({ ask: true }) : null;
-    setIsLocating(false);
+  function next(): void {
+    if (step === 'location' || !form.check(problems[step])) return;
+    if (step === 'home' && weightKg.text === '')
+      form.set({ weightKg: { text: '', unit: startingWeightUnit(country?.id) } });
+    setIndex(index + 1);
+  }
 
-    const outcome = await submit({ ...toProfileInput(form.values, language), location, language });
-    if (outcome.state === 'saved') dispatch(sessionChanged({ accountId: outcome.reply.id, user: outcome.reply }));
-    if (outcome.state !== 'refused') return;
-    form.refuse(outcome.failure);
+  function showRefusal(failure: Failure): void {
+    // The server drops a photo that no profile has claimed for long, which a kept draft can outlast.
+    if (failure.fields?.photoId) form.set({ photo: null });
+    form.refuse(failure);
     const atFault = Object.values(problems).findIndex((fields) =>
-      Object.keys(fields).some((name) => outcome.failure.fields?.[name]),
+      Object.keys(fields).some((name) => failure.fields?.[name]),
     );
     if (atFault >= 0) setIndex(atFault);
   }
 
+  async function finish(location: Point | null): Promise<void> {
+    const outcome = await submit({ ...toProfileInput(form.values, language), location, language });
+    if (outcome.state === 'refused') showRefusal(outcome.failure);
+    if (outcome.state !== 'saved') return;
+    form.forgetDraft();
+    forgetIndex();
+    dispatch(sessionChanged({ accountId: outcome.reply.id, user: outcome.reply }));
+  }
+
+  const locating = useLocate(finish);
   return {
     form,
     step,
     index,
     isBusy,
-    isLocating,
-    finish,
-    back: () => setIndex(index - 1),
-    next: () => step !== 'location' && form.check(problems[step]) && setIndex(index + 1),
+    locating,
+    next,
+    back() {
+      locating.cancel();
+      setIndex(index - 1);
+    },
+    finishAtCity() {
+      locating.cancel();
+      return finish(null);
+    },
   };
 }

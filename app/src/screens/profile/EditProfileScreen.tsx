@@ -1,65 +1,23 @@
-import type { OwnProfile } from '@jiu-jitsu/domain/schemas/athletes';
+import { maySetPrice } from '@jiu-jitsu/domain/challengeRule';
 import { useTranslation } from 'react-i18next';
 
-import { changeProfile } from '@/api/athletes';
 import { FormFooter } from '@/components/form/FormFooter';
 import { Card } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { useForm } from '@/hooks/useForm';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
 import { usePhotoUpload } from '@/hooks/usePhotoUpload';
-import { useWrite } from '@/hooks/useWrite';
-import { useLanguage } from '@/i18n';
-import { useFormat, type Format } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
 
-import { HomeFields, IdentityFields, RankFields } from './ProfileFields';
-import { checkProfile, toProfileInput, type ProfileValues } from './profileForm';
-
-function valuesOf(profile: OwnProfile, format: Format): ProfileValues {
-  const { displayName, belt, stripes, style, isInstructor, birthDate, photoId, photoUrl } = profile;
-  return {
-    displayName,
-    belt,
-    stripes,
-    style,
-    isInstructor,
-    birthDate,
-    photo: photoId && photoUrl ? { id: photoId, url: photoUrl } : null,
-    weightKg: format.typedNumber(profile.weightKg),
-    region: profile.regions[0] ?? null,
-  };
-}
+import { AboutFields, HomeFields, IdentityFields, LessonRateFields, PartnerFields, RankFields } from './ProfileFields';
+import { useProfileEditor } from './useProfileEditor';
 
 export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
   const me = useMe();
-  const language = useLanguage();
-  const format = useFormat();
-  const { submit, isBusy, draft } = useWrite(changeProfile, route.params?.draft);
-  const form = useForm(() => valuesOf({ ...me, ...draft?.changes, ...draft?.preview }, format));
+  const { form, save, isBusy, beltWarning, clearsPosition } = useProfileEditor(route.params?.draft);
   const upload = usePhotoUpload((photo) => form.set({ photo }));
-  const leave = useLeaveGuard(form.isDirty);
-
-  async function save() {
-    const { identity, rank, home } = checkProfile(form.values, language, me.birthDate);
-    const { photo, region } = form.values;
-    if (!form.check({ ...identity, ...rank, ...home }) || !region) return;
-
-    // Only what differs, so that a queued edit cannot undo one made on another device.
-    const edited = Object.entries(toProfileInput(form.values, language)).filter(
-      ([name, value]) => Reflect.get(me, name) !== value,
-    );
-    const hasMoved = region.id !== me.region;
-    const outcome = await submit({
-      // A position given in the old city would leave the pin behind.
-      changes: { ...Object.fromEntries(edited), ...(hasMoved && { location: null }) },
-      preview: { photoUrl: photo?.url ?? null, ...(hasMoved && { regionLabel: region.label, regions: [region] }) },
-    });
-    if (outcome.state === 'refused') form.refuse(outcome.failure);
-    else leave();
-  }
+  const { belt, isInstructor } = form.values;
 
   return (
     <Screen
@@ -69,10 +27,21 @@ export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>) {
     >
       <Card>
         <IdentityFields form={form} upload={upload} />
-        <HomeFields form={form} />
+        <AboutFields form={form} />
       </Card>
-      <Card>
-        <RankFields form={form} />
+      <Card title={t('onboarding.rank')}>
+        <RankFields form={form} saved={me}>
+          {beltWarning !== '' && <Notice tone="warning" text={beltWarning} testID="belt-warning" />}
+        </RankFields>
+        {(maySetPrice({ ...me, belt, isInstructor }) || form.problems.lessonRate) && <LessonRateFields form={form} />}
+      </Card>
+      <Card title={t('profile.partners')}>
+        <PartnerFields form={form} isMinor={me.isMinor} />
+      </Card>
+      <Card title={t('onboarding.home')}>
+        <HomeFields form={form}>
+          {clearsPosition && <Notice icon="map-pin" text={t('profile.clearsPosition')} />}
+        </HomeFields>
       </Card>
     </Screen>
   );
