@@ -56,9 +56,9 @@ const SUBJECTS = {
       'challenge_place_lost',
     ],
   },
-  // These open the inbox, since the meetup's own screen would tell a block from a deletion.
-  lost_invite: { topic: 'invites', address: () => '/inbox?tab=upcoming', kinds: ['invite_called_off'] },
-  lost_challenge: { topic: 'challenges', address: () => '/inbox?tab=upcoming', kinds: ['challenge_called_off'] },
+  // These open the list of notifications, since the meetup's own screen would tell a block from a deletion.
+  lost_invite: { topic: 'invites', address: () => '/notifications', kinds: ['invite_called_off'] },
+  lost_challenge: { topic: 'challenges', address: () => '/notifications', kinds: ['challenge_called_off'] },
   chat: { topic: 'messages', address: (id) => `/chat/${id}`, kinds: ['message'] },
 } as const satisfies Record<string, Subject>;
 

@@ -1,4 +1,5 @@
 import { academies } from './academies';
+import { agenda } from './agenda';
 import { auth } from './auth';
 import { belts } from './belts';
 import { blocking } from './blocking';
@@ -34,6 +35,7 @@ export const FEATURES: readonly Feature[] = [
   meetups,
   challenges,
   invites,
+  agenda,
   chat,
   sockets,
   notifications,

@@ -1,3 +1,5 @@
+import type { Point } from '@jiu-jitsu/domain/geo';
+import { wallClock, zoneFrom } from '@jiu-jitsu/domain/localTime';
 import type { InboxTab, MeetupKind, Move } from '@jiu-jitsu/domain/meetups';
 import type { Challenge, Invite, Meetup, ResultInput } from '@jiu-jitsu/domain/schemas/meetups';
 
@@ -34,18 +36,26 @@ export const meetupRead = defineRead({
   withoutBlocked: (meetup, isBlocked) => (isBlocked(meetup.other?.id) ? null : meetup),
 });
 
+export const placeZoneRead = defineRead({
+  request: (query: Point & { academyId?: string }) => route('GET /places/time-zone', { query }),
+  tags: ['Academies'],
+  withoutBlocked: keepAll,
+});
+
+/** The start as it was typed. The server places it, since the device may not have known the zone. */
+function localStartOf({ utcOffsets }: Meetup, startAt: string): string {
+  const { date, time } = wallClock(zoneFrom(utcOffsets), new Date(startAt));
+  return `${date}T${time}`;
+}
+
 const aboutMeetup = ({ kind, id, other }: Meetup) =>
   ({ name: other?.displayName, link: { name: kind === 'invite' ? 'Invite' : 'Challenge', params: { id } } }) as const;
 
 // A send's input is the meetup as it shows until the server has it, so it has a place and a recipient.
-const termsOf = ({ id, place, academyId, startAt, price, currency }: Meetup) => ({
-  id,
-  place: place!,
-  academyId,
-  startAt,
-  price,
-  currency,
-});
+function termsOf(meetup: Meetup) {
+  const { id, place, academyId, startAt, price, currency } = meetup;
+  return { id, place: place!, academyId, localStart: localStartOf(meetup, startAt), price, currency };
+}
 // A refusal can mean that either belt has changed, so both profiles are read again.
 const SEND_INVALIDATES = ['Meetups', 'Athletes', 'Me'] as const;
 
@@ -84,16 +94,16 @@ export interface MoveInput {
   /** As it stood when the move was made. */
   meetup: Meetup;
   move: Exclude<Move, 'result'>;
-  /** The proposed time, as the device worked it out and as it was typed. */
+  /** The proposed time. */
   startAt?: string;
-  localStart?: string;
 }
 
 /** Every move names the version that was seen, so that it is refused if the meetup has changed since. */
-function moveRequest({ meetup, move, startAt, localStart }: MoveInput): RouteRequest<Meetup> {
+function moveRequest({ meetup, move, startAt = meetup.startAt }: MoveInput): RouteRequest<Meetup> {
   const { id, status, place } = meetup;
   const target = { params: { id }, query: { startAt: meetup.startAt, status, lat: place?.lat, lng: place?.lng } };
-  if (move === 'reschedule') return route('POST /invites/:id/reschedule', { ...target, body: { startAt, localStart } });
+  if (move === 'reschedule')
+    return route('POST /invites/:id/reschedule', { ...target, body: { localStart: localStartOf(meetup, startAt) } });
   if (move === 'keep') return route('POST /invites/:id/keep', target);
   return route(`POST /${meetup.kind}s/:id/${move}`, target);
 }

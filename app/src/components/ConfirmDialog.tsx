@@ -17,6 +17,8 @@ interface Question {
   action: string;
   /** "Cancel" unless given. */
   dismiss?: string;
+  /** It warns, but destroys nothing. */
+  isHarmless?: boolean;
 }
 type OpenQuestion = Question & { resolve(isConfirmed: boolean): void };
 
@@ -51,7 +53,12 @@ export function ConfirmDialog() {
     <Overlay title={question.title} onClose={answer(false)} style={styles.centered}>
       <Card title={question.title} style={styles.dialog}>
         <Text>{question.body}</Text>
-        <Button kind="danger" label={question.action} onPress={answer(true)} testID="confirm" />
+        <Button
+          kind={question.isHarmless ? 'filled' : 'danger'}
+          label={question.action}
+          onPress={answer(true)}
+          testID="confirm"
+        />
         <Button kind="text" label={question.dismiss ?? t('common.cancel')} onPress={answer(false)} />
       </Card>
     </Overlay>

@@ -34,6 +34,7 @@ const Tab = createNavigatorFactory(TabNavigator)();
 const TABS = BAR_SECTIONS.map(({ screen }) => screen);
 const STACKED = (Object.keys(SCREENS) as ScreenName[]).filter((name) => !isTab(name));
 const componentOf = (name: ScreenName) => SCREENS[name].getComponent as () => ComponentType;
+const idOf = ({ params }: { params?: { id?: string } }) => params?.id;
 const pathsOf = (names: ScreenName[]) => Object.fromEntries(names.map((name) => [name, SCREENS[name].path]));
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
@@ -94,7 +95,12 @@ export function MainNavigator() {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {STACKED.map((name) => (
-          <Stack.Screen key={name} name={name} getComponent={componentOf(name)} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={componentOf(name)}
+            getId={SCREENS[name].isOnePerId && idOf}
+          />
         ))}
       </Stack.Navigator>
       <LiveUpdates />

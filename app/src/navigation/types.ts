@@ -18,7 +18,14 @@ export interface ScreenLink {
 
 export type ScreenTable = Partial<EveryScreen>;
 /** A screen's code runs when `getComponent` is first called, so a new screen does not slow the app's start. */
-export type EveryScreen = { [Name in ScreenName]: { path: string; getComponent(): ComponentType<ScreenProps<Name>> } };
+export type EveryScreen = {
+  [Name in ScreenName]: {
+    path: string;
+    getComponent(): ComponentType<ScreenProps<Name>>;
+    /** Each `id` has one screen in the stack, which opening it again brings to the top. */
+    isOnePerId?: true;
+  };
+};
 
 declare global {
   namespace ReactNavigation {

@@ -29,3 +29,8 @@ export async function pickFile(_accept: string, webAddress: string): Promise<Fil
   await Linking.openURL(webAddress);
   return null;
 }
+
+/** Hands the file at `url`, which needs no token, to the app that the system has for it. */
+export async function openFileAt(url: string): Promise<void> {
+  await Linking.openURL(url);
+}

@@ -28,3 +28,8 @@ export function pickFile(accept: string): Promise<File | null> {
     input.click();
   });
 }
+
+/** A new window would be blocked once the tap is over. The server marks the file as a download, so the page stays. */
+export async function openFileAt(href: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href, download: '' }).click();
+}

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@jiu-jitsu/domain/calendar';
 import { SKILLS } from '@jiu-jitsu/domain/ratings';
 
 import { aboutSomeone } from './accounts';
-import { forAnyone, forOwner, forUnblocked } from './example';
+import { forAnyone, forOwner, forPublic, forUnblocked } from './example';
 import { GYM, made, PRIVATE_TEXT } from './scene';
 
 // Each has a start of its own, since a duplicate is refused.
@@ -81,6 +81,15 @@ export const MEETUP_EXAMPLES = {
     params: { id: await held(scene, '/challenges') },
     body: { winnerId: scene.owner.id, method: 'points' },
   })),
+  'GET /agenda': forAnyone(afterTraining),
+  'POST /agenda/{id}/calendar': forOwner(async (scene) => ({ params: { id: await held(scene, '/invites') } })),
+  'GET /me/calendar': forAnyone(),
+  'POST /me/calendar': forAnyone(),
+  'DELETE /me/calendar': forAnyone(),
+  'GET /calendars/{token}/training.ics': forPublic(async (scene) => {
+    const { url } = (await scene.owner.post('/me/calendar')).body;
+    return { params: { token: url.split('/').at(-2) } };
+  }),
   'GET /suggested-sessions': forAnyone(afterTraining),
   'GET /ratings/open': forAnyone(afterTraining),
   'POST /ratings': forOwner(async (scene) => ({

@@ -17,7 +17,7 @@ export type { Place };
 interface PlaceFieldProps extends FieldProps {
   value: Place | null;
   onChange(place: Place): void;
-  /** Offers only the academies that the reader follows. */
+  /** Offers only the academies where the reader is a member. */
   isAcademyOnly?: boolean;
   testID?: string;
 }

@@ -36,7 +36,7 @@ export interface Place extends Point {
 interface PlaceSheetProps {
   title: string;
   current: Place | null;
-  /** Offers only the academies that the reader follows. */
+  /** Offers only the academies where the reader is a member. */
   isAcademyOnly?: boolean;
   onPick(place: Place): void;
   onClose(): void;
@@ -82,6 +82,7 @@ export function PlaceSheet({ title, current, isAcademyOnly, onPick, onClose }: P
   const followed = useRead(followedPlacesRead);
   const [pointStep, setPointStep] = useState<Pick<PointStepProps, 'opening' | 'name'>>();
   const academies = followed.currentData?.items ?? [];
+  const memberships = academies.filter(({ isMember }) => isMember);
 
   function pick(match: PlaceMatch): void {
     const { id, kind, name, location } = match;
@@ -101,13 +102,13 @@ export function PlaceSheet({ title, current, isAcademyOnly, onPick, onClose }: P
     if (isAcademyOnly) {
       return (
         <Loaded query={followed}>
-          {({ items }) => (
+          {() => (
             <>
               <Notice text={t('place.sharedOnly')} />
-              {items.length === 0 && (
-                <EmptyState icon="home" title={t('academy.noneFollowed')} body={t('academy.noneFollowedBody')} />
+              {memberships.length === 0 && (
+                <EmptyState icon="home" title={t('meetup.noMembership')} body={t('meetup.noMembershipBody')} />
               )}
-              <PlaceRows places={items} onPick={pick} />
+              <PlaceRows places={memberships} onPick={pick} />
             </>
           )}
         </Loaded>

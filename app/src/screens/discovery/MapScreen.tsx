@@ -19,6 +19,7 @@ import { useLocate } from '@/hooks/useLocate';
 import type { ScreenProps } from '@/navigation/types';
 import { devicePosition } from '@/utils/devicePosition';
 
+import { NextUpCard } from '../agenda/NextUpCard';
 import { FindPlaceSheet } from './FindPlaceSheet';
 import { MapFilterBar } from './MapFilterBar';
 import { MapStatus } from './MapStatus';
@@ -66,6 +67,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
   const pins = usePinMarkers(found.pins, press);
   return (
     <Screen title={t('nav.map')} width="wide" isFixed isFlush>
+      <NextUpCard />
       <MapFilterBar value={filters} onChange={setFilters} />
       <GeoMap
         label={t('map.label')}

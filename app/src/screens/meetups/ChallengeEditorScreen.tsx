@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { BeltReasonCard } from './BeltReasonCard';
 import { EditorFrame } from './EditorFrame';
+import { asContender, Matchup } from './Matchup';
 import { FieldReason, PriceSection, WhereAndWhen } from './TermsFields';
 import { carryTerms } from './termsForm';
 import { useEditor } from './useEditor';
@@ -72,6 +73,9 @@ export function ChallengeEditorScreen({ route: { params }, navigation }: ScreenP
           <AthleteRow athlete={opponent}>{!pairReason && <EligibilityBadge opponent={opponent} />}</AthleteRow>
           {pairReason && isBeltReason(pairReason) && (
             <BeltReasonCard reason={pairReason} side="from" otherName={opponent.displayName} />
+          )}
+          {!pairReason && 'unsettled' in opponent && (
+            <Matchup own={asContender(me)} theirs={asContender(opponent)} name={opponent.displayName} />
           )}
           <Card title={t('challenge.rules')}>
             <SelectField

@@ -15,10 +15,8 @@ export function Claims({ challenge }: { challenge: Challenge }) {
   if (!own && !theirs) return null;
 
   function claim(label: string, { verdict, method, note }: Result) {
-    const outcome =
-      verdict === 'draw'
-        ? t('result.draw')
-        : t(verdict === challenge.side ? 'result.youWon' : 'result.theyWon', { name });
+    const winner = verdict === challenge.side ? 'youWon' : 'theyWon';
+    const outcome = t(`result.${verdict === 'draw' || verdict === 'not_held' ? verdict : winner}`, { name });
     return (
       <Stack gap="xxs">
         <Text variant="label">{label}</Text>
@@ -28,7 +26,7 @@ export function Claims({ challenge }: { challenge: Challenge }) {
     );
   }
   return (
-    <Card>
+    <Card gap="sm">
       {own && claim(t('result.yours'), own)}
       {theirs && claim(t('result.theirs', { name }), theirs)}
     </Card>

@@ -1,17 +1,20 @@
-import { awaitedSides, type MeetupStatus } from '@jiu-jitsu/domain/meetups';
+import { awaitedSides, timeToKeep, type MeetupStatus } from '@jiu-jitsu/domain/meetups';
 import type { Meetup } from '@jiu-jitsu/domain/schemas/meetups';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AthleteRow } from '@/components/AthleteRow';
-import { Badge, WaitingBadge } from '@/components/Badge';
 import { Icon, type IconName } from '@/components/Icon';
-import { Row, Stack } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { textStyles, type Tone } from '@/constants/theme';
+import { colors, textStyles, tones, type Tone } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
-import { resultsOf, stateOf, type ShownMeetup } from './meetupState';
+import { resultsOf, stateOf } from './meetupState';
+import { usePlaceTime } from './placeTime';
+
+export const KIND_ICONS = { invite: 'send', challenge: 'zap' } as const;
 
 export const STATUS_TONES: Record<MeetupStatus, Tone> = {
   pending: 'warning',
@@ -24,90 +27,96 @@ export const STATUS_TONES: Record<MeetupStatus, Tone> = {
   expired: 'brand',
 };
 
-export function MeetupBadges({ meetup }: { meetup: ShownMeetup }) {
-  const { t } = useTranslation();
-  const { kind, status, isWaiting } = meetup;
-  const invite = meetup.kind === 'invite' ? meetup : undefined;
-  return (
-    <Row gap="xs" wraps>
-      <Badge tone="info" icon={invite ? 'send' : 'zap'} label={t(`meetup.kinds.${kind}`)} />
-      <Badge tone={STATUS_TONES[status]} label={t(`meetup.statuses.${invite?.rescheduled ? 'rescheduled' : status}`)} />
-      {invite?.fromInstructor && <Badge label={t('meetup.fromInstructor')} />}
-      {isWaiting && <WaitingBadge />}
-    </Row>
-  );
-}
-
-export function OtherParty({ meetup: { other }, onPress }: { meetup: Meetup; onPress?(): void }) {
-  const { t } = useTranslation();
-  return other ? (
-    <AthleteRow athlete={other} onPress={onPress} />
-  ) : (
-    <Text variant="strong">{t('record.deletedAthlete')}</Text>
-  );
-}
-
-function Fact({ icon, text, lines }: { icon: IconName; text: string; lines?: number }) {
-  return (
-    <Row gap="xs" style={styles.fact}>
-      <Stack style={styles.factIcon}>
-        <Icon name={icon} size={16} />
-      </Stack>
-      <Text numberOfLines={lines}>{text}</Text>
-    </Row>
-  );
-}
-
-/** All that an answer agrees to: time, place, rules, price, prize and note. */
-export function MeetupFacts({ meetup, noteLines }: { meetup: Meetup; noteLines?: number }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const challenge = meetup.kind === 'challenge' ? meetup : undefined;
-  const minutes = t('common.minutes', { value: format.number(stateOf(meetup).durationMin) });
-  const rules = challenge
-    ? [t(`styles.${challenge.rules.attire}`), t(`challenge.formats.${challenge.rules.format}`)]
-    : [];
-  return (
-    <Stack gap="xxs">
-      <Fact icon="calendar" text={format.instant(meetup.startAt)} />
-      {meetup.place && <Fact icon="map-pin" text={meetup.place.label} />}
-      <Fact icon="clock" text={[minutes, ...rules].join(' · ')} />
-      <Fact icon="tag" text={meetup.price > 0 ? format.money(meetup.price, meetup.currency) : t('meetup.free')} />
-      {challenge?.prize ? <Fact icon="gift" text={challenge.prize} /> : null}
-      {meetup.kind === 'invite' && meetup.note ? (
-        <Fact icon="message-square" text={meetup.note} lines={noteLines} />
-      ) : null}
-    </Stack>
-  );
-}
-
 function turnKey(meetup: Meetup) {
   const isOwnTurn = awaitedSides(stateOf(meetup)).includes(meetup.side);
-  if (meetup.kind === 'challenge') {
-    const { own } = resultsOf(meetup);
-    if (meetup.reasons.length > 0) return 'beltChanged';
-    if (meetup.status === 'disputed') return 'disputed';
-    if (meetup.status === 'awaiting_result') return isOwnTurn ? 'yourResult' : 'theirResult';
-    if (meetup.status === 'completed')
-      return own?.verdict === 'draw' ? 'drawn' : own?.verdict === meetup.side ? 'won' : 'lost';
+  if (meetup.status === 'pending' && (meetup.kind === 'invite' || meetup.reasons.length === 0)) {
+    return isOwnTurn ? 'yourAnswer' : 'theirAnswer';
   }
-  if (meetup.status !== 'pending') return undefined;
-  return isOwnTurn ? 'yourAnswer' : 'theirAnswer';
+  if (meetup.kind === 'invite') return undefined;
+  const { own, theirs } = resultsOf(meetup);
+  switch (meetup.status) {
+    case 'pending':
+      return 'beltChanged';
+    case 'disputed':
+      return 'disputed';
+    case 'awaiting_result':
+      return isOwnTurn ? 'yourResult' : 'theirResult';
+    case 'completed':
+      return own?.verdict === 'draw' ? 'drawn' : own?.verdict === meetup.side ? 'won' : 'lost';
+    case 'cancelled':
+      return own?.verdict === 'not_held' && theirs?.verdict === 'not_held' ? 'notHeld' : undefined;
+    case 'expired':
+      return (own ?? theirs) ? 'unconfirmed' : undefined;
+    default:
+      return undefined;
+  }
 }
 
-/** Whose turn it is, or how it ended. */
-export function TurnLine({ meetup }: { meetup: Meetup }) {
+/** A meetup's parts in words, for its row and its screen alike. */
+export function useMeetupWords(meetup: Meetup) {
   const { t } = useTranslation();
-  const key = turnKey(meetup);
-  if (!key) return null;
+  const format = useFormat();
+  const { dayAndTime } = usePlaceTime();
+  const state = stateOf(meetup);
+  const [turn, agreed] = [turnKey(meetup), timeToKeep(state, new Date())];
+  const isRescheduled = meetup.kind === 'invite' && meetup.rescheduled && meetup.status === 'pending';
+  const rules =
+    meetup.kind === 'challenge'
+      ? [t(`styles.${meetup.rules.attire}`), t(`challenge.formats.${meetup.rules.format}`)]
+      : [];
+  const name = meetup.other?.displayName ?? t('record.deletedAthlete');
+  return {
+    name,
+    status: t(`meetup.statuses.${isRescheduled ? 'rescheduled' : meetup.status}`),
+    agreed: agreed && t('meetup.agreedTime', { when: dayAndTime(meetup, agreed) }),
+    length: [t('common.minutes', { value: format.number(state.durationMin) }), ...rules].join(' · '),
+    price: meetup.price > 0 ? format.money(meetup.price, meetup.currency) : undefined,
+    /** Whose turn it is, or how it ended. */
+    turn: turn && {
+      key: turn,
+      text: t(`meetup.turn.${turn}`, { name }),
+      tone: turn === 'lost' ? 'brand' : STATUS_TONES[meetup.status],
+    },
+  } as const;
+}
+
+export function OtherParty({ meetup: { other }, ...row }: { meetup: Meetup; onPress?(): void; aside?: ReactNode }) {
+  const { t } = useTranslation();
+  if (other) return <AthleteRow athlete={other} {...row} />;
   return (
-    <Text variant="strong" tone={key === 'lost' ? 'brand' : STATUS_TONES[meetup.status]}>
-      {t(`meetup.turn.${key}`, { name: meetup.other?.displayName })}
-    </Text>
+    <Row style={styles.apart}>
+      <Text variant="strong">{t('record.deletedAthlete')}</Text>
+      {row.aside}
+    </Row>
+  );
+}
+
+interface FactProps {
+  icon: IconName;
+  text: string;
+  /** The size of an inbox row. */
+  isSmall?: boolean;
+  tone?: Tone;
+  lines?: number;
+}
+
+export function Fact({ icon, text, isSmall, tone, lines }: FactProps) {
+  const variant = isSmall ? 'caption' : 'body';
+  return (
+    <Row gap={isSmall ? 'xxs' : 'sm'} style={styles.fact}>
+      <View style={[styles.factIcon, { height: textStyles[variant].lineHeight }]}>
+        <Icon name={icon} size={isSmall ? 13 : 16} color={tone ? tones[tone].ink : colors.muted} />
+      </View>
+      <Text variant={variant} tone={tone} numberOfLines={lines} style={styles.factText}>
+        {text}
+      </Text>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  apart: { justifyContent: 'space-between' },
   fact: { alignItems: 'flex-start' },
-  factIcon: { height: textStyles.body.lineHeight, justifyContent: 'center' },
+  factIcon: { justifyContent: 'center' },
+  factText: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,5 @@
 import { LIMITS } from '@jiu-jitsu/domain/limits';
-import { moveRefusal, otherSide, RESULT_METHODS } from '@jiu-jitsu/domain/meetups';
+import { mayWinBy, moveRefusal, otherSide, RESULT_METHODS } from '@jiu-jitsu/domain/meetups';
 import { checkText } from '@jiu-jitsu/domain/problems';
 import type { Challenge } from '@jiu-jitsu/domain/schemas/meetups';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { submitResult } from '@/api/meetups';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormFooter } from '@/components/form/FormFooter';
 import { TextField } from '@/components/form/TextField';
-import { Card } from '@/components/Layout';
+import { Stack } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ErrorState, Loaded } from '@/components/States';
@@ -35,16 +35,20 @@ function ResultForm({ challenge, onDone }: { challenge: Challenge; onDone(): voi
   const leave = useLeaveGuard(form.isDirty);
   const refusal = moveRefusal(challenge, side, 'result');
 
+  const { verdict, note } = form.values;
+  const hasWinner = verdict !== 'draw' && verdict !== 'not_held';
+  const methods = RESULT_METHODS.filter((each) => mayWinBy(challenge.rules.format, each));
+
   async function send() {
-    const { verdict, method, note } = form.values;
+    const method = hasWinner ? form.values.method : '';
     const problems = {
       verdict: checkChosen(verdict),
-      method: checkChosen(method),
+      method: hasWinner ? checkChosen(method) : undefined,
       note: checkText(note, LIMITS.longText),
     };
     if (!form.check(problems) || !verdict) return;
     const winnerId = { from: challenge.challengerId, to: challenge.opponentId, draw: null, not_held: null }[verdict];
-    const outcome = await submit({ id, winnerId, method, note });
+    const outcome = await submit({ id, winnerId, notHeld: verdict === 'not_held', method, note });
     if (outcome.state === 'refused') form.refuse(outcome.failure);
     else leave(onDone);
   }
@@ -65,24 +69,27 @@ function ResultForm({ challenge, onDone }: { challenge: Challenge; onDone(): voi
     >
       <OtherParty meetup={challenge} />
       <Claims challenge={challenge} />
-      <Card>
+      <Stack>
         <ChoiceField
           label={t('result.winner')}
           options={[
             { value: side, label: t('meetup.you') },
             { value: otherSide(side), label: other?.displayName ?? t('record.deletedAthlete') },
             { value: 'draw', label: t('result.draw') },
+            { value: 'not_held', label: t('result.not_held') },
           ]}
           {...form.field('verdict')}
         />
-        <ChoiceField
-          label={t('record.method')}
-          options={RESULT_METHODS.map((value) => ({ value, label: methodName(value) }))}
-          {...form.field('method')}
-        />
+        {hasWinner && (
+          <ChoiceField
+            label={t('record.method')}
+            options={methods.map((value) => ({ value, label: methodName(value) }))}
+            {...form.field('method')}
+          />
+        )}
         <TextField label={t('meetup.note')} multiline {...form.field('note')} />
-        <Notice text={t('result.howItCounts')} />
-      </Card>
+        <Notice text={t(verdict === 'not_held' ? 'result.howNotHeldCounts' : 'result.howItCounts')} />
+      </Stack>
     </Screen>
   );
 }

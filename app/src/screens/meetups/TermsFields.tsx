@@ -12,6 +12,8 @@ import type { FieldBinding } from '@/hooks/useForm';
 import { useMe } from '@/hooks/useMe';
 import { describeProblem } from '@/i18n/describe';
 
+import { foreignZoneCity, type Zoned } from './placeTime';
+import { readStart } from './termsForm';
 import type { Editor, Recipient } from './useEditor';
 
 interface FieldReasonProps {
@@ -32,12 +34,19 @@ export function FieldReason({ editor, code, onRemove }: FieldReasonProps) {
   );
 }
 
-export function StartFields({ date, time }: Record<'date' | 'time', FieldBinding<string>>) {
+interface StartFieldsProps extends Record<'date' | 'time', FieldBinding<string>> {
+  zone: Zoned;
+}
+
+/** A start by the clocks of the place, whose zone is named when it is not the device's. */
+export function StartFields({ date, time, zone }: StartFieldsProps) {
   const { t } = useTranslation();
+  const city = foreignZoneCity(zone, readStart({ date: date.value, time: time.value }, zone) ?? new Date());
+  const hint = city ? t('meetup.zoneHint', { city }) : t('meetup.localHint');
   return (
     <>
       <DateTimeField mode="date" label={t('meetup.date')} {...date} />
-      <DateTimeField mode="time" label={t('meetup.time')} {...time} />
+      <DateTimeField mode="time" label={t('meetup.time')} hint={hint} {...time} />
     </>
   );
 }
@@ -60,7 +69,7 @@ export function WhereAndWhen({ editor, recipient, children }: SectionProps & { r
         {...field('place')}
       />
       <FieldReason editor={editor} code="academy_required" />
-      <StartFields date={field('date')} time={field('time')} />
+      <StartFields date={field('date')} time={field('time')} zone={editor.zone} />
       <FieldReason editor={editor} code="start_in_past" />
       {children}
     </Card>

@@ -30,8 +30,12 @@ export function resultsOf({ side, resultByChallenger, resultByOpponent }: Challe
 function afterMove({ meetup, move, startAt = meetup.startAt }: MoveInput): Meetup {
   const status = statusAfter(stateOf(meetup), move);
   if (meetup.kind === 'challenge') return { ...meetup, status, reasons: [] };
-  const rescheduled = move === 'reschedule';
-  return { ...meetup, status, startAt, rescheduled, turn: rescheduled ? otherSide(meetup.side) : meetup.turn };
+  const agreedStartAt = meetup.status === 'accepted' ? meetup.startAt : meetup.agreedStartAt;
+  if (move === 'reschedule') {
+    return { ...meetup, status, startAt, agreedStartAt, rescheduled: true, turn: otherSide(meetup.side) };
+  }
+  const kept = move === 'keep' ? agreedStartAt : null;
+  return { ...meetup, status, startAt: kept ?? startAt, agreedStartAt: null, rescheduled: false };
 }
 
 const show = (meetups: ShownMeetup[], meetup: Meetup, isWaiting: boolean) =>

@@ -1,5 +1,6 @@
 import type { ScreenTable } from '@/navigation/types';
 
+import { CalendarScreen } from '../agenda/CalendarScreen';
 import { ChallengeEditorScreen } from './ChallengeEditorScreen';
 import { InboxScreen } from './InboxScreen';
 import { InviteEditorScreen } from './InviteEditorScreen';
@@ -15,6 +16,7 @@ declare module '@/navigation/types' {
     Challenge: { id: string };
     ChallengeResult: { id: string };
     Invite: { id: string };
+    Calendar: undefined;
   }
 }
 
@@ -22,7 +24,8 @@ export const meetupsScreens = {
   Inbox: { path: 'inbox', getComponent: () => InboxScreen },
   ChallengeEditor: { path: 'athletes/:id/challenge', getComponent: () => ChallengeEditorScreen },
   InviteEditor: { path: 'athletes/:id/invite', getComponent: () => InviteEditorScreen },
-  Challenge: { path: 'challenges/:id', getComponent: () => ChallengeScreen },
+  Challenge: { path: 'challenges/:id', getComponent: () => ChallengeScreen, isOnePerId: true },
   ChallengeResult: { path: 'challenges/:id/result', getComponent: () => ResultScreen },
-  Invite: { path: 'invites/:id', getComponent: () => InviteScreen },
+  Invite: { path: 'invites/:id', getComponent: () => InviteScreen, isOnePerId: true },
+  Calendar: { path: 'calendar', getComponent: () => CalendarScreen },
 } satisfies ScreenTable;

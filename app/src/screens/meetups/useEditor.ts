@@ -2,16 +2,19 @@ import { isPairReason, sendingReasons, type Reason } from '@jiu-jitsu/domain/cha
 import type { MeetupKind } from '@jiu-jitsu/domain/meetups';
 import { checkPrice, parsePrice } from '@jiu-jitsu/domain/money';
 import { checkPresent, type Problems } from '@jiu-jitsu/domain/problems';
-import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
-import type { Meetup } from '@jiu-jitsu/domain/schemas/meetups';
+import type { AthleteSummary, PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
+import type { Meetup, PlaceZone } from '@jiu-jitsu/domain/schemas/meetups';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { athleteRead } from '@/api/athletes';
 import type { Write } from '@/api/defineWrite';
 import { deckRead, spotRead } from '@/api/discovery';
+import { placeZoneRead } from '@/api/meetups';
 import { searchRead } from '@/api/search';
 import { useHomeCurrency } from '@/components/form/MoneyFields';
+import type { Place } from '@/components/form/PlaceField';
 import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe } from '@/hooks/useMe';
@@ -21,9 +24,13 @@ import { useLanguage } from '@/i18n';
 import { useFormat } from '@/i18n/format';
 import { openSection } from '@/navigation/navigationRef';
 
-import { checkStart, readStart, startValues, type TermsValues } from './termsForm';
+import { useOverlapCheck } from '../agenda/useOverlapCheck';
+import { stateOf } from './meetupState';
+import { clockAt } from './placeTime';
+import { checkStart, readStart, withTimeProblem, type TermsValues } from './termsForm';
 
-export type Recipient = AthleteSummary & { isMinor?: boolean };
+/** A row of a list, until the whole profile has loaded. */
+export type Recipient = (AthleteSummary & { isMinor?: boolean }) | PublicProfile;
 
 /** The athlete's profile, or until it loads, the row or card that they were opened from. */
 function useRecipient(id: string, drafted?: Recipient | null) {
@@ -33,6 +40,15 @@ function useRecipient(id: string, drafted?: Recipient | null) {
   );
   const recipient: Recipient | undefined = currentData ?? listed ?? drafted ?? undefined;
   return { currentData: error?.status === 404 ? undefined : recipient, error, refetch };
+}
+
+const UNKNOWN_ZONE: PlaceZone = { timeZone: '', utcOffsets: [] };
+
+/** Offline the zone may be unknown. The typed time is then sent as it is, and the server places it. */
+function usePlaceZone(place: Place | null): PlaceZone {
+  const { lat = 0, lng = 0, academyId } = place ?? {};
+  const { currentData } = useRead(placeZoneRead, { lat, lng, academyId: academyId ?? undefined }, { skip: !place });
+  return (place && currentData) ?? UNKNOWN_ZONE;
 }
 
 type SharedFields = Omit<Meetup, 'kind'>;
@@ -49,7 +65,9 @@ interface EditorSpec<Values, Sent> {
 
 /** What the two editors share: the recipient, the terms, the rule's reasons and sending. */
 export function useEditor<Values extends object, Sent extends Meetup>(spec: EditorSpec<Values, Sent>) {
+  const { t } = useTranslation();
   const me = useMe();
+  const { allowOverlaps } = useOverlapCheck();
   const language = useLanguage();
   const format = useFormat();
   const homeCurrency = useHomeCurrency();
@@ -59,7 +77,7 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
   const [id] = useState(nanoid);
   const form = useForm<TermsValues & Values & { prize?: string }>(() => ({
     place: draft?.place ? { ...draft.place, academyId: draft.academyId } : null,
-    ...(draft ? startValues(draft.startAt) : { date: '', time: '' }),
+    ...(draft ? clockAt(draft, draft.startAt) : { date: '', time: '' }),
     price: draft?.price ? format.typedNumber(draft.price) : '',
     currency: draft?.currency ?? homeCurrency,
     ...spec.initial(draft),
@@ -67,11 +85,12 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
   const leave = useLeaveGuard(form.isDirty && recipient !== undefined);
   const { values } = form;
   const price = parsePrice(values.price, language);
-  const startAt = readStart(values);
+  const zone = usePlaceZone(values.place);
+  const startAt = readStart(values, zone);
 
   function reasonsAt(now: Date): Reason[] {
     if (!recipient) return [];
-    // Only the server knows whom the other follows, and an empty place or time has its own problem.
+    // Only the server knows where the other is a member, and an empty place or time has its own problem.
     const isAtSharedAcademy = !values.place || Boolean(values.place.academyId);
     const terms = {
       price: price ?? 0,
@@ -93,7 +112,7 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
     const { place, currency } = values;
     const problems = {
       place: checkPresent(place),
-      ...checkStart(values),
+      ...checkStart(values, zone),
       price: checkPrice(price),
       ...spec.check(values),
     };
@@ -101,24 +120,18 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
     if (!recipient || !place || !startAt || price === null) return;
 
     const { academyId = null, ...spot } = place;
-    const terms = {
-      place: spot,
-      academyId,
-      startAt: startAt.toISOString(),
-      price,
-      currency,
-      timeZone: '',
-      utcOffsets: [],
-    };
-    const outcome = await submit(
-      spec.build(values, { id, status: 'pending', side: 'from', turn: 'to', other: recipient, ...terms }),
-    );
-    if (outcome.state === 'refused') form.refuse(outcome.failure);
+    const terms = { place: spot, academyId, startAt: startAt.toISOString(), ...zone, price, currency };
+    const meetup = spec.build(values, { id, status: 'pending', side: 'from', turn: 'to', other: recipient, ...terms });
+    const span = { ...meetup, durationMin: stateOf(meetup).durationMin };
+    if (!(await allowOverlaps(span, t('overlap.send')))) return;
+    const outcome = await submit(meetup);
+    if (outcome.state === 'refused') form.refuse(withTimeProblem(outcome.failure));
     else leave(() => openSection('Inbox', { tab: 'outgoing' }));
   }
 
   return {
     form,
+    zone,
     recipientQuery,
     /** The reason that disables Send. */
     pairReason: reasons.find(isPairReason),

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -45,6 +46,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { t } = useTranslation();
   const { id } = route.params;
   const { thread, query, messages, isUnsent, isGone } = useChat(id);
+  const list = useRef<FlatList<ShownMessage>>(null);
   if (isGone) {
     return (
       <Screen title={t('chat.title')} width="form">
@@ -64,14 +66,19 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
     thread?.partner === null ? (
       <Notice text={t('errors.chat_closed')} />
     ) : (
-      <Composer threadId={id} partnerName={thread?.partner.displayName} />
+      <Composer
+        threadId={id}
+        partnerName={name}
+        onSend={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+      />
     );
 
   return (
     <Screen title={name ?? t('chat.title')} width="form" isFixed footer={footer}>
       {thread && (
         <Button
-          kind="outline"
+          kind="text"
+          icon={thread.kind === 'invite' ? 'send' : 'zap'}
           label={t(`chat.open.${thread.kind}`)}
           onPress={() => openLink({ name: thread.kind === 'invite' ? 'Invite' : 'Challenge', params: { id } })}
         />
@@ -79,6 +86,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
       {listState()}
       {/* FlashList 2 cannot be inverted, which is what keeps a chat at its newest line. */}
       <FlatList
+        ref={list}
         inverted
         tabIndex={0}
         data={messages}

@@ -1,5 +1,6 @@
 import { MESSAGE_LENGTH } from '@jiu-jitsu/domain/chat';
 import { checkText } from '@jiu-jitsu/domain/problems';
+import { isBlank } from '@jiu-jitsu/domain/text';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,27 +10,33 @@ import { sendMessage } from '@/api/chat';
 import { IconButton } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useDraft } from '@/hooks/useDraft';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { describeFailure, describeProblem } from '@/i18n/describe';
 
-export function Composer({ threadId, partnerName }: { threadId: string; partnerName?: string }) {
+interface ComposerProps {
+  threadId: string;
+  partnerName?: string;
+  onSend(): void;
+}
+
+export function Composer({ threadId, partnerName, onSend }: ComposerProps) {
   const { t } = useTranslation();
   const me = useMe();
   const { submit } = useWrite(sendMessage);
-  const [text, setText] = useState('');
+  const [text, setText] = useDraft(`chat:${threadId}`, '');
   const [problem, setProblem] = useState<string>();
   const body = text.trim();
   // A touch keyboard has no Shift+Enter, so there Enter stays a line break.
   const hasKeyboard = useBreakpoint().isDesktop && Platform.OS === 'web';
-  useLeaveGuard(body !== '');
 
   async function send(): Promise<void> {
     const found = checkText(body, MESSAGE_LENGTH);
     setProblem(found && describeProblem(found));
     if (found) return;
     setText('');
+    onSend();
     const outcome = await submit({
       id: nanoid(),
       threadId,
@@ -47,7 +54,7 @@ export function Composer({ threadId, partnerName }: { threadId: string; partnerN
     const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
-    if (body !== '') void send();
+    if (!isBlank(body)) void send();
   }
 
   return (
@@ -59,7 +66,7 @@ export function Composer({ threadId, partnerName }: { threadId: string; partnerN
       multiline
       onKeyPress={hasKeyboard ? sendOnEnter : undefined}
       style={styles.input}
-      trailing={<IconButton icon="send" label={t('chat.send')} disabled={body === ''} onPress={send} />}
+      trailing={<IconButton icon="send" label={t('chat.send')} disabled={isBlank(body)} onPress={send} />}
     />
   );
 }

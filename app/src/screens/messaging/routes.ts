@@ -12,5 +12,5 @@ declare module '@/navigation/types' {
 
 export const messagingScreens = {
   Notifications: { path: 'notifications', getComponent: () => NotificationsScreen },
-  Chat: { path: 'chat/:id', getComponent: () => ChatScreen },
+  Chat: { path: 'chat/:id', getComponent: () => ChatScreen, isOnePerId: true },
 } satisfies ScreenTable;

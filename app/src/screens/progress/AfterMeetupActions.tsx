@@ -1,7 +1,7 @@
 import type { OpenRating } from '@jiu-jitsu/domain/schemas/ratings';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -10,8 +10,10 @@ import { RateButton } from './RateButton';
 import { useSuggestedSession } from './training/useSuggestedSession';
 import { useOpenRatings } from './useOpenRatings';
 
+type AfterMeetupProps = Pick<OpenRating, 'sourceType' | 'sourceId'> & { style?: ViewStyle };
+
 /** What is left to do after a completed invite or challenge. All that are on screen share the same two requests. */
-export function AfterMeetupActions({ sourceType, sourceId }: Pick<OpenRating, 'sourceType' | 'sourceId'>) {
+export function AfterMeetupActions({ sourceType, sourceId, style }: AfterMeetupProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rating = useOpenRatings().ratings.find((each) => each.sourceId === sourceId);
@@ -19,7 +21,7 @@ export function AfterMeetupActions({ sourceType, sourceId }: Pick<OpenRating, 's
   if (!rating && !suggestion) return null;
 
   return (
-    <Row gap="xs" wraps>
+    <Row gap="xs" wraps style={style}>
       {rating && <RateButton rating={rating} style={styles.button} />}
       {suggestion && (
         <Button
