@@ -58,7 +58,8 @@ export function useMeetupWords(meetup: Meetup) {
   const format = useFormat();
   const { dayAndTime } = usePlaceTime();
   const state = stateOf(meetup);
-  const [turn, agreed] = [turnKey(meetup), timeToKeep(state, new Date())];
+  const turn = turnKey(meetup);
+  const agreed = timeToKeep(state, new Date());
   const isRescheduled = meetup.kind === 'invite' && meetup.rescheduled && meetup.status === 'pending';
   const rules =
     meetup.kind === 'challenge'
