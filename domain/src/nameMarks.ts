@@ -9,7 +9,8 @@ export interface NamePiece {
 }
 
 /** Where in the name a claim ends. */
-function endOf({ spelling, length, lastPart }: Claim, { source, offset, folded }: Part): number {
+function endOf({ term, spelling, lastPart }: Claim, { source, offset, folded }: Part): number {
+  const { length } = term.text;
   const at = lastPart - spelling.firstPart;
   const start = spelling.ends[at - 1] ?? 0;
   const piece = spelling.text.slice(start, spelling.ends[at]);
@@ -23,10 +24,17 @@ function endOf({ spelling, length, lastPart }: Claim, { source, offset, folded }
   return offset + marked.length;
 }
 
+/** The match of the typed words that fit the name as it is written. A near match has others, which mark nothing. */
+function matchFittingWords(name: string, query: string) {
+  const readings = readQuery(query);
+  const fitting = () => readings.map((words) => words.filter((word) => matchName(name, [[word]])));
+  return matchName(name, readings) ?? matchName(name, fitting());
+}
+
 /** The name in pieces, which say whether `query` matched them. */
 export function nameMarks(displayName: string, query: string): NamePiece[] {
   const name = displayName.normalize('NFC');
-  const { claims = [], parts = [] } = matchName(name, readQuery(query)) ?? {};
+  const { claims = [], parts = [] } = matchFittingWords(name, query) ?? {};
   const pieces: NamePiece[] = [];
   let done = 0;
   function addUpTo(end: number, marked: boolean) {

@@ -1,25 +1,25 @@
 import { isOneTypoApart } from './typos';
 import { spellingsOf, splitIntoParts, wordsOf, type Part, type Spelling } from './words';
 
-/** How well a name matches, best first. */
-export const TIERS = ['whole', 'prefix', 'typo'] as const;
-export type Tier = (typeof TIERS)[number];
-
-/** The typed words, and where it differs, the same with what may belong together as one: `o dea` and `odea`. */
+/** The ways to divide typed text into words: at every gap, and with what may belong together as one (`o dea`, `odea`). */
 export type Readings = string[][];
 
-/** What one typed word takes of a name. */
+/** A word to look for in names: all of it, or any word that starts with it. */
+export interface Term {
+  text: string;
+  isPrefix: boolean;
+}
+
+/** The parts of a name that one typed word matches, and by which of its terms. */
 export interface Claim {
+  term: Term;
   spelling: Spelling;
-  /** How much of the spelling's text. */
-  length: number;
   lastPart: number;
 }
 
 export interface NameMatch {
-  tier: Tier;
-  reading: number;
-  /** One for each word of the reading, in its order. */
+  tier: 'whole' | 'prefix' | 'typo';
+  /** One for each typed word. */
   claims: Claim[];
   parts: Part[];
 }
@@ -34,19 +34,16 @@ export function readQuery(query: string): Readings {
   return split.length === joined.length ? [split] : [split, joined];
 }
 
-function claimsFor(typed: string, spellings: Spelling[], tier: Tier): Claim[] {
+function claimsFor(terms: Term[], spellings: Spelling[]): Claim[] {
   const claims: Claim[] = [];
-  for (const spelling of spellings) {
-    const { text, firstPart, ends } = spelling;
-    const isTyped = tier === 'whole' ? text === typed : text.startsWith(typed);
-    if (!isTyped && !(tier === 'typo' && isOneTypoApart(typed, text))) continue;
-    const length = isTyped ? typed.length : text.length;
-    claims.push({ spelling, length, lastPart: firstPart + ends.findIndex((end) => end >= length) });
+  for (const term of terms) {
+    for (const spelling of spellings) {
+      const { text, firstPart, ends } = spelling;
+      if (term.isPrefix ? !text.startsWith(term.text) : text !== term.text) continue;
+      claims.push({ term, spelling, lastPart: firstPart + ends.findIndex((end) => end >= term.text.length) });
+    }
   }
-  // In the index's order, so that a search meets an athlete first under the word that counts.
-  return claims.length > 1
-    ? claims.sort((a, b) => Number(a.spelling.text > b.spelling.text) - Number(a.spelling.text < b.spelling.text))
-    : claims;
+  return claims;
 }
 
 const overlap = (a: Claim, b: Claim) => a.spelling.firstPart <= b.lastPart && b.spelling.firstPart <= a.lastPart;
@@ -65,11 +62,14 @@ function choose(options: Claim[][], chosen: Claim[], budget: { tries: number }):
   return false;
 }
 
-/** Gives each typed word parts of its own, or null if there are not enough to go round. */
-function shareOut(words: string[], spellings: Spelling[], tier: Tier): Claim[] | null {
+/**
+ * Gives each typed word, by one of its terms, parts of the name that no other word has. Null if that cannot be done.
+ * Earlier terms and spellings are preferred, so the same input always gives the same claims.
+ */
+export function claimParts(termsOfEachWord: Term[][], spellings: Spelling[]): Claim[] | null {
   const options: Claim[][] = [];
-  for (const word of words) {
-    const claims = claimsFor(word, spellings, tier);
+  for (const terms of termsOfEachWord) {
+    const claims = claimsFor(terms, spellings);
     if (claims.length === 0) return null;
     options.push(claims);
   }
@@ -77,20 +77,29 @@ function shareOut(words: string[], spellings: Spelling[], tier: Tier): Claim[] |
   return choose(options, chosen, { tries: MAX_TRIES }) ? chosen : null;
 }
 
-/** The best way in which a name matches. The same name and query always give the same claims. */
+/** The best way in which a name matches as it is written. Only the server knows the looser matches. */
 export function matchName(name: string, readings: Readings): NameMatch | null {
   const parts = splitIntoParts(name);
   const spellings = spellingsOf(parts);
-  for (const tier of TIERS) {
-    for (let reading = 0; reading < readings.length; reading++) {
-      const claims = shareOut(readings[reading] ?? [], spellings, tier);
-      if (claims) return { tier, reading, claims, parts };
+  for (const tier of ['whole', 'prefix', 'typo'] as const) {
+    const termsOf = (typed: string): Term[] => [
+      { text: typed, isPrefix: tier !== 'whole' },
+      ...spellings
+        .filter(({ text }) => tier === 'typo' && isOneTypoApart(typed, text))
+        .map(({ text }) => ({ text, isPrefix: false })),
+    ];
+    for (const words of readings) {
+      const claims = claimParts(words.map(termsOf), spellings);
+      if (claims) return { tier, claims, parts };
     }
   }
   return null;
 }
 
-/** Whether every word of the name was typed in full. */
-export function isWholeName({ tier, claims, parts }: NameMatch): boolean {
-  return tier === 'whole' && claims.reduce((sum, { spelling }) => sum + spelling.ends.length, 0) === parts.length;
+/** Whether the name has two words or more, or is an unspaced East Asian one, and all of it was typed as written. */
+export function isWholeName(name: string, query: string): boolean {
+  const spacedWords = name.split(/\s/).filter((word) => splitIntoParts(word).length > 0);
+  if (spacedWords.length < 2 && !splitIntoParts(name).some(({ continues }) => continues)) return false;
+  const inAnyOrder = (text: string) => readQuery(text).map((words) => words.sort().join(' '));
+  return inAnyOrder(name).some((words) => inAnyOrder(query).includes(words));
 }

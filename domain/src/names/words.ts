@@ -29,13 +29,19 @@ const PART = new RegExp(
   `([${UNSPACED}][\\u1160-\\u11FF\\uFF9E\\uFF9F\\p{M}]*)|(?:[A-Za-z]|\\p{M}|(?![${UNSPACED}\\u02B0-\\u02FF])[\\p{L}\\p{N}])+`,
   'gu',
 );
-const PARTICLES = new Set(
-  'al bin d da das de del della den der di do dos du el ibn la le mac mc o st ter van von عبد ابو'.split(' '),
+export const PARTICLES = new Set(
+  'abd abdel abdul abu al bin d da das de del della den der di do dos du el ibn la le mac mc o st ter van von عبد ابو'.split(
+    ' ',
+  ),
 );
 const SPACE = /\s/;
 const ARABIC_ARTICLE = /^ال(?=...)/;
+// Folding drops voicing marks and enlarges small kana, both of which change the sound.
+const MARKED_KANA = /[\u3099\u309Aぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
 /** Bounds what one name can add to the index. Real names stay far below it. */
 const MAX_SPELLINGS = 48;
+
+export const hasKana = (text: string) => /[\u3041-\u30FF]/.test(text);
 
 export function splitIntoParts(text: string): Part[] {
   const parts: Part[] = [];
@@ -80,14 +86,16 @@ function spellRun(parts: Part[], first: number, link: 'continues' | 'joins'): Sp
   return spell(pieces, first);
 }
 
-/** Other ways to write the parts that `written` spells: without the Arabic article, or in Latin letters. */
+/** Other ways to write the parts that `written` spells: without the Arabic article, as unfolded kana, or in Latin letters. */
 function otherSpellings(written: Spelling, parts: Part[]): Spelling[] {
   const { text, firstPart, ends } = written;
   if (ARABIC_ARTICLE.test(parts[firstPart]?.folded ?? '')) {
     return [{ text: text.slice(2), firstPart, ends: ends.map((end) => end - 2) }];
   }
-  if (!hasCyrillic(text)) return [];
-  const romanized = parts.slice(firstPart, firstPart + ends.length).map(({ source }) => romanize(source));
+  if (!hasKana(text) && !hasCyrillic(text)) return [];
+  const sources = parts.slice(firstPart, firstPart + ends.length).map(({ source }) => source.normalize('NFKC'));
+  if (hasKana(text)) return MARKED_KANA.test(sources.join('').normalize('NFD')) ? [spell(sources, firstPart)] : [];
+  const romanized = sources.map(romanize);
   const byConvention = (romanized[0] ?? []).map((_, at) =>
     spell(
       romanized.map((ways) => ways[at] ?? ''),

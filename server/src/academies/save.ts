@@ -9,9 +9,9 @@ import type { RequestContext } from '../http/route';
 import { recordFromAccount, todayAt } from '../members/records';
 import { claimPhoto, deletePhotos } from '../photos/store';
 import { findCity } from '../regions/gazetteer';
+import { addAcademyWords, searchColumnsOf } from '../search/academyIndex';
 import type { Context } from '../services';
 import { setInstructors } from './instructors';
-import { nameWordsOf } from './nameWords';
 import { dropInOf, photoIdsOf } from './present';
 import type { AcademyRow } from './tables';
 
@@ -28,7 +28,7 @@ function columnsOf(input: AcademyInput, before?: AcademyRow) {
   });
   return {
     name: tidyLine(name),
-    nameWords: nameWordsOf(name),
+    ...searchColumnsOf(name, city.id),
     description: description.trim(),
     ...location,
     cityId: city.id,
@@ -79,6 +79,7 @@ export async function createAcademy(context: RequestContext, id: string, input: 
   if (!owner) throw notFound();
   await requireRoomToOwn(context);
   await db.insertInto('academies').values(academy).execute();
+  await addAcademyWords(db, [academy.name]);
   await db
     .insertInto('members')
     .values({

@@ -5,8 +5,8 @@ import type { AthleteRow } from '../athletes/tables';
 import { bulkInsert } from '../db/bulkInsert';
 import { seedMembers } from '../members/seed';
 import { findCity } from '../regions/gazetteer';
+import { addAcademyWords, searchColumnsOf } from '../search/academyIndex';
 import type { World } from '../seed/world';
-import { nameWordsOf } from './nameWords';
 import type { AcademyRow } from './tables';
 
 const ATHLETES_PER_ACADEMY = 120;
@@ -34,7 +34,7 @@ function madeUpTeam({ random }: World, owner: AthleteRow, followers: AthleteRow[
       id: random.id(),
       ownerId: owner.id,
       name,
-      nameWords: nameWordsOf(name),
+      ...searchColumnsOf(name, city.id),
       description: DESCRIPTION,
       lat: near(city.location.lat),
       lng: near(city.location.lng),
@@ -85,6 +85,10 @@ export async function seedAcademies(world: World): Promise<void> {
     db,
     'academies',
     teams.map(({ academy }) => academy),
+  );
+  await addAcademyWords(
+    db,
+    teams.map(({ academy }) => academy.name),
   );
   await bulkInsert(
     db,

@@ -2,8 +2,10 @@ export interface AcademyRow {
   id: string;
   ownerId: string;
   name: string;
-  /** See `nameWordsOf`. */
+  /** See `searchColumnsOf`. */
   nameWords: string;
+  /** Its city, state and country. */
+  regionIds: string[];
   description: string;
   lat: number;
   lng: number;

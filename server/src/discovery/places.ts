@@ -4,13 +4,13 @@ import type { PlaceMatch } from '@jiu-jitsu/domain/schemas/discovery';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 import { sql } from 'kysely';
 
-import { isNamedLike } from '../academies/nameWords';
 import type { AcademyRow } from '../academies/tables';
 import type { Db } from '../db/database';
 import type { RequestContext } from '../http/route';
 import { academiesOf } from '../members/fellows';
 import { presentRegion, regionLabel } from '../regions/gazetteer';
 import { suggestRegions } from '../regions/suggest';
+import { isNamedLike } from '../search/findAcademies';
 import { ownPosition } from './area';
 
 const ACADEMIES_SUGGESTED = 6;

@@ -1,46 +1,48 @@
 import { eligibility } from '@jiu-jitsu/domain/challengeRule';
 import { LIMITS } from '@jiu-jitsu/domain/limits';
-import { readQuery } from '@jiu-jitsu/domain/names/match';
 import { checkText } from '@jiu-jitsu/domain/problems';
 import { Page } from '@jiu-jitsu/domain/schemas/common';
-import { SearchQuery, SearchResult } from '@jiu-jitsu/domain/schemas/search';
+import { AcademyResult, AcademySearchQuery, SearchQuery, SearchResult } from '@jiu-jitsu/domain/schemas/search';
 import Type from 'typebox';
 
+import { summarizeAcademy } from '../academies/present';
+import { standingOf } from '../athletes/standing';
 import { summarize } from '../athletes/summary';
 import { refuseProblems } from '../http/errors';
 import { keysetPaging } from '../http/paging';
 import { route, type RequestContext } from '../http/route';
-import { allRegions } from '../regions/gazetteer';
+import { findRegion } from '../regions/gazetteer';
 import type { Feature } from '../services';
-import { findAthletes } from './find';
-import { reindex } from './upkeep';
+import { addAcademyWords } from './academyIndex';
+import { findAcademies } from './findAcademies';
+import { findAthletes } from './findAthletes';
+import { isNear, TIERS } from './lookups';
+import type { ResultRow } from './readIndex';
+import { reindexAthlete } from './upkeep';
 
-const paging = keysetPaging(
-  Type.Tuple([Type.String(), Type.String(), Type.Integer({ minimum: 0, maximum: 32_767 }), Type.String()]),
-);
+const SmallInteger = Type.Integer({ minimum: 0, maximum: 32_767 });
+const athletePaging = keysetPaging(Type.Tuple([Type.String(), Type.String(), SmallInteger, Type.String()]));
+const academyPaging = keysetPaging(Type.Tuple([SmallInteger, Type.Number(), Type.String()]));
 
-async function searchPage(context: RequestContext, query: SearchQuery): Promise<Page<SearchResult>> {
+function readTerms(query: AcademySearchQuery) {
   const typed = query.q?.trim() ?? '';
-  const region = query.region ? allRegions().get(query.region) : undefined;
+  const region = query.region ? findRegion(query.region) : undefined;
   refuseProblems({
     q: typed ? checkText(typed, LIMITS.searchText) : undefined,
     region: query.region && !region ? { code: 'unknown_choice' } : undefined,
   });
-  const after = paging.read(query.cursor);
+  return { typed, region };
+}
 
-  const readings = readQuery(typed);
-  const asksForSomeone = typed ? readings.length > 0 : region !== undefined;
-  const hits = asksForSomeone ? await findAthletes(context, { readings, region, after, limit: paging.limit }) : [];
-  return paging.page(
-    hits,
-    ({ position }) => position,
-    // Several times quicker than a spread.
-    ({ athlete, nearMatch }) =>
-      Object.assign(summarize(athlete, context.language), {
-        challenge: eligibility(context.viewer, athlete, context.now),
-        nearMatch,
-      }),
-  );
+export function presentResult({ viewer, language, now }: RequestContext, athlete: ResultRow, nearMatch: boolean) {
+  const { weightKg, alsoKnownAs } = athlete;
+  // Several times quicker than a spread.
+  return Object.assign(summarize(athlete, language), standingOf(athlete, now), {
+    weightKg,
+    alsoKnownAs,
+    challenge: eligibility(viewer, athlete, now),
+    nearMatch,
+  });
 }
 
 export const search: Feature = {
@@ -53,9 +55,43 @@ export const search: Feature = {
         query: SearchQuery,
         reply: Page(SearchResult),
       },
-      (context, { query }) => searchPage(context, query),
+      async (context, { query }) => {
+        const { typed, region } = readTerms(query);
+        const hits = await findAthletes(context, {
+          typed,
+          region,
+          onlyChallengeable: query.challengeable ?? false,
+          after: athletePaging.read(query.cursor),
+          limit: athletePaging.limit,
+        });
+        return athletePaging.page(
+          hits,
+          ({ position }) => position,
+          ({ athlete, nearMatch }) => presentResult(context, athlete, nearMatch),
+        );
+      },
+    ),
+    route(
+      {
+        method: 'GET',
+        url: '/academies',
+        summary: 'Academies by name, by region or by both. Among equal matches the nearest come first',
+        query: AcademySearchQuery,
+        reply: Page(AcademyResult),
+      },
+      async (context, { query }) => {
+        const page = { after: academyPaging.read(query.cursor), limit: academyPaging.limit };
+        return academyPaging.page(
+          await findAcademies(context, { ...readTerms(query), ...page }),
+          ({ tier, distance, id }) => [tier, distance, id],
+          (row) => ({ ...summarizeAcademy(row, context.language), nearMatch: isNear(TIERS[row.tier] ?? 'whole') }),
+        );
+      },
     ),
   ],
-  onAthleteSaved: ({ db }, athlete, before) => reindex(db, before, athlete),
-  onAthleteDeleting: ({ db }, athlete) => reindex(db, athlete, null),
+  onAthleteSaved: ({ db }, athlete, before) => reindexAthlete(db, before, athlete),
+  onAthleteDeleting: ({ db }, athlete) => reindexAthlete(db, athlete, null),
+  async onAcademyChanged({ db }, { name }, before) {
+    if (name !== before.name) await addAcademyWords(db, [name]);
+  },
 };

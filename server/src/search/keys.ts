@@ -1,6 +1,7 @@
+// The keys of the athletes' index. docs/search.md shows one athlete's.
 import type { RegionRecord } from '../regions/gazetteer';
 
-/** The shelf that holds everyone. A country, a state and a city each have one too, named by their id. */
+/** Stands in a key for the region that holds everyone. */
 export const WORLD = '*';
 /** Sorts after any text that a key can hold. */
 export const LAST = '\u{10FFFF}';
@@ -15,22 +16,21 @@ export function clip(word: string): string {
 /** Whether longer words can share this one's key. */
 export const mayBeClipped = (word: string) => word.length >= KEY_LETTERS;
 
-export const wordKey = (shelf: string, word: string) => `${shelf} ${word}`;
+export const wordKey = (regionId: string, word: string) => `${regionId} ${clip(word)}`;
 
-/** Leading with the partner's initial keeps the range short when neither word is typed in full. */
-export const pairShelf = (partner: string) => `+${String.fromCodePoint(partner.codePointAt(0) ?? 0)}`;
-export const pairKey = (word: string, partner: string) => `${pairShelf(partner)} ${word} ${partner}`;
+/** What the keys of a word's pairs start with. The second word's initial keeps the range short while both are half typed. */
+export const pairStart = (first: string, second: string) =>
+  `+${String.fromCodePoint(second.codePointAt(0) ?? 0)} ${clip(first)}`;
+export const pairKey = (first: string, second: string) => `${pairStart(first, second)} ${clip(second)}`;
 
 /** A region's list of its athletes is in the order of their names. */
-export const listKey = (shelf: string, name: string) => `@${shelf} ${name}`;
+export const listKey = (regionId: string, name: string) => `@${regionId} ${clip(name)}`;
 
 /** A region as a path, which starts with the path of each region that holds it: `BR.27.3448439.` */
-export function placeOf({ id, kind, stateId, countryId }: RegionRecord): string {
-  return kind === 'city' ? cityPlace({ cityId: id, stateId, countryId }) : `${id}.`;
+export function regionPath({ id, kind, stateId, countryId }: RegionRecord): string {
+  return kind === 'city' ? cityPath({ cityId: id, stateId, countryId }) : `${id}.`;
 }
 
-export function cityPlace(city: { cityId: string; stateId: string | null; countryId: string }): string {
+export function cityPath(city: { cityId: string; stateId: string | null; countryId: string }): string {
   return `${city.stateId ?? city.countryId}.${city.cityId}.`;
 }
-
-export const cityIdIn = (place: string) => place.slice(place.lastIndexOf('.', place.length - 2) + 1, -1);

@@ -1,63 +1,94 @@
+import type { Belt } from '@jiu-jitsu/domain/belts';
+import type { Standing } from '@jiu-jitsu/domain/challengeRule';
 import { sql } from 'kysely';
 
-import { findAthlete } from '../athletes/lookup';
-import type { SummaryRow } from '../athletes/summary';
-import { blockedWith } from '../athletes/visibility';
+import { STANDING_COLUMNS } from '../athletes/standing';
+import { SUMMARY_COLUMNS, type SummaryRow } from '../athletes/summary';
+import type { AthleteRow } from '../athletes/tables';
+import { isHiddenMinor, visibleTo } from '../athletes/visibility';
 import type { Db, Statement } from '../db/database';
 import type { RequestContext } from '../http/route';
-import { readCard } from './card';
-import { cityIdIn, LAST } from './keys';
-import type { Scan } from './plan';
+import { fellowMembersOf } from '../members/fellows';
+import { LAST } from './keys';
+import type { Scan } from './scans';
+import type { VocabularyRow } from './tables';
+import type { VocabularyQuery } from './vocabulary';
+import { parseRows, readVocabulary } from './vocabularyStore';
 
 /** A place in the results: the scan's name, then the index's own order. */
 export type Position = [scan: string, key: string, size: number, athleteId: string];
 
-export interface Candidate {
-  athlete: SummaryRow;
+export const RESULT_COLUMNS = [
+  ...SUMMARY_COLUMNS,
+  ...STANDING_COLUMNS,
+  'athletes.weightKg',
+  'athletes.alsoKnownAs',
+] as const;
+export type ResultRow = SummaryRow & Standing & Pick<AthleteRow, 'weightKg' | 'alsoKnownAs'>;
+
+/** An athlete whom the viewer may see, with the entry that led to them. */
+export interface Candidate extends ResultRow {
   /** An index into the scans. */
   scan: number;
   key: string;
   size: number;
-  isHiddenMinor: boolean;
+  /** Null unless the athlete is hidden and under 18. */
+  hiddenChild: 'fellowMember' | 'stranger' | null;
+}
+
+export interface IndexRead {
+  scans: Scan[];
+  after: Position | null;
+  /** Only athletes of these belts, if given. */
+  belts: readonly Belt[] | undefined;
+  /** Read in the same round trip, if the scans end first. */
+  vocabulary: VocabularyQuery | undefined;
 }
 
 export interface Batch {
   candidates: Candidate[];
-  /** The indexed words under the given typo keys. Null until the scans have been read to their end. */
-  nearWords: string[] | null;
+  /** Null until the scans have been read to their end. */
+  vocabularyRows: VocabularyRow[] | null;
 }
 
-/** The first read has a few rows to spare for those that are dropped. Later ones are rare, and grow. */
+/** The first batch has a few rows to spare for those that are dropped. Later ones are rare, and grow. */
 const BATCH_ROWS = [24, 100, 1000];
 
 /**
  * The nested loops run the scans in order and stop at the limit, so a full page never touches the later ones.
- * The rows come back as one text, which is quicker to send and to read than rows or JSON.
  * The limit is a literal and the values sit in subqueries, or PostgreSQL would plan every call anew.
  */
 function statementFor(db: Db, rows: number): Statement {
   const limit = sql.lit(rows);
-  const now = sql`(select $3::timestamptz)`;
+  const text = (position: number) => sql<string>`(select $${sql.lit(position)}::text)`;
+  const [viewerId, belts, keys, keyStarts] = [text(3), text(4), text(5), text(6)];
+  const columns = RESULT_COLUMNS.map((column) => sql`${sql.ref(column)} as "${sql.raw(column.split('.')[1] ?? '')}"`);
   const query = sql`
-    select string_agg(line, e'\\n') as lines,
-           case when count(*) < ${limit} then array_to_string(array(
-             select word from search_typos where key = any (string_to_array((select $4::text), ' '))), ' ')
-           end as "nearWords"
+    select json_agg(candidate) as candidates,
+           case when count(*) < ${limit} then ${readVocabulary('athleteVocabulary', keys, keyStarts)} end as vocabulary
     from (
-      select line
-      from json_to_recordset($1::text::json) as scan (
-        at int, "from" text, "afterSize" smallint, "afterId" text, "to" text, "in" text, "notIn" text,
-        "minSize" smallint, "takesMinors" boolean, "keyLike" text, "restLike" text[], "restMatches" text[])
+      select scan, entry.*
+      from json_to_recordset($1::text::json) as scans (
+        scan int, "from" text, "afterSize" smallint, "afterId" text, "to" text, "keyLike" text,
+        "inPath" text, "exceptPath" text, "minSize" smallint, "oneLike" text[], "anotherLike" text[])
       cross join lateral (
-        select concat_ws(e'\\x1f', at, key, size, athlete_id, place, hidden_until > ${now} is true, card) as line
+        select key, size, athlete.*
         from search_entries
+        cross join lateral (
+          select ${sql.join(columns)},
+                 case when ${isHiddenMinor(sql<Date>`(select $2::timestamptz)`)} then
+                   case when id in ${fellowMembersOf(viewerId)} then 'fellowMember' else 'stranger' end
+                 end as "hiddenChild"
+          from athletes
+          where id = search_entries.athlete_id and ${visibleTo(viewerId)}
+            and (${belts} = '*' or strpos(${belts}, belt) > 0)
+          offset 0) as athlete
         where (key, size, athlete_id) > ("from", "afterSize", "afterId") and key <= "to" and size >= "minSize"
-          and place >= "in" and place < "in" || ${sql.lit(LAST)} and place is distinct from "notIn"
+          and city_path >= "inPath" and city_path < "inPath" || ${sql.lit(LAST)}
+          and city_path is distinct from "exceptPath"
           and key like "keyLike" is not false
-          and rest like all ("restLike") is not false
-          and rest ~ all ("restMatches") is not false
-          and ("takesMinors" or hidden_until > ${now} is not true)
-          and athlete_id not in ${blockedWith(sql<string>`(select $2::text)`)}
+          and other_words like any ("oneLike") is not false
+          and other_words like any ("anotherLike") is not false
         order by key, size, athlete_id
         limit ${limit}) as entry
       limit ${limit}) as candidate`;
@@ -69,43 +100,43 @@ const statements: Statement[] = [];
 /** Whether a key lies at or after another in the index, which sorts by bytes. */
 const isFrom = (key: string, from: string) => Buffer.compare(Buffer.from(key), Buffer.from(from)) >= 0;
 
-function describe({ name, keys, scope, rest, lookup }: Scan, at: number, after: Position | null) {
-  const minSize = rest?.minSize ?? 0;
-  const resumes = after?.[0] === name && isFrom(after[1], keys.from);
+function asRecord(scan: Scan, at: number, after: Position | null) {
+  const { name, from, to, keyLike, inPath, exceptPath, minSize, otherWordsLike } = scan;
+  const resumes = after?.[0] === name && isFrom(after[1], from);
   return {
-    at,
-    from: resumes ? after[1] : keys.from,
+    scan: at,
+    from: resumes ? after[1] : from,
     afterSize: resumes ? after[2] : minSize,
     afterId: resumes ? after[3] : '',
-    to: keys.to,
-    in: scope.place,
-    notIn: scope.exceptPlace,
+    to,
+    keyLike,
+    inPath,
+    exceptPath,
     minSize,
-    takesMinors: lookup?.tier === 'whole',
-    keyLike: keys.like,
-    restLike: rest?.like,
-    restMatches: rest?.matches,
+    oneLike: otherWordsLike[0],
+    anotherLike: otherWordsLike[1],
   };
 }
 
-function readCandidate(line: string): Candidate {
-  const [scan, key = '', size, id = '', place = '', isHiddenMinor, card = ''] = line.split('\x1f');
-  const athlete = readCard(card, id, cityIdIn(place));
-  return { athlete, scan: Number(scan), key, size: Number(size), isHiddenMinor: isHiddenMinor === 't' };
-}
-
-/** Reads the scans' next rows that the viewer may see, in one round trip. `round` counts the batches read so far. */
+/** Reads the scans' next rows in one round trip. `round` counts the batches read so far. */
 export async function readIndex(
   { services, db, viewer, now }: RequestContext,
-  { scans, after, typoKeys, round }: { scans: Scan[]; after: Position | null; typoKeys: string[]; round: number },
+  { scans, after, belts, vocabulary }: IndexRead,
+  round: number,
 ): Promise<Batch> {
   const step = Math.min(round, BATCH_ROWS.length - 1);
   const statement = (statements[step] ??= statementFor(db, BATCH_ROWS[step] ?? 0));
-  const described = JSON.stringify(scans.map((scan, at) => describe(scan, at, after)));
-  const values = [described, viewer.id, now.toISOString(), typoKeys.join(' ')];
-  const [reply] = await services.database.runPrepared<Record<'lines' | 'nearWords', string | null>>(statement, values);
-
-  const candidates = reply?.lines?.split('\n').map(readCandidate) ?? [];
-  for (const { athlete } of candidates) athlete.displayName ||= (await findAthlete(db, athlete.id))?.displayName ?? '';
-  return { candidates, nearWords: reply?.nearWords?.split(' ').filter(Boolean) ?? null };
+  const [reply] = await services.database.runPrepared<{ candidates: Candidate[] | null; vocabulary: string | null }>(
+    statement,
+    [
+      JSON.stringify(scans.map((scan, at) => asRecord(scan, at, after))),
+      now.toISOString(),
+      viewer.id,
+      belts?.join(' ') ?? '*',
+      vocabulary?.keys.join(' ') ?? '',
+      vocabulary?.keyStarts.join(' ') ?? '',
+    ],
+  );
+  const { candidates = null, vocabulary: lines = null } = reply ?? {};
+  return { candidates: candidates ?? [], vocabularyRows: lines === null ? null : parseRows(lines) };
 }

@@ -5,25 +5,21 @@ export interface SearchEntryRow {
   /** How many parts the name has. Shorter names come first. */
   size: number;
   athleteId: string;
-  /** See `placeOf`. */
-  place: string;
-  /** The name's other words, between spaces. Null if they are too long to keep. */
-  rest: string | null;
-  /** What a result shows. See `writeCard`. */
-  card: string;
-  /** The 18th birthday of an athlete who is hidden. Until then only their whole name finds them. */
-  hiddenUntil: Date | null;
+  cityPath: string;
+  /** The name's words but the key's first, between spaces. Null if they are too long to keep. */
+  otherWords: string | null;
 }
 
-/** A word that some name has, under one of its `typoKeys`. */
-export interface SearchTypoRow {
+/** A word that some name has, or the start of one, under a key that the words near it share. */
+export interface VocabularyRow {
   key: string;
   word: string;
 }
 
+export type VocabularyTable = 'athleteVocabulary' | 'academyVocabulary';
+
 declare module '../db/database' {
-  interface Tables {
+  interface Tables extends Record<VocabularyTable, VocabularyRow> {
     searchEntries: SearchEntryRow;
-    searchTypos: SearchTypoRow;
   }
 }

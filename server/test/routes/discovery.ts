@@ -10,6 +10,7 @@ export const DISCOVERY_EXAMPLES = {
   'GET /map/backdrop': forAnyone(inView),
   'GET /deck': forAnyone(() => ({ query: { belt: 'black' } })),
   'PUT /deck/skips/{id}': forUnblocked(({ partner }) => ({ params: { id: partner.id } })),
+  'GET /academies': forAnyone(() => ({ query: { q: 'tatame' } })),
   'GET /places': forAnyone(() => ({ query: { q: 'tatame' } })),
   'GET /places/followed': forAnyone(() => ({})),
   'GET /places/nearest-city': forAnyone(() => ({ query: GYM })),

@@ -29,9 +29,40 @@ function eachHasAWord([typed, ...more], words, fits) {
   return !typed || words.some((word, at) => fits(typed, word) && eachHasAWord(more, words.toSpliced(at, 1), fits));
 }
 
-/** `{ tier, isWholeName }`, or null. */
-export function bruteForceMatch(name, query) {
+const hasShortTypo = (typed, word) => Math.max(typed.length, word.length) === 4 && editDistance(typed, word) === 1;
+
+function hasUnfinishedTypo(typed, word) {
+  const starts = Array.from({ length: word.length - 1 }, (_, at) => word.slice(0, at + 1));
+  return typed.length >= 5 && starts.some((start) => editDistance(typed, start) === 1);
+}
+
+/** Whether the typed word at `at` fits some word in one way, and the others fit in another. */
+function fitsBeside(typed, at, words, fits, othersFit) {
+  return words.some(
+    (word, taken) =>
+      fits(typed[at], word) && eachHasAWord(typed.toSpliced(at, 1), words.toSpliced(taken, 1), othersFit),
+  );
+}
+
+/** The looser matches that do not go by sound. */
+function isLooseMatch(typed, words) {
+  const last = typed.length - 1;
+  const withoutOne = typed.map((_, at) => typed.toSpliced(at, 1));
+  return (
+    (last > 0 && typed.some((_, at) => fitsBeside(typed, at, words, hasShortTypo, FITS.prefix))) ||
+    fitsBeside(typed, last, words, hasUnfinishedTypo, FITS.whole) ||
+    (last > 1 && withoutOne.some((fewer) => eachHasAWord(fewer, words, FITS.whole)))
+  );
+}
+
+/** `whole`, `prefix`, `typo`, `loose` or undefined. */
+export function bruteForceTier(name, query) {
   const [typed, words] = [plainWords(query), plainWords(name)];
   const tier = Object.keys(FITS).find((each) => eachHasAWord(typed, words, FITS[each]));
-  return tier ? { tier, isWholeName: tier === 'whole' && typed.length === words.length } : null;
+  return tier ?? (isLooseMatch(typed, words) ? 'loose' : undefined);
+}
+
+export function isWholeNameByBruteForce(name, query) {
+  const [typed, words] = [plainWords(query), plainWords(name)];
+  return words.length > 1 && typed.length === words.length && eachHasAWord(typed, words, FITS.whole);
 }

@@ -1,3 +1,4 @@
+import { BELTS } from '@jiu-jitsu/domain/belts';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 
@@ -19,6 +20,7 @@ export async function storeAthletes({ db, clock }, people) {
   const createdAt = clock.now();
   const rows = people.map(({ cityId = CITIES.saoPaulo, visibility = 'hidden', birthDate = '1990-01-01', ...rest }) => ({
     belt: 'white',
+    alsoKnownAs: '',
     stripes: 0,
     weightKg: 70,
     style: 'gi',
@@ -32,7 +34,7 @@ export async function storeAthletes({ db, clock }, people) {
   const accounts = rows.map(({ id }) => ({ id, email: `${id}@example.com`, language: 'en', createdAt }));
   await bulkInsert(db, 'accounts', accounts);
   await bulkInsert(db, 'athletes', rows);
-  await seedSearch({ db, athletes: await db.selectFrom('athletes').selectAll().execute() });
+  await seedSearch({ db });
   return rows;
 }
 
@@ -50,6 +52,9 @@ export async function buildSearchWorld(server, words, size) {
     Array.from({ length: size }, () => ({
       id: random.id(),
       displayName: name(),
+      alsoKnownAs: random.chance(0.1) ? random.pick(words) : '',
+      belt: random.pick(BELTS),
+      acceptsChallenges: random.pickSkewed(['anyone', 'confirmed', 'nobody']),
       cityId: random.pickSkewed(HOMES),
       suspended: random.chance(0.05),
       visibility: random.pick(['hidden', 'approximate']),
@@ -75,7 +80,7 @@ export async function buildSearchWorld(server, words, size) {
   return { viewers, blocks, athletes: await db.selectFrom('athletes').selectAll().execute() };
 }
 
-/** One to three of `words`, each as it is, unfinished or mistyped. */
+/** One to four of `words`, each as it is, unfinished or mistyped. */
 export function typedFrom(words) {
   const slips = [
     (word) => word,
@@ -90,7 +95,7 @@ export function typedFrom(words) {
     .tuple(fc.constantFrom(...words), fc.constantFrom(...slips), fc.nat())
     .map(([word, slip, at]) => slip(word, at % word.length));
   return fc
-    .array(typedWord, { minLength: 1, maxLength: 3 })
+    .array(typedWord, { minLength: 1, maxLength: 4 })
     .map((typed) => typed.join(' ').trim())
     .filter((text) => text.length >= 2);
 }

@@ -1,0 +1,45 @@
+// Academies are few beside athletes, so PostgreSQL's own text index serves them.
+import { sql } from 'kysely';
+
+import type { AcademyRow } from '../academies/tables';
+import type { Db } from '../db/database';
+import type { DerivedTable } from '../db/migrate';
+import { regionChain } from '../regions/gazetteer';
+import { wordsIn } from './entries';
+import { clip } from './keys';
+import { vocabularyWords } from './vocabulary';
+import { addToVocabulary } from './vocabularyStore';
+
+const BATCH_ACADEMIES = 5000;
+
+/** The columns by which an academy is searched. Folded words need no quoting in a `tsvector`. */
+export function searchColumnsOf(name: string, cityId: string): Pick<AcademyRow, 'nameWords' | 'regionIds'> {
+  return { nameWords: wordsIn(name).map(clip).join(' '), regionIds: regionChain(cityId).map(({ id }) => id) };
+}
+
+/** Words are never removed. They are public, and one that no academy has any longer finds nothing. */
+export function addAcademyWords(db: Db, names: string[]): Promise<void> {
+  return addToVocabulary(db, 'academyVocabulary', [...new Set(names.flatMap(wordsIn).flatMap(vocabularyWords))]);
+}
+
+export const academySearchIndex: DerivedTable = {
+  name: 'the academies’ search index',
+  async rebuild(db, report) {
+    await sql`truncate academy_vocabulary`.execute(db);
+    const academies = await db.selectFrom('academies').select(['id', 'name', 'cityId']).execute();
+    for (let first = 0; first < academies.length; first += BATCH_ACADEMIES) {
+      const batch = academies.slice(first, first + BATCH_ACADEMIES);
+      const columns = batch.map(({ id, name, cityId }) => ({ id, ...searchColumnsOf(name, cityId) }));
+      await sql`
+        update academies set name_words = given."nameWords", region_ids = given."regionIds"
+        from json_to_recordset(${JSON.stringify(columns)}::text::json)
+          as given (id text, "nameWords" tsvector, "regionIds" text[])
+        where academies.id = given.id`.execute(db);
+      await addAcademyWords(
+        db,
+        batch.map(({ name }) => name),
+      );
+      report(first + batch.length, academies.length);
+    }
+  },
+};

@@ -1,0 +1,83 @@
+import { beltsOpenTo, eligibility } from '@jiu-jitsu/domain/challengeRule';
+import { isWholeName } from '@jiu-jitsu/domain/names/match';
+import { spellingsOf } from '@jiu-jitsu/domain/names/words';
+
+import type { RequestContext } from '../http/route';
+import { findCity, type RegionRecord } from '../regions/gazetteer';
+import { searchedParts } from './entries';
+import { exactLookups, firstMatch, isNear, nearLookups, type Lookup } from './lookups';
+import { readIndex, type Candidate, type Position, type ResultRow } from './readIndex';
+import { readTyped } from './readings';
+import { scansFor, scansForListing, type Scan } from './scans';
+import { vocabularyQuery, type VocabularyQuery } from './vocabulary';
+
+export interface AthleteSearch {
+  /** With none, the region's athletes are listed. */
+  typed: string;
+  region: RegionRecord | undefined;
+  onlyChallengeable: boolean;
+  after: Position | null;
+  limit: number;
+}
+
+export interface Hit {
+  athlete: ResultRow;
+  nearMatch: boolean;
+  position: Position;
+}
+
+/** A hidden child is never a near match, and only fellow members find them by less than their whole name. */
+function mayBeFound({ hiddenChild, displayName }: Candidate, typed: string, nearMatch: boolean): boolean {
+  if (!hiddenChild) return true;
+  return !nearMatch && (hiddenChild === 'fellowMember' || isWholeName(displayName, typed));
+}
+
+/** The next athletes that the viewer may see, in the order of the results. */
+export async function findAthletes(context: RequestContext, search: AthleteSearch): Promise<Hit[]> {
+  const { viewer, now } = context;
+  const { typed, region, onlyChallengeable, limit } = search;
+  const belts = onlyChallengeable ? beltsOpenTo(viewer, now) : undefined;
+  const hits: Hit[] = [];
+
+  /** The index only proposes. The matcher has the last word, and lists each athlete under one entry only. */
+  function consider(athlete: Candidate, scan: Scan, lookups: Lookup[], position: Position): void {
+    const match = scan.lists && firstMatch(spellingsOf(searchedParts(athlete)), lookups);
+    if (scan.lists && !(match && scan.lists(match, athlete.key))) return;
+    const nearMatch = match !== undefined && isNear(match.lookup.tier);
+    if (onlyChallengeable && !eligibility(viewer, athlete, now).allowed) return;
+    if (mayBeFound(athlete, typed, nearMatch)) hits.push({ athlete, nearMatch, position });
+  }
+
+  /** Reads until there are enough hits, and then gives null. If the scans end first, gives the vocabulary's answer. */
+  async function collect(planned: Scan[], lookups: Lookup[], vocabulary?: VocabularyQuery) {
+    let { after } = search;
+    for (let round = 0; ; round++) {
+      const scans = planned.filter(({ name }) => name >= (after?.[0] ?? ''));
+      if (scans.length === 0 && !vocabulary) return null;
+      const { candidates, vocabularyRows } = await readIndex(context, { scans, after, belts, vocabulary }, round);
+      for (const candidate of candidates) {
+        const scan = scans[candidate.scan] as Scan;
+        after = [scan.name, candidate.key, candidate.size, candidate.id];
+        consider(candidate, scan, lookups, after);
+        if (hits.length === limit) return null;
+      }
+      if (vocabularyRows) return vocabularyRows;
+    }
+  }
+
+  const ownCity = findCity(viewer.cityId);
+  const readings = readTyped(typed);
+  if (!readings) {
+    if (region && !typed) await collect(scansForListing(ownCity, region), []);
+    return hits;
+  }
+
+  const exact = exactLookups(readings);
+  const vocabulary = vocabularyQuery(readings);
+  const vocabularyRows = await collect(scansFor(exact, ownCity, region), exact, vocabulary);
+  if (vocabularyRows) {
+    const near = nearLookups(readings, vocabulary.nearTerms(vocabularyRows));
+    await collect(scansFor(near, ownCity, region), [...exact, ...near]);
+  }
+  return hits;
+}
