@@ -7,6 +7,8 @@ export type LiveEvent =
   | { type: 'notification:update' }
   /** The athlete's own profile, belt or ratings. */
   | { type: 'profile:update' }
+  /** The athlete's standing at an academy, or the roster of one where they are staff. */
+  | { type: 'academy:update' }
   /** Anything may have changed. It names no cause, so it tells nobody of a block. */
   | { type: 'resync' };
 

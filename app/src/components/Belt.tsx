@@ -1,4 +1,4 @@
-import type { Belt } from '@jiu-jitsu/domain/belts';
+import type { RosterBelt } from '@jiu-jitsu/domain/members';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,12 +7,14 @@ import { beltColors, colors, tones } from '@/constants/theme';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
+type Color = keyof typeof beltColors;
+
 interface BeltProps {
-  belt: Belt;
+  belt: RosterBelt;
   stripes?: number;
 }
 
-export function useBeltName(): (belt: Belt, stripes?: number) => string {
+export function useBeltName(): (belt: RosterBelt, stripes?: number) => string {
   const { t } = useTranslation();
   return (belt, stripes = 0) =>
     stripes > 0 ? t('beltWithStripes', { belt: t(`belts.${belt}`), count: stripes }) : t(`belts.${belt}`);
@@ -21,14 +23,17 @@ export function useBeltName(): (belt: Belt, stripes?: number) => string {
 /** The belt as a picture. Put its name in words beside it. */
 export function BeltBar({ belt, stripes = 0, width = 56 }: BeltProps & { width?: number }) {
   const stripeWidth = Math.max(2, Math.round(width / 40));
+  // A youth belt may have a band of a second colour along its middle.
+  const [color, band] = belt.split('_') as [Color, Color?];
   return (
     <View
       aria-hidden
       style={[
         styles.belt,
-        { width, height: Math.max(12, width / 9), backgroundColor: beltColors[belt], paddingEnd: width / 10 },
+        { width, height: Math.max(12, width / 9), backgroundColor: beltColors[color], paddingEnd: width / 10 },
       ]}
     >
+      {band && <View style={[styles.band, { backgroundColor: beltColors[band] }]} />}
       <View
         style={[
           styles.rankBar,
@@ -68,5 +73,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.muted,
   },
+  band: { position: 'absolute', start: 0, end: 0, top: '33%', bottom: '33%' },
   rankBar: { flexDirection: 'row', justifyContent: 'center' },
 });

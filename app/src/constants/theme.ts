@@ -1,4 +1,5 @@
 import type { Belt } from '@jiu-jitsu/domain/belts';
+import type { YouthColor } from '@jiu-jitsu/domain/members';
 import { Platform, type TextStyle } from 'react-native';
 
 export const colors = {
@@ -25,12 +26,16 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
-export const beltColors: Record<Belt, string> = {
+export const beltColors: Record<Belt | YouthColor, string> = {
   white: '#FFFFFF',
   blue: '#1E56B0',
   purple: '#6A2C91',
   brown: '#5D3A22',
   black: '#1A1A1A',
+  grey: '#9AA0A6',
+  yellow: '#F6CE2B',
+  orange: '#EF7F1A',
+  green: '#2E8B47',
 };
 
 export const space = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 28, xxl: 36 } as const;

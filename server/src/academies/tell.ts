@@ -1,11 +1,12 @@
 import { NOTIFICATION_KINDS } from '@jiu-jitsu/domain/notifications';
 
 import { pushService } from '../notifications/pushService';
+import { publish } from '../realtime/publish';
 import type { Context } from '../services';
 import type { AcademyRow } from './tables';
 
 /** Notifies athletes of something at an academy. `actorId` is the person whom the text names, if it names one. */
-export function tell(
+export async function tell(
   context: Context,
   { id, name }: Pick<AcademyRow, 'id' | 'name'>,
   athleteIds: string[],
@@ -15,5 +16,6 @@ export function tell(
   const kind = NOTIFICATION_KINDS.find((known) => known === wanted);
   if (!kind) return Promise.resolve();
   const notice = { kind, subjectId: id, actorId, details: { academy: name } };
-  return pushService(context).notifyMany(athleteIds.map((userId) => ({ userId, ...notice })));
+  await pushService(context).notifyMany(athleteIds.map((userId) => ({ userId, ...notice })));
+  await publish(context, athleteIds, { type: 'academy:update' });
 }

@@ -19,6 +19,7 @@ const OUTDATED_BY: Record<LiveEvent['type'], readonly Tag[]> = {
   'challenge:update': MEETUP_TAGS,
   'notification:update': ['Notifications'],
   'profile:update': ['Me', 'Athletes', 'Record', 'Ratings'],
+  'academy:update': ['Academies', 'Members', 'Training'],
   resync: ['All'],
 };
 
