@@ -19,9 +19,6 @@ test('Unsent changes counts the person’s own changes, says whom and what each 
     note: '',
   });
   const page = await browser.open(rita, '/profile');
-  await press(page, 'Edit profile');
-  await page.getByLabel('Display name').waitFor();
-  await press(page, 'Back');
   await page.getByTestId('main-navigation').getByText('Invites').click();
   await seeText(page, 'Bia Lopes');
   await page.context().setOffline(true);
@@ -29,7 +26,7 @@ test('Unsent changes counts the person’s own changes, says whom and what each 
   await page.getByTestId('main-navigation').getByText('Profile').click();
   await press(page, 'Edit profile');
   await page.getByLabel('Display name').fill('Rita Vilela');
-  await press(page, 'Save');
+  await press(page, /^Save$/);
 
   await press(page, '2 changes are waiting to be sent.');
   const rows = page.getByTestId('unsent-write');

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge, WaitingBadge } from '@/components/Badge';
 import { Button, IconButton } from '@/components/Button';
 import { confirmDiscard } from '@/components/ConfirmDialog';
+import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
 import { ListRow, ListSection } from '@/components/ListRow';
 import { FailureNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
+import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { openLink } from '@/navigation/navigationRef';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
@@ -35,14 +38,17 @@ function UnsentWrite({ write }: { write: QueuedWrite }) {
   }
 
   return (
-    <Stack gap="xs" testID="unsent-write">
+    <Stack gap="xs" testID="unsent-write" style={styles.write}>
       <ListRow
         title={title}
         detail={details.join(' · ')}
         onPress={about && (() => openLink(about.link))}
+        aside={about && <Icon name="chevron-right" size={18} color={colors.muted} />}
         trailing={<IconButton icon="trash-2" label={t('common.discard')} onPress={discard} />}
       >
-        <Row>{isRefused ? <Badge tone="danger" label={t('outbox.refused')} /> : <WaitingBadge />}</Row>
+        <Row style={styles.state}>
+          {isRefused ? <Badge tone="danger" label={t('outbox.refused')} /> : <WaitingBadge />}
+        </Row>
       </ListRow>
       {typedText ? <Text selectable>{typedText}</Text> : null}
       <FailureNotice failure={failure} />
@@ -76,3 +82,8 @@ export function OutboxScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  write: { paddingBottom: space.xs },
+  state: { paddingTop: space.xxs },
+});
