@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { store } from '@/store';
 import { beginSession } from '@/store/sessionActions';
 
-import { createAccount, lastCode, openApp, uniqueWord } from './support/app';
+import { createAccount, lastCode, openApp, pick, uniqueWord } from './support/app';
 
 const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -26,7 +26,7 @@ test('a new athlete signs in by code and onboards with location denied', async (
   await press('Continue');
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
   await press('Birth date');
-  fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, new Date(1995, 4, 20));
+  pick(new Date(1995, 4, 20));
   await press('Continue');
   await type('Weight (kg)', '７２');
   await press('Continue');

@@ -29,7 +29,14 @@ export async function openServices(settings: Settings, clock: Clock = { now: () 
     await database.close();
     throw error;
   }
-  return { database, clock, mailer: createMailer(settings), publicUrl: settings.publicUrl, features: FEATURES };
+  return {
+    database,
+    clock,
+    mailer: createMailer(settings),
+    publicUrl: settings.publicUrl,
+    operator: settings.operator,
+    features: FEATURES,
+  };
 }
 
 export async function sweep(services: Services, onFailure: (error: unknown) => void): Promise<void> {

@@ -6,6 +6,7 @@ import type { Database, Db } from './db/database';
 import type { Route } from './http/route';
 import type { Mailer } from './mail/mailer';
 import type { MemberRow } from './members/tables';
+import type { Settings } from './settings';
 
 export interface Clock {
   now(): Date;
@@ -18,6 +19,7 @@ export interface Services {
   mailer: Mailer | null;
   /** Null without `PUBLIC_URL`. */
   publicUrl: string | null;
+  operator: Settings['operator'];
   features: readonly Feature[];
 }
 

@@ -10,6 +10,8 @@ export interface Settings {
   mailFrom: string;
   /** The address in mailed links, with no slash at its end. A request's Host never stands in for it. */
   publicUrl: string | null;
+  /** How users reach whoever runs this server, and that operator's own terms. */
+  operator: { contactEmail: string | null; termsUrl: string | null };
   /** How many proxies stand in front, or their addresses. */
   trustProxy: number | string | false;
   /** How long a request may go unanswered, its upload aside. The app gives up after 12 seconds. */
@@ -47,6 +49,12 @@ function readPublicUrl(env: NodeJS.ProcessEnv): string | null {
   throw new OperatorError('PUBLIC_URL must look like https://mats.example.com, with no path, query or password');
 }
 
+function readContactEmail(value = ''): string | null {
+  if (value === '') return null;
+  if (/^[\w.+-]+@[\w.-]+$/.test(value)) return value;
+  throw new OperatorError(`CONTACT_EMAIL must be one address, such as help@example.com, not "${value}"`);
+}
+
 function isProxyAddress(text: string): boolean {
   if (['loopback', 'linklocal', 'uniquelocal'].includes(text)) return true;
   const [, address = '', bits = '1'] = /^([^/]*)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
@@ -77,6 +85,10 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     smtpUrl: readSmtpUrl(env),
     mailFrom: readMailFrom(env.MAIL_FROM?.trim()),
     publicUrl: readPublicUrl(env),
+    operator: {
+      contactEmail: readContactEmail(env.CONTACT_EMAIL?.trim()),
+      termsUrl: readUrl(env, 'TERMS_URL', ['https://', 'http://']),
+    },
     trustProxy: readTrustProxy(env.TRUST_PROXY?.trim().toLowerCase()),
     requestTimeoutMs: 10_000,
   };

@@ -2,6 +2,7 @@ import { LIMITS } from '@jiu-jitsu/domain/limits';
 import type { StoredPhoto } from '@jiu-jitsu/domain/schemas/athletes';
 import { nanoid } from '@reduxjs/toolkit';
 import type { ImagePickerAsset } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { send, SERVER_URL, type Dispatch } from './client';
 import { isUnreachable, NEEDS_CONNECTION, type Answer } from './failure';
@@ -16,7 +17,8 @@ export function photoAddress(url: string, size: 'small' | 'large'): string {
 export const uploadPhoto =
   (asset: ImagePickerAsset, onProgress: (fraction: number) => void) =>
   async (dispatch: Dispatch): Promise<Answer<StoredPhoto>> => {
-    if ((asset.fileSize ?? 0) > LIMITS.photoBytes) {
+    // Android gives the size of the original, not of the smaller copy that is sent, so there the server decides.
+    if (Platform.OS !== 'android' && (asset.fileSize ?? 0) > LIMITS.photoBytes) {
       const values = { megabytes: LIMITS.photoBytes / 2 ** 20, megapixels: LIMITS.photoPixels / 1e6 };
       return { error: { status: 413, code: 'photo_too_large', values } };
     }

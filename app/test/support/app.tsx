@@ -1,6 +1,8 @@
-import { act, configure, render, screen } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { readFileSync } from 'node:fs';
+import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { MeContext } from '@/hooks/useMe';
@@ -65,6 +67,12 @@ export async function openApp(athlete?, ...destination) {
   render(<App />);
   await screen.findByTestId(athlete ? 'main-navigation' : 'welcome-email');
   if (destination.length > 0) act(() => navigationRef.navigate(...destination));
+}
+
+/** Chooses `date` in the date or time picker that is open. */
+export function pick(date) {
+  if (Platform.OS === 'android') act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+  else fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, date);
 }
 
 /** One part by itself, for a signed-in athlete. */

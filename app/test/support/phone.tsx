@@ -15,8 +15,14 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: (props) => require('react').createElement('DateTimePicker', { testID: 'date-time-picker', ...props }),
+  DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'MapMarker' }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  // Screen readers know a pin by its title.
+  Marker: (props) => require('react').createElement('MapMarker', { ...props, accessibilityLabel: props.title }),
+}));
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();

@@ -15,3 +15,5 @@ export type ReportInput = Static<typeof ReportInput>;
 
 export const Report = Type.Object({ id: Id, reporterId: Id, targetId: Id, reason: Type.String(), createdAt: Instant });
 export type Report = Static<typeof Report>;
+
+export const Operator = Type.Object({ contactEmail: Nullable(Type.String()), termsUrl: Nullable(Type.String()) });

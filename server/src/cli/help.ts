@@ -8,6 +8,8 @@ const SETTINGS = {
   SMTP_URL: 'Send mail through this server. Without it, sign-in codes are printed.',
   MAIL_FROM: 'The sender of that mail.',
   PUBLIC_URL: 'The address in mailed links. Without it, only sign-in codes are mailed.',
+  CONTACT_EMAIL: 'Where users can write to you. The privacy notice shows it.',
+  TERMS_URL: 'A page with your own terms, which the privacy notice links to.',
   TRUST_PROXY: 'How many proxies stand in front, or their addresses (none).',
   NODE_ENV: 'With production, the server refuses to start without SMTP_URL.',
 };

@@ -1,4 +1,4 @@
-import { Report, ReportInput } from '@jiu-jitsu/domain/schemas/safety';
+import { Operator, Report, ReportInput } from '@jiu-jitsu/domain/schemas/safety';
 
 import { route } from '../http/route';
 import type { Feature } from '../services';
@@ -19,6 +19,16 @@ export const moderation: Feature = {
         status: 201,
       },
       (context, { body }) => fileReport(context, body),
+    ),
+    route(
+      {
+        method: 'GET',
+        url: '/operator',
+        summary: 'How to reach whoever runs this server, and their own terms',
+        access: 'public',
+        reply: Operator,
+      },
+      async ({ services }) => services.operator,
     ),
   ],
   onAthleteDeleting: redactReports,

@@ -9,6 +9,7 @@ const byNewcomer = async (scene) => ({ by: await scene.newcomer() });
 export const ACCOUNT_EXAMPLES = {
   'GET /health': forPublic(),
   'GET /openapi.json': forPublic(),
+  'GET /operator': forPublic(),
   'POST /auth/code': forPublic(() => ({
     body: { email: `${newId()}@example.com` },
     headers: { 'x-forwarded-for': newId() },

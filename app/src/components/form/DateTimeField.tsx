@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -19,25 +19,34 @@ export interface DateTimeFieldProps extends FieldProps {
   onChange(value: string): void;
 }
 
+/** No zone changed its clocks on it, so any time can be chosen, also one that the device's own clock skips today. */
+const DAY_WITH_EVERY_HOUR = '2024-01-10';
+
+/** Its value is what a calendar or a clock shows. The caller knows in which time zone. */
 export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const language = useLanguage();
-  const [openedAt, setOpenedAt] = useState<Date | null>(null);
+  const [isWheelOpen, setIsWheelOpen] = useState(false);
   const isDate = mode === 'date';
   const shown = value ? (isDate ? format.date(value) : format.timeOfDay(value)) : t('common.choose');
 
-  function choose(picked: Date) {
-    // Android's picker is a dialog that closes itself; iOS's is a wheel under the field.
-    if (Platform.OS === 'android') setOpenedAt(null);
-    onChange(isDate ? deviceDate(picked) : deviceTime(picked));
+  // Android's dialog outlives the render that opened it.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => void (latestOnChange.current = onChange));
+  const choose = (picked: Date) => latestOnChange.current(isDate ? deviceDate(picked) : deviceTime(picked));
+
+  function pickerProps() {
+    const chosen = value && (isDate ? deviceInstant(value, '12:00') : deviceInstant(DAY_WITH_EVERY_HOUR, value));
+    return { mode, value: chosen || new Date(), onValueChange: (_event: unknown, picked: Date) => choose(picked) };
   }
 
-  function toggle() {
-    const now = new Date();
-    setOpenedAt(openedAt ? null : now);
+  function open() {
+    // As a component, Android's dialog would go back to its first value at every render.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(pickerProps());
+    setIsWheelOpen(!isWheelOpen);
     // The wheel reports only a change, so what it opens on could not be chosen otherwise.
-    if (Platform.OS === 'ios' && !value) choose(now);
+    if (!value) choose(new Date());
   }
 
   return (
@@ -45,21 +54,12 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
       <Touchable
         aria-label={field.label}
         aria-valuetext={shown}
-        onPress={toggle}
+        onPress={open}
         style={[controlStyles.box, { justifyContent: 'center' }, field.problem ? controlStyles.invalid : null]}
       >
         <Text>{shown}</Text>
       </Touchable>
-      {openedAt && (
-        <DateTimePicker
-          mode={mode}
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          locale={language}
-          value={value ? deviceInstant(isDate ? value : deviceDate(openedAt), isDate ? '12:00' : value) : openedAt}
-          onValueChange={(_event, picked) => choose(picked)}
-          onDismiss={() => setOpenedAt(null)}
-        />
-      )}
+      {isWheelOpen && <DateTimePicker {...pickerProps()} display="spinner" locale={language} />}
     </Field>
   );
 }

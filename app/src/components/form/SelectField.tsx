@@ -20,7 +20,8 @@ export function SelectField<Value extends string | number>({
     <Field {...field}>
       <View style={!isWeb && [box, styles.nativeBox]}>
         <Picker
-          aria-label={field.label}
+          // The native pickers do not read `aria-label`.
+          accessibilityLabel={field.label}
           selectedValue={value ?? undefined}
           // By position, because a browser reports every value as text.
           onValueChange={(_value, index) => options[index] && onChange(options[index].value)}

@@ -1,7 +1,7 @@
 import { boxOf, flatten, unflatten } from '@jiu-jitsu/domain/mapFrame';
 import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Marker, type MapPressEvent, type Region } from 'react-native-maps';
+import MapView, { Marker, type MapMarker as NativeMarker, type MapPressEvent, type Region } from 'react-native-maps';
 
 import { motionMs } from '@/constants/theme';
 
@@ -41,19 +41,30 @@ const DeviceMarker = memo(function DeviceMarker({ marker }: { marker: MapMarker 
     const timer = setTimeout(() => setIsTracked(false), FACE_DRAWN_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  const ref = useRef<NativeMarker>(null);
+  function press(): void {
+    // A title also opens a bubble, which would cover the pins around it.
+    ref.current?.hideCallout();
+    marker.onPress?.();
+  }
+
   return (
     <Marker
+      ref={ref}
       coordinate={{ latitude: marker.location.lat, longitude: marker.location.lng }}
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={isTracked}
       stopPropagation
-      onPress={marker.onPress}
+      onPress={press}
       zIndex={marker.onPress ? 1 : 0}
-      accessible={marker.onPress !== undefined}
-      accessibilityRole="button"
-      accessibilityLabel={marker.label}
+      // Neither map hands `accessibilityLabel` on to its pins. A title is what they give to screen readers.
+      title={marker.onPress && marker.label}
     >
-      <View style={styles.marker}>{marker.face}</View>
+      {/* Android sizes a marker by its first child, and would otherwise flatten this one away. */}
+      <View collapsable={false} style={styles.marker}>
+        {marker.face}
+      </View>
     </Marker>
   );
 });

@@ -6,6 +6,7 @@ import { isUnreachable, NEEDS_CONNECTION, type Failure } from '@/api/failure';
 import { route } from '@/api/route';
 import { confirm } from '@/components/ConfirmDialog';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { forgetStartAddress } from '@/utils/startAddress';
 import { deleteEverywhere } from '@/store/sessionActions';
 
 /** Asks, then deletes the account and clears the device. */
@@ -18,7 +19,10 @@ export function useAccountDeletion() {
 
   async function deleteIfConfirmed(body: string): Promise<Failure | null> {
     const isConfirmed = await confirm({ title: t('settings.deleteTitle'), body, action: t('settings.deleteAccount') });
-    return isConfirmed ? dispatch(deleteEverywhere()) : null;
+    if (!isConfirmed) return null;
+    const refusal = await dispatch(deleteEverywhere());
+    if (!refusal) forgetStartAddress();
+    return refusal;
   }
 
   async function askAndDelete(): Promise<Failure | null> {

@@ -11,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { describeFailure } from '@/i18n/describe';
 
+import { TermsLink } from '../settings/TermsLink';
 import { useSignIn } from './useSignIn';
 
 export function WelcomeScreen() {
@@ -77,6 +78,7 @@ export function WelcomeScreen() {
       </Card>
 
       <LanguageChoice testIDPrefix="welcome-language" />
+      <TermsLink />
     </BarePage>
   );
 }
