@@ -6,7 +6,7 @@ import { buildTranslations, TRANSLATION_SOURCES } from './buildTranslations';
 import { buildWeb } from './buildWeb';
 import { whenStale } from './whenStale';
 
-const regionSources = ['scripts/buildRegions.ts', 'scripts/regionNames.ts', 'server/src/regions/nameList.ts'];
+const regionSources = ['scripts/buildRegions.ts', 'scripts/regions', 'server/src/regions/files.ts'];
 await whenStale('regions', [...regionSources, 'domain/src/names/fold.ts', 'package-lock.json'], buildRegions);
 await whenStale(
   'map',

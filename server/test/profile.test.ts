@@ -13,7 +13,7 @@ test('a new athlete has no profile until onboarding, then a white belt and no fi
     belt: 'white',
     wins: 0,
     locationVisibility: 'approximate',
-    regionLabel: 'São Paulo, São Paulo, Brazil',
+    regionLabel: 'São Paulo, Brazil',
   });
 });
 

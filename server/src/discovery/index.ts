@@ -25,7 +25,7 @@ import { ownPosition, refuseUpsideDown } from './area';
 import { backdropOf } from './backdrop';
 import { moveInCells } from './cells';
 import { dealCards, skipAthlete } from './deck';
-import { nearestCity } from './nearestCity';
+import { nearestCity } from '../regions/nearestCity';
 import { findPins } from './pins';
 import { ownAcademies, searchPlaces } from './places';
 import { listSpot } from './spot';

@@ -62,7 +62,7 @@ export async function searchPlaces(context: RequestContext, typed: string): Prom
   const academies = await suggestAcademies(context, text);
   const regions = suggestRegions(text)
     .slice(0, REGIONS_SUGGESTED)
-    .map((region) => presentRegion(region, language));
+    .map(({ region, alias }) => presentRegion(region, language, alias));
   return [
     ...academies.map((row) => presentAcademy(row, language)),
     ...regions.map(({ id, kind, name, label, location }) => ({ id, kind, name, regionLabel: label, location })),

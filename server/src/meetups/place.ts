@@ -6,7 +6,7 @@ import { checkText } from '@jiu-jitsu/domain/problems';
 import type { StartInput, TermsInput } from '@jiu-jitsu/domain/schemas/meetups';
 import { tidyLine } from '@jiu-jitsu/domain/text';
 
-import { nearestCity } from '../discovery/nearestCity';
+import { nearestCity } from '../regions/nearestCity';
 import { invalidInput, refuseProblems } from '../http/errors';
 import type { Context } from '../services';
 import { instantAt, zoneNamed } from '../timeZones';

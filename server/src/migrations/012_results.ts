@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Migration } from '../db/migrate';
-import { nearestCity } from '../discovery/nearestCity';
+import { nearestCity } from '../regions/nearestCity';
 
 export const results: Migration = {
   sql: `

@@ -6,7 +6,7 @@ import { summarize, SUMMARY_COLUMNS, type SummaryRow } from '../athletes/summary
 import { blockedWith } from '../athletes/visibility';
 import { invalidInput } from '../http/errors';
 import { route, type RequestContext } from '../http/route';
-import { allRegions, type RegionRecord } from '../regions/gazetteer';
+import { findRegion, type RegionRecord } from '../regions/gazetteer';
 
 const COLUMNS = {
   oss: { score: sql.ref('ossScore'), reachedAt: sql.ref('ossAt') },
@@ -54,7 +54,7 @@ export const rankingRoute = route(
     reply: Ranking,
   },
   async (context, { query }) => {
-    const region = allRegions().get(query.region ?? context.viewer.cityId);
+    const region = findRegion(query.region ?? context.viewer.cityId);
     if (!region) throw invalidInput({ region: { code: 'unknown_choice' } });
     return readRanking(context, region, query);
   },

@@ -1,76 +1,112 @@
-import type { Point } from '@jiu-jitsu/domain/geo';
 import { LANGUAGES, type Language } from '@jiu-jitsu/domain/languages';
+import { fold } from '@jiu-jitsu/domain/names/fold';
 import type { Region } from '@jiu-jitsu/domain/schemas/regions';
 
-import { readBuiltJson } from '../paths';
+import { regionFromCells, REGIONS_FILE, type RegionRecord } from './files';
+import { openSortedLines } from './sortedLines';
 
-/** A country (`BR`), state (`BR.27`) or city (`3448439`), under its GeoNames code. */
-export interface RegionRecord {
-  id: string;
-  kind: Region['kind'];
-  name: string;
-  /** A state's name by two-letter language code. */
-  translations: Record<string, string>;
-  population: number;
-  location: Point;
-  timeZone: string | null;
-  stateId: string | null;
-  countryId: string;
-}
+export type { RegionRecord };
 
 export interface City extends RegionRecord {
   timeZone: string;
 }
 
-const countryNames = new Map(
-  LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: 'region' })]),
-);
-const labels = new Map(LANGUAGES.map((language) => [language, new Map<string, string>()]));
-let regionsById: Map<string, RegionRecord> | undefined;
+const regionLines = openSortedLines(REGIONS_FILE);
+/** The bundled list never changes while the server runs. */
+const regionsInUse = new Map<string, RegionRecord>();
 
-/** The bundled list, which never changes while the server runs: areas, then cities from the largest down. */
-export function allRegions(): ReadonlyMap<string, RegionRecord> {
-  if (!regionsById) {
-    const records = readBuiltJson<RegionRecord[]>('regions.json.gz');
-    regionsById = new Map(records.map((record) => [record.id, record]));
+export function findRegion(id: string): RegionRecord | undefined {
+  if (!regionsInUse.has(id)) {
+    const [cells] = regionLines(`${id}\t`);
+    if (cells?.[0] === id) regionsInUse.set(id, regionFromCells(cells));
   }
-  return regionsById;
+  return regionsInUse.get(id);
 }
-
-export const findRegion = (id: string): RegionRecord | undefined => allRegions().get(id);
 
 export const isCity = (region: RegionRecord | undefined): region is City => region?.kind === 'city';
 
 export function findCity(id: string): City | undefined {
-  const region = allRegions().get(id);
+  const region = findRegion(id);
   return isCity(region) ? region : undefined;
+}
+
+/** From the largest down. It reads the whole list, which is too slow for a request. */
+export function citiesOfAtLeast(population: number): City[] {
+  const cities: City[] = [];
+  for (const cells of regionLines('')) {
+    const region = regionFromCells(cells);
+    if (isCity(region) && region.population >= population) cities.push(region);
+  }
+  return cities.sort((a, b) => b.population - a.population);
 }
 
 /** The region, then those that hold it. */
 export function regionChain(id: string): RegionRecord[] {
-  const region = allRegions().get(id);
+  const region = findRegion(id);
   const ids = new Set([id, region?.stateId, region?.countryId]);
-  return [...ids].flatMap((each) => allRegions().get(each ?? '') ?? []);
+  return [...ids].flatMap((each) => (each && findRegion(each)) || []);
 }
 
-function regionName(region: RegionRecord, language: Language): string {
+const countryNames = new Map(
+  LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: 'region' })]),
+);
+
+export function regionName(region: RegionRecord, language: Language): string {
   if (region.kind === 'country') return countryNames.get(language)?.of(region.id) ?? region.id;
-  return region.translations[language.slice(0, 2)] ?? region.name;
+  return region.translations[language] ?? region.name;
 }
+
+/** Tells a state from the city of its name. */
+const STATE_WORDS: Record<Language, string> = {
+  en: 'region',
+  'pt-BR': 'região',
+  es: 'región',
+  fr: 'région',
+  de: 'Region',
+  it: 'regione',
+  ru: 'регион',
+  ja: '地域',
+  ko: '지역',
+  'zh-Hans': '地区',
+  ar: 'منطقة',
+};
+
+function repeatsName(holder: RegionRecord, region: RegionRecord, language: Language): boolean {
+  return holder.namesakeId === region.id || fold(regionName(holder, language)) === fold(regionName(region, language));
+}
+
+/** The region's name and those of its holders, none twice. `note` goes in brackets after the name. */
+function writeLabel(id: string, language: Language, note?: string): string {
+  const [region, ...holders] = regionChain(id);
+  if (!region) return '';
+  const country = holders.at(-1);
+  const shown = holders.filter(
+    (holder) =>
+      !repeatsName(holder, region, language) &&
+      !(country && holder !== country && repeatsName(country, holder, language)),
+  );
+  const name = regionName(region, language);
+  const namesake = findRegion(region.namesakeId ?? region.countryId);
+  const isAmbiguous = region.kind === 'state' && namesake && fold(regionName(namesake, language)) === fold(name);
+  const notes = [note, isAmbiguous && STATE_WORDS[language]].filter(Boolean).map((each) => ` (${each})`);
+  const names = [name + notes.join(''), ...shown.map((holder) => regionName(holder, language))];
+  // The mark keeps an Arabic label right to left, though its city may be in Latin letters.
+  return language === 'ar' ? `\u200F${names.join('\u200F، ')}` : names.join(', ');
+}
+
+const labels = new Map(LANGUAGES.map((language) => [language, new Map<string, string>()]));
 
 export function regionLabel(id: string, language: Language): string {
   const known = labels.get(language);
   let label = known?.get(id);
-  if (label === undefined) {
-    const names = regionChain(id).map((region) => regionName(region, language));
-    // The mark keeps an Arabic label right to left, though its city is in Latin letters.
-    label = language === 'ar' ? `\u200F${names.join('\u200F، ')}` : names.join(', ');
-    known?.set(id, label);
-  }
-  return label;
+  if (label === undefined) known?.set(id, (label = writeLabel(id, language)));
+  return label ?? '';
 }
 
-export function presentRegion(region: RegionRecord, language: Language): Region {
+/** `alias` is another name by which the region was found. The label shows it, or the match would look like a mistake. */
+export function presentRegion(region: RegionRecord, language: Language, alias?: string): Region {
   const { id, kind, location, timeZone } = region;
-  return { id, kind, location, timeZone, name: regionName(region, language), label: regionLabel(id, language) };
+  const name = regionName(region, language);
+  const label = alias && fold(alias) !== fold(name) ? writeLabel(id, language, alias) : regionLabel(id, language);
+  return { id, kind, location, timeZone, name, label };
 }

@@ -22,8 +22,8 @@ export const regions: Feature = {
         reply: Page(Region),
       },
       async ({ language, now }, { query }) => ({
-        items: suggestRegions(query.q, query.kind).map((region) => ({
-          ...presentRegion(region, language),
+        items: suggestRegions(query.q, query.kind).map(({ region, alias }) => ({
+          ...presentRegion(region, language, alias),
           ...(region.timeZone && { utcOffsets: utcOffsetsOf(region.timeZone, now) }),
         })),
         nextCursor: null,

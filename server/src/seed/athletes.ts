@@ -7,7 +7,7 @@ import { derivedColumns, STARTING_ATHLETE } from '../athletes/row';
 import type { AthleteRow } from '../athletes/tables';
 import { madeUpExtras } from '../belts/seed';
 import { bulkInsert } from '../db/bulkInsert';
-import { allRegions, isCity, type City } from '../regions/gazetteer';
+import { citiesOfAtLeast, type City } from '../regions/gazetteer';
 import { dateIn } from '../timeZones';
 import { madeUpPerson } from './names';
 import type { World } from './world';
@@ -22,6 +22,7 @@ const ADULT_VISIBILITIES: Visibility[] = [
   'hidden',
 ];
 
+const SMALLEST_HOME_TOWN = 15_000;
 /** The first athlete's academy is made of the accounts that follow theirs. */
 const FIRST_NEIGHBOURS = 121;
 
@@ -65,7 +66,7 @@ function busiestCityFirst(athletes: AthleteRow[]): AthleteRow[] {
 
 export async function seedAthletes(world: World, count: number): Promise<void> {
   const citiesOf = new Map<string, City[]>();
-  for (const city of [...allRegions().values()].filter(isCity)) {
+  for (const city of citiesOfAtLeast(SMALLEST_HOME_TOWN)) {
     if (!citiesOf.has(city.countryId)) citiesOf.set(city.countryId, []);
     citiesOf.get(city.countryId)?.push(city);
   }
