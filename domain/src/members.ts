@@ -1,4 +1,3 @@
-import { checkPhone } from './academy';
 import { ageOn, isMinorOn } from './age';
 import { BELTS } from './belts';
 import type { CalendarDate } from './calendar';
@@ -36,8 +35,31 @@ export const MEMBER_LIMITS = {
   fileColumns: 100,
   openRequests: 20,
   name: { min: 1, max: LIMITS.displayName.max },
-  guardian: { min: 0, max: LIMITS.shortText.max },
+  contact: { min: 0, max: LIMITS.shortText.max },
 } as const;
+
+/** What a column of an imported roster can be. */
+export const IMPORT_FIELDS = [
+  'name',
+  'firstName',
+  'lastName',
+  'email',
+  'phone',
+  'birthDate',
+  'guardian',
+  'belt',
+  'stripes',
+  'joinedOn',
+  'note',
+  'fee',
+  'currency',
+  'dueDay',
+  'recordId',
+] as const;
+export type ImportField = (typeof IMPORT_FIELDS)[number];
+
+export const DATE_ORDERS = ['dmy', 'mdy'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 interface AgeSigns {
   birthDate: CalendarDate | null;
@@ -61,9 +83,9 @@ export function checkMemberFields(fields: MemberFields, today: CalendarDate): Pr
   return {
     name: name === undefined ? undefined : checkText(tidyLine(name), MEMBER_LIMITS.name),
     email: email?.trim() && !normalizeEmail(email) ? { code: 'invalid_email' } : undefined,
-    phone: checkPhone(phone ?? ''),
+    phone: checkText(phone ?? '', MEMBER_LIMITS.contact),
     birthDate: birthDate ? checkBirthDate(birthDate, today) : undefined,
-    guardian: checkText(guardian ?? '', MEMBER_LIMITS.guardian),
+    guardian: checkText(guardian ?? '', MEMBER_LIMITS.contact),
     note: checkText(note ?? '', LIMITS.longText),
   };
 }

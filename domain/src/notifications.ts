@@ -60,6 +60,27 @@ const SUBJECTS = {
   lost_invite: { topic: 'invites', address: () => '/notifications', kinds: ['invite_called_off'] },
   lost_challenge: { topic: 'challenges', address: () => '/notifications', kinds: ['challenge_called_off'] },
   chat: { topic: 'messages', address: (id) => `/chat/${id}`, kinds: ['message'] },
+  academy: {
+    topic: 'academies',
+    address: (id) => `/academies/${id}`,
+    kinds: [
+      'member_offered',
+      'member_admitted',
+      'membership_ended',
+      'coach_named',
+      'instructor_asked',
+      'instructor_listed',
+      'handover_offered',
+      'handover_accepted',
+      'handover_declined',
+    ],
+  },
+  roster: {
+    topic: 'academies',
+    address: (id) => `/academies/${id}/members`,
+    kinds: ['join_requested', 'member_joined', 'member_left', 'offer_declined'],
+  },
+  deleted_academy: { topic: 'academies', address: () => '/academies', kinds: ['academy_deleted'] },
 } as const satisfies Record<string, Subject>;
 
 export type SubjectType = keyof typeof SUBJECTS;

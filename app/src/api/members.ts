@@ -27,8 +27,7 @@ export interface MemberKey {
 export const memberRead = defineRead({
   request: (params: MemberKey) => route('GET /academies/:id/members/:memberId', { params }),
   tags: ['Members'],
-  withoutBlocked: (member, isBlocked) =>
-    isBlocked(member.athleteId) ? { ...member, athleteId: null, account: null } : member,
+  withoutBlocked: (member, isBlocked) => (isBlocked(member.athleteId) ? { ...member, athleteId: null } : member),
 });
 
 export const joinRequestsRead = defineRead({

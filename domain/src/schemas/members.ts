@@ -1,9 +1,10 @@
 import Type, { type Static } from 'typebox';
 
+import { ACADEMY_LIMITS } from '../academy';
 import { LIMITS } from '../limits';
-import { ROSTER_BELTS } from '../members';
+import { DATE_ORDERS, IMPORT_FIELDS, ROSTER_BELTS } from '../members';
 import { AthleteSummary } from './athletes';
-import { Belt, CalendarDate, Id, Instant, NewId, Nullable, OneOf, Text, Whole } from './common';
+import { CalendarDate, Currency, Id, Instant, NewId, Nullable, OneOf, Text, Whole } from './common';
 
 export const RosterBelt = OneOf(ROSTER_BELTS);
 
@@ -55,9 +56,6 @@ export type Member = Static<typeof Member>;
 
 export const MemberPage = Type.Object({
   ...Member.properties,
-  account: Nullable(
-    Type.Object({ displayName: Type.String(), belt: Belt, stripes: Type.Integer(), beltConfirmed: Type.Boolean() }),
-  ),
   promotions: Type.Array(
     Type.Object({ date: CalendarDate, belt: RosterBelt, stripes: Type.Integer(), by: Nullable(Type.String()) }),
     { description: 'Newest first.' },
@@ -93,3 +91,47 @@ export const JoinCode = Type.Object({
   path: Type.String({ description: 'Its dark modules, as an SVG path.' }),
 });
 export type JoinCode = Static<typeof JoinCode>;
+
+export const ImportOptions = Type.Partial(
+  Type.Object({
+    preview: Type.Boolean({ description: 'Stores nothing.' }),
+    dateOrder: OneOf(DATE_ORDERS),
+    columns: Type.String({
+      maxLength: 2000,
+      description: `Each column’s field in order, with commas between, and empty where it is not used: ${IMPORT_FIELDS.join(', ')}.`,
+    }),
+    hasHeadings: Type.Boolean({ description: 'True unless given.' }),
+    currency: Type.String({ ...Currency, description: 'For a new fee whose row names none.' }),
+    dueDay: Type.Integer({ ...Whole(ACADEMY_LIMITS.dueDay), description: 'For a new fee whose row names none.' }),
+  }),
+);
+export type ImportOptions = Static<typeof ImportOptions>;
+
+const ImportProblem = Type.Object({
+  row: Type.Integer({ description: 'As a spreadsheet numbers it.' }),
+  code: Type.String(),
+  limit: Type.Optional(Type.Number()),
+  field: Type.Optional(OneOf(IMPORT_FIELDS)),
+  value: Type.Optional(Type.String({ description: 'The start of the cell at fault, or of the row’s name.' })),
+});
+export type ImportProblem = Static<typeof ImportProblem>;
+
+export const ImportResult = Type.Object({
+  added: Type.Integer(),
+  updated: Type.Integer(),
+  unchanged: Type.Integer(),
+  problems: Type.Array(ImportProblem),
+  columns: Type.Array(
+    Type.Object({ heading: Type.String(), example: Type.String(), field: Nullable(OneOf(IMPORT_FIELDS)) }),
+  ),
+  firstRows: Type.Array(Type.Object({ ...MemberSummary.properties, birthDate: Nullable(CalendarDate) }), {
+    description: 'The first few records, as they were read.',
+  }),
+  feeDefaults: Nullable(
+    Type.Object(
+      { currency: Currency, dueDay: Type.Integer() },
+      { description: 'What new fees got where their row was silent. Null if none needed it.' },
+    ),
+  ),
+});
+export type ImportResult = Static<typeof ImportResult>;

@@ -66,13 +66,13 @@ export const followRoutes = [
     {
       method: 'GET',
       url: '/academies/:id/followers',
-      summary: 'Your academy’s followers',
+      summary: 'An academy’s followers. Staff only',
       params: IdParams,
       query: CursorQuery,
       reply: Page(AthleteSummary),
     },
     async (context, { params, query }) => {
-      const academy = await requireRole(context, params.id, 'owner');
+      const academy = await requireRole(context, params.id, 'coach');
       const followers = await context.db
         .selectFrom('follows')
         .innerJoin('athletes', 'athletes.id', 'athleteId')

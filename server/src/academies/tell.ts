@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS } from '@jiu-jitsu/domain/notifications';
+import type { NotificationKind } from '@jiu-jitsu/domain/notifications';
 
 import { pushService } from '../notifications/pushService';
 import { publish } from '../realtime/publish';
@@ -10,11 +10,9 @@ export async function tell(
   context: Context,
   { id, name }: Pick<AcademyRow, 'id' | 'name'>,
   athleteIds: string[],
-  wanted: string,
+  kind: NotificationKind,
   actorId?: string,
 ): Promise<void> {
-  const kind = NOTIFICATION_KINDS.find((known) => known === wanted);
-  if (!kind) return Promise.resolve();
   const notice = { kind, subjectId: id, actorId, details: { academy: name } };
   await pushService(context).notifyMany(athleteIds.map((userId) => ({ userId, ...notice })));
   await publish(context, athleteIds, { type: 'academy:update' });

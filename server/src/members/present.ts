@@ -41,11 +41,6 @@ export function memberPresenter(context: RequestContext, academy: AcademyRow): (
 export async function memberPage(context: RequestContext, academy: AcademyRow, id: string): Promise<MemberPage> {
   const { db, viewer } = context;
   const row = await selectMembers(context, academy.id).where('members.id', '=', id).executeTakeFirstOrThrow();
-  const account = await db
-    .selectFrom('athletes')
-    .select(['displayName', 'belt', 'stripes', 'beltConfirmed'])
-    .where('id', '=', row.seenId ?? '')
-    .executeTakeFirst();
   const promotions = await db
     .selectFrom('memberPromotions')
     .leftJoin('athletes', (join) => join.onRef('athletes.id', '=', 'promotedBy').on(visibleTo(viewer.id)))
@@ -53,5 +48,5 @@ export async function memberPage(context: RequestContext, academy: AcademyRow, i
     .where('memberId', '=', id)
     .orderBy('date', 'desc')
     .execute();
-  return { ...memberPresenter(context, academy)(row), account: account ?? null, promotions };
+  return { ...memberPresenter(context, academy)(row), promotions };
 }

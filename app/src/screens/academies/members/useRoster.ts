@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
 import { isChild } from '@jiu-jitsu/domain/members';
-import { matchName, readQuery, TIERS } from '@jiu-jitsu/domain/names/match';
+import { matchName, readQuery } from '@jiu-jitsu/domain/names/match';
 import type { Member, MemberChanges } from '@jiu-jitsu/domain/schemas/members';
 import { useMemo } from 'react';
 
@@ -64,7 +64,7 @@ export function useMatchingMembers<Listed extends Member>(
     const readings = readQuery(typed);
     if (readings.length === 0) return members;
     const tiers = members.map(({ name }) => matchName(name, readings)?.tier);
-    return TIERS.flatMap((tier) => members.filter((_, at) => tiers[at] === tier));
+    return ['whole', 'prefix', 'typo'].flatMap((tier) => members.filter((_, at) => tiers[at] === tier));
   }, [members, typed]);
   const skip = onDevice.length > 0 || members.length === 0;
   const loose = useItems(usePagedRead(rosterRead, { id: academyId, q: typed }, { skip }));
