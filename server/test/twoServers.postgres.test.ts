@@ -79,9 +79,8 @@ test('when both servers sweep at once, a challenge expires and one reminder is s
     return body.id;
   }
   const passHours = (on, hours) =>
-    sql`update meetups set start_at = start_at - ${hours} * interval '1 hour', due_at = due_at - ${hours} * interval '1 hour'`.execute(
-      on,
-    );
+    sql`update meetups set start_at = start_at - ${hours} * interval '1 hour', due_at = due_at - ${hours} * interval '1 hour',
+      remind_at = remind_at - ${hours} * interval '1 hour'`.execute(on);
 
   const [unanswered, halfAnswered] = [await acceptedChallenge(), await acceptedChallenge()];
   await passHours(db, 2);

@@ -24,12 +24,7 @@ export async function contendersToday({ db, now }: Context, ids: (string | null)
     .leftJoin('progressTotals', 'progressTotals.athleteId', 'athletes.id')
     .select(['athletes.id', 'athletes.belt', 'weightKg', 'beltConfirmed'])
     .select(({ fn, lit }) =>
-      (['wins', 'losses', 'draws'] as const).map((total) => fn.coalesce(total, lit(0)).as(total)),
-    )
-    .select(
-      sql<number>`(select count(distinct opponent_id)::int from fights where athlete_id = athletes.id)`.as(
-        'opponentCount',
-      ),
+      (['wins', 'losses', 'draws', 'opponentCount'] as const).map((total) => fn.coalesce(total, lit(0)).as(total)),
     )
     .select(unsettledOf(sql.ref('athletes.id'), now).as('unsettled'))
     .where('athletes.id', 'in', ids)

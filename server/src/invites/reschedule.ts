@@ -3,7 +3,7 @@ import { reschedulingReasons } from '@jiu-jitsu/domain/challengeRule';
 import { otherSide, PROPOSALS_PER_DAY, statusAfter, timeToKeep } from '@jiu-jitsu/domain/meetups';
 import type { SeenVersion, StartInput } from '@jiu-jitsu/domain/schemas/meetups';
 
-import { ApiError } from '../http/errors';
+import { ApiError, tooMany } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { announce } from '../meetups/announce';
 import type { OwnMeetup } from '../meetups/lookup';
@@ -16,15 +16,11 @@ import { changeMeetup } from '../meetups/store';
 
 /** The columns that count one more proposal. It throws past the day's limit. */
 function countProposal({ proposals, proposalsSince }: OwnMeetup, now: Date) {
-  if (!proposalsSince || now.getTime() - proposalsSince.getTime() >= DAY_MS) {
-    return { proposals: 1, proposalsSince: now };
-  }
+  const waitMs = proposalsSince ? proposalsSince.getTime() + DAY_MS - now.getTime() : 0;
+  if (waitMs <= 0) return { proposals: 1, proposalsSince: now };
   const limit = PROPOSALS_PER_DAY;
-  if (proposals >= limit) {
-    throw new ApiError(429, 'too_many_proposals', `At most ${limit} new times a day for one invite.`, {
-      values: { limit },
-    });
-  }
+  const message = `At most ${limit} new times a day for one invite.`;
+  if (proposals >= limit) throw tooMany('too_many_proposals', message, limit, waitMs);
   return { proposals: proposals + 1 };
 }
 

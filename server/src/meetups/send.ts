@@ -8,7 +8,7 @@ import { requireVisibleAthlete } from '../athletes/lookup';
 import { noteChallengeEntered } from '../athletes/standing';
 import { keptColumns } from '../challenges/contenders';
 import { newId } from '../db/ids';
-import { ApiError } from '../http/errors';
+import { ApiError, tooMany, waitUnderLimit } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { announce } from './announce';
 import { placeColumns, readStart } from './place';
@@ -32,17 +32,16 @@ export async function refuseDuplicate({ db }: RequestContext, meetup: MeetupRow)
 
 async function refusePastDailyLimit({ db, viewer, now }: RequestContext): Promise<void> {
   const limit = LIMITS.meetupsSentPerDay;
-  const { sent } = await db
+  const latest = await db
     .selectFrom('meetups')
-    .select(({ fn }) => fn.countAll<number>().as('sent'))
+    .select('createdAt')
     .where('fromId', '=', viewer.id)
-    .where('createdAt', '>', new Date(now.getTime() - DAY_MS))
-    .executeTakeFirstOrThrow();
-  if (sent >= limit) {
-    throw new ApiError(429, 'too_many_meetups', `An athlete may send at most ${limit} invites and challenges a day.`, {
-      values: { limit },
-    });
-  }
+    .orderBy('createdAt', 'desc')
+    .limit(limit)
+    .execute();
+  const waitMs = waitUnderLimit(latest, limit, DAY_MS, now);
+  const message = `An athlete may send at most ${limit} invites and challenges a day.`;
+  if (waitMs > 0) throw tooMany('too_many_meetups', message, limit, waitMs);
 }
 
 /** Checks and stores a new invite or challenge, and gives its id. `details` are the columns of its kind. */

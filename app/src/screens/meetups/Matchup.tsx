@@ -9,6 +9,7 @@ import { Row, Stack } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { colors, radii, space } from '@/constants/theme';
+import { useWeight } from '@/hooks/useWeight';
 import { useFormat } from '@/i18n/format';
 
 import { Fact } from './MeetupParts';
@@ -30,11 +31,11 @@ export const asContender = (profile: PublicProfile): Contender => ({ ...profile,
 function useContenderWords() {
   const { t } = useTranslation();
   const { number } = useFormat();
-  const weight = { show: (kg: number) => t('common.kilograms', { value: number(kg) }) };
+  const weight = useWeight();
   return {
     describe: ({ belt, weightKg, background }: Contender) => ({
       belt: t(`belts.${belt}`),
-      weight: weight.show(weightKg),
+      weight: weight.format(weightKg),
       confirmation: background && t(background.beltConfirmed ? 'matchup.confirmed' : 'matchup.selfDeclared'),
       record:
         background &&
@@ -50,7 +51,7 @@ function useContenderWords() {
       hasWeightGap(own.weightKg, theirs.weightKg) &&
       t(theirs.weightKg > own.weightKg ? 'matchup.heavier' : 'matchup.lighter', {
         name,
-        weight: weight.show(Math.abs(theirs.weightKg - own.weightKg)),
+        weight: weight.format(Math.abs(theirs.weightKg - own.weightKg)),
       }),
   };
 }
