@@ -1,4 +1,4 @@
-import type { Promotion } from '@jiu-jitsu/domain/schemas/belts';
+import type { Promotion, PromotionOffer } from '@jiu-jitsu/domain/schemas/belts';
 
 import { defineRead, unnameItems } from './defineRead';
 import { defineWrite, type WriteSubject } from './defineWrite';
@@ -38,4 +38,41 @@ export const deletePromotion = defineWrite({
   kind: 'promotion.delete',
   label: 'journey.delete',
   request: ({ id }: PromotionEntry) => route('DELETE /promotions/:id', { params: { id } }),
+});
+
+export const offersRead = defineRead({
+  request: () => route('GET /promotion-offers'),
+  tags: ['Record'],
+  withoutBlocked: unnameItems(({ coachId }) => coachId, { coachId: null, coachName: null }),
+});
+
+const onOffer = {
+  invalidates: ['All'],
+  about: ({ academyName, belt }: PromotionOffer): WriteSubject => ({
+    name: academyName,
+    details: [`belts.${belt}`],
+    link: { name: 'Me' },
+  }),
+} as const;
+
+export const acceptOffer = defineWrite({
+  ...onOffer,
+  kind: 'promotion.accept',
+  label: 'offer.accept',
+  request: ({ id }: PromotionOffer) => route('POST /promotion-offers/:id/accept', { params: { id } }),
+});
+
+export const declineOffer = defineWrite({
+  ...onOffer,
+  kind: 'promotion.decline',
+  label: 'offer.decline',
+  request: ({ id }: PromotionOffer) => route('POST /promotion-offers/:id/decline', { params: { id } }),
+});
+
+export const removeConfirmation = defineWrite({
+  kind: 'belt.unconfirm',
+  label: 'confirmation.remove',
+  request: () => route('DELETE /me/belt-confirmation'),
+  invalidates: ['Me', 'Athletes', 'Record'],
+  about: () => ({ link: { name: 'Me' } }),
 });

@@ -3,6 +3,8 @@ import type { Language } from '@jiu-jitsu/domain/languages';
 
 import { useLanguage } from '.';
 
+export const WHOLE_DATE: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' };
+
 function createFormat(language: Language) {
   const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -30,10 +32,7 @@ function createFormat(language: Language) {
         maximumFractionDigits: 2,
       }),
     /** A calendar date never shifts with the device's time zone. */
-    date: (
-      date: CalendarDate,
-      parts: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' },
-    ) => formatDate(date, { ...parts, timeZone: 'UTC' }),
+    date: (date: CalendarDate, parts = WHOLE_DATE) => formatDate(date, { ...parts, timeZone: 'UTC' }),
     /** A wall-clock time, `HH:mm`. */
     timeOfDay: (time: string) => formatDate(`2000-01-01T${time}:00Z`, { ...clock, timeZone: 'UTC' }),
     /** An instant, in the device's time zone unless `parts` names another. */

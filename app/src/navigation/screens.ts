@@ -1,4 +1,5 @@
 import { academiesScreens } from '@/screens/academies/routes';
+import { beltsScreens } from '@/screens/belts/routes';
 import { discoveryScreens } from '@/screens/discovery/routes';
 import { meetupsScreens } from '@/screens/meetups/routes';
 import { messagingScreens } from '@/screens/messaging/routes';
@@ -14,6 +15,7 @@ import type { EveryScreen } from './types';
 /** A screen that has parameters and is missing here fails the type check. */
 export const SCREENS: EveryScreen = {
   ...academiesScreens,
+  ...beltsScreens,
   ...discoveryScreens,
   ...meetupsScreens,
   ...messagingScreens,

@@ -1,9 +1,12 @@
-import type { BeltReason } from '@jiu-jitsu/domain/challengeRule';
+import { isBeltReason, type BeltReason, type ChallengeReason } from '@jiu-jitsu/domain/challengeRule';
 import type { Side } from '@jiu-jitsu/domain/meetups';
+import { HOLD_DAYS } from '@jiu-jitsu/domain/rankChange';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BeltWithName } from '@/components/Belt';
+import { Button } from '@/components/Button';
 import { Card, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 
@@ -11,7 +14,7 @@ import { BeltLadder } from './BeltLadder';
 import { beltSentence } from './beltSentence';
 
 interface BeltReasonCardProps {
-  reason: BeltReason;
+  reason: ChallengeReason;
   /** The reader's side: `from` is the challenger. */
   side: Side;
   otherName: string;
@@ -31,19 +34,45 @@ function ChallengerOffer({ reason, name }: { reason: BeltReason; name: string })
   );
 }
 
-/** Why the belts rule a challenge out, where the two stand, and what is open to them instead. */
-export function BeltReasonCard({ reason, side, otherName: name, children }: BeltReasonCardProps) {
+/** Where the two stand, and what would open the challenge. */
+function ReasonDetails({ reason, side, otherName: name }: Omit<BeltReasonCardProps, 'children'>) {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const isChallenger = side === 'from';
   const you = t('meetup.you');
+  if (isBeltReason(reason)) {
+    return (
+      <>
+        <BeltLadder
+          reason={reason}
+          challengerName={isChallenger ? you : name}
+          opponentName={isChallenger ? name : you}
+        />
+        {isChallenger && <ChallengerOffer reason={reason} name={name} />}
+      </>
+    );
+  }
+  if (reason.code === 'belt_recently_lowered') return <Text>{t('rule.whyHeld', { days: HOLD_DAYS })}</Text>;
+  if (reason.code === 'not_taking_challenges') return null;
+  return (
+    <>
+      <Text>{t('confirmation.howToAsk')}</Text>
+      <Button kind="outline" icon="home" label={t('rule.findAcademy')} onPress={() => navigate('Academies')} />
+    </>
+  );
+}
+
+/** Why the rule closes a challenge, and what is open to the two instead. */
+export function BeltReasonCard({ children, ...props }: BeltReasonCardProps) {
+  const { t } = useTranslation();
+  const { reason, side, otherName } = props;
   return (
     <Card edge="warning" gap="sm">
       <Text variant="strong" role="alert" testID="challenge-reason">
-        {beltSentence(reason, side, name)}
+        {beltSentence(reason, side, otherName)}
       </Text>
-      <BeltLadder reason={reason} challengerName={isChallenger ? you : name} opponentName={isChallenger ? name : you} />
-      {isChallenger && <ChallengerOffer reason={reason} name={name} />}
-      <Text variant="caption">{t('rule.invitesAreOpen')}</Text>
+      <ReasonDetails {...props} />
+      <Text variant="caption">{t(isBeltReason(reason) ? 'rule.invitesAreOpen' : 'rule.canStillInvite')}</Text>
       {children}
     </Card>
   );

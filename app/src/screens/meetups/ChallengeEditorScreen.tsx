@@ -1,4 +1,4 @@
-import { isBeltReason, mayOfferPrize } from '@jiu-jitsu/domain/challengeRule';
+import { isChallengeReason, mayOfferPrize } from '@jiu-jitsu/domain/challengeRule';
 import { LIMITS } from '@jiu-jitsu/domain/limits';
 import { ATTIRES, FORMATS, settlingDeadline, TIME_LIMIT_MIN } from '@jiu-jitsu/domain/meetups';
 import { checkText } from '@jiu-jitsu/domain/problems';
@@ -71,9 +71,9 @@ export function ChallengeEditorScreen({ route: { params }, navigation }: ScreenP
       {(opponent) => (
         <>
           <AthleteRow athlete={opponent}>{!pairReason && <EligibilityBadge opponent={opponent} />}</AthleteRow>
-          {pairReason && isBeltReason(pairReason) && (
-            <BeltReasonCard reason={pairReason} side="from" otherName={opponent.displayName} />
-          )}
+          {editor.pairReasons.filter(isChallengeReason).map((reason) => (
+            <BeltReasonCard key={reason.code} reason={reason} side="from" otherName={opponent.displayName} />
+          ))}
           {!pairReason && 'unsettled' in opponent && (
             <Matchup own={asContender(me)} theirs={asContender(opponent)} name={opponent.displayName} />
           )}

@@ -1,4 +1,4 @@
-import { isBeltReason } from '@jiu-jitsu/domain/challengeRule';
+import { isChallengeReason } from '@jiu-jitsu/domain/challengeRule';
 import type { MeetupKind } from '@jiu-jitsu/domain/meetups';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ function Obstacle({ editor: { form, pairReason, shownCodes }, name }: { editor: 
     );
   }
   // An editor that opens blocked has the whole sentence in view already.
-  const isNews = isBeltReason(pairReason) && shownCodes.includes(pairReason.code);
+  const isNews = isChallengeReason(pairReason) && shownCodes.includes(pairReason.code);
   return (
     <Notice
       tone="warning"
@@ -58,7 +58,7 @@ function SendBar({ kind, editor, onInviteInstead, name }: Omit<EditorFrameProps,
           testID={`${kind}-send`}
           style={styles.button}
         />
-        {onInviteInstead && pairReason && isBeltReason(pairReason) && (
+        {onInviteInstead && pairReason && isChallengeReason(pairReason) && (
           <Button label={t('meetup.invite')} onPress={onInviteInstead} style={styles.button} />
         )}
       </Row>

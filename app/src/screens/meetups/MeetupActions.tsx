@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { EligibilityBadge } from '@/components/EligibilityBadge';
 import { Row, Stack } from '@/components/Layout';
+
+import { BeltVerdict } from './BeltVerdict';
 
 /** Challenge opens the editor even when the belts rule it out, since the editor explains why. */
 export function MeetupActions({ athlete }: { athlete: PublicProfile }) {
@@ -14,7 +15,7 @@ export function MeetupActions({ athlete }: { athlete: PublicProfile }) {
   const open = (editor: 'InviteEditor' | 'ChallengeEditor') => () => navigation.navigate(editor, { id: athlete.id });
   return (
     <Stack gap="sm">
-      <EligibilityBadge opponent={athlete} />
+      <BeltVerdict opponent={athlete} />
       <Row gap="xs" wraps>
         <Button icon="send" label={t('meetup.invite')} onPress={open('InviteEditor')} style={styles.button} />
         <Button

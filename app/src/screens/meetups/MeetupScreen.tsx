@@ -1,4 +1,4 @@
-import { isBeltReason } from '@jiu-jitsu/domain/challengeRule';
+import { isChallengeReason } from '@jiu-jitsu/domain/challengeRule';
 import { nextLapse } from '@jiu-jitsu/domain/meetups';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -85,7 +85,7 @@ function MeetupDetails({ meetup }: { meetup: ShownMeetup }) {
   const { other, place, academyId, side, price, currency } = meetup;
   const challenge = meetup.kind === 'challenge' ? meetup : undefined;
   const contenders = challenge && contendersOf(challenge);
-  const reason = challenge?.reasons.find(isBeltReason);
+  const reason = challenge?.reasons.find(isChallengeReason);
   const terms = {
     ...clockAt(meetup, meetup.startAt),
     place: place && { ...place, academyId },

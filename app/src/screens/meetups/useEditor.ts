@@ -105,6 +105,9 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
   const known = reasonsAt(pressedAt ?? new Date());
   const refused = (form.failure && 'reasons' in form.failure ? form.failure.reasons : undefined) ?? [];
   const reasons = [...(refused as Reason[]), ...known];
+  const pairReasons = reasons
+    .filter(isPairReason)
+    .filter(({ code }, at, all) => all.findIndex((reason) => reason.code === code) === at);
 
   async function send(): Promise<void> {
     const now = new Date();
@@ -133,8 +136,9 @@ export function useEditor<Values extends object, Sent extends Meetup>(spec: Edit
     form,
     zone,
     recipientQuery,
-    /** The reason that disables Send. */
-    pairReason: reasons.find(isPairReason),
+    /** The reasons that disable Send, and the first of them. */
+    pairReasons,
+    pairReason: pairReasons[0],
     /** The codes to show beside their fields, once Send has been pressed. */
     shownCodes: pressedAt ? [...new Set(reasons.map(({ code }) => code))] : [],
     send,

@@ -10,6 +10,7 @@ import { useRead } from '@/hooks/useRead';
 import { useStoreSelector } from '@/store/hooks';
 
 import { FollowedAcademies } from '../academies/FollowedAcademies';
+import { PromotionOffers } from '../belts/PromotionOffers';
 import { ProfileProgress } from '../progress/ProfileProgress';
 import { ProfileCard } from './ProfileCard';
 
@@ -25,6 +26,7 @@ export function MeScreen() {
 
   return (
     <Screen title={t('nav.profile')}>
+      <PromotionOffers />
       <ProfileCard athlete={me}>
         {isWaiting && <WaitingBadge />}
         <Button

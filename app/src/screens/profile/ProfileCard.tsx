@@ -11,6 +11,9 @@ import { Card, Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
+import { BeltStatus } from '../belts/BeltStatus';
+import { ProfileAbout } from './ProfileFacts';
+
 interface ProfileCardProps {
   athlete: PublicProfile;
   /** The actions on this athlete. */
@@ -29,11 +32,14 @@ export function ProfileCard({ athlete, children }: ProfileCardProps) {
             <Text variant="title" role="heading" aria-level={2}>
               {athlete.displayName}
             </Text>
+            {athlete.alsoKnownAs !== '' && <Text tone="brand">{athlete.alsoKnownAs}</Text>}
             <Text variant="caption">{athlete.regionLabel}</Text>
             {!isPhone && <BeltWithName belt={athlete.belt} stripes={athlete.stripes} isLarge />}
           </Stack>
         </Row>
         {isPhone && <BeltWithName belt={athlete.belt} stripes={athlete.stripes} isLarge />}
+        <BeltStatus athlete={athlete} />
+        <ProfileAbout athlete={athlete} />
         <AthleteFacts athlete={athlete}>
           {athlete.isInstructor && <Badge tone="info" label={t('profile.instructor')} />}
         </AthleteFacts>

@@ -9,8 +9,9 @@ import { Loaded } from '@/components/States';
 import { useMe } from '@/hooks/useMe';
 import { useRead } from '@/hooks/useRead';
 
+import { Journey } from '../belts/Journey';
+import { RecordSources } from '../profile/ProfileFacts';
 import { Tally } from './Figures';
-import { Journey } from './journey/Journey';
 import { RateButton } from './RateButton';
 import { SkillRadar } from './skills/SkillRadar';
 import { AthleteActivity, OwnActivity } from './training/ActivitySummary';
@@ -35,6 +36,7 @@ export function ProfileProgress({ athlete }: { athlete: PublicProfile }) {
       {!isOwn && <RatePartner athleteId={id} />}
       <Card title={t('nav.record')}>
         <Tally caption={t('record.challenges')} totals={athlete} />
+        <RecordSources athlete={athlete} />
         <Button kind="text" label={t('record.open')} onPress={() => navigate('Record', isOwn ? undefined : { id })} />
       </Card>
       <Card title={t('card360.title')}>

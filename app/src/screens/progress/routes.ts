@@ -1,7 +1,5 @@
 import type { ScreenTable } from '@/navigation/types';
 
-import { JourneyScreen } from './journey/JourneyScreen';
-import { EditPromotionScreen, NewPromotionScreen } from './journey/PromotionScreens';
 import { RankingScreen } from './RankingScreen';
 import { EditFightScreen, NewFightScreen } from './record/FightScreens';
 import { RecordScreen } from './record/RecordScreen';
@@ -20,9 +18,6 @@ declare module '@/navigation/types' {
     NewFight: { draft?: string } | undefined;
     EditFight: { id: string; draft?: string };
     Card360: { id: string; versus?: string };
-    Journey: { id: string };
-    NewPromotion: { draft?: string } | undefined;
-    EditPromotion: { id: string; draft?: string };
     /** `id` is the invite's or the challenge's. */
     Rate: { id: string };
   }
@@ -37,8 +32,5 @@ export const progressScreens = {
   NewFight: { path: 'record/new', getComponent: () => NewFightScreen },
   EditFight: { path: 'record/:id/edit', getComponent: () => EditFightScreen },
   Card360: { path: 'athletes/:id/card', getComponent: () => Card360Screen },
-  Journey: { path: 'athletes/:id/journey', getComponent: () => JourneyScreen },
-  NewPromotion: { path: 'promotions/new', getComponent: () => NewPromotionScreen },
-  EditPromotion: { path: 'promotions/:id/edit', getComponent: () => EditPromotionScreen },
   Rate: { path: 'rate/:id', getComponent: () => RateScreen },
 } satisfies ScreenTable;

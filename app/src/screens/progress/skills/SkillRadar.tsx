@@ -14,7 +14,7 @@ export function SkillRadar({ series }: { series: Series[] }) {
   return (
     <>
       <Radar series={series} />
-      {series.map(({ name, ratingCount }, index) => (
+      {series.map(({ name, ratingCount, raterCount }, index) => (
         <Stack key={index} gap="xxs">
           {series.length > 1 && (
             <Row gap="xs">
@@ -25,7 +25,9 @@ export function SkillRadar({ series }: { series: Series[] }) {
             </Row>
           )}
           <Text variant="caption">
-            {ratingCount < RATINGS_FOR_A_MEAN ? t('card360.tooFew') : t('card360.basis', { count: ratingCount })}
+            {ratingCount < RATINGS_FOR_A_MEAN
+              ? t('card360.tooFew')
+              : `${t('card360.basis', { count: ratingCount })} ${t('sources.ratings', { count: raterCount })}`}
           </Text>
         </Stack>
       ))}

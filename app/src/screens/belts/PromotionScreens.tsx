@@ -9,23 +9,25 @@ import { BeltWithName } from '@/components/Belt';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { SelectField } from '@/components/form/SelectField';
+import { Notice } from '@/components/Notice';
 import { useForm } from '@/hooks/useForm';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
-import { useFormat } from '@/i18n/format';
+import { useFormat, WHOLE_DATE } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
 
-import { useFirstFound, useLifetime } from '../entries';
-import { EntryForm, EntryPending } from '../EntryForm';
-import { useJourney, type Step } from './useJourney';
+import { useFirstFound, useLifetime } from '../progress/entries';
+import { EntryForm, EntryPending } from '../progress/EntryForm';
+import { useJourney, type JourneyStep } from './useJourney';
 
-function PromotionForm({ step, isNew, draftKey }: { step: Step; isNew?: boolean; draftKey?: string }) {
+function PromotionForm({ step, isNew, draftKey }: { step: JourneyStep; isNew?: boolean; draftKey?: string }) {
   const { t } = useTranslation();
-  const { number } = useFormat();
+  const format = useFormat();
   const me = useMe();
   const { steps } = useJourney(me.id);
-  const { id, belt, stripes, date, isCurrent } = step;
-  const form = useForm({ id, belt, stripes, date });
+  const { id, belt, stripes, date, isCurrent, isJoinedAs, heldUntil } = step;
+  // The day of joining is not the rank's date, so it is not offered as one.
+  const form = useForm({ id, belt, stripes, date: isJoinedAs && !draftKey ? '' : date });
   return (
     <EntryForm
       form={form}
@@ -33,7 +35,7 @@ function PromotionForm({ step, isNew, draftKey }: { step: Step; isNew?: boolean;
       draftKey={draftKey}
       entry={form.values}
       problems={checkPromotion(form.values, steps, useLifetime())}
-      removal={isNew || isCurrent ? undefined : { write: deletePromotion, body: t('journey.deleteBody') }}
+      removal={isNew || isCurrent || heldUntil ? undefined : { write: deletePromotion, body: t('journey.deleteBody') }}
     >
       {isNew ? (
         <>
@@ -44,7 +46,10 @@ function PromotionForm({ step, isNew, draftKey }: { step: Step; isNew?: boolean;
           />
           <ChoiceField
             label={t('profile.stripes')}
-            options={Array.from({ length: LIMITS.stripes.max + 1 }, (_, value) => ({ value, label: number(value) }))}
+            options={Array.from({ length: LIMITS.stripes.max + 1 }, (_, value) => ({
+              value,
+              label: format.number(value),
+            }))}
             {...form.field('stripes')}
           />
         </>
@@ -52,6 +57,9 @@ function PromotionForm({ step, isNew, draftKey }: { step: Step; isNew?: boolean;
         <BeltWithName belt={belt} stripes={stripes} isLarge />
       )}
       <DateTimeField mode="date" label={t('training.date')} {...form.field('date')} />
+      {heldUntil && (
+        <Notice icon="lock" text={t('journey.heldUntil', { date: format.instant(heldUntil, WHOLE_DATE) })} />
+      )}
     </EntryForm>
   );
 }

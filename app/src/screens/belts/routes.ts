@@ -1,0 +1,18 @@
+import type { ScreenTable } from '@/navigation/types';
+
+import { JourneyScreen } from './JourneyScreen';
+import { EditPromotionScreen, NewPromotionScreen } from './PromotionScreens';
+
+declare module '@/navigation/types' {
+  interface ScreenParams {
+    Journey: { id: string };
+    NewPromotion: { draft?: string } | undefined;
+    EditPromotion: { id: string; draft?: string };
+  }
+}
+
+export const beltsScreens = {
+  Journey: { path: 'athletes/:id/journey', getComponent: () => JourneyScreen },
+  NewPromotion: { path: 'promotions/new', getComponent: () => NewPromotionScreen },
+  EditPromotion: { path: 'promotions/:id/edit', getComponent: () => EditPromotionScreen },
+} satisfies ScreenTable;
