@@ -35,6 +35,7 @@ test('an athlete reports and blocks someone, then unblocks them in Settings', as
   await seeText(page, 'CC BY 4.0');
   await checkScreen(page, 'credits');
   await press(page, 'Back');
+  await page.getByTestId('settings-language').click();
   await page.getByTestId('settings-language-de').click();
   await expect.poll(async () => (await bia.get('/me')).body.language, { timeout: 20_000 }).toBe('de');
 });
@@ -57,4 +58,22 @@ test('deleting an account needs a connection, names the academies that go with i
   await page.getByTestId('welcome-email').waitFor();
   expect((await owner.get('/me')).status).toBe(401);
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('someone who is blocked and unblocked from a search is back in its results', async () => {
+  const [rita] = await Promise.all([server.athlete(), server.athlete({ displayName: 'Zuleica Lopes' })]);
+  const page = await browser.open(rita, '/search?q=zuleica');
+  const result = page.getByTestId('search-results').getByText('Lopes');
+  await result.click();
+  await press(page, 'Block');
+  await page.getByTestId('confirm').click();
+  await press(page, 'Unblock');
+  await seeText(page, 'Zuleica Lopes');
+  await press(page, 'Back');
+  await seeText(page, '1 athlete');
+  await result.waitFor();
+  await page.getByTestId('search-name').fill('qqqq');
+  await seeText(page, 'No athletes found');
+  await page.getByTestId('search-name').fill('zul');
+  await result.waitFor();
 });

@@ -107,7 +107,6 @@ test('wherever the connection is cut or the app is closed, every write arrives o
   const [rita, bia] = await Promise.all([createAthlete(), createAthlete()]);
   const terms = {
     place: { lat: 0, lng: 0, label: 'Mats' },
-    startAt: '2999-01-01T10:00:00Z',
     price: 0,
     currency: 'BRL',
   };
@@ -117,9 +116,18 @@ test('wherever the connection is cut or the app is closed, every write arrives o
     maxLength: 16,
   });
   const sessions = new Map();
+  let year = 2900;
   await fc.assert(
     fc.asyncProperty(faults, steps, async (someFaults, someSteps) => {
-      const threadId = (await rita.api.post('/invites', { ...terms, toId: bia.id, durationMin: 60, note: '' })).data.id;
+      const threadId = (
+        await rita.api.post('/invites', {
+          ...terms,
+          startAt: `${year++}-01-01T10:00:00Z`,
+          toId: bia.id,
+          durationMin: 60,
+          note: '',
+        })
+      ).data.id;
       const phone = await phoneOf(rita, [...someFaults]);
       const said = [];
       const write = async (...what) => expect((await phone.write(...what)).state).not.toBe('refused');

@@ -1,6 +1,7 @@
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -32,6 +33,14 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rend
 
 const Gap = () => <View style={styles.gap} />;
 
+/** A FlashList that is emptied and refilled under another screen never draws a row again, so a new one takes its place. */
+function useListKey(isEmpty: boolean): number {
+  const navigation = useNavigation();
+  const [list, setList] = useState({ key: 0, isEmpty });
+  if (list.isEmpty !== isEmpty) setList({ key: list.key + Number(isEmpty && !navigation.isFocused()), isEmpty });
+  return list.key;
+}
+
 /** A list that loads more on scroll, with its loading, empty, error and offline states. Use it in `<Screen isFixed>`. */
 export function PagedList<Item extends { id: string }>({
   query,
@@ -41,6 +50,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   ...listProps
 }: PagedListProps<Item>) {
+  const listKey = useListKey(items.length === 0);
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.error;
   function footer() {
     if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -50,6 +60,7 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      key={listKey}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderRow(item, index)}
