@@ -11,7 +11,6 @@ export const ACADEMY_LIMITS = {
   membersAtOnce: 2000,
   dueDay: { min: 1, max: 31 },
   weekday: { min: 1, max: 7 },
-  confirmDaysAhead: 366,
   pinFromCityKm: 200,
   address: { min: 0, max: 300 },
   link: { min: 0, max: 300 },

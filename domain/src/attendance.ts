@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
+import { DAY_MS } from './calendar';
 import { distanceKm, type Point } from './geo';
 
 export const ATTENDANCE_STATUSES = ['confirmed', 'checked_in', 'absent'] as const;
@@ -7,6 +8,7 @@ export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
 
 export const CHECK_IN_MARGIN_MIN = 30;
 export const CHECK_IN_RADIUS_M = 100;
+export const CORRECTION_DAYS = 14;
 
 /** Both instants are inside the window. */
 export interface CheckInWindow {
@@ -26,9 +28,19 @@ export function windowPhase({ opensAt, closesAt }: CheckInWindow, now: Date): Wi
   return now > new Date(closesAt) ? 'closed' : 'open';
 }
 
-export function attendanceStatus(isCheckedIn: boolean, window: CheckInWindow, now: Date): AttendanceStatus {
+/** When staff may tick a class's list: through its check-in, and then to correct it. */
+export function correctionWindow({ opensAt, closesAt }: CheckInWindow): CheckInWindow {
+  return { opensAt, closesAt: new Date(Date.parse(closesAt) + CORRECTION_DAYS * DAY_MS).toISOString() };
+}
+
+/** The status of someone on a lesson's list. Nobody is absent from a lesson that was cancelled. */
+export function attendanceStatus(
+  isCheckedIn: boolean,
+  lesson: CheckInWindow & { isCancelled: boolean },
+  now: Date,
+): AttendanceStatus {
   if (isCheckedIn) return 'checked_in';
-  return windowPhase(window, now) === 'closed' ? 'absent' : 'confirmed';
+  return windowPhase(lesson, now) === 'closed' && !lesson.isCancelled ? 'absent' : 'confirmed';
 }
 
 /** How many whole metres away a student is, if that is too far to check in. */

@@ -12,6 +12,19 @@ export const CURRENCIES = (
   'USD UYU VND ZAR'
 ).split(' ');
 
+/** The ISO 4217 currencies that do not have two decimals, by their number of decimals. */
+const UNUSUAL_DECIMALS = {
+  0: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XOF XPF',
+  3: 'BHD IQD JOD KWD LYD OMR TND',
+  4: 'CLF UYW',
+};
+export const MOST_DECIMALS = 4;
+
+export function decimalsOf(currency: string): number {
+  const code = currency.toUpperCase();
+  return Number(Object.entries(UNUSUAL_DECIMALS).find(([, codes]) => codes.split(' ').includes(code))?.[0] ?? 2);
+}
+
 /** A national currency's code starts with its country's. */
 export function currencyOf(countryId: string): string {
   if (EURO_COUNTRIES.includes(countryId)) return 'EUR';

@@ -81,6 +81,19 @@ const SUBJECTS = {
     kinds: ['join_requested', 'member_joined', 'member_left', 'offer_declined'],
   },
   deleted_academy: { topic: 'academies', address: () => '/academies', kinds: ['academy_deleted'] },
+  lesson: {
+    topic: 'classes',
+    address: (_, { academyId = '', date }) => `/academies/${encodeURIComponent(academyId)}/schedule?date=${date}`,
+    kinds: [
+      'lesson_cancelled',
+      'lesson_cancelled_with_note',
+      'lesson_restored',
+      'lesson_moved',
+      'lesson_instructor_changed',
+      'lesson_changed',
+    ],
+  },
+  fee: { topic: 'fees', address: (id) => `/academies/${id}/my-fees`, kinds: ['fee_set', 'fee_changed', 'fee_overdue'] },
 } as const satisfies Record<string, Subject>;
 
 export type SubjectType = keyof typeof SUBJECTS;

@@ -4,6 +4,7 @@ import type { Message } from './schemas/chat';
 export type LiveEvent =
   | { type: 'message:new'; message: Message }
   | { type: 'invite:update' | 'challenge:update'; id: string; status?: string }
+  | { type: 'timetable:update' | 'attendance:update' }
   | { type: 'notification:update' }
   /** The athlete's own profile, belt or ratings. */
   | { type: 'profile:update' }

@@ -19,6 +19,19 @@ export const MemberSummary = Type.Object({
 });
 export type MemberSummary = Static<typeof MemberSummary>;
 
+export const LinkedMember = Type.Object({ ...MemberSummary.properties, athleteId: Nullable(Id) });
+export type LinkedMember = Static<typeof LinkedMember>;
+
+/** A person on a class list or a list of fees, under the name on the roster. */
+export const ListedMember = Type.Object({
+  ...AthleteSummary.properties,
+  id: Type.String({ description: 'Their athlete’s id if they have an account, and otherwise `recordId`.' }),
+  recordId: Id,
+  belt: Nullable(RosterBelt),
+  region: Type.String({ description: 'Empty with no account, or one that you cannot see.' }),
+});
+export type ListedMember = Static<typeof ListedMember>;
+
 const Line = Type.String({ maxLength: 2000 });
 
 const Details = Type.Object({

@@ -8,9 +8,9 @@ import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import { visibleTo } from '../athletes/visibility';
 import { keysetPaging } from '../http/paging';
 import { route } from '../http/route';
+import { NamePosition } from '../members/lookup';
 import { requireRole } from '../members/roles';
 import { requireAcademy } from './lookup';
-import { NamePosition } from './nameOrder';
 import { selectSummaries, summarizeAcademy } from './present';
 
 const byName = keysetPaging(NamePosition);

@@ -12,18 +12,6 @@ export async function requireAcademy({ db }: Context, id: string): Promise<Acade
   return academy;
 }
 
-/** The viewer's own academy. A write holds it until the commit, so that the owner's changes take turns. */
-export async function requireOwnAcademy({ db, viewer }: RequestContext, id: string): Promise<AcademyRow> {
-  const academy = await db
-    .selectFrom('academies')
-    .selectAll()
-    .where((row) => row.and({ id, ownerId: viewer.id }))
-    .$if(db.isTransaction, (query) => query.forNoKeyUpdate())
-    .executeTakeFirst();
-  if (!academy) throw notFound();
-  return academy;
-}
-
 /** Whether an academy's public pages may name the `athletes` row. They do not tell where a hidden minor trains. */
 export function mayBeNamed({ viewer, now }: RequestContext, academy: AcademyRow): RawBuilder<boolean> {
   if (academy.ownerId === viewer.id) return visibleTo(viewer.id);

@@ -62,7 +62,11 @@ export async function presentAcademy(context: RequestContext, academy: AcademyRo
   const isOwner = academy.ownerId === viewer.id;
   const people = db.selectFrom('athletes').select(SUMMARY_COLUMNS).where(mayBeNamed(context, academy));
   const follows = db.selectFrom('follows').where('academyId', '=', academy.id);
-  const ownFees = db.selectFrom('feeTerms').where((row) => row.and({ academyId: academy.id, memberId: viewer.id }));
+  const ownFees = db
+    .selectFrom('members')
+    .innerJoin('fees', 'memberId', 'members.id')
+    .where('members.academyId', '=', academy.id)
+    .where('athleteId', '=', viewer.id);
   const owner = db.selectFrom('athletes').where('id', '=', academy.ownerId).where(mayBeNamed(context, academy));
   const requests = db
     .selectFrom('joinRequests')

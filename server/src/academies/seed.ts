@@ -118,14 +118,14 @@ export async function academiesWithHistory({ db, athletes: [first] }: World) {
     .execute();
   const found = [];
   for (const academy of academies) {
-    const followers = await db
-      .selectFrom('follows')
-      .select('athleteId')
-      .where('academyId', '=', academy.id)
-      .where('athleteId', '<>', academy.ownerId)
-      .orderBy('athleteId')
+    const members = await db
+      .selectFrom('members')
+      .select('id')
+      .where((row) => row.and({ academyId: academy.id, status: 'active' }))
+      .where('athleteId', 'is distinct from', academy.ownerId)
+      .orderBy('id')
       .execute();
-    found.push({ academy, memberIds: followers.map(({ athleteId }) => athleteId) });
+    found.push({ academy, memberIds: members.map(({ id }) => id) });
   }
   return found;
 }

@@ -1,110 +1,110 @@
-import { ACADEMY_LIMITS } from '@jiu-jitsu/domain/academy';
 import {
   attendanceStatus,
   CHECK_IN_MARGIN_MIN,
   CHECK_IN_RADIUS_M,
+  CORRECTION_DAYS,
+  correctionWindow,
   metresTooFar,
   windowPhase,
 } from '@jiu-jitsu/domain/attendance';
 import { shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { Point } from '@jiu-jitsu/domain/geo';
-import type { Attendance } from '@jiu-jitsu/domain/schemas/classes';
+import type { Attendance, Tick } from '@jiu-jitsu/domain/schemas/classes';
+import type { Lesson } from '@jiu-jitsu/domain/timetable';
+import { sql } from 'kysely';
 
-import { requireVisibleAthlete } from '../athletes/lookup';
-import type { Db } from '../db/database';
-import { ApiError, notFound } from '../http/errors';
+import { ApiError } from '../http/errors';
 import type { RequestContext } from '../http/route';
-import { logClassSession, unlogClassSession } from '../progress/classSessions';
+import { recordOf, requireAttendee } from '../members/admit';
+import { findMember, findOwnRecord } from '../members/lookup';
+import { staffIds } from '../members/roles';
+import type { MemberRow } from '../members/tables';
+import { unlogClassSession } from '../progress/classSessions';
+import { publish } from '../realtime/publish';
 import type { Context } from '../services';
 import { dateIn } from '../timeZones';
-import { findLesson, requireLesson, storeLesson, type ClassAtAcademy, type Lesson } from './lessons';
-import type { AttendanceRow } from './tables';
+import { logAttendance } from './history';
+import {
+  findLesson,
+  isLesson,
+  refuseCancelled,
+  requireComingLesson,
+  requireLesson,
+  storeLesson,
+  type ClassAtAcademy,
+} from './lessons';
 
-type Key = Pick<AttendanceRow, 'classId' | 'date' | 'athleteId'>;
+const isEntry = (classId: string, date: CalendarDate, member: MemberRow) =>
+  sql<boolean>`(${isLesson({ classId, date })} and member_id = ${member.id})`;
 
-const keyOf = ({ classId, date }: Lesson, athleteId: string): Key => ({ classId, date, athleteId });
-
-function findAttendance(db: Db, key: Key): Promise<AttendanceRow | undefined> {
-  return db
-    .selectFrom('attendance')
-    .selectAll()
-    .where((row) => row.and(key))
-    .executeTakeFirst();
+/** Has open class lists, and the student's own timetable, fetched again. */
+async function announceEntry(context: Context, { academy }: ClassAtAcademy, member: MemberRow): Promise<void> {
+  await publish(context, await staffIds(context.db, academy), { type: 'attendance:update' });
+  await publish(context, [member.athleteId], { type: 'timetable:update' });
 }
 
-async function deleteAttendance(db: Db, key: Key): Promise<void> {
-  await db
-    .deleteFrom('attendance')
-    .where((row) => row.and(key))
-    .execute();
-}
-
-async function record(
-  { db, now }: Context,
-  lesson: Lesson,
-  athleteId: string,
-  change: { hasConfirmed: true } | { checkedInAt: Date | null },
-): Promise<Attendance> {
-  const { classId, date } = lesson;
-  await storeLesson(db, lesson);
-  const { checkedInAt } = await db
-    .insertInto('attendance')
-    .values({ classId, date, athleteId, hasConfirmed: false, ...change })
-    .onConflict((conflict) => conflict.columns(['classId', 'date', 'athleteId']).doUpdateSet(change))
-    .returning('checkedInAt')
-    .executeTakeFirstOrThrow();
-  const status = attendanceStatus(checkedInAt !== null, lesson, now);
-  return { id: `${classId}:${date}:${athleteId}`, classId, date, userId: athleteId, status };
-}
-
-/** Logs the training session the first time only, so that one which the student deleted stays deleted. */
-async function markPresent(context: Context, lesson: Lesson, athleteId: string, at: Date): Promise<Attendance> {
-  const key = keyOf(lesson, athleteId);
-  const earlier = (await findAttendance(context.db, key))?.checkedInAt;
-  if (!earlier) await logClassSession(context, { ...key, durationMin: lesson.durationMin });
-  return record(context, lesson, athleteId, { checkedInAt: earlier ?? at });
-}
-
-function requireOpen(lesson: Lesson, at: Date): void {
-  const phase = windowPhase(lesson, at);
-  const minutes = CHECK_IN_MARGIN_MIN;
-  const extra = { values: { minutes } };
-  if (phase === 'early')
-    throw new ApiError(422, 'too_early', `Check-in opens ${minutes} minutes before the class.`, extra);
-  if (phase === 'closed')
-    throw new ApiError(422, 'too_late', `Check-in closed ${minutes} minutes after the class.`, extra);
-}
-
-async function requireLessonNotOver({ db, now }: Context, weekly: ClassAtAcademy, date: CalendarDate): Promise<Lesson> {
-  const lesson = await requireLesson(db, weekly, date, now);
-  if (windowPhase(lesson, now) === 'closed') throw new ApiError(422, 'class_over', 'This class is over.');
-  return lesson;
-}
-
-export async function confirm(
-  context: RequestContext,
+/** Puts the member on the lesson's list: checked in at `checkedInAt`, or confirmed if that is null. */
+async function addEntry(
+  context: Context,
   weekly: ClassAtAcademy,
-  date: CalendarDate,
-): Promise<Attendance> {
-  const limit = ACADEMY_LIMITS.confirmDaysAhead;
-  if (date > shiftDays(dateIn(weekly.timeZone, context.now), limit)) {
-    throw new ApiError(422, 'too_far_ahead', `A class can be confirmed ${limit} days ahead.`, { values: { limit } });
-  }
-  return record(context, await requireLessonNotOver(context, weekly, date), context.viewer.id, { hasConfirmed: true });
+  { classId, date }: Lesson,
+  member: MemberRow,
+  checkedInAt: Date | null,
+) {
+  await storeLesson(context.db, weekly, date);
+  await announceEntry(context, weekly, member);
+  return context.db
+    .insertInto('attendance')
+    .values({ classId, date, memberId: member.id, hasConfirmed: !checkedInAt, checkedInAt, loggedFor: null })
+    .onConflict((conflict) =>
+      conflict.columns(['classId', 'date', 'memberId']).doUpdateSet({
+        hasConfirmed: sql`attendance.has_confirmed or excluded.has_confirmed`,
+        checkedInAt: sql`coalesce(attendance.checked_in_at, excluded.checked_in_at)`,
+      }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function addOwnEntry(context: RequestContext, weekly: ClassAtAcademy, lesson: Lesson, checkedInAt: Date | null) {
+  const { classId, date } = lesson;
+  const userId = context.viewer.id;
+  refuseCancelled(lesson);
+  const member = await recordOf(context, weekly.academyId, userId);
+  const entry = await addEntry(context, weekly, lesson, member, checkedInAt);
+  if (checkedInAt) await logAttendance(context, member, lesson);
+  const status = attendanceStatus(entry.checkedInAt !== null, lesson, context.now);
+  return { id: `${lesson.id}:${userId}`, classId, date, userId, status } satisfies Attendance;
+}
+
+export async function confirm(context: RequestContext, weekly: ClassAtAcademy, date: CalendarDate) {
+  return addOwnEntry(context, weekly, await requireComingLesson(context, weekly, date), null);
 }
 
 export async function withdraw(context: RequestContext, weekly: ClassAtAcademy, date: CalendarDate): Promise<void> {
-  const key = { classId: weekly.id, date, athleteId: context.viewer.id };
-  const attendance = await findAttendance(context.db, key);
-  if (!attendance) return;
-  if (attendance.checkedInAt) throw new ApiError(422, 'already_checked_in', 'You have checked in to this class.');
-  await requireLessonNotOver(context, weekly, date);
-  await deleteAttendance(context.db, key);
+  const { db, viewer, now } = context;
+  const member = await findOwnRecord(db, weekly.academyId, viewer.id);
+  if (!member) return;
+  // A refusal below undoes this, with the rest of the transaction.
+  const entry = await db
+    .deleteFrom('attendance')
+    .where(isEntry(weekly.id, date, member))
+    .returningAll()
+    .executeTakeFirst();
+  if (!entry) return;
+  if (entry.checkedInAt) throw new ApiError(422, 'already_checked_in', 'You have checked in to this class.');
+  if (await findLesson(db, weekly, date, now)) await requireComingLesson(context, weekly, date);
+  await announceEntry(context, weekly, member);
+}
+
+function tooEarly(): ApiError {
+  const minutes = CHECK_IN_MARGIN_MIN;
+  return new ApiError(422, 'too_early', `Check-in opens ${minutes} minutes before the class.`, { values: { minutes } });
 }
 
 /** A window can reach across midnight, so today's date also names the open lesson of the day before or after. */
 async function lessonToCheckIn({ db, now }: Context, weekly: ClassAtAcademy, date: CalendarDate): Promise<Lesson> {
-  if (date === dateIn(weekly.timeZone, now)) {
+  if (date === dateIn(weekly.academy.timeZone, now)) {
     for (const days of [0, -1, 1]) {
       const lesson = await findLesson(db, weekly, shiftDays(date, days), now);
       if (lesson && windowPhase(lesson, now) === 'open') return lesson;
@@ -118,50 +118,58 @@ export async function checkIn(
   weekly: ClassAtAcademy,
   date: CalendarDate,
   location: Point | null,
-): Promise<Attendance> {
+) {
   const lesson = await lessonToCheckIn(context, weekly, date);
-  requireOpen(lesson, context.now);
+  refuseCancelled(lesson);
+  const phase = windowPhase(lesson, context.now);
+  if (phase === 'early') throw tooEarly();
+  if (phase === 'closed') {
+    const minutes = CHECK_IN_MARGIN_MIN;
+    throw new ApiError(422, 'too_late', `Check-in closed ${minutes} minutes after the class.`, { values: { minutes } });
+  }
   if (!location) throw new ApiError(422, 'location_needed', 'Without your location, ask the admin to check you in.');
-  const metres = metresTooFar(location, weekly);
+  const metres = metresTooFar(location, weekly.academy);
   if (metres !== null) {
     const limit = CHECK_IN_RADIUS_M;
     throw new ApiError(422, 'too_far_away', `You are ${metres} m from the academy; check in within ${limit} m.`, {
       values: { metres, limit },
     });
   }
-  return markPresent(context, lesson, context.viewer.id, context.now);
+  return addOwnEntry(context, weekly, lesson, context.now);
 }
 
-async function requireFollower(context: RequestContext, academyId: string, athleteId: string): Promise<void> {
-  await requireVisibleAthlete(context, athleteId);
-  const follow = await context.db
-    .selectFrom('follows')
-    .select('athleteId')
-    .where((row) => row.and({ academyId, athleteId }))
-    .executeTakeFirst();
-  if (!follow) throw notFound();
+async function untick(context: Context, weekly: ClassAtAcademy, { classId, date }: Lesson, member: MemberRow) {
+  const { db } = context;
+  const where = isEntry(classId, date, member);
+  const entry = await db.selectFrom('attendance').selectAll().where(where).executeTakeFirst();
+  if (!entry?.checkedInAt) return;
+  if (entry.hasConfirmed)
+    await db.updateTable('attendance').set({ checkedInAt: null, loggedFor: null }).where(where).execute();
+  else await db.deleteFrom('attendance').where(where).execute();
+  if (entry.loggedFor) await unlogClassSession(context, { athleteId: entry.loggedFor, classId, date });
+  await announceEntry(context, weekly, member);
 }
 
-/** The admin's tick or its removal, judged at `tickedAt`, since it may have waited for a signal. */
-export async function tick(
-  context: RequestContext,
-  weekly: ClassAtAcademy,
-  athleteId: string,
-  { date, isPresent, tickedAt }: { date: CalendarDate; isPresent: boolean; tickedAt?: string },
-): Promise<void> {
+/** A tick by staff or its removal, judged at `tickedAt`, since it may have waited for a signal. */
+export async function tick(context: RequestContext, weekly: ClassAtAcademy, memberId: string, input: Tick) {
   const { db, now } = context;
-  const at = tickedAt && new Date(tickedAt) < now ? new Date(tickedAt) : now;
-  const lesson = await requireLesson(db, weekly, date, at);
-  requireOpen(lesson, at);
-  const key = keyOf(lesson, athleteId);
-  const listed = await findAttendance(db, key);
+  const at = input.tickedAt && new Date(input.tickedAt) < now ? new Date(input.tickedAt) : now;
+  const lesson = await requireLesson(db, weekly, input.date, at);
+  const phase = windowPhase(correctionWindow(lesson), at);
+  if (phase === 'early') throw tooEarly();
+  if (phase === 'closed') {
+    const days = CORRECTION_DAYS;
+    throw new ApiError(422, 'too_late_to_correct', `A list can be corrected for ${days} days.`, { values: { days } });
+  }
 
-  if (isPresent) {
-    if (!listed) await requireFollower(context, weekly.academyId, athleteId);
-    await markPresent(context, lesson, athleteId, at);
-  } else if (listed?.checkedInAt) {
-    await unlogClassSession(context, key);
-    if (listed.hasConfirmed) await record(context, lesson, athleteId, { checkedInAt: null });
-    else await deleteAttendance(db, key);
+  if (input.isPresent) {
+    refuseCancelled(lesson);
+    const member = await requireAttendee(context, weekly.academyId, memberId);
+    const { hasConfirmed } = await addEntry(context, weekly, lesson, member, at);
+    // An academy does not write in the log of someone who has left it, unless they said that they would come.
+    if (hasConfirmed || member.status !== 'left') await logAttendance(context, member, lesson);
+  } else {
+    const member = await findMember(db, weekly.academyId, memberId);
+    if (member) await untick(context, weekly, lesson, member);
   }
 }

@@ -1,16 +1,30 @@
-import { attendanceStatus } from '@jiu-jitsu/domain/attendance';
-import { Attendance, CheckIn, OnDate, Roster, Tick } from '@jiu-jitsu/domain/schemas/classes';
-import { Cursor, Id, IdParams } from '@jiu-jitsu/domain/schemas/common';
+import {
+  Attendance,
+  CheckIn,
+  ClassList,
+  ClassLists,
+  FromQuery,
+  MemberAttendance,
+  OnDate,
+  Regulars,
+  Tick,
+} from '@jiu-jitsu/domain/schemas/classes';
+import { CalendarDate, Cursor, Id, IdParams } from '@jiu-jitsu/domain/schemas/common';
 import Type from 'typebox';
 
-import { inNameOrder, NamePosition } from '../academies/nameOrder';
-import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
-import { keysetPaging } from '../http/paging';
+import { sendCsv } from '../csv';
 import { route } from '../http/route';
+import { requireMember } from '../members/lookup';
+import { requireRole } from '../members/roles';
 import { checkIn, confirm, tick, withdraw } from './attendance';
-import { requireClass, requireLesson, requireOwnClass } from './lessons';
+import { attendanceCsv } from './attendanceCsv';
+import { classList, classLists, regularsOf } from './classLists';
+import { attendanceOf } from './history';
+import { requireClass } from './lessons';
+import { rangeFrom } from './schedule';
 
-const paging = keysetPaging(NamePosition, 250);
+const params = IdParams;
+const MemberParams = Type.Object({ id: Id, memberId: Id });
 
 export const attendanceRoutes = [
   route(
@@ -18,73 +32,101 @@ export const attendanceRoutes = [
       method: 'POST',
       url: '/classes/:id/confirm',
       summary: 'Confirm that you will attend a class on a date',
-      params: IdParams,
+      params,
       body: OnDate,
       reply: Attendance,
     },
-    async (context, { params, body }) => confirm(context, await requireClass(context.db, params.id), body.date),
+    async (context, { params, body }) => confirm(context, await requireClass(context, params.id, 'visitor'), body.date),
   ),
   route(
-    {
-      method: 'POST',
-      url: '/classes/:id/withdraw',
-      summary: 'Withdraw a confirmation',
-      params: IdParams,
-      body: OnDate,
-    },
-    async (context, { params, body }) => withdraw(context, await requireClass(context.db, params.id), body.date),
+    { method: 'POST', url: '/classes/:id/withdraw', summary: 'Withdraw a confirmation', params, body: OnDate },
+    async (context, { params, body }) =>
+      withdraw(context, await requireClass(context, params.id, 'visitor'), body.date),
   ),
   route(
     {
       method: 'POST',
       url: '/classes/:id/check-in',
       summary: 'Check in to a class, from where you stand',
-      params: IdParams,
+      params,
       body: CheckIn,
       reply: Attendance,
     },
     async (context, { params, body }) =>
-      checkIn(context, await requireClass(context.db, params.id), body.date, body.location ?? null),
+      checkIn(context, await requireClass(context, params.id, 'visitor'), body.date, body.location ?? null),
   ),
   route(
     {
       method: 'PUT',
       url: '/classes/:id/attendance/:userId',
-      summary: 'Tick or untick a student, or add a follower who walked in. Admin only',
+      summary: 'Tick or untick a member, or a follower who walked in, until 14 days after the class. Staff only',
       params: Type.Object({ id: Id, userId: Id }),
       body: Tick,
     },
     async (context, { params, body }) =>
-      tick(context, await requireOwnClass(context.db, params.id, context.viewer.id), params.userId, body),
+      tick(context, await requireClass(context, params.id, 'coach'), params.userId, body),
   ),
   route(
     {
       method: 'GET',
       url: '/classes/:id/attendance',
-      summary: 'Who confirmed or attended a class on a date. Admin only',
-      params: IdParams,
+      summary: 'Who confirmed or attended a class on a date. Staff only',
+      params,
       query: Type.Object({ ...OnDate.properties, cursor: Cursor }),
-      reply: Roster,
+      reply: ClassList,
     },
-    async ({ db, viewer, now, language }, { params, query }) => {
-      const weekly = await requireOwnClass(db, params.id, viewer.id);
-      const lesson = await requireLesson(db, weekly, query.date, now);
-      // No visibleTo: the admin keeps a blocked student on this list.
-      const listed = db
-        .selectFrom('attendance')
-        .innerJoin('athletes', 'athletes.id', 'athleteId')
-        .select([...SUMMARY_COLUMNS, 'hasConfirmed', 'checkedInAt'])
-        .where((row) => row.and({ classId: weekly.id, date: query.date }));
-      const page = paging.page(
-        await inNameOrder(listed, paging.read(query.cursor)).limit(paging.limit).execute(),
-        ({ sortName, id }) => [sortName, id],
-        (row) => ({
-          ...summarize(row, language),
-          hasConfirmed: row.hasConfirmed,
-          status: attendanceStatus(row.checkedInAt !== null, lesson, now),
-        }),
-      );
-      return { ...page, lesson: { ...lesson, timeZone: weekly.timeZone } };
+    async (context, { params, query }) =>
+      classList(context, await requireClass(context, params.id, 'coach'), query.date, query.cursor),
+  ),
+  route(
+    {
+      method: 'GET',
+      url: '/academies/:id/attendance',
+      summary: 'Every class list from a week ago on, or of the week from a date. Staff only',
+      params,
+      query: FromQuery,
+      reply: ClassLists,
+    },
+    async (context, { params, query }) => {
+      const academy = await requireRole(context, params.id, 'coach');
+      return classLists(context, academy.id, rangeFrom(context, academy, query.from));
+    },
+  ),
+  route(
+    {
+      method: 'GET',
+      url: '/academies/:id/attendance.csv',
+      summary: 'The attendance of up to 366 days as CSV, the last 30 by default. Staff only',
+      params,
+      query: Type.Object({ ...FromQuery.properties, to: Type.Optional(CalendarDate) }),
+    },
+    async (context, { params, query, response }) => {
+      const academy = await requireRole(context, params.id, 'coach');
+      return sendCsv(response, 'attendance.csv', await attendanceCsv(context, academy, query));
+    },
+  ),
+  route(
+    {
+      method: 'GET',
+      url: '/academies/:id/regulars',
+      summary: 'Who came to each class in the last four weeks. Staff only',
+      params,
+      reply: Regulars,
+    },
+    async (context, { params }) => regularsOf(context, await requireRole(context, params.id, 'coach')),
+  ),
+  route(
+    {
+      method: 'GET',
+      url: '/academies/:id/members/:memberId/attendance',
+      summary: 'The classes that a member came to, newest first. Staff only',
+      params: MemberParams,
+      query: Type.Object({ since: Type.Optional(CalendarDate), cursor: Cursor }),
+      reply: MemberAttendance,
+    },
+    async (context, { params, query }) => {
+      const academy = await requireRole(context, params.id, 'coach');
+      return attendanceOf(context.db, await requireMember(context.db, academy.id, params.memberId), query);
     },
   ),
 ];

@@ -1,8 +1,7 @@
 import { ACADEMY_LIMITS, checkTitle } from '@jiu-jitsu/domain/academy';
-import { windowPhase } from '@jiu-jitsu/domain/attendance';
-import { isoWeekday } from '@jiu-jitsu/domain/calendar';
-import type { ClassInput } from '@jiu-jitsu/domain/schemas/classes';
+import type { ClassChanges, ClassInput } from '@jiu-jitsu/domain/schemas/classes';
 import { tidyLine } from '@jiu-jitsu/domain/text';
+import { isSameClass, rescheduled, UNSET_DETAILS } from '@jiu-jitsu/domain/timetable';
 
 import type { AcademyRow } from '../academies/tables';
 import { requireVisibleAthlete } from '../athletes/lookup';
@@ -10,8 +9,9 @@ import type { Db } from '../db/database';
 import { ApiError, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import type { Context } from '../services';
-import { dateIn } from '../timeZones';
-import { lessonOn, timeLesson } from './lessons';
+import { dateIn, zoneNamed } from '../timeZones';
+import { changeTimetable } from './announce';
+import { HAS_CHECK_INS, isLesson, type ClassAtAcademy } from './lessons';
 import type { ClassRow } from './tables';
 
 export function weeklyClasses(db: Db, academyId: string): Promise<ClassRow[]> {
@@ -26,104 +26,106 @@ export function weeklyClasses(db: Db, academyId: string): Promise<ClassRow[]> {
     .execute();
 }
 
-const instructorsOf = (db: Db, academyId: string) =>
-  db.selectFrom('academyInstructors').select('athleteId').where('academyId', '=', academyId);
+export const instructorsOf = (db: Db, academyId: string) =>
+  db
+    .selectFrom('academyInstructors')
+    .select('athleteId')
+    .where('academyId', '=', academyId)
+    .where('isAccepted', '=', true);
 
-async function columnsOf(context: RequestContext, academy: AcademyRow, input: ClassInput) {
-  const { weekday, startTime, durationMin, title, instructorId = null } = input;
-  refuseProblems({ title: checkTitle(title) });
-  if (instructorId && instructorId !== academy.ownerId) {
-    await requireVisibleAthlete(context, instructorId);
-    const listed = await instructorsOf(context.db, academy.id).where('athleteId', '=', instructorId).executeTakeFirst();
-    refuseProblems({ instructorId: listed ? undefined : { code: 'not_an_instructor' } });
-  }
-  return { weekday, startTime, durationMin, instructorId, title: tidyLine(title) };
+/** A class is taught by the owner, by an instructor who has accepted, or by nobody. */
+export async function requireInstructor(context: RequestContext, academy: AcademyRow, id: string | null | undefined) {
+  if (!id || id === academy.ownerId) return;
+  await requireVisibleAthlete(context, id);
+  const listed = await instructorsOf(context.db, academy.id).where('athleteId', '=', id).executeTakeFirst();
+  refuseProblems({ instructorId: listed ? undefined : { code: 'not_an_instructor' } });
 }
 
-export async function addClass(
-  context: RequestContext,
-  academy: AcademyRow,
-  id: string,
-  input: ClassInput,
-): Promise<ClassRow> {
-  const added = { id, academyId: academy.id, removedAt: null, ...(await columnsOf(context, academy, input)) };
+async function tidied<Input extends ClassChanges>(context: RequestContext, academy: AcademyRow, input: Input) {
+  if (input.title !== undefined) refuseProblems({ title: checkTitle(input.title) });
+  await requireInstructor(context, academy, input.instructorId);
+  return input.title === undefined ? input : { ...input, title: tidyLine(input.title) };
+}
+
+function refuseDuplicate(classes: ClassRow[], weekly: ClassRow): void {
+  if (classes.some((other) => isSameClass(other, weekly))) {
+    throw new ApiError(422, 'duplicate_class', 'The timetable already has this class on that day and at that time.');
+  }
+}
+
+export async function addClass(context: RequestContext, academy: AcademyRow, id: string, input: ClassInput) {
+  const added = {
+    ...UNSET_DETAILS,
+    ...(await tidied(context, academy, input)),
+    id,
+    academyId: academy.id,
+    removedAt: null,
+  };
+  const classes = await weeklyClasses(context.db, academy.id);
   const limit = ACADEMY_LIMITS.classes;
-  if ((await weeklyClasses(context.db, academy.id)).length >= limit) {
+  if (classes.length >= limit) {
     throw new ApiError(422, 'too_many_classes', `An academy may have ${limit} weekly classes.`, { values: { limit } });
   }
-  await context.db.insertInto('classes').values(added).execute();
+  refuseDuplicate(classes, added);
+  await changeTimetable(context, academy, () => context.db.insertInto('classes').values(added).execute());
   return added;
 }
 
-/**
- * Carries a change over to the lessons still to come. Their confirmations stay while the day does.
- * A lesson that has started, or that somebody has checked in to, stays as it was.
- */
-async function rescheduleLessons({ db, now }: Context, timeZone: string, weekly: ClassRow): Promise<void> {
-  const untouched = await db
-    .selectFrom('lessons')
-    .selectAll()
-    .where('classId', '=', weekly.id)
-    .where('date', '>=', dateIn(timeZone, now))
-    .where('date', 'not in', (query) =>
-      query
-        .selectFrom('attendance')
-        .select('date')
-        .where('classId', '=', weekly.id)
-        .where('checkedInAt', 'is not', null),
-    )
-    .execute();
-
-  for (const stored of untouched) {
-    if (new Date(timeLesson(stored, timeZone).startAt) <= now) continue;
-    const key = { classId: weekly.id, date: stored.date };
-    const moved = lessonOn(weekly, stored.date);
-    const isStillHeld =
-      weekly.removedAt === null &&
-      weekly.weekday === isoWeekday(stored.date) &&
-      windowPhase(timeLesson(moved, timeZone), now) !== 'closed';
-    if (isStillHeld)
-      await db
-        .updateTable('lessons')
-        .set(moved)
-        .where((row) => row.and(key))
-        .execute();
-    else
-      await db
-        .deleteFrom('lessons')
-        .where((row) => row.and(key))
-        .execute();
-  }
-}
-
-async function writeClass(context: Context, academy: AcademyRow, id: string, columns: Partial<ClassRow>) {
-  const changed = await context.db
+/** Stores a change to a class, and carries it over to the lessons still to come. */
+async function writeClass({ db, now }: Context, academy: AcademyRow, id: string, columns: Partial<ClassRow>) {
+  const weekly = await db
     .updateTable('classes')
-    .set(columns)
+    .set({ ...columns, id })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await rescheduleLessons(context, academy.timeZone, changed);
-  return changed;
+  const stored = await db
+    .selectFrom('lessons')
+    .selectAll()
+    .select(HAS_CHECK_INS.as('hasCheckIns'))
+    .where('classId', '=', id)
+    .where('date', '>=', dateIn(academy.timeZone, now))
+    .execute();
+  for (const lesson of stored) {
+    const { hasCheckIns, ...row } = rescheduled(
+      lesson,
+      weekly.removedAt ? null : weekly,
+      zoneNamed(academy.timeZone),
+      now,
+    );
+    if (!hasCheckIns) await db.updateTable('lessons').set(row).where(isLesson(row)).execute();
+  }
+  return weekly;
 }
 
-export async function changeClass(context: RequestContext, academy: AcademyRow, id: string, input: ClassInput) {
-  return writeClass(context, academy, id, await columnsOf(context, academy, input));
+export async function changeClass(context: RequestContext, before: ClassAtAcademy, input: ClassChanges) {
+  const { academy } = before;
+  const changes = await tidied(context, academy, input);
+  const changed = { ...before, ...changes };
+  if (!isSameClass(before, changed)) refuseDuplicate(await weeklyClasses(context.db, academy.id), changed);
+  return changeTimetable(context, academy, () => writeClass(context, academy, before.id, changes));
 }
 
 /** The row stays, because past attendance belongs to it. */
-export async function removeClass(context: Context, academy: AcademyRow, id: string): Promise<void> {
-  await writeClass(context, academy, id, { removedAt: context.now });
+export async function removeClass(context: Context, { academy, id }: ClassAtAcademy): Promise<void> {
+  await changeTimetable(context, academy, () => writeClass(context, academy, id, { removedAt: context.now }));
 }
 
-/** Leaves without an instructor the classes of whoever is no longer on the academy's list. */
+/** Takes whoever is no longer on the academy's list off its classes, and off the dates on which they stand in. */
 export async function releaseClassesOfFormerInstructors(context: Context, academy: AcademyRow): Promise<void> {
-  const orphaned = await context.db
-    .selectFrom('classes')
-    .select('id')
-    .where('academyId', '=', academy.id)
-    .where('instructorId', '<>', academy.ownerId)
-    .where('instructorId', 'not in', instructorsOf(context.db, academy.id))
-    .execute();
-  for (const { id } of orphaned) await writeClass(context, academy, id, { instructorId: null });
+  const { db, now } = context;
+  const current = [academy.ownerId, ...(await instructorsOf(db, academy.id).execute()).map((each) => each.athleteId)];
+  await changeTimetable(context, academy, async () => {
+    await db
+      .updateTable('lessons')
+      .set({ instructorId: null })
+      .where((row) => row.and({ academyId: academy.id, hasSubstitute: true }))
+      .where('date', '>=', dateIn(academy.timeZone, now))
+      .where('instructorId', 'not in', current)
+      .execute();
+    for (const { id, instructorId } of await weeklyClasses(db, academy.id)) {
+      if (instructorId && !current.includes(instructorId))
+        await writeClass(context, academy, id, { instructorId: null });
+    }
+  });
 }

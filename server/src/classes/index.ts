@@ -1,5 +1,18 @@
 import type { Feature } from '../services';
+import { announceLastLessons } from './announce';
 import { attendanceRoutes } from './attendanceRoutes';
-import { classRoutes } from './classRoutes';
+import { releaseClassesOfFormerInstructors } from './classes';
+import { classRoutes, exceptionRoutes } from './classRoutes';
+import { forgetAttendance, logAttendance, mergeAttendance } from './history';
 
-export const classes: Feature = { routes: [...classRoutes, ...attendanceRoutes] };
+export const classes: Feature = {
+  routes: [...classRoutes, ...exceptionRoutes, ...attendanceRoutes],
+  onAthleteDeleting: forgetAttendance,
+  onAcademyDeleting: announceLastLessons,
+  onMemberLinked: (context, member) => logAttendance(context, member),
+  onMembersMerged: mergeAttendance,
+
+  async onAcademyChanged(context, academy, before) {
+    if (academy.ownerId !== before.ownerId) await releaseClassesOfFormerInstructors(context, academy);
+  },
+};

@@ -1,82 +1,105 @@
-import { attendanceStatus, windowPhase } from '@jiu-jitsu/domain/attendance';
-import { isoWeekday, shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
-import type { ScheduledLesson } from '@jiu-jitsu/domain/schemas/classes';
+import { attendanceStatus, CORRECTION_DAYS, windowPhase } from '@jiu-jitsu/domain/attendance';
+import { shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { hasRole } from '@jiu-jitsu/domain/members';
+import type { ScheduledLesson, Timetable, WeeklyClass } from '@jiu-jitsu/domain/schemas/classes';
+import { datesFrom, lessonsOn, RECENT_DAYS, SPILL_OVER_DAYS, TIMETABLE_LIMITS } from '@jiu-jitsu/domain/timetable';
+import { sql } from 'kysely';
 
 import { mayBeNamed } from '../academies/lookup';
 import type { AcademyRow } from '../academies/tables';
 import type { RequestContext } from '../http/route';
-import { dateIn } from '../timeZones';
-import { weeklyClasses } from './classes';
-import { lessonOn, timeLesson } from './lessons';
-import type { LessonRow } from './tables';
+import type { AcademyWithRole } from '../members/roles';
+import { dateIn, zoneNamed } from '../timeZones';
+import { instructorsOf, weeklyClasses } from './classes';
+import { closuresFrom, HAS_CHECK_INS } from './lessons';
+import type { ClassRow } from './tables';
 
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
-// A class of the longest duration that starts late can still be open two dates later.
-const SPILLING_OVER = [-2, -1];
+export interface DateRange {
+  first: CalendarDate;
+  last: CalendarDate;
+}
+type Taught = Pick<ClassRow, 'instructorId'>;
 
-const idOf = ({ classId, date }: Pick<LessonRow, 'classId' | 'date'>) => `${classId}:${date}`;
-
-/** Adds each instructor's name, and leaves out an instructor whom the viewer may not see. */
-export async function withInstructors<Taught extends { instructorId: string | null }>(
-  context: RequestContext,
-  academy: AcademyRow,
-  taught: Taught[],
-): Promise<(Taught & { instructorName: string | null })[]> {
-  const ids = new Set(taught.map(({ instructorId }) => instructorId ?? academy.ownerId));
-  const instructors = await context.db
-    .selectFrom('athletes')
-    .select(['id', 'displayName'])
-    .where('id', 'in', [academy.ownerId, ...ids])
-    .where(mayBeNamed(context, academy))
-    .execute();
-  return taught.map((each) => {
-    const instructor = instructors.find(({ id }) => id === each.instructorId);
-    return { ...each, instructorId: instructor?.id ?? null, instructorName: instructor?.displayName ?? null };
-  });
+/** The week that starts on `from`, or else the recent days and all that can be planned. */
+export function rangeFrom({ now }: RequestContext, academy: AcademyRow, from: CalendarDate | undefined): DateRange {
+  if (from) return { first: from, last: shiftDays(from, 6) };
+  const today = dateIn(academy.timeZone, now);
+  return { first: shiftDays(today, -RECENT_DAYS), last: shiftDays(today, TIMETABLE_LIMITS.daysAhead) };
 }
 
-/**
- * Seven days of lessons. Without `from` they start today, after any whose check-in is still open.
- * Past days hold only the lessons that somebody confirmed or attended.
- */
-export async function weekOfLessons(
+/** What the athlete has done about the `lessons` row. */
+export const ownAttendance = (athleteId: string) =>
+  sql<'confirmed' | 'checked_in' | null>`(
+    select case when checked_in_at is null then 'confirmed' else 'checked_in' end
+    from members join attendance on member_id = members.id
+    where (members.academy_id, members.athlete_id) = (lessons.academy_id, ${athleteId})
+      and (attendance.class_id, attendance.date) = (lessons.class_id, lessons.date))`.as('own');
+
+/** Those who may teach, and those who teach any of `taught`, unless the viewer may not see them. */
+function namedInstructors(context: RequestContext, academy: AcademyRow, taught: Taught[]) {
+  const ids = [...new Set([academy.ownerId, ...taught.flatMap(({ instructorId }) => instructorId ?? [])])];
+  return context.db
+    .selectFrom('athletes')
+    .select(['id', 'displayName'])
+    .where(sql<boolean>`id = any (${ids}::text[] || array${instructorsOf(context.db, academy.id)})`)
+    .where(mayBeNamed(context, academy))
+    .orderBy('displayName')
+    .execute();
+}
+
+function withInstructor<Each extends Taught>(taught: Each, instructors: Timetable['instructors']) {
+  const instructor = instructors.find(({ id }) => id === taught.instructorId);
+  return { ...taught, instructorId: instructor?.id ?? null, instructorName: instructor?.displayName ?? null };
+}
+
+export async function presentClasses(context: RequestContext, academy: AcademyRow, classes: ClassRow[]) {
+  const instructors = await namedInstructors(context, academy, classes);
+  return classes.map((weekly): WeeklyClass => withInstructor(weekly, instructors));
+}
+
+export async function loadTimetable(
   context: RequestContext,
   academy: AcademyRow,
+  range: DateRange,
+): Promise<Timetable> {
+  const { db, viewer } = context;
+  const [classes, closures, lessons] = await Promise.all([
+    weeklyClasses(db, academy.id),
+    closuresFrom(db, academy.id, range.first),
+    db
+      .selectFrom('lessons')
+      .selectAll()
+      .select([HAS_CHECK_INS.as('hasCheckIns'), ownAttendance(viewer.id)])
+      .where('academyId', '=', academy.id)
+      .where((row) => row.between('date', range.first, range.last))
+      .execute(),
+  ]);
+  const instructors = await namedInstructors(context, academy, [...classes, ...lessons]);
+  return {
+    classes: classes.map((weekly) => withInstructor(weekly, instructors)),
+    closures,
+    lessons: lessons.map((lesson) => withInstructor(lesson, instructors)),
+    instructors,
+  };
+}
+
+/** Seven days of lessons. Without `from` they start today, after any whose check-in is still open. */
+export async function weekOfLessons(
+  context: RequestContext,
+  academy: AcademyWithRole,
   from: CalendarDate | undefined,
 ): Promise<ScheduledLesson[]> {
-  const { db, viewer, now } = context;
+  const { now } = context;
   const today = dateIn(academy.timeZone, now);
-  const dates = (from ? WEEK : [...SPILLING_OVER, ...WEEK]).map((days) => shiftDays(from ?? today, days));
+  const spillOver = from ? 0 : SPILL_OVER_DAYS;
+  const first = shiftDays(from ?? today, -spillOver);
+  const timetable = await loadTimetable(context, academy, { first, last: shiftDays(from ?? today, 6) });
+  const promisedFrom = shiftDays(today, hasRole(academy.role, 'coach') ? -CORRECTION_DAYS : -SPILL_OVER_DAYS);
 
-  const stored = await db
-    .selectFrom('lessons')
-    .leftJoin('attendance', (join) =>
-      join
-        .onRef('attendance.classId', '=', 'lessons.classId')
-        .onRef('attendance.date', '=', 'lessons.date')
-        .on('athleteId', '=', viewer.id),
-    )
-    .selectAll('lessons')
-    .select(['athleteId', 'checkedInAt'])
-    .where('academyId', '=', academy.id)
-    .where('lessons.date', 'in', dates)
-    .execute();
-  const storedById = new Map(stored.map((lesson) => [idOf(lesson), lesson]));
-
-  const classes = await weeklyClasses(db, academy.id);
-  const promised = dates.flatMap((date) => {
-    const weekday = isoWeekday(date);
-    return classes.filter((weekly) => weekly.weekday === weekday).map((weekly) => lessonOn(weekly, date));
-  });
-
-  const lessons = [...stored, ...promised.filter((lesson) => !storedById.has(idOf(lesson)))]
-    .map((row) => {
-      const lesson = timeLesson(row, academy.timeZone);
-      const own = storedById.get(idOf(row));
-      const ownStatus = own?.athleteId ? attendanceStatus(own.checkedInAt !== null, lesson, now) : null;
-      return { ...lesson, id: idOf(row), ownStatus };
-    })
-    .filter((each) => each.date >= today || windowPhase(each, now) === 'open' || (from && storedById.has(each.id)))
-    .sort((first, second) => (first.startAt + first.id < second.startAt + second.id ? -1 : 1));
-  return withInstructors(context, academy, lessons);
+  return lessonsOn(timetable, datesFrom(first, spillOver + 7), zoneNamed(academy.timeZone), promisedFrom)
+    .filter((lesson) => from || lesson.date >= today || windowPhase(lesson, now) === 'open')
+    .map((lesson) => ({
+      ...withInstructor(lesson, timetable.instructors),
+      ownStatus: lesson.own && attendanceStatus(lesson.own === 'checked_in', lesson, now),
+    }));
 }

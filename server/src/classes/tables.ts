@@ -1,36 +1,30 @@
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
+import type { Closure, StoredLesson, TimetableClass } from '@jiu-jitsu/domain/schemas/classes';
 
-interface ClassDetails {
+export interface ClassRow extends TimetableClass {
   academyId: string;
-  title: string;
-  startTime: string;
-  durationMin: number;
-  instructorId: string | null;
-}
-
-export interface ClassRow extends ClassDetails {
-  id: string;
-  weekday: number;
   removedAt: Date | null;
 }
 
-export interface LessonRow extends ClassDetails {
-  classId: string;
-  date: CalendarDate;
+export interface LessonRow extends StoredLesson {
+  academyId: string;
 }
 
 export interface AttendanceRow {
   classId: string;
   date: CalendarDate;
-  athleteId: string;
+  memberId: string;
   hasConfirmed: boolean;
   checkedInAt: Date | null;
+  /** The athlete whose log it has entered. It does so once, so a session that they deleted stays deleted. */
+  loggedFor: string | null;
 }
 
 declare module '../db/database' {
   interface Tables {
     classes: ClassRow;
     lessons: LessonRow;
+    closures: Closure & { academyId: string };
     attendance: AttendanceRow;
   }
 }

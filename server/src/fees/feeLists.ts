@@ -1,131 +1,151 @@
-import { ACADEMY_LIMITS } from '@jiu-jitsu/domain/academy';
-import { type CalendarDate } from '@jiu-jitsu/domain/calendar';
+import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { extendFee } from '@jiu-jitsu/domain/feeMonths';
 import {
   changeablePeriods,
   dueDate,
-  feeId,
+  feeStatusOn,
+  isSameTerms,
+  lastOverdue,
   periodOf,
   shiftMonths,
-  unpaidStatus,
   type FeeStatus,
   type Period,
 } from '@jiu-jitsu/domain/fees';
-import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import { Period as PeriodSchema, type Fee, type MonthOfFees } from '@jiu-jitsu/domain/schemas/fees';
+import { Id, type Page } from '@jiu-jitsu/domain/schemas/common';
+import {
+  Period as PeriodSchema,
+  type Fee,
+  type FeeAccount,
+  type FeeMonth,
+  type MonthOfFees,
+} from '@jiu-jitsu/domain/schemas/fees';
 import { sql } from 'kysely';
+import Type from 'typebox';
 
-import { inNameOrder, NamePosition } from '../academies/nameOrder';
 import type { AcademyRow } from '../academies/tables';
-import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
 import { keysetPaging } from '../http/paging';
 import type { RequestContext } from '../http/route';
+import { accountSeenBy, LINKED_COLUMNS, linkedMember, listedMember } from '../members/listed';
+import { inNameOrder, NamePosition, SORT_NAME } from '../members/lookup';
+import type { MemberRow } from '../members/tables';
+import type { Context } from '../services';
 import { dateIn } from '../timeZones';
-import { termsIn } from './feeTerms';
-import type { FeeTermsRow } from './tables';
+import { isOverdueOn, feesBetween, FIRST_PERIOD, groupByMember, IS_UNSETTLED, loadMonths, monthOf } from './months';
 
-const byMember = keysetPaging(NamePosition, 50);
+const byMemberAndMonth = keysetPaging(Type.Tuple([Type.String(), Id, PeriodSchema]), 50);
 const byMonth = keysetPaging(PeriodSchema);
-const DUE_DAYS = Array.from({ length: ACADEMY_LIMITS.dueDay.max }, (_, index) => index + 1);
+// Large pages, because the app keeps every account, to filter and change them with no signal.
+const byMember = keysetPaging(NamePosition, 500);
 
-/** The terms' `endsBefore`, unless new terms take over from then. */
-const ENDED_BEFORE = sql<Period | null>`(
-  select fee_terms.ends_before where not exists (
-    select from fee_terms as later
-    where (later.academy_id, later.member_id, later.starts_in)
-      = (fee_terms.academy_id, fee_terms.member_id, fee_terms.ends_before)))`.as('endedBefore');
-
-type Owed = FeeTermsRow & { endedBefore: Period | null; paidAt: Date | null };
-
-function presentFee(owed: Owed, period: Period, today: CalendarDate): Fee {
-  const { academyId, memberId, amount, currency, dueDay, paidAt, endedBefore } = owed;
-  return {
-    id: feeId(academyId, memberId, period),
+function feePresenter(academyId: string, today: CalendarDate) {
+  const statusOf = feeStatusOn(today);
+  return ({ id, athleteId }: Pick<MemberRow, 'id' | 'athleteId'>, month: FeeMonth): Fee => ({
+    ...month,
+    id: `${academyId}:${athleteId ?? id}:${month.period}`,
     academyId,
-    memberId,
-    period,
-    amount,
-    currency,
-    dueDay,
-    dueDate: dueDate(period, dueDay),
-    status: paidAt ? 'paid' : unpaidStatus(period, dueDay, today),
-    paidAt: paidAt?.toISOString() ?? null,
-    isLast: endedBefore !== null && endedBefore === shiftMonths(period, 1),
-  };
+    memberId: athleteId ?? id,
+    dueDate: dueDate(month.period, month.dueDay),
+    status: statusOf(month),
+  });
 }
 
+/** A month's fees. The overdue ones include the debts of earlier months. */
 export async function monthOfFees(
-  { db, now, language }: RequestContext,
+  { db, now, viewer, language }: RequestContext,
   academy: AcademyRow,
   filter: { period?: Period; status?: FeeStatus; cursor?: string },
 ): Promise<MonthOfFees> {
   const today = dateIn(academy.timeZone, now);
   const period = filter.period ?? periodOf(today);
-  const overdueUpTo = DUE_DAYS.findLast((day) => unpaidStatus(period, day, today) === 'overdue') ?? 0;
-  const status = sql<FeeStatus>`
-    case when paid_at is not null then 'paid' when due_day <= ${overdueUpTo} then 'overdue' else 'due' end`;
-  const sumOf = (wanted: FeeStatus) => sql<number>`coalesce(sum(amount) filter (where ${status} = ${wanted}), 0)`;
+  const isOverdue = isOverdueOn(today);
+  const status = sql<FeeStatus>`case
+    when paid_at is not null then 'paid' when is_waived then 'waived' when ${isOverdue} then 'overdue' else 'due' end`;
+  const sumOf = <Status extends FeeStatus>(wanted: Status) =>
+    sql<number>`coalesce(sum(amount) filter (where ${status} = ${wanted}), 0)`.as(wanted);
+  const month = feesBetween(db, academy.id, period, period);
+  const latest = lastOverdue(today).period;
+  const debtsThrough = (last: Period) =>
+    feesBetween(db, academy.id, FIRST_PERIOD, last < latest ? last : latest).where(isOverdue);
 
-  const fees = termsIn(db, academy.id, period).leftJoin('feePayments', (join) =>
-    join
-      .onRef('feePayments.academyId', '=', 'feeTerms.academyId')
-      .onRef('feePayments.memberId', '=', 'feeTerms.memberId')
-      .on('period', '=', period),
-  );
-  const totals = fees
-    .select(['currency', sumOf('paid').as('paid'), sumOf('due').as('due'), sumOf('overdue').as('overdue')])
-    .groupBy('currency')
-    .orderBy('currency');
-  // No visibleTo: the admin keeps a blocked member on this list.
-  const members = (filter.status ? fees.where(status, '=', filter.status) : fees)
-    .innerJoin('athletes', 'athletes.id', 'feeTerms.memberId')
-    .selectAll('feeTerms')
-    .select([...SUMMARY_COLUMNS, 'paidAt', ENDED_BEFORE]);
-  const rows = inNameOrder(members, byMember.read(filter.cursor)).limit(byMember.limit);
+  let listed = filter.status === 'overdue' ? debtsThrough(period) : month;
+  if (filter.status) listed = listed.where(status, '=', filter.status);
+  let named = listed
+    .innerJoin('members', 'members.id', 'memberId')
+    .selectAll('months')
+    .select([...LINKED_COLUMNS, accountSeenBy(viewer.id)])
+    .where('members.academyId', '=', academy.id);
+  const after = byMemberAndMonth.read(filter.cursor);
+  if (after) named = named.where(sql<boolean>`(${SORT_NAME}, members.id, period) > (${sql.join(after)})`);
 
-  const [foundTotals, foundRows] = await Promise.all([totals.execute(), rows.execute()]);
-  const page = byMember.page(
-    foundRows,
-    ({ sortName, id }) => [sortName, id],
-    (row) => ({ ...presentFee(row, period, today), member: summarize(row, language) }),
+  const [rows, totals, earlierDebts] = await Promise.all([
+    inNameOrder(named, null).orderBy('period').limit(byMemberAndMonth.limit).execute(),
+    month
+      .select(['currency', sumOf('paid'), sumOf('due'), sumOf('overdue')])
+      .groupBy('currency')
+      .orderBy('currency')
+      .execute(),
+    debtsThrough(shiftMonths(period, -1))
+      .select(['currency', sql<number>`sum(amount)`.as('overdue')])
+      .groupBy('currency')
+      .orderBy('currency')
+      .execute(),
+  ]);
+  const present = feePresenter(academy.id, today);
+  const page = byMemberAndMonth.page(
+    rows,
+    (row) => [row.sortName, row.id, row.period],
+    (row) => ({ ...present(row, monthOf(row)), member: listedMember(row, language) }),
   );
-  return { ...page, period, totals: foundTotals };
+  return { ...page, period, totals, earlierDebts };
 }
 
-/** The viewer's own fees, newest first. Next month's shows once it is paid, or if new terms start with it. */
-export async function ownFees(
-  { db, now, viewer }: RequestContext,
+/** Each member's months from last month on, with all that is unsettled, and the month `period` if one is named. */
+export async function feeAccounts(
+  { db, now }: Context,
   academy: AcademyRow,
-  cursor: string | undefined,
-): Promise<Page<Fee>> {
-  const today = dateIn(academy.timeZone, now);
-  const [thisMonth, nextMonth] = changeablePeriods(today);
-  const own = { academyId: academy.id, memberId: viewer.id };
-  const allTerms = await db
-    .selectFrom('feeTerms')
-    .selectAll()
-    .select(ENDED_BEFORE)
-    .where((row) => row.and(own))
-    .orderBy('startsIn')
-    .execute();
-  const payments = await db
-    .selectFrom('feePayments')
-    .select(['period', 'paidAt'])
-    .where((row) => row.and(own))
-    .execute();
+  { period, cursor }: { period?: Period; cursor?: string },
+): Promise<Page<FeeAccount>> {
+  const lastMonth = shiftMonths(periodOf(dateIn(academy.timeZone, now)), -1);
+  const isWanted = sql<boolean>`(period >= ${lastMonth} or period = ${period ?? lastMonth} or ${IS_UNSETTLED} or recurs)`;
+  // A last month comes along, so that the month before it is not taken to recur.
+  const stored = db
+    .selectFrom('fees')
+    .select(['academyId', 'memberId', 'period', 'amount', 'currency', 'dueDay', 'paidAt', 'isWaived', 'isLast'])
+    .where('academyId', '=', academy.id);
+  const members = db
+    .selectFrom('members')
+    .select(LINKED_COLUMNS)
+    .where('academyId', '=', academy.id)
+    .where('id', 'in', stored.clearSelect().select('memberId').where(isWanted));
+  const rows = await inNameOrder(members, byMember.read(cursor)).limit(byMember.limit).execute();
+  const months = groupByMember(
+    await stored
+      .where(sql<boolean>`member_id = any(${rows.map(({ id }) => id)}) and (${isWanted} or is_last)`)
+      .orderBy('period')
+      .execute(),
+  );
+  return byMember.page(
+    rows,
+    ({ sortName, id }) => [sortName, id],
+    (row) => ({ ...linkedMember(row), months: (months.get(row.id) ?? []).map(monthOf) }),
+  );
+}
 
-  const fees: Fee[] = [];
-  const before = byMonth.read(cursor) ?? shiftMonths(nextMonth, 1);
-  for (const terms of allTerms) {
-    for (let period = terms.startsIn; period < before && period !== terms.endsBefore; period = shiftMonths(period, 1)) {
-      const paidAt = payments.find((payment) => payment.period === period)?.paidAt ?? null;
-      if (period <= thisMonth || paidAt || period === terms.startsIn) {
-        fees.unshift(presentFee({ ...terms, paidAt }, period, today));
-      }
-    }
-  }
+/** One member's fees, newest first. A coming month shows once it is settled, or if new terms start with it. */
+export async function feesOf({ db, now }: Context, academy: AcademyRow, member: MemberRow, cursor?: string) {
+  const today = dateIn(academy.timeZone, now);
+  const [thisMonth] = changeablePeriods(today);
+  const stored = (await loadMonths(db, [member.id], FIRST_PERIOD)).get(member.id) ?? [];
+  const before = byMonth.read(cursor);
+  const months = extendFee(stored.map(monthOf), thisMonth).filter((month, index, all) => {
+    const earlier = all[index - 1];
+    const isNews = month.paidAt || month.isWaived || !earlier || earlier.isLast || !isSameTerms(earlier, month);
+    return (month.period <= thisMonth || isNews) && (!before || month.period < before);
+  });
+  const present = feePresenter(academy.id, today);
   return byMonth.page(
-    fees,
+    months.reverse(),
     ({ period }) => period,
-    (fee) => fee,
+    (month) => present(member, month),
   );
 }

@@ -1,18 +1,17 @@
-import type { Period } from '@jiu-jitsu/domain/fees';
+import type { FeeMonth } from '@jiu-jitsu/domain/schemas/fees';
 
-export interface FeeTermsRow {
+/** What one member owes for one month. */
+export interface FeeRow extends Omit<FeeMonth, 'paidAt'> {
   academyId: string;
   memberId: string;
-  startsIn: Period;
-  endsBefore: Period | null;
-  amount: number;
-  currency: string;
-  dueDay: number;
+  paidAt: Date | null;
+  /** Marks the newest stored month of a fee that runs on. The months after it are alike, and unpaid. */
+  recurs: boolean;
+  isOverdueTold: boolean;
 }
 
 declare module '../db/database' {
   interface Tables {
-    feeTerms: FeeTermsRow;
-    feePayments: { academyId: string; period: Period; memberId: string; paidAt: Date };
+    fees: FeeRow;
   }
 }

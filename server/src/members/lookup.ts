@@ -72,7 +72,7 @@ export function summarizeMember({ id, name, nameSource, belt, stripes, status }:
 export const NamePosition = Type.Tuple([Type.String(), Id]);
 
 // Accented letters sort beside their plain ones, and alike on both databases.
-const SORT_NAME = sql<string>`lower(normalize(members.name, nfd) collate "C")`;
+export const SORT_NAME = sql<string>`lower(normalize(members.name, nfd) collate "C")`;
 
 /** Orders a query that joins `members` by name, from past `after`. Each row gains its `sortName`. */
 export function inNameOrder<Schema, Joined extends keyof Schema, Row>(

@@ -1,15 +1,13 @@
 import { isChild } from '@jiu-jitsu/domain/members';
 import type { Member, MemberPage } from '@jiu-jitsu/domain/schemas/members';
-import { sql } from 'kysely';
 
 import type { AcademyRow } from '../academies/tables';
 import { isMinor } from '../athletes/lookup';
 import { visibleTo } from '../athletes/visibility';
+import { LAST_ATTENDED } from '../classes/history';
 import type { RequestContext } from '../http/route';
 import { summarizeMember } from './lookup';
 import { todayAt } from './records';
-
-const LAST_ATTENDED = sql<string | null>`null::date`;
 
 /** An academy's records for its staff. A blocked member stays listed, but their account is not joined. */
 export function selectMembers({ db, viewer }: RequestContext, academyId: string) {

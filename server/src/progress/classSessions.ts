@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
+import { sql } from 'kysely';
 
 import { lockAthletes } from '../athletes/lookup';
 import { newId } from '../db/ids';
@@ -12,17 +13,20 @@ interface ClassVisit {
   date: CalendarDate;
 }
 
-/** Logs the session of a check-in, once for each class and date. */
-export async function logClassSession(
+/** Logs the sessions of check-ins, once for each class and date. */
+export async function logClassSessions(
   { db }: Context,
-  { athleteId, classId, date, durationMin }: ClassVisit & { durationMin: number },
+  athleteId: string,
+  visits: (Omit<ClassVisit, 'athleteId'> & { durationMin: number })[],
 ): Promise<void> {
   await lockAthletes(db, [athleteId]);
-  await db
-    .insertInto('trainingSessions')
-    .values({ id: newId(), athleteId, classId, classDate: date, date, durationMin, type: 'class', notes: '' })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  const sessions = visits.map((visit) => ({ ...visit, id: newId() }));
+  await sql`
+    insert into training_sessions (id, athlete_id, class_id, class_date, date, duration_min, type, notes)
+    select id, ${athleteId}, "classId", date, date, "durationMin", 'class', ''
+    from json_to_recordset(${JSON.stringify(sessions)}::text::json)
+      as visit (id text, "classId" text, date date, "durationMin" smallint)
+    on conflict do nothing`.execute(db);
   await recountStreaks(db, athleteId);
 }
 

@@ -69,8 +69,8 @@ async function seedLogs(world: World): Promise<void> {
   await bulkInsert(db, 'trainingSessions', madeUpSessions(world));
   await sql`
     insert into training_sessions (id, athlete_id, date, duration_min, type, notes, class_id, class_date)
-    select md5(athlete_id || class_id || date), athlete_id, date, duration_min, 'class', '', class_id, date
-    from attendance join lessons using (class_id, date) where checked_in_at is not null`.execute(db);
+    select md5(logged_for || class_id || date), logged_for, date, duration_min, 'class', '', class_id, date
+    from attendance join lessons using (class_id, date) where logged_for is not null`.execute(db);
 
   const { rows } = await sql<{ athleteId: string; dates: string[] }>`
     select athlete_id, array_agg(date::text) as dates from training_sessions group by athlete_id`.execute(db);

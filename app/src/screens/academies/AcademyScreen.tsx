@@ -88,7 +88,7 @@ export function AcademyScreen({ route, navigation }: ScreenProps<'Academy'>) {
             {academy.hasFees && <ActionRow icon="file-text" label={t('fees.own')} {...open('OwnFees')} />}
             {isOwner && <ActionRow icon="edit-2" label={t('academy.edit')} {...open('EditAcademy')} />}
           </Card>
-          <NextLessons academy={academy} isOwner={isOwner} />
+          <NextLessons academy={academy} />
           <Instructors academy={academy} />
           <Card title={t('academy.location')}>
             <PlaceView place={{ ...academy.location, label: academy.regionLabel }} />

@@ -6,15 +6,22 @@ interface StepperProps {
   label: string;
   earlierLabel: string;
   laterLabel: string;
+  isAtStart?: boolean;
   isAtEnd?: boolean;
   onStep(step: -1 | 1): void;
 }
 
 /** Moves through weeks or months. */
-export function Stepper({ label, earlierLabel, laterLabel, isAtEnd, onStep }: StepperProps) {
+export function Stepper({ label, earlierLabel, laterLabel, isAtStart, isAtEnd, onStep }: StepperProps) {
   return (
     <Row gap="xs">
-      <IconButton isRepeatable icon="chevron-left" label={earlierLabel} onPress={() => onStep(-1)} />
+      <IconButton
+        isRepeatable
+        icon="chevron-left"
+        label={earlierLabel}
+        disabled={isAtStart}
+        onPress={() => onStep(-1)}
+      />
       <Text variant="heading" isCentered aria-live="polite" style={{ flex: 1 }}>
         {label}
       </Text>

@@ -4,10 +4,12 @@ import { AcademiesScreen } from './AcademiesScreen';
 import { AcademyScreen } from './AcademyScreen';
 import { CheckInScreen } from './classes/CheckInScreen';
 import { ClassEditorScreen } from './classes/ClassEditorScreen';
+import { NearbyClassesScreen } from './classes/NearbyClassesScreen';
 import { ScheduleScreen } from './classes/ScheduleScreen';
 import { EditAcademyScreen, NewAcademyScreen } from './editor/AcademyEditor';
 import { FeeEditorScreen } from './fees/FeeEditorScreen';
 import { FeesScreen } from './fees/FeesScreen';
+import { MemberFeesScreen } from './fees/MemberFees';
 import { OwnFeesScreen } from './fees/OwnFeesScreen';
 
 declare module '@/navigation/types' {
@@ -16,11 +18,13 @@ declare module '@/navigation/types' {
     NewAcademy: { draft?: string } | undefined;
     Academy: { id: string };
     EditAcademy: { id: string; draft?: string };
-    Schedule: { id: string };
+    Schedule: { id: string; date?: string };
     ClassEditor: { id: string; classId?: string; draft?: string };
-    CheckIn: { classId: string; date: string };
-    Fees: { id: string };
-    FeeEditor: { id: string; draft?: string };
+    NearbyClasses: { lat?: number; lng?: number } | undefined;
+    CheckIn: { id: string; classId: string; date: string };
+    Fees: { id: string; status?: string; period?: string };
+    MemberFees: { id: string; memberId: string; period?: string };
+    FeeEditor: { id: string; memberId?: string; draft?: string };
     OwnFees: { id: string };
   }
 }
@@ -32,8 +36,10 @@ export const academiesScreens = {
   EditAcademy: { path: 'academies/:id/edit', getComponent: () => EditAcademyScreen },
   Schedule: { path: 'academies/:id/schedule', getComponent: () => ScheduleScreen },
   ClassEditor: { path: 'academies/:id/class', getComponent: () => ClassEditorScreen },
-  CheckIn: { path: 'classes/:classId/:date', getComponent: () => CheckInScreen },
+  NearbyClasses: { path: 'classes', getComponent: () => NearbyClassesScreen },
+  CheckIn: { path: 'academies/:id/classes/:classId/:date', getComponent: () => CheckInScreen },
   Fees: { path: 'academies/:id/fees', getComponent: () => FeesScreen },
   FeeEditor: { path: 'academies/:id/fees/new', getComponent: () => FeeEditorScreen },
+  MemberFees: { path: 'academies/:id/fees/:memberId', getComponent: () => MemberFeesScreen },
   OwnFees: { path: 'academies/:id/my-fees', getComponent: () => OwnFeesScreen },
 } satisfies ScreenTable;

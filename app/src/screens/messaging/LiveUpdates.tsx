@@ -11,12 +11,14 @@ import { useIsOnline, useStoreDispatch } from '@/store/hooks';
 import { useAlerts } from './useAlerts';
 
 const MEETUP_TAGS: Tag[] = ['Meetups', 'Ratings', 'Record', 'Me', 'Athletes'];
-const MISSABLE: Tag[] = ['Me', 'Meetups', 'Messages', 'Notifications'];
+const MISSABLE: Tag[] = ['Me', 'Meetups', 'Messages', 'Notifications', 'Classes', 'Attendance'];
 
 const OUTDATED_BY: Record<LiveEvent['type'], readonly Tag[]> = {
   'message:new': ['Messages'],
   'invite:update': MEETUP_TAGS,
   'challenge:update': MEETUP_TAGS,
+  'timetable:update': ['Classes', 'Meetups', 'Training'],
+  'attendance:update': ['Attendance'],
   'notification:update': ['Notifications'],
   'profile:update': ['Me', 'Athletes', 'Record', 'Ratings'],
   'academy:update': ['Academies', 'Members', 'Training'],

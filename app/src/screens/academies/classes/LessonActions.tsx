@@ -1,98 +1,84 @@
-import { CHECK_IN_RADIUS_M } from '@jiu-jitsu/domain/attendance';
-import type { Point } from '@jiu-jitsu/domain/geo';
-import type { ScheduledLesson } from '@jiu-jitsu/domain/schemas/classes';
-import { useNavigation } from '@react-navigation/native';
+import { CHECK_IN_RADIUS_M, type AttendanceStatus } from '@jiu-jitsu/domain/attendance';
+import type { Lesson } from '@jiu-jitsu/domain/timetable';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { checkIn, setConfirmed } from '@/api/classes';
+import { checkIn, setConfirmed, type Confirmation } from '@/api/classes';
 import type { Failure } from '@/api/failure';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
-import { LocationNotice } from '@/components/LocationNotice';
+import { Row, Stack } from '@/components/Layout';
 import { FailureNotice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import { useLocate } from '@/hooks/useLocate';
+import { space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useWrite';
+import { devicePosition } from '@/utils/devicePosition';
 
-import { useFollowers } from '../useFollowers';
-import { useRoster } from './useClasses';
+import { useOverlapCheck } from '../../agenda/useOverlapCheck';
 
-interface LessonActionsProps {
-  lesson: ScheduledLesson;
-  isToday: boolean;
+interface LessonActionProps {
+  academy: Confirmation['academy'];
+  lesson: Pick<Lesson, 'id' | 'classId' | 'date' | 'title' | 'startAt' | 'durationMin'> & {
+    ownStatus: AttendanceStatus | null;
+  };
 }
 
-export function StudentActions({ lesson, isToday, isOpen }: LessonActionsProps & { isOpen: boolean }) {
-  const { classId, date, title, ownStatus } = lesson;
+export function ConfirmButton({ academy, lesson, isWide }: LessonActionProps & { isWide?: boolean }) {
+  const { id, classId, date, title, startAt, durationMin, ownStatus } = lesson;
+  const { allowOverlaps } = useOverlapCheck();
   const { t } = useTranslation();
-  const confirmation = useWrite(setConfirmed);
-  const arrival = useWrite(checkIn);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const { run } = useWrite(setConfirmed);
   const isConfirmed = ownStatus === 'confirmed';
+  const label = t(isConfirmed ? 'attendance.withdraw' : 'attendance.confirm');
 
-  const { locate, isLocating, problem } = useLocate(submitArrival, { withinM: CHECK_IN_RADIUS_M });
+  async function toggle() {
+    if (!isConfirmed && !(await allowOverlaps({ id, startAt, durationMin }, t('attendance.confirmAnyway')))) return;
+    const { id: academyId, name, timeZone, utcOffsets } = academy;
+    const place = { id: academyId, name, timeZone, utcOffsets };
+    await run({ classId, date, title, startAt, durationMin, academy: place, isConfirmed: !isConfirmed });
+  }
 
-  async function submitArrival(location: Point) {
-    const outcome = await arrival.submit({ classId, date, location });
+  return (
+    <Button
+      kind={isConfirmed ? 'text' : 'outline'}
+      label={isConfirmed || isWide ? label : t('attendance.confirmShort')}
+      spokenLabel={label}
+      onPress={toggle}
+      style={isWide ? styles.wide : styles.narrow}
+    />
+  );
+}
+
+/** Confirm and Check in, side by side, with the reason if checking in is refused. */
+export function ArrivalActions({ academy, lesson }: LessonActionProps) {
+  const { t } = useTranslation();
+  const { submit } = useWrite(checkIn);
+  const [isCheckingIn, setIsCheckingIn] = useState(false);
+  const [failure, setFailure] = useState<Failure | null>(null);
+
+  async function arrive() {
+    setFailure(null);
+    setIsCheckingIn(true);
+    const location = await devicePosition({ ask: true, withinM: CHECK_IN_RADIUS_M });
+    const outcome = await submit({ classId: lesson.classId, date: lesson.date, location });
+    setIsCheckingIn(false);
     if (outcome.state === 'refused') setFailure(outcome.failure);
   }
 
-  function arrive() {
-    setFailure(null);
-    void locate();
-  }
-
   return (
-    <>
-      <LocationNotice problem={problem} advice={t('position.askAdmin')} />
+    <Stack gap="xs">
       <FailureNotice failure={failure} />
       <Row gap="xs" wraps>
+        <ConfirmButton academy={academy} lesson={lesson} isWide />
         <Button
-          kind={isConfirmed ? 'text' : 'outline'}
-          label={t(isConfirmed ? 'attendance.withdraw' : 'attendance.confirm')}
-          onPress={() => confirmation.run({ classId, date, title, isConfirmed: !isConfirmed })}
-          style={styles.action}
+          icon="map-pin"
+          label={t('attendance.checkIn')}
+          isBusy={isCheckingIn}
+          onPress={arrive}
+          style={styles.wide}
         />
-        {isToday && (
-          <Button
-            kind={isOpen ? 'filled' : 'outline'}
-            icon="map-pin"
-            label={t('attendance.checkIn')}
-            isBusy={isLocating || arrival.isBusy}
-            onPress={arrive}
-            style={styles.action}
-          />
-        )}
       </Row>
-    </>
+    </Stack>
   );
 }
 
-/** Showing the count also puts today's list and the followers on the device, for a gym with no signal. */
-function HeadCount({ academyId, lesson }: { academyId: string; lesson: ScheduledLesson }) {
-  const { t } = useTranslation();
-  const { lesson: loaded, students } = useRoster(lesson.classId, lesson.date);
-  useFollowers(academyId);
-  const present = students.filter(({ status }) => status === 'checked_in').length;
-  return loaded && <Text variant="caption">{t('attendance.headCount', { present, total: students.length })}</Text>;
-}
-
-export function AdminActions({ academyId, lesson, isToday }: LessonActionsProps & { academyId: string }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <>
-      {isToday && <HeadCount academyId={academyId} lesson={lesson} />}
-      <Button
-        kind={isToday ? 'filled' : 'outline'}
-        icon="check-square"
-        label={t('attendance.openList')}
-        onPress={() => navigation.navigate('CheckIn', { classId: lesson.classId, date: lesson.date })}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ wide: { flexGrow: 1 }, narrow: { paddingHorizontal: space.sm, maxWidth: '40%' } });

@@ -1,115 +1,132 @@
 import { windowPhase } from '@jiu-jitsu/domain/attendance';
-import { type CalendarDate } from '@jiu-jitsu/domain/calendar';
-import { dateAt } from '@jiu-jitsu/domain/localTime';
+import { shiftDays } from '@jiu-jitsu/domain/calendar';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
-import type { ScheduledLesson } from '@jiu-jitsu/domain/schemas/classes';
-import { Fragment } from 'react';
+import { datesFrom, SPILL_OVER_DAYS } from '@jiu-jitsu/domain/timetable';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { Card, Stack } from '@/components/Layout';
-import { EmptyState, Loaded } from '@/components/States';
+import { Button } from '@/components/Button';
+import { Stack } from '@/components/Layout';
+import { ListRow, ListSection } from '@/components/ListRow';
+import { Loaded } from '@/components/States';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { useNow } from '@/hooks/useNow';
-import type { Shown } from '@/store/outbox/overlays';
+import { useFormat } from '@/i18n/format';
 
-import { AttendanceBadge } from './AttendanceBadge';
 import { useClassWords } from './classWords';
-import { AdminActions, StudentActions } from './LessonActions';
-import { useLessons } from './useLessons';
+import { ArrivalActions, ConfirmButton } from './LessonActions';
+import { headCount, LessonStatus, LessonTime } from './LessonParts';
+import { LessonSheet } from './LessonSheet';
+import { useClassLists, type ClassList } from './useClassLists';
+import { isStaff, useTimetable, type ShownLesson } from './useTimetable';
 
 const NEXT_COUNT = 3;
+const NEXT_DAYS = 14;
 
-interface AcademyProps {
+interface LessonRowProps {
   academy: Academy;
-  isOwner: boolean;
+  lesson: ShownLesson;
+  now: Date;
 }
 
-function LessonCard({ academy, isOwner, lesson, now }: AcademyProps & { lesson: Shown<ScheduledLesson>; now: Date }) {
+function ListButton({ academy, lesson, list }: Omit<LessonRowProps, 'now'> & { list?: ClassList }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const count = list && headCount(list);
+  const name = t('attendance.openList');
+  return (
+    <Button
+      kind="outline"
+      icon="check-square"
+      label={count ? `${format.number(count.present)}/${format.number(count.total)}` : '–'}
+      spokenLabel={count ? `${name}. ${t('attendance.headCount', count)}` : name}
+      onPress={() => navigation.navigate('CheckIn', { id: academy.id, classId: lesson.classId, date: lesson.date })}
+      style={{ paddingHorizontal: space.sm }}
+    />
+  );
+}
+
+function LessonRow({ academy, lesson, now, list }: LessonRowProps & { list?: ClassList }) {
   const words = useClassWords();
-  const { isPhone } = useBreakpoint();
+  const [isOpen, setIsOpen] = useState(false);
   const phase = windowPhase(lesson, now);
-  const isToday = phase === 'open' || lesson.date === dateAt(academy, now);
-
-  function actions() {
-    if (isOwner) return <AdminActions academyId={academy.id} lesson={lesson} isToday={isToday} />;
-    if (lesson.ownStatus === 'checked_in') return null;
-    if (phase === 'closed') return <Text variant="caption">{t('errors.class_over')}</Text>;
-    return <StudentActions lesson={lesson} isToday={isToday} isOpen={phase === 'open'} />;
-  }
-
+  const mayAttend = !isStaff(academy) && !lesson.isCancelled && lesson.ownStatus !== 'checked_in';
   return (
-    <Card
-      role="group"
-      aria-label={`${lesson.title}, ${words.day(lesson.date)}`}
-      edge={phase === 'open' ? 'success' : undefined}
-      gap="xs"
-      style={[styles.card, !isPhone && styles.wide]}
-    >
-      <Stack gap="xxs" grows={!isPhone}>
-        <Text variant="strong">{lesson.title}</Text>
-        <Text variant="caption">{words.slot(lesson)}</Text>
-        <AttendanceBadge status={lesson.ownStatus} isWaiting={lesson.isWaiting} />
-      </Stack>
-      <Stack gap="xs" style={!isPhone && styles.wideActions}>
-        {actions()}
-      </Stack>
-    </Card>
+    <View role="group" aria-label={`${lesson.title}, ${words.day(lesson.date)}`}>
+      <ListRow
+        leading={<LessonTime lesson={lesson} />}
+        title={lesson.title}
+        detail={lesson.cancelNote || words.summary(lesson)}
+        onPress={() => setIsOpen(true)}
+        trailing={
+          isStaff(academy) && !lesson.isCancelled ? (
+            <ListButton academy={academy} lesson={lesson} list={list} />
+          ) : (
+            mayAttend && phase === 'early' && <ConfirmButton academy={academy} lesson={lesson} />
+          )
+        }
+      >
+        <LessonStatus lesson={lesson} />
+      </ListRow>
+      {mayAttend && phase === 'open' && (
+        <View style={{ paddingBottom: space.sm }}>
+          <ArrivalActions academy={academy} lesson={lesson} />
+        </View>
+      )}
+      {isOpen && <LessonSheet academy={academy} lesson={lesson} onClose={() => setIsOpen(false)} />}
+    </View>
   );
 }
 
-/** A week's lessons under their days, or with `next` only that many of those which are not over. */
-export function Lessons({ from, next, ...props }: AcademyProps & { from?: CalendarDate; next?: number }) {
+/** Some lessons of one week as compact rows, each with the viewer's main action. */
+export function LessonRows({
+  title,
+  lessons,
+  ...props
+}: Omit<LessonRowProps, 'lesson'> & { title?: string; lessons: ShownLesson[] }) {
+  const { listFor } = useClassLists(props.academy, lessons[0]?.date);
+  return (
+    <ListSection title={title}>
+      {lessons.map((lesson) => (
+        <LessonRow key={lesson.id} {...props} lesson={lesson} list={listFor(lesson)} />
+      ))}
+    </ListSection>
+  );
+}
+
+/** The first few lessons that are not over, under their days. */
+export function NextLessons({ academy }: { academy: Academy }) {
   const { t } = useTranslation();
   const words = useClassWords();
-  const now = useNow();
-  const { query, lessons } = useLessons(props.academy, from);
-  const shown = next ? lessons.filter((lesson) => windowPhase(lesson, now) !== 'closed').slice(0, next) : lessons;
-
+  const { query, lessonsFor, now, today } = useTimetable(academy);
+  const next = lessonsFor(datesFrom(shiftDays(today, -SPILL_OVER_DAYS), NEXT_DAYS))
+    .filter((lesson) => windowPhase(lesson, now) !== 'closed')
+    .slice(0, NEXT_COUNT);
   return (
-    <Loaded query={query}>
-      {() => (
-        <Stack gap="xs">
-          {shown.map((lesson, index) => (
-            <Fragment key={lesson.id}>
-              {lesson.date !== shown[index - 1]?.date && (
-                <Text variant="label" style={index > 0 && styles.laterDay}>
-                  {words.day(lesson.date)}
-                </Text>
-              )}
-              <LessonCard {...props} lesson={lesson} now={now} />
-            </Fragment>
-          ))}
-          {shown.length === 0 && (
-            <EmptyState
-              icon="calendar"
-              title={t('classes.noneThisWeek')}
-              body={t(props.isOwner ? 'classes.noneBodyOwner' : 'classes.noneBody')}
-            />
-          )}
-        </Stack>
-      )}
-    </Loaded>
-  );
-}
-
-export function NextLessons(props: AcademyProps) {
-  return (
-    <Stack gap="sm">
+    <Stack gap="xs">
       <Text variant="heading" role="heading" aria-level={2}>
-        {useTranslation().t('classes.next')}
+        {t('classes.next')}
       </Text>
-      <Lessons {...props} next={NEXT_COUNT} />
+      <Loaded query={query}>
+        {() =>
+          next.length === 0 ? (
+            <Text variant="caption">{t(academy.role === 'owner' ? 'classes.noneBodyOwner' : 'classes.noneBody')}</Text>
+          ) : (
+            [...new Set(next.map(({ date }) => date))].map((day) => (
+              <LessonRows
+                key={day}
+                academy={academy}
+                now={now}
+                title={words.day(day)}
+                lessons={next.filter(({ date }) => date === day)}
+              />
+            ))
+          )
+        }
+      </Loaded>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: space.md },
-  wide: { flexDirection: 'row', alignItems: 'center' },
-  wideActions: { width: 320 },
-  laterDay: { marginTop: space.sm },
-});

@@ -1,109 +1,149 @@
-import { shiftDays } from '@jiu-jitsu/domain/calendar';
+import { isCalendarDate, shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import { dateAt } from '@jiu-jitsu/domain/localTime';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
+import type { Closure } from '@jiu-jitsu/domain/schemas/classes';
+import { datesFrom, mondayOf, TIMETABLE_LIMITS } from '@jiu-jitsu/domain/timetable';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow } from '@/components/ActionRow';
-import { WaitingBadge } from '@/components/Badge';
+import { reopenAcademy } from '@/api/classes';
 import { Button } from '@/components/Button';
-import { Choices } from '@/components/form/ChoiceField';
-import { Stack } from '@/components/Layout';
+import { DayStrip } from '@/components/DayStrip';
+import { Row, Stack } from '@/components/Layout';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loaded } from '@/components/States';
 import { Text } from '@/components/Text';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useNow } from '@/hooks/useNow';
-import { useFormat } from '@/i18n/format';
+import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/navigation/types';
 
 import { Stepper } from '../Stepper';
 import { WithAcademy } from '../WithAcademy';
-import { useClassWords } from './classWords';
-import { Lessons } from './Lessons';
-import { useWeeklyClasses } from './useClasses';
+import { joinFacts, useClassWords } from './classWords';
+import { AttendanceExportSheet, ClosureSheet } from './DateRangeSheets';
+import { LessonRows } from './Lessons';
+import { KeepListsOnDevice } from './useClassLists';
+import { isStaff, useTimetable } from './useTimetable';
+import { WeekGrid } from './WeekGrid';
 
-const VIEWS = ['dates', 'weekly'] as const;
+interface DayProps {
+  academy: Academy;
+  today: CalendarDate;
+}
 
-function WeeklyClasses({ academyId }: { academyId: string }) {
+function ClosureNotice({ academy, today, closure }: DayProps & { closure: Closure }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const words = useClassWords();
-  const { query, classes } = useWeeklyClasses(academyId);
+  const { run } = useWrite(reopenAcademy);
+  const closed = t('classes.closed', { days: words.range(closure.firstDate, closure.lastDate) });
   return (
-    <Stack gap="xs">
-      {classes.map((weekly, index) => (
-        <Fragment key={weekly.id}>
-          {weekly.weekday !== classes[index - 1]?.weekday && (
-            <Text variant="label">{words.weekday(weekly.weekday)}</Text>
-          )}
-          <ActionRow
-            icon="edit-2"
-            label={weekly.title}
-            detail={words.slot(weekly)}
-            onPress={() => navigation.navigate('ClassEditor', { id: academyId, classId: weekly.id })}
-          />
-          {weekly.isWaiting && <WaitingBadge />}
-        </Fragment>
-      ))}
-      {classes.length === 0 && (
-        <Loaded query={query}>
-          {() => <EmptyState icon="calendar" title={t('classes.none')} body={t('classes.noneBodyOwner')} />}
-        </Loaded>
+    <Notice tone="warning" icon="lock" text={joinFacts([closed, closure.note])}>
+      {isStaff(academy) && closure.lastDate >= today && (
+        <Button kind="text" label={t('classes.reopen')} onPress={() => run({ ...closure, academyId: academy.id })} />
       )}
-    </Stack>
+    </Notice>
   );
 }
 
-function Weeks({ academy, isOwner }: { academy: Academy; isOwner: boolean }) {
+function StaffTools({ academy, today, date }: DayProps & { date: CalendarDate }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const [weeksAhead, setWeeksAhead] = useState(0);
-  const from = shiftDays(dateAt(academy, useNow()), 7 * weeksAhead);
-  const ends = [from, shiftDays(from, 6)].map((date) => format.date(date, { day: 'numeric', month: 'short' }));
+  const [sheet, setSheet] = useState<'closure' | 'export'>();
+  const shared = { academyId: academy.id, today, onClose: () => setSheet(undefined) };
   return (
-    <>
-      <Stepper
-        label={ends.join(' – ')}
-        earlierLabel={t('classes.earlierWeek')}
-        laterLabel={t('classes.laterWeek')}
-        onStep={(step) => setWeeksAhead(weeksAhead + step)}
-      />
-      <Lessons academy={academy} isOwner={isOwner} from={weeksAhead === 0 ? undefined : from} />
-    </>
+    <Row gap="xxs" wraps>
+      <Button kind="text" icon="lock" label={t('classes.close')} onPress={() => setSheet('closure')} />
+      <Button kind="text" icon="download" label={t('attendance.export')} onPress={() => setSheet('export')} />
+      {sheet === 'closure' && <ClosureSheet {...shared} date={date} />}
+      {sheet === 'export' && <AttendanceExportSheet {...shared} />}
+      <KeepListsOnDevice academy={academy} />
+    </Row>
   );
 }
 
-export function ScheduleScreen({ route, navigation }: ScreenProps<'Schedule'>) {
+function Schedule({ academy, asked = '' }: { academy: Academy; asked?: string }) {
   const { t } = useTranslation();
-  const { id } = route.params;
-  const [view, setView] = useState<(typeof VIEWS)[number]>('dates');
-  const title = t('classes.schedule');
+  const words = useClassWords();
+  const navigation = useNavigation<ScreenProps<'Schedule'>['navigation']>();
+  const { isPhone } = useBreakpoint();
+  const today = dateAt(academy, useNow());
+  const date = isCalendarDate(asked) ? asked : today;
+  const { query, timetable, lessonsFor, now } = useTimetable(academy, date);
+  const [monday, sunday] = [mondayOf(date), shiftDays(mondayOf(date), 6)];
+  const days = datesFrom(monday, 7);
+  const lessons = lessonsFor(days);
+  const ofDay = lessons.filter((lesson) => lesson.date === date);
+  const isOwner = academy.role === 'owner';
+  const show = (day: CalendarDate) => navigation.setParams({ date: day });
 
-  function add(): void {
-    setView('weekly');
-    navigation.navigate('ClassEditor', { id });
+  function week() {
+    if (timetable?.classes.length === 0 && lessons.length === 0) {
+      return (
+        <EmptyState
+          icon="calendar"
+          title={t('classes.none')}
+          body={t(isOwner ? 'classes.noneBodyOwner' : 'classes.noneBody')}
+        />
+      );
+    }
+    if (!isPhone) return <WeekGrid academy={academy} days={days} today={today} lessons={lessons} />;
+    if (ofDay.length === 0) return <EmptyState icon="calendar" title={t('classes.noneThatDay')} />;
+    return <LessonRows academy={academy} lessons={ofDay} now={now} />;
   }
 
   return (
-    <WithAcademy id={id} title={title}>
-      {(academy, isOwner) => (
-        <Screen title={title} footer={isOwner && <Button icon="plus" label={t('classes.add')} onPress={add} />}>
-          <Stack gap="xxs">
-            <Text variant="strong">{academy.name}</Text>
-            <Text variant="caption">{t('classes.localTimes', { place: academy.regionLabel })}</Text>
-          </Stack>
-          {isOwner && (
-            <Choices
-              label={title}
-              options={VIEWS.map((value) => ({ value, label: t(`classes.view.${value}`) }))}
-              value={view}
-              onChange={setView}
-            />
-          )}
-          {view === 'weekly' ? <WeeklyClasses academyId={id} /> : <Weeks academy={academy} isOwner={isOwner} />}
-        </Screen>
-      )}
+    <Screen
+      title={t('classes.schedule')}
+      width="wide"
+      footer={
+        isOwner && (
+          <Button
+            icon="plus"
+            label={t('classes.add')}
+            onPress={() => navigation.navigate('ClassEditor', { id: academy.id })}
+          />
+        )
+      }
+    >
+      <Stack gap="xs">
+        <Stepper
+          label={words.range(monday, sunday)}
+          earlierLabel={t('classes.earlierWeek')}
+          laterLabel={t('classes.laterWeek')}
+          isAtEnd={sunday >= shiftDays(today, TIMETABLE_LIMITS.daysAhead)}
+          onStep={(step) => show(shiftDays(date, 7 * step))}
+        />
+        {isPhone && (
+          <DayStrip
+            label={t('classes.weekday')}
+            days={days}
+            value={date}
+            today={today}
+            onChange={show}
+            isMarked={(day) => lessons.some((lesson) => lesson.date === day && !lesson.isCancelled)}
+          />
+        )}
+        {timetable?.closures
+          .filter(({ firstDate, lastDate }) => firstDate <= sunday && lastDate >= monday)
+          .map((closure) => (
+            <ClosureNotice key={closure.id} academy={academy} today={today} closure={closure} />
+          ))}
+        <Loaded query={query}>{week}</Loaded>
+        <Text variant="caption">
+          {joinFacts([academy.name, t('classes.localTimes', { place: academy.regionLabel })])}
+        </Text>
+        {isStaff(academy) && <StaffTools academy={academy} today={today} date={date} />}
+      </Stack>
+    </Screen>
+  );
+}
+
+export function ScheduleScreen({ route: { params } }: ScreenProps<'Schedule'>) {
+  return (
+    <WithAcademy id={params.id} title={useTranslation().t('classes.schedule')}>
+      {(academy) => <Schedule academy={academy} asked={params.date} />}
     </WithAcademy>
   );
 }

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ownFeesRead } from '@/api/fees';
-import { Card, Row } from '@/components/Layout';
+import { Badge } from '@/components/Badge';
+import { Divider, ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { PagedList, useItems } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
-import { Text } from '@/components/Text';
 import { usePagedRead } from '@/hooks/useRead';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
 
-import { AmountAndDay, FEE_TONES, FeeBadges, monthName } from './FeeParts';
+import { joinFacts } from '../classes/classWords';
+import { dueDayName, FEE_TONES, monthName } from './feeWords';
 
 export function OwnFeesScreen({ route }: ScreenProps<'OwnFees'>) {
   const { t } = useTranslation();
@@ -23,14 +25,20 @@ export function OwnFeesScreen({ route }: ScreenProps<'OwnFees'>) {
         query={query}
         items={useItems(query)}
         header={<Notice text={t('fees.noMoney')} />}
+        ItemSeparatorComponent={Divider}
         renderRow={(fee) => (
-          <Card edge={FEE_TONES[fee.status]} gap="xxs">
-            <Row wraps style={{ justifyContent: 'space-between' }}>
-              <Text variant="strong">{monthName(format, fee.period)}</Text>
-              <FeeBadges fee={fee} />
-            </Row>
-            <AmountAndDay fee={fee} />
-          </Card>
+          <ListRow
+            title={monthName(format, fee.period)}
+            detail={joinFacts([
+              t('fees.amountDue', { amount: format.money(fee.amount, fee.currency), date: dueDayName(format, fee) }),
+              fee.isLast && t('fees.lastMonth'),
+            ])}
+            aside={
+              <View>
+                <Badge tone={FEE_TONES[fee.status]} label={t(`fees.status.${fee.status}`)} />
+              </View>
+            }
+          />
         )}
         empty={<EmptyState icon="credit-card" title={t('fees.noneOwn')} />}
       />

@@ -55,7 +55,7 @@ export function useRoster(academyId: string, status: 'active' | 'left' = 'active
  * The members whose name matches, best first. The device answers at once. Where it finds nobody, the server tries the
  * looser matches of Search, such as a name in another alphabet.
  */
-export function useMatchingMembers<Listed extends Member>(
+export function useMatchingMembers<Listed extends Pick<Member, 'id' | 'name'>>(
   academyId: string,
   members: Listed[],
   typed: string,
