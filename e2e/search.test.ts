@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 
+import { academyHelpers } from '../server/test/support/academies';
 import { CITIES, serverForTests } from '../server/test/support/testServer';
 import { browserForTests, checkScreen, seeText } from './support/browser';
 
@@ -63,7 +64,7 @@ test('results show the match, the region narrows and widens them, and the addres
   await name.press('Enter');
   await seeRow(page, 'Marte Berg');
   expect(await rows(page).allInnerTexts()).toEqual([
-    expect.stringMatching(/Marta Souza\s+Purple belt, 3 stripes\s+São Paulo(?!.*near match)/is),
+    expect.stringMatching(/Marta Souza\s+Purple belt, 3 stripes\s+70 kg\s+São Paulo(?!.*near match)/is),
     expect.stringMatching(/Marte Berg.*near match/is),
   ]);
   expect(await page.getByTestId('search-count').innerText()).toBe('2 athletes');
@@ -106,6 +107,57 @@ test('results show the match, the region narrows and widens them, and the addres
   await page.goto('/search?region=nowhere');
   await press(page, 'Clear recent searches');
   await seeText(page, 'Find someone from the mat');
+});
+
+test('a half-remembered name, the challenge filter, and academies in Search and on their own screen', async () => {
+  const { openAcademy } = academyHelpers(server);
+  await Promise.all([
+    server.athlete({ displayName: 'Νίκος Παππάς', belt: 'purple', weightKg: 82.5, region: CITIES.munich }),
+    server.athlete({ displayName: 'Nikos Pappas', alsoKnownAs: 'Heron', acceptsChallenges: 'nobody' }),
+    server.athlete({ displayName: 'Nikos Papas', belt: 'brown', stripes: 4, acceptsChallenges: 'confirmed' }),
+    openAcademy({ name: 'Heron Jiu-Jitsu' }),
+    openAcademy({ name: 'Heron Grappling Tokyo', region: CITIES.tokyo }),
+  ]);
+  const page = await browser.open(rita, '/search?q=nikos pappas');
+  const academies = page.getByTestId('academy-result').filter({ visible: true });
+  await seeText(page, '3 athletes');
+  expect(await rows(page).allInnerTexts()).toEqual([
+    expect.stringMatching(/Nikos Pappas\s+Heron.*Not taking challenges/s),
+    expect.stringMatching(/Nikos Papas\s+Near match.*Confirmed belts only/s),
+    expect.stringMatching(/Νίκος Παππάς\s+Near match.*82.5 kg.*Open to challenge/s),
+  ]);
+  await checkScreen(page, 'search-near');
+  await page.getByRole('checkbox', { name: 'Open to challenge' }).click();
+  await seeText(page, '1 athlete');
+  await page.getByTestId('search-name').fill('heron');
+  await press(page, 'Show everyone');
+  await seeRow(page, 'Nikos Pappas');
+  await academies.nth(1).waitFor();
+  await checkScreen(page, 'search-academies');
+
+  await press(page, 'See all');
+  await page.getByTestId('academy-search-region').fill('japan');
+  await page.getByTestId('region-suggestion').first().click();
+  await expect.poll(() => academies.allInnerTexts()).toEqual([expect.stringContaining('Heron Grappling Tokyo')]);
+  await checkScreen(page, 'academies-search');
+  await page.getByTestId('academy-search-name').fill('herron jiu');
+  await seeText(page, 'No academies found');
+  await press(page, 'Search anywhere');
+  await academies.filter({ hasText: 'Near match' }).click();
+  await page.getByRole('heading', { name: 'Heron Jiu-Jitsu' }).first().waitFor();
+});
+
+test('after the only result is blocked and unblocked, it and later searches are listed', async () => {
+  const page = await browser.open(await server.athlete({ displayName: 'Dora Vale' }), '/search?q=berg');
+  await rows(page).click();
+  await press(page, 'Block');
+  await page.getByTestId('confirm').click();
+  await press(page, 'Unblock');
+  await page.getByRole('heading', { name: 'Marte Berg' }).waitFor();
+  await press(page, 'Back');
+  await seeRow(page, 'Marte Berg');
+  await page.getByTestId('search-name').fill('mateus');
+  await seeRow(page, 'Mateus Lima');
 });
 
 test('a late reply, a failure or an input method never costs the field its text, its focus or its newest results', async () => {
@@ -165,7 +217,6 @@ test('more load on scroll, and Back returns to the same query and scroll positio
       { timeout: 20_000 },
     )
     .toBe('45 athletes');
-  await page.waitForTimeout(300);
 
   const inView = () =>
     page.evaluate(

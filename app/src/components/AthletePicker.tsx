@@ -2,7 +2,8 @@ import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAthleteSearch } from '@/hooks/useAthleteSearch';
+import { searchRead } from '@/api/search';
+import { useSearch } from '@/hooks/useSearch';
 import { useMe } from '@/hooks/useMe';
 import { useSettledText } from '@/hooks/useSettledText';
 
@@ -28,7 +29,10 @@ export function AthletePicker({ title, onPick, onClose, excludedIds = [] }: Athl
   const { t } = useTranslation();
   const city = useMe().region;
   const typing = useSettledText();
-  const { query, athletes } = useAthleteSearch(typing.settled ? { q: typing.settled } : { q: '', region: city });
+  const { query, items: athletes } = useSearch(
+    searchRead,
+    typing.settled ? { q: typing.settled } : { q: '', region: city },
+  );
   const offered = athletes.filter(({ id }) => !excludedIds.includes(id));
 
   function foot() {

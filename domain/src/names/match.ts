@@ -2,7 +2,7 @@ import { isOneTypoApart } from './typos';
 import { spellingsOf, splitIntoParts, wordsOf, type Part, type Spelling } from './words';
 
 /** How well a name matches as it is written, best first. */
-export const TIERS = ['whole', 'prefix', 'typo'] as const;
+const WRITTEN_TIERS = ['whole', 'prefix', 'typo'] as const;
 
 /** The ways to divide typed text into words: at every gap, and with what may belong together as one (`o dea`, `odea`). */
 export type Readings = string[][];
@@ -21,7 +21,7 @@ export interface Claim {
 }
 
 export interface NameMatch {
-  tier: (typeof TIERS)[number];
+  tier: (typeof WRITTEN_TIERS)[number];
   /** One for each typed word. */
   claims: Claim[];
   parts: Part[];
@@ -84,7 +84,7 @@ export function claimParts(termsOfEachWord: Term[][], spellings: Spelling[]): Cl
 export function matchName(name: string, readings: Readings): NameMatch | null {
   const parts = splitIntoParts(name);
   const spellings = spellingsOf(parts);
-  for (const tier of TIERS) {
+  for (const tier of WRITTEN_TIERS) {
     const termsOf = (typed: string): Term[] => [
       { text: typed, isPrefix: tier !== 'whole' },
       ...spellings

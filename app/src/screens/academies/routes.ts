@@ -1,5 +1,6 @@
 import type { ScreenTable } from '@/navigation/types';
 
+import type { SearchParams } from '../search/useSearchForm';
 import { AcademiesScreen } from './AcademiesScreen';
 import { AcademyScreen } from './AcademyScreen';
 import { CheckInScreen } from './classes/CheckInScreen';
@@ -14,7 +15,7 @@ import { OwnFeesScreen } from './fees/OwnFeesScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Academies: undefined;
+    Academies: SearchParams | undefined;
     NewAcademy: { draft?: string } | undefined;
     Academy: { id: string };
     EditAcademy: { id: string; draft?: string };

@@ -5,13 +5,18 @@ import { EmptyState } from '@/components/States';
 
 import type { SearchForm } from './useSearchForm';
 
-export function NoMatch({ form: { terms, widerRegions, chooseRegion } }: { form: SearchForm }) {
+interface NoMatchProps {
+  form: SearchForm;
+  title: string;
+  inRegionBody: string;
+}
+
+export function NoMatch({ form: { terms, widerRegions, chooseRegion }, title, inRegionBody }: NoMatchProps) {
   const { t } = useTranslation();
-  if (!terms.region)
-    return <EmptyState icon="user-x" title={t('search.noMatchTitle')} body={t('search.noMatchBody')} />;
+  if (!terms.region) return <EmptyState icon="search" title={title} body={t('search.noMatchBody')} />;
 
   return (
-    <EmptyState icon="user-x" title={t('search.noMatchTitle')} body={t('search.noMatchInRegionBody')}>
+    <EmptyState icon="search" title={title} body={inRegionBody}>
       {widerRegions.map((region) => (
         <Button
           key={region.id}

@@ -1,16 +1,17 @@
+import type { SearchResult } from '@jiu-jitsu/domain/schemas/search';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, Platform } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, Platform, StyleSheet } from 'react-native';
 
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
-import type { AthleteSearch } from '@/hooks/useAthleteSearch';
+import type { Search } from '@/hooks/useSearch';
 
 /** How many were found, also told to screen readers. */
-export function ResultCount({ search: { athletes, answered, hasMore, isLoading } }: { search: AthleteSearch }) {
+export function ResultCount({ search: { items, answered, hasMore, isLoading } }: { search: Search<SearchResult> }) {
   const { t } = useTranslation();
-  const count = athletes.length;
+  const count = items.length;
   const text = answered ? t(hasMore ? 'search.countMore' : 'search.count', { count }) : '';
 
   useEffect(() => {
@@ -19,7 +20,7 @@ export function ResultCount({ search: { athletes, answered, hasMore, isLoading }
   }, [text]);
 
   return (
-    <Row gap="xs" grows>
+    <Row gap="xs" style={styles.line}>
       <Text variant="caption" role="status" aria-live="polite" testID="search-count">
         {text}
       </Text>
@@ -27,3 +28,6 @@ export function ResultCount({ search: { athletes, answered, hasMore, isLoading }
     </Row>
   );
 }
+
+// As high as the spinner, so that the results do not move while it shows.
+const styles = StyleSheet.create({ line: { minHeight: 20 } });

@@ -1,30 +1,39 @@
 import type { SearchResult } from '@jiu-jitsu/domain/schemas/search';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
-import { colors, space } from '@/constants/theme';
-import type { AthleteSearch } from '@/hooks/useAthleteSearch';
+import { EmptyState } from '@/components/States';
+import type { Search } from '@/hooks/useSearch';
 
+import { AcademyMatches, useAcademyMatches } from './AcademyMatches';
 import { NoMatch } from './NoMatch';
 import { rememberSearch } from './recentSearches';
 import { ResultRow } from './ResultRow';
-import { useKeptScroll } from './useKeptScroll';
+import { Rule } from './RowLayout';
+import { useScrollToTop } from './useScrollToTop';
 import type { SearchForm } from './useSearchForm';
 
 interface ResultListProps {
   form: SearchForm;
-  search: AthleteSearch;
+  search: Search<SearchResult>;
+  onShowEveryone(): void;
 }
 
-const Rule = () => <View style={styles.rule} />;
-
-export function ResultList({ form, search: { query, athletes, answered } }: ResultListProps) {
+export function ResultList({ form, search: { query, items: athletes, answered }, onShowEveryone }: ResultListProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { region } = form;
   const q = answered?.q ?? '';
-  const scroll = useKeptScroll<SearchResult>(JSON.stringify(answered ?? null));
+  const scroll = useScrollToTop<SearchResult>(JSON.stringify(answered ?? null));
+
+  const { academies, isLoading } = useAcademyMatches(
+    { ...form.terms, challengeable: answered?.challengeable },
+    athletes,
+  );
 
   const open = useCallback(
     ({ id }: SearchResult) => {
@@ -35,6 +44,18 @@ export function ResultList({ form, search: { query, athletes, answered } }: Resu
     [navigation, q, region],
   );
 
+  function empty() {
+    if (academies.length > 0 || isLoading) return <></>;
+    const title = t('search.noMatchTitle');
+    if (!answered?.challengeable)
+      return <NoMatch form={form} title={title} inRegionBody={t('search.noMatchInRegionBody')} />;
+    return (
+      <EmptyState icon="lock" title={title} body={t('search.noChallengeableBody')}>
+        <Button kind="outline" label={t('search.showEveryone')} onPress={onShowEveryone} />
+      </EmptyState>
+    );
+  }
+
   return (
     <PagedList
       {...scroll}
@@ -42,12 +63,11 @@ export function ResultList({ form, search: { query, athletes, answered } }: Resu
       items={athletes}
       renderRow={(athlete) => <ResultRow athlete={athlete} q={q} onOpen={open} />}
       ItemSeparatorComponent={Rule}
-      empty={<NoMatch form={form} />}
+      header={academies.length > 0 ? <AcademyMatches academies={academies} terms={form.terms} /> : undefined}
+      empty={empty()}
       // In a browser any scroll would count as a drag, and take the focus from the field.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       testID="search-results"
     />
   );
 }
-
-const styles = StyleSheet.create({ rule: { height: 1, marginVertical: space.xxs, backgroundColor: colors.line } });

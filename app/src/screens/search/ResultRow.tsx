@@ -1,16 +1,16 @@
-import { nameMarks } from '@jiu-jitsu/domain/nameMarks';
 import type { SearchResult } from '@jiu-jitsu/domain/schemas/search';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AthleteRow } from '@/components/AthleteRow';
-import { Badge } from '@/components/Badge';
+import { Avatar } from '@/components/Avatar';
+import { BeltWithName } from '@/components/Belt';
 import { EligibilityBadge } from '@/components/EligibilityBadge';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { tones } from '@/constants/theme';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useWeight } from '@/hooks/useWeight';
+
+import { MarkedName } from './MarkedName';
+import { PICTURE_SIZE, RowLayout } from './RowLayout';
 
 interface ResultRowProps {
   athlete: SearchResult;
@@ -18,43 +18,45 @@ interface ResultRowProps {
   onOpen(athlete: SearchResult): void;
 }
 
-function MarkedName({ name, q }: { name: string; q: string }) {
-  return nameMarks(name, q).map(({ text, marked }, index) =>
-    marked ? (
-      <NativeText key={index} testID="name-mark" style={styles.mark}>
-        {text}
-      </NativeText>
-    ) : (
-      text
-    ),
-  );
-}
-
 export const ResultRow = memo(function ResultRow({ athlete, q, onOpen }: ResultRowProps) {
-  const { t } = useTranslation();
-  const { isPhone } = useBreakpoint();
-  const badges = (
-    <Row gap="xs" wraps>
-      <EligibilityBadge opponent={athlete} />
-      {athlete.nearMatch && <Badge tone="warning" label={t('search.nearMatch')} />}
-    </Row>
+  const weight = useWeight();
+  const { displayName, alsoKnownAs, photoUrl, belt, stripes, weightKg, regionLabel, nearMatch } = athlete;
+  const name = (
+    <>
+      <MarkedName name={displayName} q={q} />
+      {alsoKnownAs ? (
+        <Text variant="caption">
+          {'  '}
+          <MarkedName name={alsoKnownAs} q={q} />
+        </Text>
+      ) : null}
+    </>
   );
   return (
-    <AthleteRow
-      athlete={athlete}
-      name={<MarkedName name={athlete.displayName} q={q} />}
+    <RowLayout
+      picture={<Avatar name={displayName} photoUrl={photoUrl} size={PICTURE_SIZE} />}
+      name={name}
+      nearMatch={nearMatch}
       onPress={() => onOpen(athlete)}
-      aside={!isPhone && badges}
       testID="search-result"
     >
-      <Text variant="caption" tone="brand" numberOfLines={1}>
-        {athlete.regionLabel}
-      </Text>
-      {isPhone && badges}
-    </AthleteRow>
+      <Row wraps style={styles.line}>
+        <BeltWithName belt={belt} stripes={stripes} />
+        <Text variant="caption" tone="brand">
+          {weight.format(weightKg)}
+        </Text>
+      </Row>
+      <Row style={styles.line}>
+        <Text variant="caption" numberOfLines={1} style={styles.region}>
+          {regionLabel}
+        </Text>
+        <EligibilityBadge opponent={athlete} isPlain />
+      </Row>
+    </RowLayout>
   );
 });
 
 const styles = StyleSheet.create({
-  mark: { backgroundColor: tones.warning.tint, color: tones.info.ink, textDecorationLine: 'underline' },
+  line: { justifyContent: 'space-between', rowGap: 0 },
+  region: { flex: 1, minWidth: 60 },
 });

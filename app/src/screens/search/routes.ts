@@ -1,10 +1,11 @@
 import type { ScreenTable } from '@/navigation/types';
 
 import { SearchScreen } from './SearchScreen';
+import type { SearchParams } from './useSearchForm';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    Search: { q?: string; region?: string } | undefined;
+    Search: (SearchParams & { challengeable?: 'true' }) | undefined;
   }
 }
 

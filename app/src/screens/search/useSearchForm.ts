@@ -5,10 +5,14 @@ import { asFailure } from '@/api/failure';
 import { regionRead } from '@/api/regions';
 import { useRead } from '@/hooks/useRead';
 import { useSettledText } from '@/hooks/useSettledText';
-import type { ScreenProps } from '@/navigation/types';
+
+export interface SearchParams {
+  q?: string;
+  region?: string;
+}
 
 /** The two fields, kept in step with the screen's parameters, which on the web are its address. */
-export function useSearchForm({ navigation, route: { params } }: ScreenProps<'Search'>) {
+export function useSearchForm(navigation: { setParams(params: SearchParams): void }, params: SearchParams | undefined) {
   const linked = { q: params?.q ?? '', regionId: params?.region || undefined };
   const typing = useSettledText(linked.q);
   // A link gives only the region's id; a choice gives all of it at once.

@@ -1,26 +1,32 @@
+import type { Page } from '@jiu-jitsu/domain/schemas/common';
 import { useMemo } from 'react';
 
-import { usePagedRead } from './useRead';
-import { searchRead, type SearchTerms } from '@/api/search';
+import type { Read } from '@/api/defineRead';
+import type { SearchTerms } from '@/api/search';
 import type { PagedQuery } from '@/components/PagedList';
 
+import { usePagedRead } from './useRead';
 import { useUntilNext } from './useUntilNext';
 
 /**
- * The athletes that `terms` find. Each search has its own cache entry, so a late reply cannot replace a
+ * The athletes or academies that the terms find. Each search has its own cache entry, so a late reply cannot replace a
  * newer one. The last results stay until the next arrive: `answered` holds the terms that they are for.
  */
-export function useAthleteSearch({ q, region }: SearchTerms) {
+export function useSearch<Item extends { id: string }>(
+  read: Read<SearchTerms, Page<Item>>,
+  { q, region, challengeable }: SearchTerms,
+) {
+  const terms = useMemo(() => ({ q, region, challengeable }), [q, region, challengeable]);
   const isAsked = q !== '' || region !== undefined;
-  const search = usePagedRead(searchRead, { q, region }, { skip: !isAsked });
+  const search = usePagedRead(read, terms, { skip: !isAsked });
   const data = isAsked ? search.currentData : undefined;
-  const current = useMemo(() => data && { data, terms: { q, region } }, [data, q, region]);
+  const current = useMemo(() => data && { data, terms }, [data, terms]);
   const shown = useUntilNext(current, isAsked && !search.error);
 
-  const athletes = useMemo(() => {
+  const items = useMemo(() => {
     const found = shown?.data.pages.flatMap((page) => page.items) ?? [];
     // Someone who is renamed between two pages can be on both.
-    return [...new Map(found.map((athlete) => [athlete.id, athlete])).values()];
+    return [...new Map(found.map((item) => [item.id, item])).values()];
   }, [shown]);
 
   const query: PagedQuery<unknown> = {
@@ -36,10 +42,10 @@ export function useAthleteSearch({ q, region }: SearchTerms) {
     isAsked,
     isLoading: isAsked && !data && !search.error,
     query,
-    athletes,
+    items,
     answered: shown?.terms,
     hasMore: Boolean(shown?.data.pages.at(-1)?.nextCursor),
   };
 }
 
-export type AthleteSearch = ReturnType<typeof useAthleteSearch>;
+export type Search<Item extends { id: string }> = ReturnType<typeof useSearch<Item>>;
