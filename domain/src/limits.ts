@@ -28,6 +28,7 @@ export const LIMITS = {
   codesPerAddressPerHour: 300,
   meetupsSentPerDay: 100,
   reportsPerDay: 50,
+  megabytesSavedPerDay: 20,
   requestsPerMinute: 1200,
   tokenIdleDays: 30,
   pageSize: 20,

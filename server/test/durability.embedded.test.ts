@@ -123,7 +123,7 @@ test.skipIf(spawnSync('prlimit').error)(
 );
 
 test('a commit is synced to the disk before it is answered', async () => {
-  const engine = await startEngine(embeddedFolder(DATA_DIR));
+  const engine = await startEngine(embeddedFolder(DATA_DIR), expect.unreachable);
   onTestFinished(() => engine.close());
   await engine.exec('create table synced (id int)');
 

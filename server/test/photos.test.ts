@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 
 import { DAY_MS } from '@jiu-jitsu/domain/calendar';
 import sharp from 'sharp';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { UPLOAD_LIMITS } from '../src/http/uploads';
 import { createQueues } from '../src/http/waiting';
@@ -74,6 +74,17 @@ test('stalled uploads hold a bounded memory for a bounded time', async () => {
 
   const padded = Buffer.concat([await picture(8, 8).jpeg().toBuffer(), Buffer.alloc(700_000)]);
   expect((await upload(rita, padded)).status).toBe(201);
+});
+
+test("a photo that would not fit in the container's memory is refused, and one that is read by line is not", async () => {
+  const rita = await server.athlete();
+  const spies = [
+    vi.spyOn(process, 'constrainedMemory').mockReturnValue(2 ** 30),
+    vi.spyOn(process.memoryUsage, 'rss').mockReturnValue(890 * 2 ** 20),
+  ];
+  onTestFinished(() => spies.forEach((spy) => spy.mockRestore()));
+  const send = async (progressive) => upload(rita, await picture(2000, 2000).png({ progressive }).toBuffer());
+  expect([(await send(true)).body.error.code, (await send(false)).status]).toEqual(['photo_needs_memory', 201]);
 });
 
 test('a queue runs one job of a key at a time, and never starts one that waited too long', async () => {

@@ -6,6 +6,7 @@ import Type from 'typebox';
 import type { Db } from '../db/database';
 import { inTransaction } from '../db/transaction';
 import type { Services } from '../services';
+import { createDailyAllowance } from './dailyAllowance';
 import { ApiError, diskFull, refuseProblems } from './errors';
 import { writeOnce } from './idempotency';
 import type { Account, Route } from './route';
@@ -46,6 +47,7 @@ export function routeMounter(
 ): (route: Route) => void {
   // Otherwise one athlete's retries, all waiting for one lock, would take every connection.
   const inAccountsTurn = createQueues(WRITES_AT_ONCE, timeoutMs);
+  const withinAllowance = createDailyAllowance();
   api.decorateRequest('account', null).decorateRequest('admittedAfterMs', 0);
 
   async function admitInTime(request: FastifyRequest, route: Route): Promise<void> {
@@ -64,13 +66,18 @@ export function routeMounter(
     if ((headers['idempotency-key']?.length ?? 0) > KEY_LENGTH) {
       refuseProblems({ 'Idempotency-Key': { code: 'too_long', limit: KEY_LENGTH } });
     }
-    return inAccountsTurn(account.id, () =>
+    const write = () =>
       inTransaction(services.database.db, async (tx) => {
         // A write that timed out while it waited is not begun.
         if (response.sent) throw timedOut();
         const context = contextOn(tx);
         return writeOnce(context, account.id, request, () => route.handle(context, input));
-      }),
+      });
+    // Signing out and deleting the account, which need no profile and have no body, are always open.
+    const isLeaving = route.access === 'account' && !route.body && !route.readUpload;
+    return inAccountsTurn(
+      account.id,
+      isLeaving ? write : () => withinAllowance(account.id, services.clock.now(), body, write),
     );
   }
 

@@ -3,7 +3,7 @@ import { Worker } from 'node:worker_threads';
 
 import { LIMITS } from '@jiu-jitsu/domain/limits';
 import type { FastifyRequest } from 'fastify';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { ApiError } from '../http/errors';
 import { withUploadedFile } from '../http/uploads';
@@ -16,7 +16,9 @@ const DECODE_SECONDS = 30;
 /** What most phones take. */
 const EVERYDAY_PIXELS = 13_000_000;
 
-// A decoder can hold 8 bytes a pixel, so one everyday photo and one larger are all that is decoded at once.
+const SPARE_BYTES = 128 * 2 ** 20;
+
+// A decoder can hold hundreds of megabytes, so one everyday photo and one larger are all that is decoded at once.
 const inDecodersTurn = createQueues(1, 20_000);
 
 // Only photo formats reach a decoder; an SVG, for one, could name other files.
@@ -39,6 +41,21 @@ function tooLarge(): ApiError {
   );
 }
 
+/** About what decoding holds. A plain JPEG or PNG is read a few lines at a time. */
+function bytesPerPixel({ format, isProgressive, channels, depth }: Metadata): number {
+  if (format === 'heif') return 12;
+  if ((format === 'jpeg' || format === 'png') && !isProgressive) return 1;
+  return channels * (format === 'png' && depth === 'uchar' ? 1 : 2);
+}
+
+/** Refuses a photo whose decoding would take the process past its container's memory limit, which would end it. */
+function requireMemoryFor(photo: Metadata): void {
+  const limit = process.constrainedMemory() || Infinity;
+  if (process.memoryUsage.rss() + photo.width * photo.height * bytesPerPixel(photo) + SPARE_BYTES > limit) {
+    throw new ApiError(413, 'photo_needs_memory', 'The server lacks the memory for this photo. Send a smaller one.');
+  }
+}
+
 /** sharp reads a HEIC file's size, but is built without its codec. */
 async function decodeHeic(bytes: Buffer): Promise<Sharp> {
   const worker = new Worker(builtFile('heic-worker.js'), { workerData: bytes, execArgv: [], stdout: true });
@@ -53,10 +70,12 @@ async function decodeHeic(bytes: Buffer): Promise<Sharp> {
 
 async function resize(bytes: Buffer): Promise<[large: Buffer, small: Buffer]> {
   const image = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
-  const { width, height, compression } = await image.metadata();
+  const metadata = await image.metadata();
+  const { width, height, compression } = metadata;
   if (width * height > LIMITS.photoPixels) throw tooLarge();
 
   return inDecodersTurn(width * height > EVERYDAY_PIXELS ? 'large' : 'everyday', async () => {
+    requireMemoryFor(metadata);
     const large = await (compression === 'hevc' ? await decodeHeic(bytes) : image)
       .resize(LARGE_PIXELS, LARGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })

@@ -1,9 +1,14 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { Worker } from 'node:worker_threads';
 
 import { builtFile } from '../../paths';
 import { OperatorError } from '../../settings';
 import { diskFault, hasRoomIn } from './diskSpace';
-import type { WorkerMessage, WorkerRequest, WorkerRows } from './worker';
+import type { WorkerMessage, WorkerRequest, WorkerRows, WorkerTask } from './worker';
+
+const startWorker = (task: WorkerTask) =>
+  new Worker(builtFile('embedded-worker.js'), { workerData: task, execArgv: [] });
 
 /** Starts the engine's thread. `folder` is null for a database in memory, and otherwise lies in `dataDir`. */
 export async function startThread(
@@ -11,7 +16,19 @@ export async function startThread(
   folder: string | null,
   onNotification: (channel: string, payload: string) => void,
 ) {
-  const worker = new Worker(builtFile('embedded-worker.js'), { workerData: folder, execArgv: [] });
+  const explain = ({ message }: Error) =>
+    dataDir && !hasRoomIn(dataDir)
+      ? diskFault(dataDir, message)
+      : new OperatorError(`The database in DATA_DIR (${dataDir}) cannot be opened or used: ${message}`);
+
+  // Making the folder takes hundreds of megabytes, which only the end of its thread gives back.
+  if (folder && !existsSync(folder)) {
+    await once(startWorker({ folder, onlyInitialises: true }), 'exit').catch((error: Error) =>
+      Promise.reject(explain(error)),
+    );
+  }
+
+  const worker = startWorker({ folder });
   const awaited: { resolve(rows: WorkerRows): void; reject(error: Error): void }[] = [];
   let failure: Error | undefined;
   const nextReply = () =>
@@ -28,12 +45,7 @@ export async function startThread(
       else if ('failure' in message) awaited.shift()?.reject(Object.assign(new Error(), message.failure));
       else fail(diskFault(String(dataDir), message.diskFault));
     });
-    worker.on('error', ({ message }) => {
-      const cannotBeUsed = new OperatorError(
-        `The database in DATA_DIR (${dataDir}) cannot be opened or used: ${message}`,
-      );
-      fail(dataDir && !hasRoomIn(dataDir) ? diskFault(dataDir, message) : cannotBeUsed);
-    });
+    worker.on('error', (error) => fail(explain(error)));
   });
 
   function send(request: WorkerRequest): Promise<WorkerRows> {
