@@ -59,6 +59,11 @@ const SUBJECTS = {
   // These open the list of notifications, since the meetup's own screen would tell a block from a deletion.
   lost_invite: { topic: 'invites', address: () => '/notifications', kinds: ['invite_called_off'] },
   lost_challenge: { topic: 'challenges', address: () => '/notifications', kinds: ['challenge_called_off'] },
+  belt: {
+    topic: 'academies',
+    address: (id) => `/athletes/${id}/journey`,
+    kinds: ['belt_confirmed', 'promotion_offered'],
+  },
   chat: { topic: 'messages', address: (id) => `/chat/${id}`, kinds: ['message'] },
   academy: {
     topic: 'academies',

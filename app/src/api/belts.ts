@@ -1,7 +1,9 @@
-import type { Promotion, PromotionOffer } from '@jiu-jitsu/domain/schemas/belts';
+import type { Belt } from '@jiu-jitsu/domain/belts';
+import type { MemberPromotions, Promotion, PromotionOffer } from '@jiu-jitsu/domain/schemas/belts';
 
-import { defineRead, unnameItems } from './defineRead';
+import { defineRead, keepAll, unnameItems } from './defineRead';
 import { defineWrite, type WriteSubject } from './defineWrite';
+import type { MemberKey } from './members';
 import { route } from './route';
 
 export const journeyRead = defineRead({
@@ -75,4 +77,29 @@ export const removeConfirmation = defineWrite({
   request: () => route('DELETE /me/belt-confirmation'),
   invalidates: ['Me', 'Athletes', 'Record'],
   about: () => ({ link: { name: 'Me' } }),
+});
+
+export const memberBeltRead = defineRead({
+  request: (params: MemberKey) => route('GET /academies/:id/members/:memberId/belt', { params }),
+  tags: ['Members'],
+  withoutBlocked: keepAll,
+});
+
+export const confirmBelt = defineWrite({
+  kind: 'belt.confirm',
+  label: 'confirmation.confirm',
+  request: ({ id, memberId, belt }: MemberKey & { name: string; belt: Belt }) =>
+    route('POST /academies/:id/members/:memberId/confirm-belt', { params: { id, memberId }, body: { belt } }),
+  invalidates: ['Members', 'Athletes'],
+  about: ({ id, name, belt }) => ({ name, details: [`belts.${belt}`], link: { name: 'Academy', params: { id } } }),
+});
+
+export const promoteMembers = defineWrite({
+  kind: 'members.promote',
+  label: 'promote.title',
+  request: ({ id, date, promotions }: Required<MemberPromotions> & { id: string; academyName: string }) =>
+    route('POST /academies/:id/promotions', { params: { id }, body: { date, promotions } }),
+  invalidates: ['Members', 'Classes'],
+  about: ({ id, academyName, date }) => ({ name: academyName, date, link: { name: 'Academy', params: { id } } }),
+  reopen: ({ id }) => ({ name: 'Promote', params: { id } }),
 });

@@ -11,6 +11,7 @@ import { requireMember } from '../members/lookup';
 import { todayAt } from '../members/records';
 import { requireRole } from '../members/roles';
 import type { MemberRow } from '../members/tables';
+import { pushService } from '../notifications/pushService';
 import type { Context } from '../services';
 import type { Vouching } from './tables';
 
@@ -58,6 +59,12 @@ export async function confirmBelt(context: RequestContext, academyId: string, me
   refuseUnlessMayVouch(context, member, athlete.belt);
 
   await writeConfirmed(context, athlete, athlete, { coachId: viewer.id, academyId, date: todayAt(context, academy) });
+  await pushService(context).notify(athlete.id, {
+    kind: 'belt_confirmed',
+    subjectId: athlete.id,
+    actorId: viewer.id,
+    details: { academy: academy.name },
+  });
 }
 
 /** The belt is self-declared again, and names no coach. It still counts as proven, so this is no way round a hold. */

@@ -13,6 +13,7 @@ import { findMembers } from '../members/lookup';
 import { promoteRecords } from '../members/promotions';
 import { todayAt } from '../members/records';
 import { requireRole } from '../members/roles';
+import { pushService } from '../notifications/pushService';
 import { publish } from '../realtime/publish';
 import { accountIdOf, refuseUnlessMayVouch, writeConfirmed } from './confirmation';
 import { applyRankChange } from './rankChange';
@@ -75,6 +76,16 @@ export async function promoteMembers(context: RequestContext, academyId: string,
   await db.insertInto('promotionOffers').values(offers).execute();
 
   const athleteIds = offers.map(({ athleteId }) => athleteId);
+  const athletes = await db
+    .selectFrom('athletes')
+    .select(['id', 'belt', 'stripes'])
+    .where('id', 'in', athleteIds)
+    .execute();
+  const told = athletes.filter((athlete) =>
+    offers.some((offer) => offer.athleteId === athlete.id && isOpenTo(offer, athlete)),
+  );
+  const notice = { kind: 'promotion_offered', actorId: viewer.id, details: { academy: academy.name } } as const;
+  await pushService(context).notifyMany(told.map(({ id }) => ({ ...notice, userId: id, subjectId: id })));
   await publish(context, athleteIds, { type: 'profile:update' });
 }
 

@@ -1,6 +1,7 @@
 import type { ScreenTable } from '@/navigation/types';
 
 import { JourneyScreen } from './JourneyScreen';
+import { PromoteScreen } from './PromoteScreen';
 import { EditPromotionScreen, NewPromotionScreen } from './PromotionScreens';
 
 declare module '@/navigation/types' {
@@ -8,6 +9,8 @@ declare module '@/navigation/types' {
     Journey: { id: string };
     NewPromotion: { draft?: string } | undefined;
     EditPromotion: { id: string; draft?: string };
+    /** `id` is the academy's. */
+    Promote: { id: string; memberId?: string; draft?: string };
   }
 }
 
@@ -15,4 +18,5 @@ export const beltsScreens = {
   Journey: { path: 'athletes/:id/journey', getComponent: () => JourneyScreen },
   NewPromotion: { path: 'promotions/new', getComponent: () => NewPromotionScreen },
   EditPromotion: { path: 'promotions/:id/edit', getComponent: () => EditPromotionScreen },
+  Promote: { path: 'academies/:id/promote', getComponent: () => PromoteScreen },
 } satisfies ScreenTable;
