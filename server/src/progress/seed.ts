@@ -28,7 +28,7 @@ const completedSides = sql`
 async function seedFromMeetups({ db, now }: World): Promise<void> {
   await sql`
     insert into fights (id, athlete_id, challenge_id, opponent_id, date, result, method, created_at)
-    select meetups.id || side, own_id, meetups.id, other_id, (start_at at time zone time_zone)::date,
+    select meetups.id || side, own_id, meetups.id, other_id, (start_at at time zone athletes.time_zone)::date,
       case from_verdict when 'draw' then 'draw' when side then 'win' else 'loss' end, method, completed_at
     from ${completedSides} and kind = 'challenge'`.execute(db);
 
