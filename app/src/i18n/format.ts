@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { Language } from '@jiu-jitsu/domain/languages';
+import { decimalsOf, MOST_DECIMALS } from '@jiu-jitsu/domain/money';
 
 import { useLanguage } from '.';
 
@@ -23,13 +24,14 @@ function createFormat(language: Language) {
   return {
     number: (value: number) => numbers.format(value),
     /** For a field's starting text: what `parseDecimal` reads back. */
-    typedNumber: (value: number) => value.toLocaleString(language, { useGrouping: false }),
+    typedNumber: (value: number) =>
+      value.toLocaleString(language, { useGrouping: false, maximumFractionDigits: MOST_DECIMALS }),
     money: (amount: number, currency: string) =>
       amount.toLocaleString(language, {
         style: 'currency',
         currency,
-        minimumFractionDigits: Number.isInteger(amount) ? 0 : 2,
-        maximumFractionDigits: 2,
+        minimumFractionDigits: Number.isInteger(amount) ? 0 : decimalsOf(currency),
+        maximumFractionDigits: MOST_DECIMALS,
       }),
     /** A calendar date never shifts with the device's time zone. */
     date: (date: CalendarDate, parts = WHOLE_DATE) => formatDate(date, { ...parts, timeZone: 'UTC' }),

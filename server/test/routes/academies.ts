@@ -1,5 +1,7 @@
-import { isoWeekday } from '@jiu-jitsu/domain/calendar';
+import { shiftDays, isoWeekday } from '@jiu-jitsu/domain/calendar';
+import { shiftMonths } from '@jiu-jitsu/domain/fees';
 
+import { newId } from '../../src/db/ids';
 import { dateIn } from '../../src/timeZones';
 import { aboutSomeone } from './accounts';
 import { forAnyone, forOwner, forUnblocked } from './example';
@@ -13,7 +15,7 @@ const today = (scene) => dateIn(timeZone, scene.now());
 
 /** A class that starts now, so its check-in is open. */
 const classNow = (scene) => ({
-  title: 'Fundamentals',
+  title: `Fundamentals ${newId()}`,
   weekday: isoWeekday(today(scene)),
   startTime: scene.now().toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' }),
   durationMin: 60,
@@ -52,6 +54,14 @@ const atNewClass = (more) => async (scene) => {
 
 const asStudent = (scene) => ({ by: scene.partner, body: { date: today(scene) } });
 const payment = (scene) => ({ params: { memberId: scene.partner.id, period: today(scene).slice(0, 7) } });
+const waiver = (scene) => ({
+  params: { memberId: scene.partner.id, period: shiftMonths(today(scene).slice(0, 7), 1) },
+});
+const holiday = (scene) => ({
+  firstDate: shiftDays(today(scene), 30),
+  lastDate: shiftDays(today(scene), 32),
+  note: 'Holiday',
+});
 
 export const ACADEMY_EXAMPLES = {
   'POST /academies': forAnyone(async (scene) => ({ by: await scene.newcomer(), body: ACADEMY })),
@@ -67,7 +77,23 @@ export const ACADEMY_EXAMPLES = {
   'GET /academies/{id}/classes': forAnyone(atAcademy()),
   'GET /academies/{id}/schedule': forAnyone(atAcademy()),
   'POST /academies/{id}/classes': forOwner(atAcademy((scene) => ({ body: classNow(scene) }))),
-  'PUT /classes/{id}': forOwner(atNewClass((scene) => ({ body: { ...classNow(scene), title: 'Advanced' } }))),
+  'PUT /classes/{id}': forOwner(atNewClass((scene) => ({ body: classNow(scene) }))),
+  'PATCH /classes/{id}': forOwner(atNewClass(() => ({ body: { durationMin: 90 } }))),
+  'GET /academies/{id}/timetable': forAnyone(atAcademy()),
+  'GET /lessons': forAnyone(atAcademy((scene) => ({ query: { region: CITY, date: today(scene) } }))),
+  'POST /classes/{id}/cancel': forOwner(atNewClass((scene) => ({ body: { date: today(scene), note: 'Holiday' } }))),
+  'POST /classes/{id}/restore': forOwner(atNewClass((scene) => ({ body: { date: today(scene) } }))),
+  'PUT /classes/{id}/instructor': forOwner(
+    atNewClass((scene) => ({ body: { date: today(scene), instructorId: null } })),
+  ),
+  'POST /academies/{id}/closures': forOwner(async (scene) => ({
+    params: { id: await academy(scene) },
+    body: holiday(scene),
+  })),
+  'DELETE /academies/{id}/closures/{closureId}': forOwner(async (scene) => {
+    const id = await academy(scene);
+    return { params: { id, closureId: await scene.create(`/academies/${id}/closures`, holiday(scene)) } };
+  }),
   'DELETE /classes/{id}': forOwner(atNewClass(() => ({}))),
 
   'POST /classes/{id}/confirm': forAnyone(async (scene) => ({
@@ -86,7 +112,21 @@ export const ACADEMY_EXAMPLES = {
     query: { date: today(scene) },
   })),
 
+  'GET /academies/{id}/attendance': forOwner(atAcademy()),
+  'GET /academies/{id}/attendance.csv': forOwner(atAcademy()),
+  'GET /academies/{id}/regulars': forOwner(atAcademy()),
+  'GET /academies/{id}/members/{memberId}/attendance': forOwner(
+    atAcademy(({ partner }) => ({ params: { memberId: partner.id } })),
+  ),
+
   'GET /academies/{id}/fees': forOwner(atAcademy()),
+  'GET /academies/{id}/fees.csv': forOwner(atAcademy()),
+  'GET /academies/{id}/fee-accounts': forOwner(atAcademy()),
+  'PATCH /academies/{id}/fees/{memberId}': forOwner(
+    atAcademy(({ partner }) => ({ params: { memberId: partner.id }, body: { dueDay: 12 } })),
+  ),
+  'PUT /academies/{id}/fees/{memberId}/waivers/{period}': forOwner(atAcademy(waiver)),
+  'DELETE /academies/{id}/fees/{memberId}/waivers/{period}': forOwner(atAcademy(waiver)),
   'GET /academies/{id}/my-fees': forAnyone(atAcademy(({ partner }) => ({ by: partner }))),
   'POST /academies/{id}/fees': forOwner(atAcademy(({ partner }) => ({ body: { ...FEE, memberIds: [partner.id] } }))),
   'POST /academies/{id}/fees/{memberId}/end': forOwner(

@@ -1,4 +1,5 @@
 import { CHECK_IN_RADIUS_M, type AttendanceStatus } from '@jiu-jitsu/domain/attendance';
+import type { Point } from '@jiu-jitsu/domain/geo';
 import type { Lesson } from '@jiu-jitsu/domain/timetable';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,11 @@ import { checkIn, setConfirmed, type Confirmation } from '@/api/classes';
 import type { Failure } from '@/api/failure';
 import { Button } from '@/components/Button';
 import { Row, Stack } from '@/components/Layout';
+import { LocationNotice } from '@/components/LocationNotice';
 import { FailureNotice } from '@/components/Notice';
 import { space } from '@/constants/theme';
+import { useLocate } from '@/hooks/useLocate';
 import { useWrite } from '@/hooks/useWrite';
-import { devicePosition } from '@/utils/devicePosition';
 
 import { useOverlapCheck } from '../../agenda/useOverlapCheck';
 
@@ -51,28 +53,30 @@ export function ConfirmButton({ academy, lesson, isWide }: LessonActionProps & {
 /** Confirm and Check in, side by side, with the reason if checking in is refused. */
 export function ArrivalActions({ academy, lesson }: LessonActionProps) {
   const { t } = useTranslation();
-  const { submit } = useWrite(checkIn);
-  const [isCheckingIn, setIsCheckingIn] = useState(false);
+  const { submit, isBusy } = useWrite(checkIn);
   const [failure, setFailure] = useState<Failure | null>(null);
+  const { locate, isLocating, problem } = useLocate(submitArrival, { withinM: CHECK_IN_RADIUS_M });
 
-  async function arrive() {
-    setFailure(null);
-    setIsCheckingIn(true);
-    const location = await devicePosition({ ask: true, withinM: CHECK_IN_RADIUS_M });
+  async function submitArrival(location: Point) {
     const outcome = await submit({ classId: lesson.classId, date: lesson.date, location });
-    setIsCheckingIn(false);
     if (outcome.state === 'refused') setFailure(outcome.failure);
+  }
+
+  function arrive() {
+    setFailure(null);
+    void locate();
   }
 
   return (
     <Stack gap="xs">
+      <LocationNotice problem={problem} advice={t('position.askAdmin')} />
       <FailureNotice failure={failure} />
       <Row gap="xs" wraps>
         <ConfirmButton academy={academy} lesson={lesson} isWide />
         <Button
           icon="map-pin"
           label={t('attendance.checkIn')}
-          isBusy={isCheckingIn}
+          isBusy={isLocating || isBusy}
           onPress={arrive}
           style={styles.wide}
         />
