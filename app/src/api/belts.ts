@@ -89,7 +89,7 @@ export const confirmBelt = defineWrite({
   kind: 'belt.confirm',
   label: 'confirmation.confirm',
   request: ({ id, memberId, belt }: MemberKey & { name: string; belt: Belt }) =>
-    route('POST /academies/:id/members/:memberId/confirm-belt', { params: { id, memberId }, body: { belt } }),
+    route('POST /academies/:id/members/:memberId/confirm-belt', { params: { id, memberId }, query: { belt } }),
   invalidates: ['Members', 'Athletes'],
   about: ({ id, name, belt }) => ({ name, details: [`belts.${belt}`], link: { name: 'Academy', params: { id } } }),
 });

@@ -43,7 +43,7 @@ export const MemberBelt = Type.Object({
 });
 export type MemberBelt = Static<typeof MemberBelt>;
 
-export const BeltConfirmation = Type.Object({
+export const SeenBelt = Type.Object({
   belt: Type.Optional(
     Type.Unsafe<Static<typeof Belt>>({
       ...Belt,

@@ -1,4 +1,4 @@
-import { BeltConfirmation, MemberBelt, MemberPromotions, PromotionOffer } from '@jiu-jitsu/domain/schemas/belts';
+import { MemberBelt, MemberPromotions, PromotionOffer, SeenBelt } from '@jiu-jitsu/domain/schemas/belts';
 import { Id, IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
 import Type from 'typebox';
 
@@ -40,9 +40,9 @@ export const coachRoutes = [
       url: '/academies/:id/members/:memberId/confirm-belt',
       summary: 'Confirm the belt on a member’s profile. Staff only',
       params: MemberParams,
-      body: BeltConfirmation,
+      query: SeenBelt,
     },
-    (context, { params, body }) => confirmBelt(context, params.id, params.memberId, body.belt),
+    (context, { params, query }) => confirmBelt(context, params.id, params.memberId, query.belt),
   ),
   route(
     {

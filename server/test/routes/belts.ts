@@ -42,7 +42,7 @@ export const BELT_EXAMPLES = {
   'GET /academies/{id}/members/{memberId}/belt': forOwner(student),
   'POST /academies/{id}/members/{memberId}/confirm-belt': forOwner(async (scene) => ({
     ...(await student(scene)),
-    body: { belt: 'white' },
+    query: { belt: 'white' },
   })),
   'POST /academies/{id}/promotions': forOwner(grading),
   'GET /promotion-offers': forAnyone(),
