@@ -159,6 +159,7 @@ describe('times', () => {
   test('a proposal keeps the agreed time on show, either party can go back to it, and the words fit', async () => {
     const [rui, bia] = await people(2);
     const { path, startAt } = await agreed(rui, bia);
+    expect(await lastNotice(bia)).toMatchObject({ kind: 'invite_received', isRead: true });
     const propose = (party, hours) => party.post(`${path}/reschedule`, { startAt: inHours(hours) });
     expect((await propose(bia, 50)).body).toMatchObject({ status: 'pending', agreedStartAt: startAt });
     expect((await read(rui, '/agenda')).meetups).toMatchObject([{ agreedStartAt: startAt }]);

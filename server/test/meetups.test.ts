@@ -133,7 +133,7 @@ describe('the life of a meetup', () => {
     expect([await statusOf(rui, path), await inbox(rui, 'past')]).toEqual(['completed', [id]]);
   });
 
-  test('one result outlasts 72 hours with one reminder, and none expires', async () => {
+  test('one result outlasts 72 hours with one reminder, and no result expires', async () => {
     const [rui, bia] = await pair();
     const [unanswered, answered] = [await foughtChallenge(rui, bia), await foughtChallenge(rui, bia)];
     await giveResult(rui, answered, rui, 'submission');

@@ -3,6 +3,7 @@ import type { Language } from '@jiu-jitsu/domain/languages';
 import { endOf, timeToKeep } from '@jiu-jitsu/domain/meetups';
 import ical, { ICalEventStatus } from 'ical-generator';
 
+import { confirmedLessons } from '../classes/confirmed';
 import { meetupsOf } from '../meetups/lookup';
 import { atMoment } from '../meetups/status';
 import type { Context } from '../services';
@@ -51,8 +52,21 @@ async function meetupEntries({ db, now }: Context, athleteId: string, language: 
   });
 }
 
+async function lessonEntries({ db, now }: Context, athleteId: string): Promise<CalendarEntry[]> {
+  const lessons = await confirmedLessons(db, athleteId, daysAround(now, PAST_DAYS));
+  return lessons.map(({ id, title, startAt, durationMin, isCancelled, academy: { name, lat, lng } }) => ({
+    id,
+    revision: Number(isCancelled),
+    title,
+    startAt: new Date(startAt),
+    durationMin,
+    place: { label: name, lat, lng },
+    status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+  }));
+}
+
 export async function calendarEntries(context: Context, athleteId: string, language: Language) {
-  return [...(await meetupEntries(context, athleteId, language))];
+  return [...(await meetupEntries(context, athleteId, language)), ...(await lessonEntries(context, athleteId))];
 }
 
 /** As iCalendar text. Times are in UTC, so that no calendar's own zone rules can shift them. */

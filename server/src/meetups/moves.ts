@@ -8,13 +8,14 @@ import {
   type Move,
   type MoveRefusal,
 } from '@jiu-jitsu/domain/meetups';
-import type { NotificationKind } from '@jiu-jitsu/domain/notifications';
+import { NOTIFICATION_KINDS, type NotificationKind } from '@jiu-jitsu/domain/notifications';
 import type { SeenVersion } from '@jiu-jitsu/domain/schemas/meetups';
 
 import { noteChallengeEntered } from '../athletes/standing';
 import { keptColumns } from '../challenges/contenders';
 import { ApiError, notFound } from '../http/errors';
 import type { RequestContext } from '../http/route';
+import { markRead } from '../notifications/inbox';
 import { announce } from './announce';
 import { requireMeetup, type OwnMeetup } from './lookup';
 import { enforce, lockParties, type Parties } from './reasons';
@@ -34,6 +35,8 @@ const CAUSES: Record<MoveRefusal, string> = {
   not_your_turn: 'The other party answers this one.',
   decline_instead: 'It waits for your answer, so decline it instead.',
 };
+
+const NEWS_KINDS = NOTIFICATION_KINDS.filter((kind) => kind !== 'message');
 
 function refuseMove(meetup: OwnMeetup, move: Move): void {
   const refusal = moveRefusal(meetup, meetup.side, move);
@@ -78,6 +81,8 @@ export async function beginMove(
   const meetup = await requireMeetup(context, id);
   refuseChanged(meetup, version);
   refuseMove(meetup, move);
+  // Whoever answers has seen the news, also from an inbox row, so it is neither counted nor mailed any more.
+  await markRead(context, { upTo: Number.MAX_SAFE_INTEGER, subjectId: id, kinds: NEWS_KINDS });
   return { meetup, parties };
 }
 

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { fonts, radii, space, tones, TOUCH_SIZE } from '@/constants/theme';
 import { openLink } from '@/navigation/navigationRef';
 
+import { inLine } from '../meetups/MeetupParts';
 import { usePlaceTime } from '../meetups/placeTime';
 import { describePlan, useAgenda } from './useAgenda';
 
@@ -19,7 +20,7 @@ export function NextUpCard() {
   if (!next) return null;
 
   const { title, place, link } = describePlan(next, t);
-  const whenAndWhere = [dayAndTime(next, next.startAt), place].filter(Boolean).join(' · ');
+  const whenAndWhere = inLine(dayAndTime(next, next.startAt), place);
   return (
     <Touchable onPress={() => openLink(link)} testID="next-up" style={styles.card}>
       <Icon name="calendar" size={18} color={tones.info.ink} />

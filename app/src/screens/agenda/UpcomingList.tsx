@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
-import { Fact } from '../meetups/MeetupParts';
+import { Fact, inLine } from '../meetups/MeetupParts';
 import { InboxRow, ROW_PICTURE_SIZE } from '../meetups/InboxRow';
 import { stateOf, type ShownMeetup } from '../meetups/meetupState';
 import { clockAt, usePlaceTime } from '../meetups/placeTime';
@@ -28,12 +28,12 @@ function LessonRow({ lesson }: { lesson: PlannedLesson }) {
     <InboxRow
       picture={<IconTile name="users" tone="success" size={ROW_PICTURE_SIZE} />}
       title={lesson.title}
+      status={{ label: t('agenda.class'), tone: 'success' }}
       when={usePlaceTime().time(lesson, lesson.startAt)}
       onPress={() => navigation.navigate('Schedule', { id: lesson.academyId })}
       trailing={<IconButton icon="calendar" label={t('calendar.add')} onPress={() => addToCalendar(lesson.id)} />}
     >
-      <Fact isSmall icon="users" text={`${t('agenda.class')} · ${minutes}`} />
-      <Fact isSmall icon="map-pin" text={lesson.academyName} lines={1} />
+      <Fact isSmall icon="map-pin" text={inLine(lesson.academyName, minutes)} lines={2} />
     </InboxRow>
   );
 }

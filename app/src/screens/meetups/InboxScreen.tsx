@@ -1,7 +1,7 @@
 import { INBOX_TABS, inboxTabOf, type InboxTab } from '@jiu-jitsu/domain/meetups';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { inboxRead } from '@/api/meetups';
 import { ActionRow } from '@/components/ActionRow';
@@ -10,6 +10,7 @@ import { Sheet } from '@/components/Overlay';
 import { PagedList, useItems } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
+import { space } from '@/constants/theme';
 import { usePagedRead } from '@/hooks/useRead';
 import { openSection } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/types';
@@ -80,7 +81,7 @@ export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>) {
 
   return (
     <Screen title={t('nav.inbox')} width="form" isFixed>
-      <View style={{ flex: 1 }}>
+      <View style={styles.content}>
         <View>
           <InboxTabs current={tab} counts={{ incoming: answers, upcoming: results }} onChange={showTab} />
         </View>
@@ -103,3 +104,5 @@ export function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1, marginTop: -space.sm } });

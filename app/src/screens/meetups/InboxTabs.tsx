@@ -1,10 +1,10 @@
 import { INBOX_TABS, type InboxTab } from '@jiu-jitsu/domain/meetups';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { colors, space, TOUCH_SIZE } from '@/constants/theme';
+import { colors, fonts, space, TOUCH_SIZE } from '@/constants/theme';
 import { SectionCount } from '@/navigation/SectionCount';
 
 interface InboxTabsProps {
@@ -15,6 +15,7 @@ interface InboxTabsProps {
 
 export function InboxTabs({ current, counts, onChange }: InboxTabsProps) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < 360;
   return (
     <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
       {INBOX_TABS.map((tab) => {
@@ -28,7 +29,13 @@ export function InboxTabs({ current, counts, onChange }: InboxTabsProps) {
             onPress={() => onChange(tab)}
             style={[styles.tab, isCurrent && styles.current]}
           >
-            <Text variant="action" style={[styles.name, { color: isCurrent ? colors.text : colors.brandDeep }]}>
+            <Text
+              variant="action"
+              style={[
+                isNarrow ? styles.narrowName : styles.name,
+                { color: isCurrent ? colors.text : colors.brandDeep },
+              ]}
+            >
               {name}
             </Text>
             <SectionCount count={count} />
@@ -47,11 +54,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xxs,
-    paddingHorizontal: space.xxs,
+    gap: 2,
+    paddingHorizontal: 2,
     borderBottomWidth: 3,
     borderBottomColor: colors.line,
   },
   current: { borderBottomColor: colors.brand },
   name: { fontSize: 13 },
+  narrowName: { fontFamily: fonts.strong, fontSize: 11 },
 });

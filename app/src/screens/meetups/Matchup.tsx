@@ -12,7 +12,7 @@ import { colors, radii, space } from '@/constants/theme';
 import { useWeight } from '@/hooks/useWeight';
 import { useFormat } from '@/i18n/format';
 
-import { Fact } from './MeetupParts';
+import { Fact, inLine } from './MeetupParts';
 
 interface Pair {
   own: Contender;
@@ -55,8 +55,6 @@ function useContenderWords() {
       }),
   };
 }
-
-const inLine = (...parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
 
 /** The other party to a pending challenge, in the few lines of an inbox row. */
 export function MatchupLines(pair: Pair) {

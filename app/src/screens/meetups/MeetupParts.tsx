@@ -14,7 +14,7 @@ import { useFormat } from '@/i18n/format';
 import { resultsOf, stateOf } from './meetupState';
 import { usePlaceTime } from './placeTime';
 
-export const KIND_ICONS = { invite: 'send', challenge: 'zap' } as const;
+export const inLine = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
 
 export const STATUS_TONES: Record<MeetupStatus, Tone> = {
   pending: 'warning',
@@ -70,7 +70,7 @@ export function useMeetupWords(meetup: Meetup) {
     name,
     status: t(`meetup.statuses.${isRescheduled ? 'rescheduled' : meetup.status}`),
     agreed: agreed && t('meetup.agreedTime', { when: dayAndTime(meetup, agreed) }),
-    length: [t('common.minutes', { value: format.number(state.durationMin) }), ...rules].join(' · '),
+    length: inLine(t('common.minutes', { value: format.number(state.durationMin) }), ...rules),
     price: meetup.price > 0 ? format.money(meetup.price, meetup.currency) : undefined,
     /** Whose turn it is, or how it ended. */
     turn: turn && {

@@ -10,7 +10,7 @@ import { colors, radii, space, tones } from '@/constants/theme';
 
 import { InboxRow, ROW_PICTURE_SIZE } from './InboxRow';
 import { contendersOf, MatchupLines } from './Matchup';
-import { Fact, KIND_ICONS, STATUS_TONES, useMeetupWords } from './MeetupParts';
+import { Fact, inLine, STATUS_TONES, useMeetupWords } from './MeetupParts';
 import type { ShownMeetup } from './meetupState';
 import { MoveButtons } from './MoveControls';
 import { usePlaceTime } from './placeTime';
@@ -36,8 +36,10 @@ export function MeetupRow({ meetup, moves, isUnread, isUnderDay, onMore }: Meetu
   const isAsked = status === 'pending' && meetup.turn === meetup.side;
   const contenders = meetup.kind === 'challenge' && isAsked ? contendersOf(meetup) : undefined;
   const extra = meetup.kind === 'challenge' ? meetup.prize : meetup.note;
-  // The tab already says whose answer is awaited.
+  // The tab already says whose answer is awaited, and that it is pending.
   const turn = words.turn?.key.endsWith('Answer') ? undefined : words.turn;
+  const isNew = status === 'pending' && !(meetup.kind === 'invite' && meetup.rescheduled);
+  const kindName = t(`meetup.kinds.${kind}`);
 
   return (
     <InboxRow
@@ -48,18 +50,21 @@ export function MeetupRow({ meetup, moves, isUnread, isUnderDay, onMore }: Meetu
         </View>
       }
       title={words.name}
-      status={{ label: words.status, tone: STATUS_TONES[status] }}
-      when={placeTime[isUnderDay ? 'time' : 'dayAndTime'](meetup, startAt)}
+      status={isNew ? { label: kindName, tone: 'info' } : { label: words.status, tone: STATUS_TONES[status] }}
+      when={inLine(placeTime[isUnderDay ? 'time' : 'dayAndTime'](meetup, startAt), words.price)}
       onPress={() => navigation.navigate(kind === 'invite' ? 'Invite' : 'Challenge', { id })}
       trailing={<IconButton icon="more-vertical" label={t('inbox.more', { name: words.name })} onPress={onMore} />}
       buttons={<MoveButtons meetup={meetup} moves={moves} style={styles.buttons} />}
     >
       {words.agreed && <Fact isSmall icon="rotate-ccw" text={words.agreed} />}
-      <Fact isSmall icon={KIND_ICONS[kind]} text={`${t(`meetup.kinds.${kind}`)} · ${words.length}`} />
-      {place && <Fact isSmall icon="map-pin" text={place.label} lines={isAsked ? 2 : 1} />}
-      {words.price && <Fact isSmall icon="tag" tone="info" text={words.price} />}
-      {isAsked && meetup.kind === 'invite' && meetup.fromInstructor && (
-        <Fact isSmall icon="award" text={t('meetup.fromInstructor')} />
+      {kind === 'challenge' && <Fact isSmall icon="zap" text={inLine(!isNew && kindName, words.length)} />}
+      <Fact isSmall icon="map-pin" text={inLine(place?.label, kind === 'invite' && words.length)} lines={2} />
+      {isAsked && meetup.kind === 'invite' && other && (
+        <Fact
+          isSmall
+          icon="user"
+          text={inLine(t(`belts.${other.belt}`), meetup.fromInstructor && t('meetup.fromInstructor'))}
+        />
       )}
       {isAsked && extra ? (
         <Fact isSmall icon={kind === 'invite' ? 'message-square' : 'gift'} text={extra} lines={2} />
