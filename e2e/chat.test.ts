@@ -54,7 +54,7 @@ test('a draft stays with its thread, a thread has one screen, and a sent message
   const { rita, bia, threadId, messages } = await chatBetween(server, server.clock.now());
   const teo = await server.athlete({ displayName: 'Teo' });
   const other = (await meetupHelpers(server).invite(teo, bia)).body.id;
-  for (let line = 0; line < 19; line++) await rita.post(messages, { body: `Line ${line}` });
+  for (let line = 0; line < 9; line++) await rita.post(messages, { body: `Line ${line}${'\nOss'.repeat(5)}` });
   const page = await browser.open(bia, `/chat/${threadId}`);
   const box = page.getByRole('textbox', { name: 'Message' }).filter({ visible: true });
   const press = (name) => page.getByRole('button', { name, exact: true }).filter({ visible: true }).click();

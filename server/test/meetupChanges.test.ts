@@ -10,7 +10,7 @@ import { serverForTests } from './support/testServer';
 
 const server = serverForTests();
 const { challenge, invite, foughtChallenge, inHours } = meetupHelpers(server);
-const { openAcademy, member, follower } = academyHelpers(server);
+const { openAcademy, addClass, member, follower } = academyHelpers(server);
 const DAY = 24 * HOUR;
 const MINOR = { birthDate: '2012-03-01' };
 const LISBON = { lat: 38.72, lng: -9.14, label: 'Alfama mats' };
@@ -356,6 +356,20 @@ describe('calendars', () => {
     expect(await eventsAt(url)).toMatchObject([{ uid: first.uid, status: 'CANCELLED' }]);
     await ze.put(`/blocks/${rui.id}`);
     expect(await eventsAt(url)).toEqual([]);
+  });
+
+  test('a confirmed class is in the agenda and the feed, and its cancellation carries through', async () => {
+    server.clock.set('2029-06-04T12:00:00Z');
+    const [gym, rui] = [await openAcademy(), await server.athlete()];
+    const [path, date, start] = [await addClass(gym), '2029-06-06', '2029-06-06T22:00:00.000Z'];
+    await rui.post(`${path}/confirm`, { date });
+    expect((await read(rui, '/agenda')).lessons).toMatchObject([{ startAt: start, academyName: 'Heron Jiu-Jitsu' }]);
+    const url = await newFeed(rui);
+    const [event] = await eventsAt(url);
+    expect(event).toMatchObject({ summary: 'Fundamentals', location: 'Heron Jiu-Jitsu', start, status: 'CONFIRMED' });
+    await gym.owner.post(`${path}/cancel`, { date });
+    expect(await eventsAt(url)).toMatchObject([{ uid: event.uid, status: 'CANCELLED' }]);
+    expect((await read(rui, '/agenda')).lessons).toEqual([]);
   });
 
   test('a new feed ends the last, and the link to one entry holds only that, for ten minutes', async () => {

@@ -10,7 +10,7 @@ declare module './baseApi' {
 
 export const agendaRead = defineRead({
   request: () => route('GET /agenda'),
-  tags: ['Meetups', 'Classes', 'Academies'],
+  tags: ['Meetups', 'Academies'],
   withoutBlocked: (agenda, isBlocked) => ({
     ...agenda,
     meetups: agenda.meetups.filter(({ other }) => !isBlocked(other?.id)),

@@ -1,12 +1,16 @@
 import { endOf, timeToKeep } from '@jiu-jitsu/domain/meetups';
 import type { PlannedLesson } from '@jiu-jitsu/domain/schemas/agenda';
+import { lessonId } from '@jiu-jitsu/domain/timetable';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 
 import { agendaRead } from '@/api/agenda';
+import { setConfirmed } from '@/api/classes';
 import { useNow } from '@/hooks/useNow';
 import { useRead } from '@/hooks/useRead';
+import { useWithQueuedWrites } from '@/hooks/useWrite';
 import type { ScreenLink } from '@/navigation/types';
+import { overlay, upsertById, withoutId } from '@/store/outbox/overlays';
 
 import { stateOf, type ShownMeetup } from '../meetups/meetupState';
 import type { Zoned } from '../meetups/placeTime';
@@ -24,6 +28,17 @@ export type Plan = Span & Zoned & ({ meetup: ShownMeetup } | { lesson: PlannedLe
 
 const NONE: never[] = [];
 
+const LESSON_OVERLAYS = [
+  overlay(setConfirmed, (lessons: PlannedLesson[], { isConfirmed, academy, startAt, durationMin, ...lesson }) => {
+    const id = lessonId(lesson);
+    if (!isConfirmed) return withoutId(lessons, id);
+    // A confirmation that 0.1.0 queued says too little to be shown.
+    if (!academy || !startAt || !durationMin) return lessons;
+    const { id: academyId, name: academyName, timeZone, utcOffsets } = academy;
+    return upsertById(lessons, { ...lesson, id, startAt, durationMin, academyId, academyName, timeZone, utcOffsets });
+  }),
+];
+
 export const endOfSpan = ({ startAt, durationMin }: Span) => endOf({ startAt: new Date(startAt), durationMin });
 
 function planOf(meetup: ShownMeetup, now: Date): Plan[] {
@@ -39,7 +54,7 @@ export function useAgenda() {
   const query = useRead(agendaRead);
   const now = useNow();
   const meetups = useShownMeetups(query.currentData?.meetups ?? NONE);
-  const lessons = query.currentData?.lessons ?? NONE;
+  const lessons = useWithQueuedWrites<PlannedLesson[]>(query.currentData?.lessons ?? NONE, LESSON_OVERLAYS);
   const plans = useMemo(
     () =>
       [...meetups.flatMap((meetup) => planOf(meetup, now)), ...lessons.map((lesson): Plan => ({ ...lesson, lesson }))]

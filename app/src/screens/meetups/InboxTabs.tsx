@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { colors, fonts, space, TOUCH_SIZE } from '@/constants/theme';
+import { colors, fonts, TOUCH_SIZE } from '@/constants/theme';
 import { SectionCount } from '@/navigation/SectionCount';
 
 interface InboxTabsProps {
