@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, space, tones, TOUCH_SIZE } from '@/constants/theme';
+import { colors, radii, space, stylesFor, tones, TOUCH_SIZE } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,7 +37,7 @@ export function Button({
   style,
   testID,
 }: ButtonProps) {
-  const { fill, edge, ink, active } = KINDS[kind];
+  const { ink, active } = KINDS[kind];
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
@@ -46,14 +46,14 @@ export function Button({
       onPress={() => onPress()}
       activeColor={active}
       testID={testID}
-      style={[styles.button, { backgroundColor: fill, borderColor: edge }, disabled && styles.disabled, style]}
+      style={[styles.button, boxStyles[kind], disabled && styles.disabled, style]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={ink} size="small" />
       ) : (
         icon && <Icon name={icon} size={18} color={ink} />
       )}
-      <Text variant="action" isCentered style={{ color: ink }}>
+      <Text variant="action" isCentered style={labelStyles[kind]}>
         {label}
       </Text>
     </Touchable>
@@ -83,6 +83,8 @@ export function IconButton({
   );
 }
 
+const boxStyles = stylesFor(KINDS, ({ fill, edge }) => ({ backgroundColor: fill, borderColor: edge }));
+const labelStyles = stylesFor(KINDS, ({ ink }) => ({ color: ink }));
 const styles = StyleSheet.create({
   button: {
     minHeight: 46,

@@ -1,11 +1,11 @@
-import Feather from '@expo/vector-icons/Feather';
-import { View } from 'react-native';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { colors, radii, tones, type Tone } from '@/constants/theme';
 
 import { useIsRightToLeft } from './Direction';
 
-export type IconName = keyof typeof Feather.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -15,13 +15,17 @@ interface IconProps {
 
 const POINTS_ALONG_TEXT = /-(left|right)$|^(send|log-out)$/;
 
-/** Decoration only: whatever holds it carries the label. */
+/** Decoration only: whatever holds it carries the label. The icon set's own component takes three elements for one. */
 export function Icon({ name, size = 20, color = colors.brandDeep }: IconProps) {
   const isMirrored = useIsRightToLeft() && POINTS_ALONG_TEXT.test(name);
   return (
-    <View aria-hidden style={[{ width: size, height: size }, isMirrored && { transform: [{ scaleX: -1 }] }]}>
-      <Feather name={name} size={size} color={color} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, { width: size, fontSize: size, lineHeight: size, color }, isMirrored && styles.mirrored]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }
 
@@ -42,3 +46,8 @@ export function IconTile({ name, tone = 'brand', size = 36 }: { name: IconName; 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'Feather', flexShrink: 0, userSelect: 'none', includeFontPadding: false },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

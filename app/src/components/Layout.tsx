@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { CARD_SHADOW, colors, radii, space, tones, type Tone } from '@/constants/theme';
+import { CARD_SHADOW, colors, radii, space, stylesFor, tones, type Tone } from '@/constants/theme';
 
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ interface GroupProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', grows, style, ...props }: GroupProps) {
-  return <View {...props} style={[{ gap: space[gap] }, grows && styles.grows, style]} />;
+  return <View {...props} style={[gapStyles[gap], grows && styles.grows, style]} />;
 }
 
 export function Row({ gap = 'sm', wraps, style, ...props }: GroupProps & { wraps?: boolean }) {
@@ -42,6 +42,7 @@ export function Card({ title, edge, style, children, ...props }: CardProps) {
   );
 }
 
+const gapStyles = stylesFor(space, (gap) => ({ gap }));
 const styles = StyleSheet.create({
   grows: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },

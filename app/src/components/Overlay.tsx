@@ -29,19 +29,23 @@ interface OverlayProps {
 }
 
 const IOS_FADE_MS = 450;
+let openCount = 0;
 let lastClosedAt = 0;
+
+const fadeLeftMs = () => Math.min(IOS_FADE_MS, lastClosedAt + IOS_FADE_MS - Date.now());
 
 /** iOS drops a modal that is presented while the last one is still fading, so there the next one waits its turn. */
 function useIsPresentable(): boolean {
-  const [isPresentable, setIsPresentable] = useState(Platform.OS !== 'ios');
+  const [isPresentable, setIsPresentable] = useState(
+    () => Platform.OS !== 'ios' || (openCount === 0 && fadeLeftMs() <= 0),
+  );
   useLayoutEffect(() => {
     if (Platform.OS !== 'ios') return;
-    const timer = setTimeout(
-      () => setIsPresentable(true),
-      Math.min(IOS_FADE_MS, lastClosedAt + IOS_FADE_MS - Date.now()),
-    );
+    openCount++;
+    const timer = setTimeout(() => setIsPresentable(true), fadeLeftMs());
     return () => {
       clearTimeout(timer);
+      openCount--;
       lastClosedAt = Date.now();
     };
   }, []);

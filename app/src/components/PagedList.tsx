@@ -1,7 +1,7 @@
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -41,6 +41,27 @@ function useListKey(isEmpty: boolean): number {
   return list.key;
 }
 
+const AHEAD_AFTER_MS = 1500;
+const DRAW_DISTANCE = 500;
+
+/** A new list draws only the rows in view. Those beyond follow when it is scrolled, or after a moment. */
+function useFirstScreenful(
+  onScroll: FlashListProps<unknown>['onScroll'],
+): Pick<FlashListProps<unknown>, 'drawDistance' | 'onScroll'> {
+  const [isFirst, setIsFirst] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsFirst(false), AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return {
+    drawDistance: isFirst ? 0 : DRAW_DISTANCE,
+    onScroll(event) {
+      setIsFirst(false);
+      onScroll?.(event);
+    },
+  };
+}
+
 /** A list that loads more on scroll, with its loading, empty, error and offline states. Use it in `<Screen isFixed>`. */
 export function PagedList<Item extends { id: string }>({
   query,
@@ -51,6 +72,7 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: PagedListProps<Item>) {
   const listKey = useListKey(items.length === 0);
+  const firstScreenful = useFirstScreenful(listProps.onScroll);
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.error;
   function footer() {
     if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -76,6 +98,7 @@ export function PagedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}
+      {...firstScreenful}
     />
   );
 }

@@ -1,6 +1,6 @@
-import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, textStyles, tones, type Tone } from '@/constants/theme';
+import { colors, stylesFor, textStyles, tones, type Tone } from '@/constants/theme';
 
 import { useIsRightToLeft } from './Direction';
 
@@ -20,15 +20,27 @@ export function Text({ variant = 'body', tone, isCentered, style, ...props }: Te
     <NativeText
       {...props}
       style={[
-        { color: colors.text, textAlign: isCentered ? 'center' : start, flexShrink: 1 },
-        // A browser lets a word as long as a link run out of its box, unless the text may be narrower than the word.
-        LONG_WORD.test(String(props.children)) && { minWidth: 0, maxWidth: '100%' },
-        textStyles[variant],
-        // Spaced letters would break Arabic's joined writing.
-        isRightToLeft && { letterSpacing: 0 },
-        tone && { color: tones[tone].ink },
+        styles.text,
+        styles[isCentered ? 'center' : start],
+        LONG_WORD.test(String(props.children)) && styles.breakable,
+        variantStyles[variant],
+        isRightToLeft && styles.joined,
+        tone && toneStyles[tone],
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textStyles);
+const toneStyles = stylesFor(tones, ({ ink }) => ({ color: ink }));
+const styles = StyleSheet.create({
+  text: { color: colors.text, flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  // A browser lets a word as long as a link run out of its box, unless the text may be narrower than the word.
+  breakable: { minWidth: 0, maxWidth: '100%' },
+  // Spaced letters would break Arabic's joined writing.
+  joined: { letterSpacing: 0 },
+});

@@ -1,6 +1,6 @@
 import type { Belt } from '@jiu-jitsu/domain/belts';
 import type { YouthColor } from '@jiu-jitsu/domain/members';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 export const colors = {
   page: '#FFFFFF',
@@ -73,3 +73,12 @@ export const textStyles = {
     color: colors.muted,
   },
 } satisfies Record<string, TextStyle>;
+
+/** One compiled style for each entry of a scale. A browser is much slower with a style that is made while rendering. */
+export function stylesFor<Name extends string, Value>(
+  scale: Record<Name, Value>,
+  styleOf: (value: Value) => TextStyle & ViewStyle,
+) {
+  const entries = Object.entries<Value>(scale).map(([name, value]) => [name, styleOf(value)]);
+  return StyleSheet.create(Object.fromEntries(entries) as Record<Name, TextStyle & ViewStyle>);
+}

@@ -1,6 +1,6 @@
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
 import { copyWithStructuralSharing, skipToken } from '@reduxjs/toolkit/query/react';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { baseApi, copyToStartWith, type ReadCall } from '@/api/baseApi';
@@ -9,6 +9,7 @@ import { asFailure, NOT_AVAILABLE, type Failure } from '@/api/failure';
 import type { RootState } from '@/store';
 import { selectIsBlocked } from '@/store/blocked';
 import { useStoreDispatch, useStoreSelector } from '@/store/hooks';
+import { afterPaint } from '@/utils/timing';
 
 import { useWhileAwake } from './useWhileAwake';
 
@@ -56,22 +57,37 @@ function selectFromResult(state: QueryState & { isUninitialized: boolean }) {
 type Endpoint = keyof typeof baseApi.endpoints;
 
 /** Asks for the reply and keeps it fresh, except while its tab is hidden. Gives the function that asks again. */
-function useSubscription(endpoint: Endpoint, call: ReadCall, options: ReadOptions = {}): () => void {
-  const { skip, refetchOnMountOrArgChange = true } = options;
+function useSubscription(
+  endpoint: Endpoint,
+  call: ReadCall | null,
+  hasReply: boolean,
+  options: ReadOptions = {},
+): () => void {
+  const { refetchOnMountOrArgChange = true } = options;
   const dispatch = useStoreDispatch();
   const callJson = JSON.stringify(call);
   const ask = useCallback(
     (how: { subscribe?: boolean; forceRefetch: boolean | number }) => {
       // All four endpoints are started in the same way.
       const { initiate } = baseApi.endpoints[endpoint as 'reply'];
-      return skip ? undefined : dispatch(initiate(JSON.parse(callJson) as ReadCall, how));
+      const sameCall = JSON.parse(callJson) as ReadCall | null;
+      return sameCall && dispatch(initiate(sameCall, how));
     },
-    [dispatch, endpoint, callJson, skip],
+    [dispatch, endpoint, callJson],
   );
+  const isOnShow = useRef(hasReply);
+  useEffect(() => void (isOnShow.current = hasReply));
+
   useWhileAwake(
     useCallback(() => {
-      const subscription = ask({ forceRefetch: refetchOnMountOrArgChange });
-      return () => subscription?.unsubscribe();
+      let subscription: ReturnType<typeof ask> = null;
+      const subscribe = () => (subscription = ask({ forceRefetch: refetchOnMountOrArgChange }));
+      // A screen that has something to show is painted before it asks for anything newer.
+      const callOff = isOnShow.current ? afterPaint(subscribe) : void subscribe();
+      return () => {
+        callOff?.();
+        subscription?.unsubscribe();
+      };
     }, [ask, refetchOnMountOrArgChange]),
   );
   return useCallback(() => void ask({ subscribe: false, forceRefetch: true }), [ask]);
@@ -92,6 +108,7 @@ function useLatestReply(callKey: string | null, inMemory: unknown, readCopy: () 
 }
 
 interface Shape<Data> {
+  endpoint: Endpoint;
   /** What the query's data would be if the server gave this reply. */
   fromCopy(copy: unknown): unknown;
   withoutBlocked: BlockFilter<Data>;
@@ -101,8 +118,8 @@ interface Shape<Data> {
 function useResult<Data>(
   call: ReadCall | null,
   query: QueryState,
-  refetch: () => void,
-  { fromCopy, withoutBlocked }: Shape<Data>,
+  { endpoint, fromCopy, withoutBlocked }: Shape<Data>,
+  options: ReadOptions | undefined,
 ): ReadResult<Data> {
   const isBlocked = useStoreSelector(selectIsBlocked);
   const { error } = query;
@@ -116,6 +133,7 @@ function useResult<Data>(
     [latest, withoutBlocked, isBlocked],
   );
   const isCurrent = current !== undefined;
+  const refetch = useSubscription(endpoint, call, isCurrent, options);
   const isTheirPage = isBlocked(call?.url.match(/^\/users\/([^/]+)/)?.[1]);
   const isFetching =
     call !== null && query.isFetching && (!isCurrent || query.currentData !== undefined || error !== undefined);
@@ -135,10 +153,12 @@ export function useRead<Arg, Reply>(
   const call = callOf(read, arg as Arg);
   const name = read.isBrief ? 'briefReply' : 'reply';
   const query = baseApi.endpoints[name].useQueryState(options?.skip ? skipToken : call, { selectFromResult });
-  return useResult(options?.skip ? null : call, query, useSubscription(name, call, options), {
-    fromCopy: (copy) => copy,
-    withoutBlocked: read.withoutBlocked,
-  });
+  return useResult(
+    options?.skip ? null : call,
+    query,
+    { endpoint: name, fromCopy: (copy) => copy, withoutBlocked: read.withoutBlocked },
+    options,
+  );
 }
 
 const fromCopy = (firstPage: unknown) => ({ pages: [firstPage], pageParams: [''] });
@@ -159,10 +179,7 @@ export function usePagedRead<Arg, Reply extends Page<unknown>>(
     },
     [read],
   );
-  const result = useResult(options?.skip ? null : call, query, useSubscription(name, call, options), {
-    fromCopy,
-    withoutBlocked,
-  });
+  const result = useResult(options?.skip ? null : call, query, { endpoint: name, fromCopy, withoutBlocked }, options);
 
   const callJson = JSON.stringify(call);
   const fetchNextPage = useCallback(() => {

@@ -1,7 +1,8 @@
 import { closestLanguage, type Language } from '@jiu-jitsu/domain/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createInstance, type ParseKeys } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 
 import { backoffMs, sleep } from '@/utils/timing';
 
@@ -22,10 +23,18 @@ export const i18n = createInstance().use(initReactI18next);
 // React renders text as text, so escaping here would show the escapes.
 void i18n.init({ resources: {}, fallbackLng: false, load: 'currentOnly', interpolation: { escapeValue: false } });
 
-export const currentLanguage = (): Language => closestLanguage(i18n.language);
+let shown: Language = 'en';
+i18n.on('languageChanged', (language) => (shown = closestLanguage(language)));
+
+export const currentLanguage = (): Language => shown;
+
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
 
 export function useLanguage(): Language {
-  return closestLanguage(useTranslation().i18n.language);
+  return useSyncExternalStore(onLanguageChange, currentLanguage);
 }
 
 let needsAllTexts = false;

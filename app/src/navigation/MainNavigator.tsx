@@ -1,6 +1,8 @@
 import {
   createNavigatorFactory,
   DefaultTheme,
+  findFocusedRoute,
+  getStateFromPath,
   NavigationContainer,
   type LinkingOptions,
   type NavigationAction,
@@ -21,7 +23,7 @@ import { startAddress } from '@/utils/startAddress';
 
 import { createStack } from './createStack';
 import { renderHeader } from './Header';
-import { navigationRef, openSection } from './navigationRef';
+import { navigationRef, openSection, stateWithOnly } from './navigationRef';
 import { SCREENS } from './screens';
 import { BAR_SECTIONS, isTab } from './sections';
 import { Shell } from './Shell';
@@ -41,6 +43,14 @@ const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 const linking: LinkingOptions<RootList> = {
   prefixes: ['jiujitsusocial://'],
   getInitialURL: startAddress,
+  // By default, an address that is not in the app's own history would make the tabs anew.
+  getStateFromPath(path, config) {
+    const fresh = getStateFromPath(path, config);
+    const link = fresh && (findFocusedRoute(fresh) as ScreenLink | undefined);
+    const kept = link && stateWithOnly({ name: link.name, params: link.params ?? {} });
+    return kept ? ({ routes: kept.routes } as typeof fresh) : fresh;
+  },
+  getActionFromState: () => undefined,
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACKED) } },
 };
 

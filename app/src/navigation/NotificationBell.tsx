@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/Button';
+import { useUnreadCount } from '@/screens/messaging/useUnreadCount';
 
 import { openLink } from './navigationRef';
-import { SectionCount, useSectionWords } from './SectionCount';
+import { SectionCount, wordsOf } from './SectionCount';
 
 /** Shows from any screen how many notifications are unread, and opens them. */
 export function NotificationBell() {
-  const { count, spoken } = useSectionWords()({ screen: 'Notifications', label: 'nav.notifications', icon: 'bell' });
+  const { count, spoken } = wordsOf(useTranslation().t, 'nav.notifications', useUnreadCount());
   return (
     <View>
       <IconButton

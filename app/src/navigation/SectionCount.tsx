@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,14 +11,16 @@ import { useUnreadCount } from '@/screens/messaging/useUnreadCount';
 import type { Section } from './sections';
 import type { ScreenName } from './types';
 
-/** Gives each section's name, how much waits in it, and both as one spoken label. */
+/** A section's name, how much waits in it, and both as one spoken label. */
+export function wordsOf(t: TFunction, label: Section['label'], count = 0) {
+  const name = t(label);
+  return { name, count, spoken: count > 0 ? t('nav.withCount', { name, value: count }) : name };
+}
+
 export function useSectionWords() {
   const { t } = useTranslation();
   const counts: Partial<Record<ScreenName, number>> = { Inbox: useAwaitingCount(), Notifications: useUnreadCount() };
-  return ({ screen, label }: Section) => {
-    const [name, count] = [t(label), counts[screen] ?? 0];
-    return { name, count, spoken: count > 0 ? t('nav.withCount', { name, value: count }) : name };
-  };
+  return ({ screen, label }: Section) => wordsOf(t, label, counts[screen]);
 }
 
 export function SectionCount({ count }: { count: number }) {

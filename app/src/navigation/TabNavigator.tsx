@@ -3,7 +3,7 @@ import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createTabWork, TabWorkContext } from '@/hooks/useWhileAwake';
-import { whenIdle } from '@/utils/timing';
+import { afterPaint, whenIdle } from '@/utils/timing';
 
 import { Pane } from './Pane';
 
@@ -16,15 +16,9 @@ function Tab({ isShown, children }: { isShown: boolean; children: ReactNode }) {
   if (isAhead && isShown) setIsAhead(false);
 
   useEffect(() => {
-    // The change of tab is drawn first.
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(
-      () => (timer = setTimeout(() => work.setAwake(isShown), isAhead ? LOADING_MS : 0)),
-    );
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    if (!isAhead) return afterPaint(() => work.setAwake(isShown));
+    const timer = setTimeout(() => work.setAwake(false), LOADING_MS);
+    return () => clearTimeout(timer);
   }, [work, isShown, isAhead]);
 
   return (

@@ -24,3 +24,13 @@ export function whenIdle(work: () => void): () => void {
     if (request !== undefined) cancelIdleCallback(request);
   };
 }
+
+/** Runs `work` once what has been rendered is on screen. Gives a function that calls it off. */
+export function afterPaint(work: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
