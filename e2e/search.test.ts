@@ -217,6 +217,14 @@ test('more load on scroll, and Back returns to the same query and scroll positio
       { timeout: 20_000 },
     )
     .toBe('45 athletes');
+  // The wheel's scroll is animated, and has ended once the list stands still for some frames.
+  await page.getByTestId('search-results').evaluate(async (list) => {
+    for (let still = 0; still < 10;) {
+      const top = list.scrollTop;
+      await new Promise(requestAnimationFrame);
+      still = list.scrollTop === top ? still + 1 : 0;
+    }
+  });
 
   const inView = () =>
     page.evaluate(

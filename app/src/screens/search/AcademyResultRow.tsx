@@ -32,7 +32,7 @@ export function AcademyResultRow({ academy, q }: { academy: AcademyResult; q: st
       onPress={open}
       testID="academy-result"
     >
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" tone="brand" numberOfLines={1}>
         {regionLabel}
       </Text>
     </RowLayout>

@@ -25,7 +25,7 @@ export const ResultRow = memo(function ResultRow({ athlete, q, onOpen }: ResultR
     <>
       <MarkedName name={displayName} q={q} />
       {alsoKnownAs ? (
-        <Text variant="caption">
+        <Text variant="caption" tone="brand">
           {'  '}
           <MarkedName name={alsoKnownAs} q={q} />
         </Text>
@@ -47,7 +47,7 @@ export const ResultRow = memo(function ResultRow({ athlete, q, onOpen }: ResultR
         </Text>
       </Row>
       <Row style={styles.line}>
-        <Text variant="caption" numberOfLines={1} style={styles.region}>
+        <Text variant="caption" tone="brand" numberOfLines={1} style={styles.region}>
           {regionLabel}
         </Text>
         <EligibilityBadge opponent={athlete} isPlain />
