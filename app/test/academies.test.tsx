@@ -46,12 +46,13 @@ test('the admin marks a fee paid, undoes the mark, and ends the fee', async () =
   const statuses = async () => (await owner.api.get(url)).data.items.map(({ status }) => status);
   await openApp(owner, 'Fees', { id });
 
-  await press('Mark paid: Rita Prado');
+  await press(/^Mark paid: Rita Prado/);
   await waitFor(async () => expect(await statuses()).toEqual(['paid']));
-  await press('Mark unpaid: Rita Prado');
+  await press(/^Mark unpaid: Rita Prado/);
   await waitFor(async () => expect(await statuses()).toEqual(['due']));
 
-  await press('Change fee: Rita Prado');
+  await press(/^Rita Prado/);
+  await press('Change or end the fee');
   fireEvent.changeText(await screen.findByLabelText('Monthly amount'), '55');
   await press('Close');
   expect(await screen.findByText('Discard what you entered?')).toBeOnTheScreen();
@@ -60,6 +61,6 @@ test('the admin marks a fee paid, undoes the mark, and ends the fee', async () =
 
   await press('End fee');
   fireEvent.press(await screen.findByTestId('confirm'));
-  expect(await screen.findByText('No fees this month')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Set a fee' })).toBeOnTheScreen();
   await waitFor(async () => expect(await statuses()).toEqual([]));
 });

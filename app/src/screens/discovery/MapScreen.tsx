@@ -76,6 +76,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
         copy={map.hasMoved ? 'latest' : 'home'}
         buttons={
           <>
+            <MapButton icon="calendar" label={t('nearby.title')} onPress={() => navigation.navigate('NearbyClasses')} />
             <MapButton icon="search" label={t('map.findPlace')} onPress={() => setIsFinding(true)} />
             <MapButton icon="crosshair" label={t('map.locate')} disabled={isLocating} onPress={goHome} />
           </>
