@@ -83,8 +83,9 @@ test('two accounts that only meet each other do not top a ranking, and the profi
   await page.goto('/ranking');
   await page.getByRole('radio', { name: 'Wins' }).click();
   await seeText(page, 'At most one win against each person counts in a month.');
-  await page.getByLabel('Position 1: Helena Vogt, Blue belt, score 3').waitFor();
-  await page.getByLabel('Position 2: Fábio Ramos, White belt, score 1').waitFor();
+  await expect
+    .poll(async () => (await page.getByTestId('ranked').allTextContents()).slice(0, 2))
+    .toEqual(['HV1Helena VogtBlue belt3', 'FR2Fábio RamosWhite belt1']);
   await checkScreen(page, 'ranking');
   await page.getByLabel('Belt', { exact: true }).selectOption({ label: 'White belt' });
   await seeText(page, 'Your position: 1');

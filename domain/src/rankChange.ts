@@ -118,8 +118,16 @@ function raise({ shown, corrected }: Outcome, from: Rank, change: RankChange): O
   return { shown: isListed ? steps : withStep(steps, change), corrected: remembered };
 }
 
+/** A belt that is taken back is the same belt with any stripes, so its stripes are restored and then corrected. */
+function raiseOrReturn(journey: Outcome, from: Rank, change: RankChange): Outcome {
+  const sameBelt = journey.corrected.filter(({ belt }) => belt === change.belt && belt !== from.belt);
+  const stripes = Math.max(change.stripes, ...sameBelt.map((step) => step.stripes));
+  const raised = raise(journey, from, { ...change, stripes });
+  return stripes > change.stripes ? { ...raised, ...correct(raised, change) } : raised;
+}
+
 function outcomeOf(journey: Outcome, athlete: Holder, change: RankChange): Outcome {
-  if (rankOf(change) > rankOf(athlete)) return raise(journey, athlete, change);
+  if (rankOf(change) > rankOf(athlete)) return raiseOrReturn(journey, athlete, change);
   const { provenBelt } = athlete;
   if (!provenBelt || judgeLowerBelt(athlete, change.belt) !== 'lowering') return correct(journey, change);
   const until = holdEnd(change.now).toISOString();

@@ -6,6 +6,7 @@ import { BackHandler, Platform } from 'react-native';
 import { createProfile } from '@/api/athletes';
 import type { Failure } from '@/api/failure';
 import { regionRead } from '@/api/regions';
+import { PROFILE_SHAPE } from '@/generated/routes';
 import { useDraft } from '@/hooks/useDraft';
 import { useForm } from '@/hooks/useForm';
 import { useLocate } from '@/hooks/useLocate';
@@ -64,7 +65,7 @@ export function useOnboarding() {
     if (outcome.state !== 'saved') return;
     form.forgetDraft();
     forgetIndex();
-    dispatch(sessionChanged({ accountId: outcome.reply.id, user: outcome.reply }));
+    dispatch(sessionChanged({ accountId: outcome.reply.id, user: outcome.reply, profileShape: PROFILE_SHAPE }));
   }
 
   const locating = useLocate(finish);

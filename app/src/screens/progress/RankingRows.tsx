@@ -1,5 +1,4 @@
 import type { Ranking } from '@jiu-jitsu/domain/schemas/record';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -27,17 +26,6 @@ const STEPS = [
   { order: 2, height: 56, avatar: 52, tone: 'brand' },
 ] as const;
 
-function useSpokenPlace({ position, displayName: name, belt, stripes, score }: RankedAthlete): string {
-  const { t } = useTranslation();
-  const { number } = useFormat();
-  return t('ranking.place', {
-    position: number(position),
-    name,
-    belt: useBeltName()(belt, stripes),
-    score: number(score),
-  });
-}
-
 function PodiumPlace({ athlete, onOpen, step }: PlaceProps & { step: (typeof STEPS)[number] }) {
   const { number } = useFormat();
   const beltName = useBeltName();
@@ -45,7 +33,7 @@ function PodiumPlace({ athlete, onOpen, step }: PlaceProps & { step: (typeof STE
   return (
     <Touchable
       testID="ranked"
-      aria-label={useSpokenPlace(athlete)}
+
       onPress={() => onOpen(athlete.id)}
       style={styles.place}
     >
@@ -97,7 +85,7 @@ export function RankedRow({ athlete, onOpen }: PlaceProps) {
   return (
     <Touchable
       testID="ranked"
-      aria-label={useSpokenPlace(athlete)}
+
       onPress={() => onOpen(athlete.id)}
       style={[styles.row, isOwn && styles.own]}
     >
