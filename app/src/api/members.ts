@@ -1,8 +1,11 @@
 import type { AthleteSummary } from '@jiu-jitsu/domain/schemas/athletes';
-import type { MemberChanges, MemberFields } from '@jiu-jitsu/domain/schemas/members';
+import type { ImportOptions, ImportResult, MemberChanges, MemberFields } from '@jiu-jitsu/domain/schemas/members';
+import { Platform } from 'react-native';
 
+import { send, type Dispatch } from './client';
 import { defineRead, dropItems, keepAll } from './defineRead';
 import { defineWrite } from './defineWrite';
+import { isUnreachable, NEEDS_CONNECTION, type Answer } from './failure';
 import { route } from './route';
 
 declare module './baseApi' {
@@ -50,13 +53,13 @@ export const joinCodeRead = defineRead({
 });
 
 /** A roster's change also shows in the academy's page, its class lists and its fees. */
-export const ROSTER_TAGS = ['Members', 'Academies', 'Classes', 'Fees'] as const;
+export const ROSTER_TAGS = ['Members', 'Academies', 'Classes', 'Attendance', 'Fees'] as const;
 
 type Named = MemberKey & { name: string };
 
 const onMember = {
   invalidates: ROSTER_TAGS,
-  about: ({ id, name }: Named) => ({ name, link: { name: 'Academy', params: { id } } }) as const,
+  about: ({ id, memberId, name }: Named) => ({ name, link: { name: 'Member', params: { id, memberId } } }) as const,
 };
 
 const typedText = ({ fields: { email, phone, guardian, note } }: Named & { fields: MemberChanges }) =>
@@ -69,6 +72,7 @@ export const addMember = defineWrite({
   request: ({ id, memberId, fields }: Named & { fields: MemberFields }) =>
     route('POST /academies/:id/members', { params: { id }, body: { ...fields, id: memberId } }),
   typedText,
+  reopen: ({ id }) => ({ name: 'NewMember', params: { id } }),
 });
 
 export const changeMember = defineWrite({
@@ -78,6 +82,7 @@ export const changeMember = defineWrite({
   request: ({ id, memberId, fields }: Named & { fields: MemberChanges }) =>
     route('PATCH /academies/:id/members/:memberId', { params: { id, memberId }, body: fields }),
   typedText,
+  reopen: ({ id, memberId }) => ({ name: 'EditMember', params: { id, memberId } }),
 });
 
 export const mergeMembers = defineWrite({
@@ -96,7 +101,7 @@ interface Applicant {
 const onApplicant = {
   invalidates: ROSTER_TAGS,
   about: ({ id, athlete }: Applicant) =>
-    ({ name: athlete.displayName, link: { name: 'Academy', params: { id } } }) as const,
+    ({ name: athlete.displayName, link: { name: 'Roster', params: { id } } }) as const,
 };
 
 /** Links the athlete to the record `memberId`, or else makes them a new one. */
@@ -117,3 +122,25 @@ export const declineRequest = defineWrite({
   request: ({ id, athlete }: Applicant) =>
     route('DELETE /academies/:id/join-requests/:athleteId', { params: { id, athleteId: athlete.id } }),
 });
+
+const IMPORT_TIMEOUT_MS = 120_000;
+
+/** Pasted text as a file. Its byte order mark tells the server that it is UTF-8. */
+function asFile(pasted: string): Blob {
+  const [text, name, type] = [`\uFEFF${pasted}`, 'pasted.txt', 'text/plain'];
+  // React Native sends a part's `string` as its content.
+  return Platform.OS === 'web' ? new File([text], name, { type }) : ({ string: text, name, type } as unknown as Blob);
+}
+
+/** Needs a connection, since the owner must see the preview first. Importing the same rows again changes nothing. */
+export const importRoster =
+  (id: string, source: File | string, query: ImportOptions) =>
+  async (dispatch: Dispatch): Promise<Answer<ImportResult>> => {
+    const body = new FormData();
+    body.append('file', typeof source === 'string' ? asFile(source) : source);
+    const answer = await send(dispatch, route('POST /academies/:id/members/import', { params: { id }, query, body }), {
+      headers: { 'Content-Type': 'multipart/form-data' },
+      timeout: IMPORT_TIMEOUT_MS,
+    });
+    return answer.error && isUnreachable(answer.error) ? { error: NEEDS_CONNECTION } : answer;
+  };

@@ -1,3 +1,4 @@
+import { membersScreens } from '@/screens/academies/members/routes';
 import { academiesScreens } from '@/screens/academies/routes';
 import { beltsScreens } from '@/screens/belts/routes';
 import { discoveryScreens } from '@/screens/discovery/routes';
@@ -15,6 +16,7 @@ import type { EveryScreen } from './types';
 /** A screen that has parameters and is missing here fails the type check. */
 export const SCREENS: EveryScreen = {
   ...academiesScreens,
+  ...membersScreens,
   ...beltsScreens,
   ...discoveryScreens,
   ...meetupsScreens,

@@ -19,10 +19,11 @@ export function tieColumns(athleteId: string) {
   ] as const;
 }
 
-/** The ids of the academies where any of those ties holds, as a subquery. */
+/** The ids of the academies where any of those ties holds, or where the athlete has had fees, as a subquery. */
 export function academiesTiedTo(athleteId: string): RawBuilder<string> {
   return sql<string>`(
-    select academy_id from members where athlete_id = ${athleteId} and status = 'active'
+    select academy_id from members
+    where athlete_id = ${athleteId} and (status = 'active' or exists (select from fees where member_id = members.id))
     union all select academy_id from join_requests where athlete_id = ${athleteId}
     union all select academy_id from academy_instructors where athlete_id = ${athleteId})`;
 }

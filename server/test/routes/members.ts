@@ -1,3 +1,4 @@
+import { fileForm } from '../support/rosters';
 import { forAnyone, forOwner } from './example';
 import { CITY, GYM, made, ROSTER_TEXT } from './scene';
 
@@ -42,6 +43,8 @@ export const MEMBER_EXAMPLES = {
   'POST /academies/{id}/members/{memberId}/merge': forOwner(
     atRecord(async (scene, path) => ({ otherId: await newRecord(scene, path) })),
   ),
+  'POST /academies/{id}/members/import': forOwner(atAcademy(() => ({ body: fileForm('Name,Belt\nRui Lemos,Blue') }))),
+  'GET /academies/{id}/members.csv': forOwner(atRecord()),
 
   'POST /academies/{id}/join': forAnyone(atAcademy(async (scene) => ({ by: await scene.newcomer() }))),
   'DELETE /academies/{id}/join': forAnyone(atAcademy(async (scene, path) => ({ by: await applicant(scene, path) }))),

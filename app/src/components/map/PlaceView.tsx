@@ -5,6 +5,8 @@ import { Linking, StyleSheet } from 'react-native';
 
 import { directionsRead } from '@/api/discovery';
 import { colors, radii } from '@/constants/theme';
+import { useHome } from '@/hooks/useHome';
+import { useMe } from '@/hooks/useMe';
 import { useRead } from '@/hooks/useRead';
 import { useFormat } from '@/i18n/format';
 
@@ -31,6 +33,8 @@ export function PlaceView({ place: { lat, lng, label } }: PlaceViewProps) {
   const { t } = useTranslation();
   const { number } = useFormat();
   const location = { lat, lng };
+  const { city } = useHome();
+  const hasPosition = useMe().location !== null;
   const map = useMapCamera(frameAround(location, KM_ACROSS.street * 2));
   const { currentData: way } = useRead(directionsRead, location);
   const open = () =>
@@ -53,6 +57,11 @@ export function PlaceView({ place: { lat, lng, label } }: PlaceViewProps) {
               {way.distanceKm === 0
                 ? t('place.veryNear')
                 : t(`place.away.${compassPoint(way.bearing)}`, { value: number(way.distanceKm) })}
+            </Text>
+          )}
+          {way && (
+            <Text variant="caption">
+              {hasPosition ? t('place.fromPosition') : t('place.fromCity', { city: city.name })}
             </Text>
           )}
         </Stack>

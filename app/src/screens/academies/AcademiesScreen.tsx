@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Layout';
+import { Divider, ListSection } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState, ErrorState } from '@/components/States';
@@ -13,12 +14,13 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { AcademySearch } from '../search/AcademySearch';
 import { AcademyRow } from './AcademyRow';
-import { useFollowedAcademies, useOwnedAcademies } from './useAcademies';
+import { useFollowedAcademies, useOwnAcademies } from './useAcademies';
 
 export function AcademiesScreen(props: ScreenProps<'Academies'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const owned = useOwnedAcademies();
+  const own = useOwnAcademies();
+  const isOwn = (id: string) => own.academies.some((academy) => academy.id === id);
   const followed = useFollowedAcademies(useMe().id);
 
   return (
@@ -30,30 +32,35 @@ export function AcademiesScreen(props: ScreenProps<'Academies'>) {
       <AcademySearch {...props}>
         <PagedList
           query={followed.query}
-          items={followed.academies}
+          items={followed.academies.filter(({ id }) => !isOwn(id))}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponentStyle={null}
           renderRow={(academy) => <AcademyRow academy={academy} />}
           header={
             <Stack gap="lg">
-              {owned.academies.length > 0 && (
-                <Stack gap="xs">
-                  <Text variant="heading" role="heading" aria-level={2}>
-                    {t('academy.owned')}
-                  </Text>
-                  {owned.academies.map((academy) => (
+              {own.academies.length > 0 && (
+                <ListSection title={t('academy.own')}>
+                  {own.academies.map((academy) => (
                     <AcademyRow key={academy.id} academy={academy} />
                   ))}
-                </Stack>
+                </ListSection>
               )}
-              {!followed.query.error && <ErrorState error={owned.query.error} onRetry={owned.query.refetch} />}
-              <Text variant="heading" role="heading" aria-level={2}>
-                {t('academy.followed')}
-              </Text>
+              {!followed.query.error && <ErrorState error={own.query.error} onRetry={own.query.refetch} />}
+              {followed.academies.some(({ id }) => !isOwn(id)) && (
+                <Text variant="label" role="heading" aria-level={2}>
+                  {t('academy.followed')}
+                </Text>
+              )}
             </Stack>
           }
           empty={
-            <EmptyState icon="home" title={t('academy.noneFollowed')} body={t('academy.noneFollowedBody')}>
-              <Button kind="outline" icon="map" label={t('academy.openMap')} onPress={() => openSection('Map')} />
-            </EmptyState>
+            own.academies.length > 0 ? (
+              <></>
+            ) : (
+              <EmptyState icon="home" title={t('academy.noneFollowed')} body={t('academy.noneFollowedBody')}>
+                <Button kind="outline" icon="map" label={t('academy.openMap')} onPress={() => openSection('Map')} />
+              </EmptyState>
+            )
           }
         />
       </AcademySearch>

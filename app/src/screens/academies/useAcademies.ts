@@ -1,14 +1,18 @@
-import type { Academy, AcademySummary } from '@jiu-jitsu/domain/schemas/academies';
+import type { Academy, AcademySummary, Ties } from '@jiu-jitsu/domain/schemas/academies';
 import { useMemo } from 'react';
 
 import {
   academyRead,
+  answerMembership,
+  answerTeaching,
   changeAcademy,
   createAcademy,
   deleteAcademy,
   followedAcademiesRead,
-  ownedAcademiesRead,
+  membershipsRead,
   setFollowing,
+  summaryOf,
+  type TieAnswer,
 } from '@/api/academies';
 import { useItems } from '@/components/PagedList';
 import { useMe } from '@/hooks/useMe';
@@ -16,16 +20,17 @@ import { usePagedRead, useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
 import { overlay, upsertById, withoutId, type Shown } from '@/store/outbox/overlays';
 
-type Listed = Shown<AcademySummary>[];
+export type ListedAcademy = Shown<AcademySummary & Partial<Ties>>;
+type Listed = ListedAcademy[];
 const NONE: Listed = [];
 
 const IN_EVERY_LIST = [
   overlay(changeAcademy, (listed: Listed, { preview }, isWaiting) =>
-    listed.map((academy) => (academy.id === preview.id ? { ...preview, isWaiting } : academy)),
+    listed.map((academy) => (academy.id === preview.id ? { ...academy, ...summaryOf(preview), isWaiting } : academy)),
   ),
   overlay(deleteAcademy, withoutId<Listed[number]>),
 ];
-const IN_OWNED = [
+const IN_OWN = [
   ...IN_EVERY_LIST,
   overlay(createAcademy, (listed: Listed, { preview }, isWaiting) => upsertById(listed, { ...preview, isWaiting })),
 ];
@@ -36,9 +41,10 @@ const IN_FOLLOWED = [
   ),
 ];
 
-export function useOwnedAcademies() {
-  const query = useRead(ownedAcademiesRead);
-  return { query, academies: useWithQueuedWrites<Listed>(query.currentData?.items ?? NONE, IN_OWNED) };
+/** The academies that the athlete runs, belongs to or teaches at, and those where an answer is awaited. */
+export function useOwnAcademies() {
+  const query = useRead(membershipsRead);
+  return { query, academies: useWithQueuedWrites<Listed>(query.currentData?.items ?? NONE, IN_OWN) };
 }
 
 export function useFollowedAcademies(athleteId: string) {
@@ -53,8 +59,25 @@ interface Found {
   isQueued?: boolean;
 }
 
+function afterJoining({ membership, role }: Academy, isYes: boolean): Partial<Ties> {
+  if (!isYes) return { membership: 'none', role: 'visitor' };
+  if (membership === 'offered') return { membership: 'member', role: 'member' };
+  return { membership: membership === 'member' ? membership : 'requested', role };
+}
+
 function pageOverlays(id: string) {
+  const answered =
+    (change: (academy: Academy, isYes: boolean) => Partial<Ties>) =>
+    (found: Found, { academy: target, isYes }: TieAnswer, isWaiting: boolean): Found =>
+      found.academy?.id === target.id
+        ? { ...found, academy: { ...found.academy, ...change(found.academy, isYes), isWaiting } }
+        : found;
   return [
+    overlay(answerMembership, answered(afterJoining)),
+    overlay(
+      answerTeaching,
+      answered((_, isYes) => ({ teaching: isYes ? 'listed' : 'none' })),
+    ),
     overlay(createAcademy, (found: Found, { preview }, isWaiting) =>
       preview.id === id ? { academy: { ...(found.academy ?? preview), isWaiting }, isQueued: true } : found,
     ),

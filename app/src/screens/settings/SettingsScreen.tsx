@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { LocationSettings } from '../discovery/LocationSettings';
 import { NotificationSwitches } from '../messaging/NotificationSwitches';
 import { LanguageRow } from './LanguageRow';
+import { OwnedAcademiesSheet } from './OwnedAcademiesSheet';
 import { useAccountDeletion } from './useAccountDeletion';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -44,6 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={deletion.start}
         />
         <FailureNotice failure={deletion.failure} />
+        {deletion.ownerQuestion && <OwnedAcademiesSheet {...deletion.ownerQuestion} />}
       </Card>
     </Screen>
   );

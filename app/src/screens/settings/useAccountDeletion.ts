@@ -1,3 +1,4 @@
+import type { AcademySummary } from '@jiu-jitsu/domain/schemas/academies';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,33 +17,42 @@ export function useAccountDeletion() {
   const hasProfile = useStoreSelector(({ session }) => session.user !== null);
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
+  const [owned, setOwned] = useState<AcademySummary[]>([]);
 
-  async function deleteIfConfirmed(body: string): Promise<Failure | null> {
-    const isConfirmed = await confirm({ title: t('settings.deleteTitle'), body, action: t('settings.deleteAccount') });
-    if (!isConfirmed) return null;
+  async function deleteNow(): Promise<Failure | null> {
     const refusal = await dispatch(deleteEverywhere());
     if (!refusal) forgetStartAddress();
     return refusal;
   }
 
-  async function askAndDelete(): Promise<Failure | null> {
+  async function deleteIfConfirmed(body: string): Promise<Failure | null> {
+    const isConfirmed = await confirm({ title: t('settings.deleteTitle'), body, action: t('settings.deleteAccount') });
+    return isConfirmed ? deleteNow() : null;
+  }
+
+  async function ask(): Promise<Failure | null> {
     if (!hasProfile) return deleteIfConfirmed(t('onboarding.deleteBody'));
 
     // A stored copy of the list could leave out an academy that would be lost.
     const { data, error } = await send(dispatch, route('GET /me/academies'));
     if (error) return isUnreachable(error) ? NEEDS_CONNECTION : error;
-
-    const names = data.items.map(({ name }) => `\n• ${name}`).join('');
-    const losses = [t('settings.deleteBody'), names && t('settings.deleteAcademies', { names })];
-    return deleteIfConfirmed(losses.filter(Boolean).join('\n\n'));
+    setOwned(data.items);
+    return data.items.length === 0 ? deleteIfConfirmed(t('settings.deleteBody')) : null;
   }
 
-  async function start(): Promise<void> {
+  const attempt = (step: () => Promise<Failure | null>) => async () => {
+    setOwned([]);
     setFailure(null);
     setIsBusy(true);
-    setFailure(await askAndDelete());
+    setFailure(await step());
     setIsBusy(false);
-  }
+  };
 
-  return { start, isBusy, failure };
+  /** An owner is asked by `OwnedAcademiesSheet`, which takes these. */
+  const ownerQuestion = owned.length > 0 && {
+    academies: owned,
+    onDelete: attempt(deleteNow),
+    onClose: () => setOwned([]),
+  };
+  return { start: attempt(ask), ownerQuestion, isBusy, failure };
 }

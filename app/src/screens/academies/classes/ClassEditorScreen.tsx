@@ -108,7 +108,7 @@ function ExistingClassEditor({ classId, ...props }: ClassEditorProps & { classId
 export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>) {
   const { id, classId, draft } = route.params;
   return (
-    <WithAcademy id={id} title={useTranslation().t(classId ? 'classes.edit' : 'classes.add')} isForOwner>
+    <WithAcademy id={id} title={useTranslation().t(classId ? 'classes.edit' : 'classes.add')} least="owner">
       {(academy) =>
         classId ? (
           <ExistingClassEditor academy={academy} classId={classId} draftKey={draft} />

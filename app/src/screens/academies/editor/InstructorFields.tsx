@@ -7,14 +7,17 @@ import { AthletePicker } from '@/components/AthletePicker';
 import { AthleteRow } from '@/components/AthleteRow';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Layout';
+import { Text } from '@/components/Text';
 import { useMe } from '@/hooks/useMe';
 
 interface InstructorFieldsProps {
   value: AthleteSummary[];
+  /** Those who have accepted. */
+  listedIds: string[];
   onChange(instructors: AthleteSummary[]): void;
 }
 
-export function InstructorFields({ value, onChange }: InstructorFieldsProps) {
+export function InstructorFields({ value, listedIds, onChange }: InstructorFieldsProps) {
   const { t } = useTranslation();
   const me = useMe();
   const [isPicking, setIsPicking] = useState(false);
@@ -39,7 +42,13 @@ export function InstructorFields({ value, onChange }: InstructorFieldsProps) {
               onPress={() => onChange(value.filter((each) => each !== athlete))}
             />
           }
-        />
+        >
+          {athlete.id !== me.id && !listedIds.includes(athlete.id) && (
+            <Text variant="caption" tone="warning">
+              {t('academy.shownOnceAccepted')}
+            </Text>
+          )}
+        </AthleteRow>
       ))}
       <Button
         kind="outline"

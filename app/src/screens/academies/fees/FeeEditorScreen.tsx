@@ -152,7 +152,7 @@ function LoadFeeEditor({ academy, params }: { academy: Academy; params: Params }
 
 export function FeeEditorScreen({ route: { params } }: ScreenProps<'FeeEditor'>) {
   return (
-    <WithAcademy id={params.id} title={useTranslation().t('fees.add')} isForOwner>
+    <WithAcademy id={params.id} title={useTranslation().t('fees.add')} least="owner">
       {(academy) => <LoadFeeEditor academy={academy} params={params} />}
     </WithAcademy>
   );

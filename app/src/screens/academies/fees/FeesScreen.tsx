@@ -161,7 +161,7 @@ function Fees({ academy, params }: { academy: Academy; params: ScreenProps<'Fees
 
 export function FeesScreen({ route: { params } }: ScreenProps<'Fees'>) {
   return (
-    <WithAcademy id={params.id} title={useTranslation().t('fees.title')} isForOwner>
+    <WithAcademy id={params.id} title={useTranslation().t('fees.title')} least="owner">
       {(academy) => <Fees academy={academy} params={params} />}
     </WithAcademy>
   );

@@ -145,7 +145,7 @@ export function MemberFeesScreen({ route: { params } }: ScreenProps<'MemberFees'
   const title = useTranslation().t('fees.change');
   const period = params.period?.match(PERIOD_PATTERN)?.[0];
   return (
-    <WithAcademy id={params.id} title={title} isForOwner>
+    <WithAcademy id={params.id} title={title} least="owner">
       {(academy) => (
         <Screen title={title} width="form">
           <MemberFees academy={academy} member={{ id: params.memberId }} period={period} isNamed />

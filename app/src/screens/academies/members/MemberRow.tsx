@@ -1,10 +1,11 @@
-import type { MemberSummary } from '@jiu-jitsu/domain/schemas/members';
+import type { Member, MemberSummary } from '@jiu-jitsu/domain/schemas/members';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
 import { BeltWithName } from '@/components/Belt';
 import { ListRow } from '@/components/ListRow';
+import { useFormat } from '@/i18n/format';
 
 /** A record's name. One that went with a deleted account is worded in the reader's language. */
 export function useMemberName(): (member: Pick<MemberSummary, 'name' | 'isDeleted'>) => string {
@@ -27,4 +28,11 @@ export function MemberRow({ member, children, ...row }: MemberRowProps) {
       {children}
     </ListRow>
   );
+}
+
+/** What tells namesakes apart. */
+export function useTellingDetails(): (member: Member) => string {
+  const format = useFormat();
+  return ({ birthDate, guardian, email }) =>
+    [birthDate && format.date(birthDate), guardian ?? email].filter(Boolean).join(' · ');
 }

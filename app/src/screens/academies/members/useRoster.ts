@@ -20,16 +20,12 @@ const BLANK: Omit<Member, 'id'> = {
 };
 
 /** A record as it will be once the server has the changes. */
-export function withChanges<Record extends Member>(
-  member: Record,
-  changes: MemberChanges,
-  today: CalendarDate,
-): Record {
+function withChanges<Record extends Member>(member: Record, changes: MemberChanges, today: CalendarDate): Record {
   const changed = { ...member, ...changes };
   return { ...changed, isChild: member.athleteId ? member.isChild : isChild(changed, today) };
 }
 
-function rosterOverlays(academyId: string) {
+export function rosterOverlays(academyId: string) {
   const today = deviceDate(new Date());
   return [
     overlay(addMember, (listed: ListedMember[], { id, memberId, fields }, isWaiting) =>
