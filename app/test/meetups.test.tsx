@@ -47,6 +47,7 @@ test('a challenge is accepted from the inbox, cancelled, and then found under Pa
   await press('Upcoming', 'tab');
   expect(await screen.findByText('Accepted')).toBeOnTheScreen();
 
+  await press('More actions: Rui');
   await press('Cancel challenge');
   fireEvent.press(await screen.findByTestId('confirm'));
   await reaches('cancelled');

@@ -43,11 +43,14 @@ const SHOWCASE: Plan[] = [
   ...Array.from({ length: 18 }, (_, at): Plan => [at % 2 ? 'challenge' : 'invite', 'completed', -2 - at * at]),
 ];
 
-function madeUpMeetup({ random, now }: World, from: AthleteRow, to: AthleteRow, [wanted, planned, days]: Plan) {
+function madeUpMeetup(world: World, from: AthleteRow, to: AthleteRow, [wanted, planned, days]: Plan) {
+  const { random, now } = world;
+  // The first athlete's meetups are all at home, though a small world puts their partners far away.
+  const { cityId, timeZone } = to === world.athletes[0] ? to : from;
   const kind = mayChallenge(from.belt, to.belt) ? wanted : 'invite';
   const status = kind === 'invite' && ['awaiting_result', 'disputed'].includes(planned) ? 'completed' : planned;
-  const city = findCity(from.cityId);
-  const startAt = instantAt(from.timeZone, shiftDays(dateIn(from.timeZone, now), days), random.pick(START_TIMES));
+  const city = findCity(cityId);
+  const startAt = instantAt(timeZone, shiftDays(dateIn(timeZone, now), days), random.pick(START_TIMES));
   const meetup: MeetupRow = {
     ...STARTING_COLUMNS,
     id: random.id(),
@@ -56,7 +59,7 @@ function madeUpMeetup({ random, now }: World, from: AthleteRow, to: AthleteRow, 
     fromId: from.id,
     toId: to.id,
     ...pinColumns(city?.location ?? { lat: 0, lng: 0 }),
-    timeZone: from.timeZone,
+    timeZone,
     placeLabel: city?.name ?? '',
     academyId: null,
     startAt,

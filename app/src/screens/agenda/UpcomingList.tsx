@@ -33,7 +33,7 @@ function LessonRow({ lesson }: { lesson: PlannedLesson }) {
       onPress={() => navigation.navigate('Schedule', { id: lesson.academyId })}
       trailing={<IconButton icon="calendar" label={t('calendar.add')} onPress={() => addToCalendar(lesson.id)} />}
     >
-      <Fact isSmall icon="map-pin" text={inLine(lesson.academyName, minutes)} lines={2} />
+      <Fact isSmall icon="map-pin" text={inLine(minutes, lesson.academyName)} lines={2} />
     </InboxRow>
   );
 }

@@ -15,7 +15,7 @@ interface InboxTabsProps {
 
 export function InboxTabs({ current, counts, onChange }: InboxTabsProps) {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useWindowDimensions().width < 380;
   return (
     <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
       {INBOX_TABS.map((tab) => {

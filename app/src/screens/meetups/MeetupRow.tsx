@@ -58,7 +58,7 @@ export function MeetupRow({ meetup, moves, isUnread, isUnderDay, onMore }: Meetu
     >
       {words.agreed && <Fact isSmall icon="rotate-ccw" text={words.agreed} />}
       {kind === 'challenge' && <Fact isSmall icon="zap" text={inLine(!isNew && kindName, words.length)} />}
-      <Fact isSmall icon="map-pin" text={inLine(place?.label, kind === 'invite' && words.length)} lines={2} />
+      <Fact isSmall icon="map-pin" text={inLine(kind === 'invite' && words.length, place?.label)} lines={2} />
       {isAsked && meetup.kind === 'invite' && other && (
         <Fact
           isSmall

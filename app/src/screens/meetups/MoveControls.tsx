@@ -24,13 +24,7 @@ export function MoveButtons({ meetup, moves, style }: MoveButtonsProps) {
   return (
     <Row gap="xs" wraps style={style}>
       {moves.filter(isButton).map(({ rank, icon, ...button }) => (
-        <Button
-          key={button.label}
-          {...button}
-          kind={rank === 'main' ? 'filled' : 'outline'}
-          icon={rank === 'main' ? icon : undefined}
-          style={styles.button}
-        />
+        <Button key={button.label} {...button} kind={rank === 'main' ? 'filled' : 'outline'} style={styles.button} />
       ))}
     </Row>
   );
