@@ -153,7 +153,7 @@ test('a coach with no signal takes today’s class and corrects Monday’s, regu
   await (await member(gym)).post(`${lesson}/confirm`, { date: '2027-01-06' });
   await follower(gym, { displayName: 'Álvaro Reis' });
   const page = await browser.open(coach, gym.path);
-  await page.getByRole('button', { name: /Checked in: 0 of 1/ }).waitFor();
+  await page.getByRole('button', { name: 'Check-in list: 0/1' }).waitFor();
   await checkScreen(page, 'staff-today');
   for (const text of ['Álvaro Reis', 'Bia Rocha', 'memberIds']) await untilStored(page, text);
 

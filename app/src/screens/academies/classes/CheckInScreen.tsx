@@ -25,7 +25,7 @@ import { joinFacts, useClassWords } from './classWords';
 import { headCount } from './LessonParts';
 import { PersonRow } from './PersonRow';
 import { useCheckInList, type Attendee } from './useCheckInList';
-import { isStaff, useTimetable, type ShownLesson } from './useTimetable';
+import { useTimetable, type ShownLesson } from './useTimetable';
 
 interface CheckInProps {
   academy: Academy;
@@ -141,7 +141,7 @@ function FindLesson({ academy, classId, date }: { academy: Academy; classId: str
     <Screen title={t('attendance.title')} width="form" isFixed>
       <Loaded query={query}>
         {() =>
-          lesson && isStaff(academy) ? (
+          lesson ? (
             <CheckIn academy={academy} lesson={lesson} now={now} zone={zone} />
           ) : (
             <EmptyState icon="slash" title={t('common.notAvailable')} />
@@ -154,7 +154,7 @@ function FindLesson({ academy, classId, date }: { academy: Academy; classId: str
 
 export function CheckInScreen({ route: { params } }: ScreenProps<'CheckIn'>) {
   return (
-    <WithAcademy id={params.id} title={useTranslation().t('attendance.title')}>
+    <WithAcademy id={params.id} title={useTranslation().t('attendance.title')} least="coach">
       {(academy) => <FindLesson academy={academy} classId={params.classId} date={params.date} />}
     </WithAcademy>
   );

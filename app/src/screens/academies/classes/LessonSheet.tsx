@@ -108,7 +108,7 @@ function StaffActions({ onCancel, onRestore, ...props }: LessonSheetProps & { on
 }
 
 /** One lesson's details, with all that the viewer may do about it. */
-export function LessonSheet(props: LessonSheetProps) {
+function LessonSheet(props: LessonSheetProps) {
   const { academy, lesson, onClose } = props;
   const { t } = useTranslation();
   const words = useClassWords();
@@ -146,4 +146,11 @@ export function LessonSheet(props: LessonSheetProps) {
       )}
     </FormSheet>
   );
+}
+
+/** The sheet for whichever of `lessons` is open. It stands outside the rows, so it outlasts a change of layout. */
+export function useLessonSheet(academy: Academy, lessons: ShownLesson[]) {
+  const [openId, open] = useState<string>();
+  const lesson = lessons.find(({ id }) => id === openId);
+  return { open, sheet: lesson && <LessonSheet academy={academy} lesson={lesson} onClose={() => open(undefined)} /> };
 }

@@ -3,7 +3,6 @@ import { shiftDays } from '@jiu-jitsu/domain/calendar';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import { datesFrom, SPILL_OVER_DAYS } from '@jiu-jitsu/domain/timetable';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +17,7 @@ import { useFormat } from '@/i18n/format';
 import { useClassWords } from './classWords';
 import { ArrivalActions, ConfirmButton } from './LessonActions';
 import { headCount, LessonStatus, LessonTime } from './LessonParts';
-import { LessonSheet } from './LessonSheet';
+import { useLessonSheet } from './LessonSheet';
 import { useClassLists, type ClassList } from './useClassLists';
 import { isStaff, useTimetable, type ShownLesson } from './useTimetable';
 
@@ -29,29 +28,29 @@ interface LessonRowProps {
   academy: Academy;
   lesson: ShownLesson;
   now: Date;
+  onOpen(lessonId: string): void;
 }
 
-function ListButton({ academy, lesson, list }: Omit<LessonRowProps, 'now'> & { list?: ClassList }) {
+function ListButton({ academy, lesson, list }: Pick<LessonRowProps, 'academy' | 'lesson'> & { list?: ClassList }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const count = list && headCount(list);
-  const name = t('attendance.openList');
+  const shown = count ? `${format.number(count.present)}/${format.number(count.total)}` : '–';
   return (
     <Button
       kind="outline"
       icon="check-square"
-      label={count ? `${format.number(count.present)}/${format.number(count.total)}` : '–'}
-      spokenLabel={count ? `${name}. ${t('attendance.headCount', count)}` : name}
+      label={shown}
+      spokenLabel={`${t('attendance.openList')}: ${shown}`}
       onPress={() => navigation.navigate('CheckIn', { id: academy.id, classId: lesson.classId, date: lesson.date })}
       style={{ paddingHorizontal: space.sm }}
     />
   );
 }
 
-function LessonRow({ academy, lesson, now, list }: LessonRowProps & { list?: ClassList }) {
+function LessonRow({ academy, lesson, now, list, onOpen }: LessonRowProps & { list?: ClassList }) {
   const words = useClassWords();
-  const [isOpen, setIsOpen] = useState(false);
   const phase = windowPhase(lesson, now);
   const mayAttend = !isStaff(academy) && !lesson.isCancelled && lesson.ownStatus !== 'checked_in';
   return (
@@ -60,7 +59,7 @@ function LessonRow({ academy, lesson, now, list }: LessonRowProps & { list?: Cla
         leading={<LessonTime lesson={lesson} />}
         title={lesson.title}
         detail={lesson.cancelNote || words.summary(lesson)}
-        onPress={() => setIsOpen(true)}
+        onPress={() => onOpen(lesson.id)}
         trailing={
           isStaff(academy) && !lesson.isCancelled ? (
             <ListButton academy={academy} lesson={lesson} list={list} />
@@ -76,7 +75,6 @@ function LessonRow({ academy, lesson, now, list }: LessonRowProps & { list?: Cla
           <ArrivalActions academy={academy} lesson={lesson} />
         </View>
       )}
-      {isOpen && <LessonSheet academy={academy} lesson={lesson} onClose={() => setIsOpen(false)} />}
     </View>
   );
 }
@@ -105,6 +103,7 @@ export function NextLessons({ academy }: { academy: Academy }) {
   const next = lessonsFor(datesFrom(shiftDays(today, -SPILL_OVER_DAYS), NEXT_DAYS))
     .filter((lesson) => windowPhase(lesson, now) !== 'closed')
     .slice(0, NEXT_COUNT);
+  const { open, sheet } = useLessonSheet(academy, next);
   return (
     <Stack gap="xs">
       <Text variant="heading" role="heading" aria-level={2}>
@@ -120,6 +119,7 @@ export function NextLessons({ academy }: { academy: Academy }) {
                 key={day}
                 academy={academy}
                 now={now}
+                onOpen={open}
                 title={words.day(day)}
                 lessons={next.filter(({ date }) => date === day)}
               />
@@ -127,6 +127,7 @@ export function NextLessons({ academy }: { academy: Academy }) {
           )
         }
       </Loaded>
+      {sheet}
     </Stack>
   );
 }

@@ -25,6 +25,7 @@ import { WithAcademy } from '../WithAcademy';
 import { joinFacts, useClassWords } from './classWords';
 import { AttendanceExportSheet, ClosureSheet } from './DateRangeSheets';
 import { LessonRows } from './Lessons';
+import { useLessonSheet } from './LessonSheet';
 import { KeepListsOnDevice } from './useClassLists';
 import { isStaff, useTimetable } from './useTimetable';
 import { WeekGrid } from './WeekGrid';
@@ -75,6 +76,7 @@ function Schedule({ academy, asked = '' }: { academy: Academy; asked?: string })
   const days = datesFrom(monday, 7);
   const lessons = lessonsFor(days);
   const ofDay = lessons.filter((lesson) => lesson.date === date);
+  const { open, sheet } = useLessonSheet(academy, lessons);
   const isOwner = academy.role === 'owner';
   const show = (day: CalendarDate) => navigation.setParams({ date: day });
 
@@ -88,9 +90,9 @@ function Schedule({ academy, asked = '' }: { academy: Academy; asked?: string })
         />
       );
     }
-    if (!isPhone) return <WeekGrid academy={academy} days={days} today={today} lessons={lessons} />;
+    if (!isPhone) return <WeekGrid academy={academy} days={days} today={today} lessons={lessons} onOpen={open} />;
     if (ofDay.length === 0) return <EmptyState icon="calendar" title={t('classes.noneThatDay')} />;
-    return <LessonRows academy={academy} lessons={ofDay} now={now} />;
+    return <LessonRows academy={academy} lessons={ofDay} now={now} onOpen={open} />;
   }
 
   return (
@@ -136,6 +138,7 @@ function Schedule({ academy, asked = '' }: { academy: Academy; asked?: string })
         </Text>
         {isStaff(academy) && <StaffTools academy={academy} today={today} date={date} />}
       </Stack>
+      {sheet}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { sumsOf } from '../fees/feeWords';
 import { debtsOf, useFeeAccounts } from '../fees/useFeeAccounts';
 import { useClassWords } from './classWords';
 import { LessonRows } from './Lessons';
+import { useLessonSheet } from './LessonSheet';
 import { KeepListsOnDevice } from './useClassLists';
 import { useTimetable } from './useTimetable';
 
@@ -46,6 +47,7 @@ export function StaffToday({ academy, children }: { academy: Academy; children?:
   const lessons = lessonsFor(datesFrom(shiftDays(today, -SPILL_OVER_DAYS), SPILL_OVER_DAYS + 2)).filter(
     (lesson) => lesson.date === today || windowPhase(lesson, now) === 'open',
   );
+  const { open, sheet } = useLessonSheet(academy, lessons);
   return (
     <Card gap="xxs" testID="today" style={{ padding: space.md }}>
       <Row wraps style={{ justifyContent: 'space-between' }}>
@@ -54,11 +56,12 @@ export function StaffToday({ academy, children }: { academy: Academy; children?:
         </Text>
         <Text variant="caption">{words.day(today)}</Text>
       </Row>
-      <Loaded query={query}>{() => <LessonRows academy={academy} lessons={lessons} now={now} />}</Loaded>
+      <Loaded query={query}>{() => <LessonRows academy={academy} lessons={lessons} now={now} onOpen={open} />}</Loaded>
       {query.currentData && lessons.length === 0 && <Text variant="caption">{t('classes.noneThatDay')}</Text>}
       {children}
       {academy.role === 'owner' && <OverdueRow academy={academy} />}
       <KeepListsOnDevice academy={academy} />
+      {sheet}
     </Card>
   );
 }

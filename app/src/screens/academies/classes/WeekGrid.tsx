@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +12,6 @@ import { useFormat } from '@/i18n/format';
 
 import { useClassWords } from './classWords';
 import { edgeColor, headCount, STATUS_TONES } from './LessonParts';
-import { LessonSheet } from './LessonSheet';
 import { useClassLists, type ClassList } from './useClassLists';
 import type { ShownLesson } from './useTimetable';
 
@@ -65,15 +63,14 @@ interface WeekGridProps {
   days: CalendarDate[];
   today: CalendarDate;
   lessons: ShownLesson[];
+  onOpen(lessonId: string): void;
 }
 
 /** A week as seven columns, for wide screens. */
-export function WeekGrid({ academy, days, today, lessons }: WeekGridProps) {
+export function WeekGrid({ academy, days, today, lessons, onOpen }: WeekGridProps) {
   const format = useFormat();
   const words = useClassWords();
   const { listFor } = useClassLists(academy, days[0]);
-  const [openId, setOpenId] = useState<string>();
-  const open = lessons.find(({ id }) => id === openId);
   return (
     <View style={styles.grid}>
       {days.map((day, index) => (
@@ -96,11 +93,10 @@ export function WeekGrid({ academy, days, today, lessons }: WeekGridProps) {
           {lessons
             .filter(({ date }) => date === day)
             .map((lesson) => (
-              <LessonCell key={lesson.id} lesson={lesson} list={listFor(lesson)} onPress={() => setOpenId(lesson.id)} />
+              <LessonCell key={lesson.id} lesson={lesson} list={listFor(lesson)} onPress={() => onOpen(lesson.id)} />
             ))}
         </Stack>
       ))}
-      {open && <LessonSheet academy={academy} lesson={open} onClose={() => setOpenId(undefined)} />}
     </View>
   );
 }
