@@ -85,7 +85,7 @@ test('two accounts that only meet each other do not top a ranking, and the profi
   await seeText(page, 'At most one win against each person counts in a month.');
   await expect
     .poll(async () => (await page.getByTestId('ranked').allTextContents()).slice(0, 2))
-    .toEqual(['HV1Helena VogtBlue belt3', 'FR2Fábio RamosWhite belt1']);
+    .toEqual(['HV1Helena VogtBlue belt3Wins', 'FR2Fábio RamosWhite belt1Wins']);
   await checkScreen(page, 'ranking');
   await page.getByLabel('Belt', { exact: true }).selectOption({ label: 'White belt' });
   await seeText(page, 'Your position: 1');

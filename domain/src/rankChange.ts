@@ -61,14 +61,16 @@ function correct({ shown, corrected }: Outcome, change: RankChange): Outcome {
   const { belt, stripes, date, now } = change;
   const kept = [...shown];
   const mistakes: KeptStep[] = [];
-  for (let last = kept.at(-1); last && rankOf(last) > rankOf(change) && !isHeld(last, now); last = kept.at(-1)) {
+  for (let last = kept.at(-1); last && rankOf(last) > rankOf(change); last = kept.at(-1)) {
+    // A held step stays, and only its stripes are put right.
+    if (last.belt === belt && isHeld(last, now)) break;
     // What came before an old lowering is history, and no part of this mistake.
     if (mistakes[0] && rankOf(last) > rankOf(mistakes[0])) break;
     mistakes.unshift(...kept.splice(-1));
   }
   const [first] = mistakes;
   const last = kept.at(-1);
-  if (!first) return { shown: kept.map((step) => (step === last ? { ...step, belt, stripes } : step)), corrected };
+  if (!first) return { shown: kept.map((step) => (step === last ? { ...step, stripes } : step)), corrected };
 
   const heldUntil = holdEnd(now).toISOString();
   const isListed = last && rankOf(last) === rankOf(change);

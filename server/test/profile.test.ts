@@ -69,3 +69,23 @@ test('a repeated Idempotency-Key gets the first reply and changes nothing', asyn
 test('the OpenAPI document lists the routes', async () => {
   expect(Object.keys((await server.api.get('/openapi.json')).body.paths)).toContain('/api/v1/users/{id}');
 });
+
+test('the optional fields are kept through other edits, and the private ones go only to their owner', async () => {
+  const fields = { alsoKnownAs: 'Coruja', bio: 'Half guard.', lessonRate: { amount: 80, currency: 'USD' } };
+  const rita = await server.athlete({ ...fields, region: CITIES.newYork, isInstructor: true, womenTraining: true });
+  const { body: own } = await rita.patch('/me', { stripes: 1 });
+  expect(own).toMatchObject({ ...fields, weightUnit: 'lb', womenTraining: true, acceptsChallenges: 'anyone' });
+
+  const rui = await server.athlete();
+  const { body: seen } = await rui.get(`/users/${rita.id}`);
+  expect(seen).toMatchObject(fields);
+  expect(Object.keys(seen).filter((name) => /women|proven|weightUnit/i.test(name))).toEqual([]);
+  expect((await rita.patch('/me', { isInstructor: false })).body.lessonRate).toBeNull();
+
+  const refusal = async (athlete, changes) => Object.values((await athlete.patch('/me', changes)).body.error.fields);
+  const teen = await server.athlete({ birthDate: '2011-03-03', isInstructor: true });
+  expect(await refusal(rui, { lessonRate: fields.lessonRate })).toEqual([{ code: 'price_needs_instructor' }]);
+  expect(await refusal(teen, { lessonRate: fields.lessonRate })).toEqual([{ code: 'price_under_18' }]);
+  expect(await refusal(teen, { womenTraining: true })).toEqual([{ code: 'adults_only' }]);
+  expect(await refusal(rui, { bio: 'a'.repeat(301) })).toEqual([{ code: 'too_long', limit: 300 }]);
+});

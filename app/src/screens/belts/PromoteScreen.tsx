@@ -47,36 +47,41 @@ function useNarrowed(academyId: string, members: Member[]) {
   const shown = useMatchingMembers(academyId, members, typing.settled).filter(
     (member) => (!isChildren || member.isChild) && (!isLatest || member.lastAttendedOn === latest),
   );
-  const controls = (
+  const search = <SearchField label={t('promote.search')} typing={typing} />;
+  const chips = (
     <>
-      <SearchField label={t('promote.search')} typing={typing} />
-      <Row gap="xs" wraps>
-        {latest !== '' && (
-          <Chip
-            label={t('promote.trainedOn', { date: format.date(latest, { day: 'numeric', month: 'short' }) })}
-            isSelected={isLatest}
-            onPress={() => setIsLatest(!isLatest)}
-          />
-        )}
-        <Chip label={t('promote.children')} isSelected={isChildren} onPress={() => setIsChildren(!isChildren)} />
-      </Row>
+      {latest !== '' && (
+        <Chip
+          label={t('promote.trainedOn', { date: format.date(latest, { day: 'numeric', month: 'short' }) })}
+          isSelected={isLatest}
+          onPress={() => setIsLatest(!isLatest)}
+        />
+      )}
+      <Chip label={t('promote.children')} isSelected={isChildren} onPress={() => setIsChildren(!isChildren)} />
     </>
   );
-  return { shown, controls };
+  return { shown, search, chips };
 }
 
 function Promote({ academy, roster: { query, members }, only, draftKey }: PromoteProps) {
   const { t } = useTranslation();
   const { number } = useFormat();
   const { form, save, isBusy, count, isTooMany, setRank, pickAll } = usePromotions(academy, members, only, draftKey);
-  const { shown, controls } = useNarrowed(academy.id, members);
+  const { shown, search, chips } = useNarrowed(academy.id, members);
   const header = (
     <Stack gap="sm">
       <Text variant="caption">{t('promote.hint')}</Text>
-      <DateTimeField mode="date" label={t('training.date')} {...form.field('date')} />
-      {!only && controls}
-      {!only && shown.length > 1 && (
-        <Button kind="outline" icon="check-square" label={t('promote.pickAll')} onPress={() => pickAll(shown)} />
+      <Row gap="xs" style={{ alignItems: 'flex-start' }}>
+        {!only && <Stack grows>{search}</Stack>}
+        <Stack grows>
+          <DateTimeField mode="date" label={t('training.date')} {...form.field('date')} />
+        </Stack>
+      </Row>
+      {!only && (
+        <Row gap="xs" wraps>
+          {chips}
+          {shown.length > 1 && <Button kind="text" label={t('promote.pickAll')} onPress={() => pickAll(shown)} />}
+        </Row>
       )}
     </Stack>
   );

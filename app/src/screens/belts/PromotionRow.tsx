@@ -107,6 +107,6 @@ export function PromotionRow(props: PromotionRowProps) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, borderRadius: radii.sm },
-  pickers: { paddingBottom: space.sm },
+  pickers: { paddingTop: space.xxs, paddingBottom: space.sm },
   stripes: { width: 104 },
 });

@@ -26,7 +26,7 @@ const STEPS = [
   { order: 2, height: 56, avatar: 52, tone: 'brand' },
 ] as const;
 
-function PodiumPlace({ athlete, onOpen, step }: PlaceProps & { step: (typeof STEPS)[number] }) {
+function PodiumPlace({ athlete, onOpen, step, unit }: PlaceProps & { step: (typeof STEPS)[number]; unit: string }) {
   const { number } = useFormat();
   const beltName = useBeltName();
   const { tint, solid, ink } = tones[step.tone];
@@ -56,13 +56,20 @@ function PodiumPlace({ athlete, onOpen, step }: PlaceProps & { step: (typeof STE
         <Text variant="title" tone={step.tone}>
           {number(athlete.score)}
         </Text>
+        <Text variant="label" tone={step.tone}>
+          {unit}
+        </Text>
       </View>
     </Touchable>
   );
 }
 
-/** The first three, with the winner in the middle. */
-export function Podium({ athletes, onOpen }: { athletes: RankedAthlete[] } & Pick<PlaceProps, 'onOpen'>) {
+/** The first three, with the winner in the middle. `unit` names what the scores count. */
+export function Podium({
+  athletes,
+  unit,
+  onOpen,
+}: { athletes: RankedAthlete[]; unit: string } & Pick<PlaceProps, 'onOpen'>) {
   return (
     <Row gap="xs" style={styles.podium}>
       {STEPS.map((step, index) => {
@@ -70,7 +77,7 @@ export function Podium({ athletes, onOpen }: { athletes: RankedAthlete[] } & Pic
         const shift = `${(step.order - index) * (100 / PODIUM_SIZE)}%` as const;
         return (
           <View key={index} style={[styles.column, { start: shift }]}>
-            {athlete && <PodiumPlace athlete={athlete} onOpen={onOpen} step={step} />}
+            {athlete && <PodiumPlace athlete={athlete} onOpen={onOpen} step={step} unit={unit} />}
           </View>
         );
       })}

@@ -87,7 +87,7 @@ export function RankingScreen({ navigation }: ScreenProps<'Ranking'>) {
       </Row>
       {choice === ELSEWHERE && <RegionField label={t('ranking.elsewhere')} value={elsewhere} onChange={setElsewhere} />}
       <IconLine icon="info" text={t(`ranking.counting.${by}`)} />
-      {athletes.length > 0 && <Podium athletes={athletes} onOpen={open} />}
+      {athletes.length > 0 && <Podium athletes={athletes} unit={t(`ranking.${by}`)} onOpen={open} />}
     </Stack>
   );
 
