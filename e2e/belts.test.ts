@@ -92,11 +92,21 @@ test('two accounts that only meet each other do not top a ranking, and the profi
   expect(await page.getByTestId('ranked').count()).toBe(1);
 });
 
-test('a coach promotes a class, and a student accepts, is confirmed, and can remove that', async () => {
+test('a coach confirms a belt and promotes a class, and a student accepts, then removes the confirmation', async () => {
   const gym = await openAcademy();
   const student = await member(gym, { displayName: 'Bia Torres', stripes: 4 });
   const child = await bodyOf(gym.owner.post(`${gym.path}/members`, { name: 'Luna Reis', belt: 'grey', stripes: 1 }));
-  const coach = await browser.open(gym.owner, `${gym.path}/promote`);
+  const coach = await browser.open(gym.owner, `${gym.path}/members/${student.memberId}`);
+  await seeText(coach, 'On their profile: White belt, 4 stripes, self-declared');
+  await checkScreen(coach, 'member-belt');
+  await press(coach, 'Confirm belt');
+  await coach.getByTestId('confirm').click();
+  await expect.poll(async () => (await me(student)).beltConfirmed).toBe(true);
+  await press(coach, 'Promote');
+  await seeText(coach, 'Promote 1 member');
+  await checkScreen(coach, 'promote-one');
+
+  await coach.goto(`${gym.path}/promote`);
   await press(coach, 'Select everyone shown');
   await press(coach, 'Choose another rank for Luna Reis');
   await coach.getByLabel('New belt').selectOption('grey_black');

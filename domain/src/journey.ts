@@ -64,7 +64,7 @@ function wholeMonths(from: CalendarDate, to: CalendarDate): number {
 interface BeltPeriod<Item> {
   belt: Belt;
   steps: Item[];
-  /** Until the next belt, or until today. It is null when either end is not known. */
+  /** Until the next belt, or until today. It is null when either end is not known, and for a belt that was held before. */
   months: number | null;
 }
 
@@ -79,7 +79,10 @@ export function beltPeriods<Item extends Step>(steps: readonly Item[], today: Ca
     const next = periods[index + 1]?.first;
     // When a belt is missing between the two, some of the time belongs to that one.
     const isEndKnown = !next || (!next.isJoinedAs && beltRank(next.belt) <= beltRank(first.belt) + 1);
-    const months = isEndKnown && !first.isJoinedAs ? wholeMonths(first.date, next?.date ?? today) : null;
+    const isStartKnown =
+      !first.isJoinedAs &&
+      !periods.slice(0, index).some((earlier) => beltRank(earlier.first.belt) >= beltRank(first.belt));
+    const months = isStartKnown && isEndKnown ? wholeMonths(first.date, next?.date ?? today) : null;
     return { belt: first.belt, steps: own, months };
   });
 }

@@ -21,7 +21,8 @@ export function EligibilityBadge({ opponent, isPlain }: EligibilityBadgeProps) {
   const { t } = useTranslation();
   const [reason] = eligibility(useMe(), opponent, new Date()).reasons;
   if (reason?.code === 'self') return null;
-  const label = t(`eligibility.${reason?.code ?? 'open'}`);
+  const isOwnLowering = reason?.code === 'belt_recently_lowered' && reason.loweredParty === 'challenger';
+  const label = t(isOwnLowering ? 'eligibility.ownBeltLowered' : `eligibility.${reason?.code ?? 'open'}`);
   const [tone, icon] = reason ? (['brand', 'lock'] as const) : (['success', 'zap'] as const);
   if (!isPlain) return <Badge tone={tone} icon={icon} label={label} />;
   return (

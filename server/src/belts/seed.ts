@@ -32,7 +32,7 @@ export function madeUpExtras(athlete: AthleteRow, index: number, now: Date): Par
   };
 }
 
-/** Owners confirm every other member's belt, and a held belt gets its step in the journey. */
+/** Owners confirm every other member's belt and offer some a stripe. A held belt gets its step in the journey. */
 export async function seedBelts({ db, now }: World): Promise<void> {
   const rankOf = (belt: string) => sql`array_position(${[...BELTS]}::text[], ${sql.ref(belt)}::text)`;
   await sql`
@@ -46,6 +46,18 @@ export async function seedBelts({ db, now }: World): Promise<void> {
       limit ${CONFIRMED_BELTS}
       on conflict do nothing returning athlete_id)
     update athletes set belt_confirmed = true where id in (select athlete_id from confirmed)`.execute(db);
+
+  await sql`
+    update promotions set coach_id = confirmed.coach_id, academy_id = confirmed.academy_id, is_joined_as = false
+    from belt_confirmations confirmed where confirmed.athlete_id = promotions.athlete_id and is_current`.execute(db);
+  await sql`
+    with promoted as (
+      update members set stripes = stripes + 1, is_belt_from_account = false from belt_confirmations confirmed
+      where (confirmed.athlete_id, confirmed.academy_id) = (members.athlete_id, members.academy_id)
+        and is_belt_from_account and stripes = 1
+      returning members.*, coach_id)
+    insert into promotion_offers (id, member_id, athlete_id, coach_id, belt, stripes, date)
+    select id, id, athlete_id, coach_id, belt::text, stripes, ${now}::timestamptz::date - 1 from promoted`.execute(db);
 
   await sql`
     with lowered as (

@@ -30,7 +30,10 @@ export function BeltStatus({ athlete }: { athlete: PublicProfile }) {
           icon="arrow-down-circle"
           tone="warning"
           testID="belt-lowered"
-          text={t('beltChange.held', { belt: t(`belts.${held.belt}`), date: format.instant(held.until, WHOLE_DATE) })}
+          text={t(held.belt === athlete.belt ? 'beltChange.raisedAgain' : 'beltChange.held', {
+            belt: t(`belts.${held.belt}`),
+            date: format.instant(held.until, WHOLE_DATE),
+          })}
         />
       )}
     </Stack>

@@ -50,7 +50,8 @@ export function MemberBeltActions({ academyId: id, member }: { academyId: string
     if (!toConfirm) return;
     const action = t('confirmation.confirm');
     const body = t('confirmation.confirmBody', { name, belt: beltName(toConfirm) });
-    if (await confirm({ title: action, body, action })) await run({ id, memberId, name, belt: toConfirm });
+    if (await confirm({ title: action, body, action, isHarmless: true }))
+      await run({ id, memberId, name, belt: toConfirm });
   }
 
   return (

@@ -129,7 +129,7 @@ export function PromoteScreen({ route: { params } }: ScreenProps<'Promote'>) {
     return <Screen title={title}>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingRows />}</Screen>;
   }
   return (
-    <WithAcademy id={params.id} title={title}>
+    <WithAcademy id={params.id} title={title} least="coach">
       {(academy) => <Promote academy={academy} roster={roster} only={only} draftKey={params.draft} />}
     </WithAcademy>
   );

@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
 
+import { MemberBeltActions } from '../../belts/MemberBeltActions';
 import { MemberAttendance } from '../classes/MemberAttendance';
 import { MemberFees } from '../fees/MemberFees';
 import { MemberActions } from './MemberActions';
@@ -62,6 +63,7 @@ function Record({ academy, member }: { academy: Academy; member: OpenedMember })
           onPress={() => navigation.navigate('EditMember', { id: academy.id, memberId: member.id })}
         />
       </Row>
+      <MemberBeltActions academyId={academy.id} member={member} />
       {member.note ? <Notice icon="lock" text={member.note} /> : null}
       <RecordDetails record={member} />
       {athleteId && (

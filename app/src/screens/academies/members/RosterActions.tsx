@@ -16,7 +16,7 @@ export function RosterActions({ academy: { id, role } }: { academy: Academy }) {
   const [isOpen, setIsOpen] = useState(false);
   const { saveFile } = useSaveFile();
 
-  const open = (screen: 'ImportRoster' | 'JoinSheet' | 'Followers') => () => {
+  const open = (screen: 'ImportRoster' | 'JoinSheet' | 'Followers' | 'Promote') => () => {
     setIsOpen(false);
     navigation.navigate(screen, { id });
   };
@@ -32,6 +32,7 @@ export function RosterActions({ academy: { id, role } }: { academy: Academy }) {
       {isOpen && (
         <Sheet title={t('members.title')} onClose={() => setIsOpen(false)}>
           <ListSection>
+            <ListRow icon="award" title={t('promote.title')} onPress={open('Promote')} />
             <ListRow icon="printer" title={t('members.sheet.title')} onPress={open('JoinSheet')} />
             <ListRow icon="user-plus" title={t('members.inviteFollower')} onPress={open('Followers')} />
             {role === 'owner' && (

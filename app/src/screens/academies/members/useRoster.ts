@@ -4,11 +4,12 @@ import { matchName, readQuery } from '@jiu-jitsu/domain/names/match';
 import type { Member, MemberChanges } from '@jiu-jitsu/domain/schemas/members';
 import { useMemo } from 'react';
 
+import { promoteMembers } from '@/api/belts';
 import { addMember, changeMember, mergeMembers, rosterRead } from '@/api/members';
 import { useItems } from '@/components/PagedList';
 import { useEveryPage, usePagedRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
-import { overlay, upsertById, withoutId, type Shown } from '@/store/outbox/overlays';
+import { overlay, patchById, upsertById, withoutId, type Shown } from '@/store/outbox/overlays';
 import { deviceDate } from '@/utils/deviceTime';
 
 export type ListedMember = Shown<Member>;
@@ -33,6 +34,9 @@ export function rosterOverlays(academyId: string) {
     ),
     overlay(changeMember, (listed: ListedMember[], { memberId, fields }, isWaiting) =>
       listed.map((member) => (member.id === memberId ? withChanges({ ...member, isWaiting }, fields, today) : member)),
+    ),
+    overlay(promoteMembers, (listed: ListedMember[], { promotions }, isWaiting) =>
+      promotions.reduce((shown, { memberId, ...rank }) => patchById(shown, memberId, { ...rank, isWaiting }), listed),
     ),
     overlay(mergeMembers, (listed: ListedMember[], { otherId }) => withoutId(listed, otherId)),
   ];
