@@ -53,6 +53,48 @@ test('acceptance check 12: a session logged offline appears at once, and syncs o
   expect(await row.count()).toBe(1);
 });
 
+test('a usual session is repeated in two taps, found by its notes and its heatmap day, and adds to the hours', async () => {
+  const rita = await server.athlete({ belt: 'purple', stripes: 2, bio: 'Half guard, mornings.' });
+  const usual = { type: 'open_mat', attire: 'no_gi', durationMin: 90 };
+  for (const date of ['2026-12-23', '2026-12-30']) await bodyOf(rita.post('/training-sessions', { ...usual, date }));
+  const { id } = await bodyOf(
+    rita.post('/training-sessions', { date: '2027-01-04', type: 'class', durationMin: 30, notes: 'Leão sweep' }),
+  );
+  const page = await browser.open(rita, '/profile');
+  await seeFigure(page, 'Current streak: 3 weeks');
+  await checkScreen(page, 'profile-with-log');
+  await press(page, 'Log a session');
+  await press(page, 'Save');
+  await seeText(page, '4 sessions in the last 52 weeks');
+  await expect
+    .poll(async () => (await rita.get('/training-sessions')).body.items[0])
+    .toMatchObject({ ...usual, date: '2027-01-06' });
+
+  // This week's Monday is the top square of the lower band's last column.
+  const heatmap = page.getByTestId('heatmap').filter({ visible: true });
+  const { width, height } = await heatmap.boundingBox();
+  await heatmap.click({ position: { x: width - 6, y: height * 0.6 } });
+  await page.waitForURL('/training?date=2027-01-04');
+  const rows = page.getByTestId('session');
+  await expect.poll(() => rows.allInnerTexts()).toEqual([expect.stringContaining('Leão sweep')]);
+  await press(page, 'Show all sessions');
+  await page.getByRole('radio', { name: 'Mat hours' }).click();
+  await seeFigure(page, 'This year: 2 h');
+  await page.getByTestId('mat-hours').click({ position: { x: width * 0.87, y: 40 } });
+  await seeFigure(page, 'Dec 2026: 3 h');
+  await checkScreen(page, 'mat-hours');
+
+  await page.getByTestId('notes-search').fill('LEAO');
+  await expect.poll(() => rows.filter({ visible: true }).count()).toBe(1);
+  await rows.filter({ hasText: 'Leão sweep' }).click();
+  await bodyOf(rita.patch(`/training-sessions/${id}`, { notes: 'Leão sweep, from another device' }));
+  await page.getByLabel('Duration (minutes)').fill('45');
+  await press(page, 'Save');
+  await expect
+    .poll(async () => (await rita.get(`/training-sessions/${id}`)).body)
+    .toMatchObject({ durationMin: 45, notes: 'Leão sweep, from another device' });
+});
+
 test('acceptance check 8: a third rating puts the mean of the three on the radar', async () => {
   const [rita, rui] = [await server.athlete(), await server.athlete({ displayName: 'Rui Vale' })];
   for (const guard of [4, 8]) await bodyOf(rate(rui, await trained(rita, rui), { guard }));
@@ -83,6 +125,8 @@ test('acceptance check 8: a third rating puts the mean of the three on the radar
   await page.getByTestId('picker-name').fill('rui');
   await page.getByTestId('picker-result').filter({ hasText: 'Rui Vale' }).click();
   await page.getByRole('img', { name: /Guard 7,.*Rui Vale: Technique not enough/ }).waitFor();
+  await page.getByRole('img', { name: /^Guard\. / }).click();
+  await seeText(page, 'Jan 2027 · 7 / —');
   await checkScreen(page, 'card-360');
 });
 

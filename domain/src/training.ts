@@ -2,6 +2,8 @@ import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWe
 import { parseISO } from 'date-fns/parseISO';
 
 import { isCalendarDate, isoWeekday, shiftDays, type CalendarDate } from './calendar';
+import { periodOf, shiftMonths } from './fees';
+import { fold } from './names/fold';
 import type { Problem } from './problems';
 
 export const SESSION_TYPES = ['class', 'open_mat', 'sparring', 'drilling', 'private', 'competition', 'other'] as const;
@@ -63,4 +65,51 @@ type HeatLevel = (typeof HEAT_LEVELS)[number];
 
 export function heatLevel(sessions: number): HeatLevel {
   return HEAT_LEVELS[sessions] ?? 3;
+}
+
+/** Gives a test of whether notes hold every word of `text`, whatever the case and accents. */
+export function notesMatcher(text: string): (notes: string) => boolean {
+  const foldWords = (words: string) => words.split(/\s+/).map((word) => fold(word) || word);
+  const wanted = foldWords(text);
+  return (notes) => {
+    const folded = foldWords(notes).join(' ');
+    return wanted.every((word) => folded.includes(word));
+  };
+}
+
+interface TimeOnMat {
+  date: CalendarDate;
+  durationMin: number;
+}
+
+const MONTHS_SHOWN = 12;
+
+/** Hours on the mat in each of the last 12 months, this year, and since a promotion or else in all. */
+export function matHours(sessions: readonly TimeOnMat[], today: CalendarDate, promotedOn: CalendarDate | null) {
+  const hoursOf = (isCounted: (date: CalendarDate) => boolean) =>
+    sessions.reduce((sum, { date, durationMin }) => (isCounted(date) ? sum + durationMin : sum), 0) / 60;
+  const months = Array.from({ length: MONTHS_SHOWN }, (_, at) => shiftMonths(periodOf(today), at + 1 - MONTHS_SHOWN));
+  return {
+    months: months.map((month) => ({ month, hours: hoursOf((date) => date.startsWith(month)) })),
+    thisYear: hoursOf((date) => date.startsWith(today.slice(0, 4))),
+    sincePromotion: hoursOf((date) => date >= (promotedOn ?? '')),
+  };
+}
+
+interface Habit extends TimeOnMat {
+  type: SessionType;
+  attire?: string | null;
+}
+
+const SESSIONS_OF_A_HABIT = 20;
+
+/** The kind of session most often logged lately, on `date`'s weekday if any was. `sessions` come latest first. */
+export function usualSession<Session extends Habit>(sessions: Session[], date: CalendarDate): Session | undefined {
+  const recent = sessions.slice(0, SESSIONS_OF_A_HABIT);
+  const onWeekday = recent.filter((session) => isoWeekday(session.date) === isoWeekday(date));
+  const candidates = onWeekday.length > 0 ? onWeekday : recent;
+  const kindOf = ({ type, attire, durationMin }: Habit) => [type, attire, durationMin].join();
+  const countOf = (session: Habit) => candidates.filter((each) => kindOf(each) === kindOf(session)).length;
+  const most = Math.max(...candidates.map(countOf));
+  return candidates.find((session) => countOf(session) === most);
 }

@@ -1,10 +1,11 @@
 import { DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { RANKING_SIZE } from '@jiu-jitsu/domain/record';
+import { matHours } from '@jiu-jitsu/domain/training';
 import { beforeEach, expect, test } from 'vitest';
 
 import { newId } from '../src/db/ids';
 import { setSuspended } from '../src/moderation';
-import { logClassSession, unlogClassSession } from '../src/progress/classSessions';
+import { logClassSessions, unlogClassSession } from '../src/progress/classSessions';
 import { recountScores } from '../src/progress/totals';
 import { bodyOf, logSession, meetupsOn, rate } from './support/progress';
 import { CITIES, serverForTests } from './support/testServer';
@@ -65,7 +66,10 @@ test('the log is paged and private; others get only counts', async () => {
     expect((await request).status).toBe(404);
   expect(await bodyOf(rita.patch(path, { durationMin: 5 }))).toMatchObject({ durationMin: 5, notes: 'secret' });
   const seen = await bodyOf(rui.get(`/users/${rita.id}/activity`));
-  expect([seen.days.at(-1), seen.earlierWeeks]).toEqual([{ date: '2027-01-06', count: 2, sessionIds: [] }, []]);
+  expect([seen.days.at(-1), seen.earlierWeeks]).toEqual([
+    { date: '2027-01-06', count: 2, sessionIds: [], minutes: [] },
+    [],
+  ]);
   expect((await bodyOf(rita.get(`/users/${rita.id}/activity`))).earlierWeeks).toEqual(['2019-12-30']);
 });
 
@@ -73,8 +77,8 @@ test('a check-in logs one session, which is taken back with it', async () => {
   const rita = await server.athlete();
   const context = { db: server.db, now: server.clock.now(), services: server.services };
   const visit = { athleteId: rita.id, classId: 'class', date: '2027-01-05', durationMin: 60 };
-  await logClassSession(context, visit);
-  await logClassSession(context, visit);
+  await logClassSessions(context, rita.id, [visit]);
+  await logClassSessions(context, rita.id, [visit]);
   expect((await bodyOf(rita.get('/training-sessions'))).items).toHaveLength(1);
   await unlogClassSession(context, visit);
   expect((await me(rita)).currentStreak).toBe(0);
@@ -207,4 +211,54 @@ test('the belt journey keeps each change of rank, and takes earlier promotions i
   expect((await bodyOf(rita.patch(`/promotions/${items[1].id}`, { date: '2026-03-01' }))).date).toBe('2026-03-01');
   expect((await rita.delete(`/promotions/${items[2].id}`)).status).toBe(403);
   expect((await rita.delete(`/promotions/${items[0].id}`)).status).toBe(204);
+});
+
+test('the log keeps a day’s sessions in the order of logging, and finds a date or words in the notes', async () => {
+  const rita = await server.athlete();
+  const log = (date, notes, more?) =>
+    bodyOf(rita.post('/training-sessions', { date, durationMin: 60, type: 'class', notes, ...more }));
+  const notesOf = async (query) =>
+    (await bodyOf(rita.get(`/training-sessions?${query}`))).items.map(({ notes }) => notes);
+  expect(await log('2020-03-01', 'Raspagem de GANCHO, pé no quadril', { attire: 'no_gi' })).toMatchObject({
+    attire: 'no_gi',
+  });
+  const filler = Array.from({ length: 600 }, () => ({
+    id: newId(),
+    athleteId: rita.id,
+    date: '2021-01-01',
+    durationMin: 30,
+    type: 'class',
+    notes: 'Rounds',
+  }));
+  await server.db.insertInto('trainingSessions').values(filler).execute();
+  const sameDay = Array.from({ length: 6 }, (_, at) => `Round ${at}`);
+  for (const notes of sameDay) await log('2027-01-05', notes);
+
+  expect(await notesOf('date=2027-01-05')).toEqual(sameDay.reverse());
+  expect(await notesOf('q=PE%20ganch')).toEqual(['Raspagem de GANCHO, pé no quadril']);
+  expect(await notesOf('q=gancho%20guarda')).toEqual([]);
+  expect(await notesOf('q=%25%25')).toEqual([]);
+});
+
+test('mat hours add up by month, this year and since the last promotion, and are the athlete’s own', async () => {
+  server.clock.set('2024-06-15T15:00:00Z');
+  const rita = await server.athlete();
+  await bodyOf(rita.patch('/me', { belt: 'blue' }));
+  server.clock.set('2027-01-06T15:00:00Z');
+  await server.db
+    .updateTable('sessions')
+    .set({ lastUsedAt: server.clock.now() })
+    .where('accountId', '=', rita.id)
+    .execute();
+  const minutes = { '2024-06-14': 600, '2024-06-15': 60, '2026-02-28': 90, '2026-12-31': 30, '2027-01-02': 120 };
+  for (const [date, durationMin] of Object.entries(minutes))
+    await bodyOf(rita.post('/training-sessions', { date, durationMin, type: 'class' }));
+
+  const { days, earlierMinutes, promotedOn, today } = await bodyOf(rita.get(`/users/${rita.id}/activity`));
+  const recent = days.map(({ date, minutes: [durationMin] }) => ({ date, durationMin }));
+  const { months, ...totals } = matHours([...earlierMinutes, ...recent], today, promotedOn);
+  expect(totals).toEqual({ thisYear: 2, sincePromotion: 5 });
+  expect(months.map(({ hours }) => hours)).toEqual([1.5, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0.5, 2]);
+  const seen = await bodyOf((await server.athlete()).get(`/users/${rita.id}/activity`));
+  expect([seen.earlierMinutes, seen.days.flatMap((day) => day.minutes)]).toEqual([[], []]);
 });

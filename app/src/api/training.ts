@@ -1,4 +1,4 @@
-import type { TrainingSession } from '@jiu-jitsu/domain/schemas/training';
+import type { LogQuery, TrainingSession } from '@jiu-jitsu/domain/schemas/training';
 
 import { defineRead, keepAll } from './defineRead';
 import { changesIn, defineWrite, type Edit, type WriteSubject } from './defineWrite';
@@ -10,8 +10,10 @@ declare module './baseApi' {
   }
 }
 
+export type LogFilter = Omit<LogQuery, 'cursor'>;
+
 export const trainingLogRead = defineRead({
-  request: () => route('GET /training-sessions'),
+  request: (query?: LogFilter) => route('GET /training-sessions', { query }),
   tags: ['Training'],
   withoutBlocked: keepAll,
 });
@@ -34,7 +36,7 @@ export const suggestedSessionsRead = defineRead({
   withoutBlocked: keepAll,
 });
 
-export type SessionEntry = Pick<TrainingSession, 'id' | 'date' | 'durationMin' | 'type' | 'notes'> & {
+export type SessionEntry = Pick<TrainingSession, 'id' | 'date' | 'durationMin' | 'type' | 'attire' | 'notes'> & {
   inviteId?: string | null;
 };
 

@@ -5,6 +5,8 @@ import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-nati
 export const colors = {
   page: '#FFFFFF',
   field: '#FAFAFA',
+  /** A warm ground that muted text still reads on at 4.5:1. */
+  wash: '#F8F5F3',
   text: '#1A1A1A',
   muted: '#6D6D6D',
   onFill: '#FFFFFF',

@@ -16,6 +16,7 @@ import { timetable } from './014_timetable';
 import { visitors } from './015_visitors';
 import { soundSearch } from './016_sound_search';
 import { promotionOffers } from './017_promotion_offers';
+import { trainingLog } from './018_training_log';
 
 /** Applied in order, on both databases. A released migration never changes: add another. */
 export const MIGRATIONS: Migrations = {
@@ -36,4 +37,5 @@ export const MIGRATIONS: Migrations = {
   '015_visitors': visitors,
   '016_sound_search': soundSearch,
   '017_promotion_offers': promotionOffers,
+  '018_training_log': trainingLog,
 };

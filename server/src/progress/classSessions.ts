@@ -22,8 +22,9 @@ export async function logClassSessions(
   await lockAthletes(db, [athleteId]);
   const sessions = visits.map((visit) => ({ ...visit, id: newId() }));
   await sql`
-    insert into training_sessions (id, athlete_id, class_id, class_date, date, duration_min, type, notes)
-    select id, ${athleteId}, "classId", date, date, "durationMin", 'class', ''
+    insert into training_sessions (id, athlete_id, class_id, class_date, date, duration_min, type, notes, attire)
+    select id, ${athleteId}, "classId", date, date, "durationMin", 'class', '',
+           (select kind from classes where classes.id = "classId" and kind in ('gi', 'no_gi'))
     from json_to_recordset(${JSON.stringify(sessions)}::text::json)
       as visit (id text, "classId" text, date date, "durationMin" smallint)
     on conflict do nothing`.execute(db);

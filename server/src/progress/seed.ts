@@ -57,6 +57,7 @@ function* madeUpSessions({ now, random, athletes }: World) {
           date: shiftDays(today, -daysAgo),
           durationMin: random.pick([60, 75, 90]),
           type: random.pickSkewed(TYPES),
+          attire: random.pick(['gi', 'gi', 'no_gi'] as const),
           notes: random.pick(NOTES),
         };
       }

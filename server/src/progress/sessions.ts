@@ -1,6 +1,13 @@
-import { CursorQuery, IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
-import { SessionChanges, SessionInput, SuggestedSession, TrainingSession } from '@jiu-jitsu/domain/schemas/training';
-import { checkPastDate } from '@jiu-jitsu/domain/training';
+import { IdParams, Page } from '@jiu-jitsu/domain/schemas/common';
+import {
+  LogQuery,
+  SessionChanges,
+  SessionInput,
+  SuggestedSession,
+  TrainingSession,
+} from '@jiu-jitsu/domain/schemas/training';
+import { checkPastDate, notesMatcher } from '@jiu-jitsu/domain/training';
+import { sql } from 'kysely';
 
 import { lockLifetime, lockViewer } from '../athletes/lookup';
 import { newId } from '../db/ids';
@@ -24,6 +31,27 @@ async function requireOwnSession(context: RequestContext, id: string): Promise<S
   return session;
 }
 
+const NOTES_AT_ONCE = 500;
+
+async function listSessions(
+  context: RequestContext,
+  { q = '', date, cursor }: LogQuery,
+): Promise<Page<TrainingSession>> {
+  const log = ownSessions(context).$if(date !== undefined, (all) => all.where('date', '=', date ?? ''));
+  if (q.trim() === '') return byDate.page(await log.$call(byDate.from('trainingSessions', cursor)).execute(), present);
+
+  // Notes are matched here, by the same rule as in the app, since SQL cannot fold accents alike on both databases.
+  const matches = notesMatcher(q);
+  const noted = log.where('notes', '<>', '').$call(byDate.from('trainingSessions', cursor)).limit(NOTES_AT_ONCE);
+  const found = [];
+  for (let batch = await noted.execute(); ;) {
+    found.push(...batch.filter(({ notes }) => matches(notes)));
+    const last = batch[NOTES_AT_ONCE - 1];
+    if (!last || found.length >= byDate.limit) return byDate.page(found, present);
+    batch = await noted.where(sql<boolean>`(date, sequence) < (${last.date}, ${last.sequence})`).execute();
+  }
+}
+
 async function refuseUnlessLoggable(context: RequestContext, inviteId: string): Promise<void> {
   const { kind, status } = await requireMeetup(context, inviteId);
   if (kind !== 'invite' || status !== 'completed') throw notFound();
@@ -37,20 +65,23 @@ const one = { url: '/training-sessions/:id', params: IdParams };
 
 export const sessionRoutes = [
   route(
-    { ...all, method: 'GET', summary: 'Your training log', query: CursorQuery, reply: Page(TrainingSession) },
-    async (context, { query }) => {
-      const sessions = await ownSessions(context).$call(byDate.from('trainingSessions', query.cursor)).execute();
-      return byDate.page(sessions, present);
+    {
+      ...all,
+      method: 'GET',
+      summary: 'Your training log, or its sessions of one date or with words in their notes',
+      query: LogQuery,
+      reply: Page(TrainingSession),
     },
+    (context, { query }) => listSessions(context, query),
   ),
   route(
     { ...all, method: 'POST', summary: 'Log a session', body: SessionInput, reply: TrainingSession, status: 201 },
-    async (context, { body: { id = newId(), notes = '', inviteId = null, ...fields } }) => {
+    async (context, { body: { id = newId(), notes = '', attire = null, inviteId = null, ...fields } }) => {
       const { db, viewer } = context;
       refuseProblems({ date: checkPastDate(fields.date, await lockLifetime(context)) });
       if (inviteId) await refuseUnlessLoggable(context, inviteId);
 
-      const session = { ...fields, id, athleteId: viewer.id, notes, inviteId, classId: null, classDate: null };
+      const session = { ...fields, id, athleteId: viewer.id, notes, attire, inviteId, classId: null, classDate: null };
       await db.insertInto('trainingSessions').values(session).execute();
       await recountStreaks(db, viewer.id);
       return present(session);

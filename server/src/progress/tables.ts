@@ -1,5 +1,6 @@
 import type { Belt } from '@jiu-jitsu/domain/belts';
 import type { CalendarDate } from '@jiu-jitsu/domain/calendar';
+import type { Attire } from '@jiu-jitsu/domain/meetups';
 import type { BySkill } from '@jiu-jitsu/domain/ratings';
 import type { FightResult } from '@jiu-jitsu/domain/record';
 import type { SessionType, WeekRuns } from '@jiu-jitsu/domain/training';
@@ -11,6 +12,7 @@ export interface SessionRow {
   date: CalendarDate;
   durationMin: number;
   type: SessionType;
+  attire: Attire | null;
   notes: string;
   inviteId: string | null;
   classId: string | null;
@@ -63,12 +65,17 @@ interface TotalsTable extends WeekRuns {
   listedFrom: Date | null;
 }
 
+/** Orders the entries of one day. */
+interface InLoggedOrder {
+  sequence: Generated<number>;
+}
+
 declare module '../db/database' {
   interface Tables {
-    trainingSessions: SessionRow;
+    trainingSessions: SessionRow & InLoggedOrder;
     ratings: RatingRow;
     /** `deletedOpponentKey` is random. It keeps a deleted opponent's fights counted as one person's. */
-    fights: FightRow & { deletedOpponentKey: string | null };
+    fights: FightRow & InLoggedOrder & { deletedOpponentKey: string | null };
     progressTotals: TotalsTable;
   }
 }

@@ -7,7 +7,6 @@ import { useMe } from '@/hooks/useMe';
 import { useRead } from '@/hooks/useRead';
 import type { ScreenProps } from '@/navigation/types';
 
-import { FollowedAcademies } from '../academies/FollowedAcademies';
 import { MeetupActions } from '../meetups/MeetupActions';
 import { ProfileProgress } from '../progress/ProfileProgress';
 import { SafetyActions } from '../safety/SafetyActions';
@@ -27,7 +26,6 @@ function OtherAthlete({ id }: { id: string }) {
               <MeetupActions athlete={athlete} />
             </ProfileCard>
             <ProfileProgress athlete={athlete} />
-            <FollowedAcademies athlete={athlete} />
           </>
         )}
       </Loaded>

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { changeProfile, ownProfileRead } from '@/api/athletes';
 import { WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { useMe } from '@/hooks/useMe';
 import { useRead } from '@/hooks/useRead';
 import { useStoreSelector } from '@/store/hooks';
 
-import { FollowedAcademies } from '../academies/FollowedAcademies';
 import { PromotionOffers } from '../belts/PromotionOffers';
 import { ProfileProgress } from '../progress/ProfileProgress';
 import { ProfileCard } from './ProfileCard';
@@ -29,15 +30,24 @@ export function MeScreen() {
       <PromotionOffers />
       <ProfileCard athlete={me}>
         {isWaiting && <WaitingBadge />}
-        <Button
-          kind="outline"
-          icon="edit-2"
-          label={t('profile.edit')}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
+        <Row gap="xs" wraps>
+          <Button
+            icon="plus"
+            label={t('training.add')}
+            onPress={() => navigation.navigate('NewSession')}
+            style={styles.action}
+          />
+          <Button
+            kind="outline"
+            label={t('profile.edit')}
+            onPress={() => navigation.navigate('EditProfile')}
+            style={styles.action}
+          />
+        </Row>
       </ProfileCard>
       <ProfileProgress athlete={me} />
-      <FollowedAcademies athlete={me} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,16 +1,18 @@
 import type { PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AthleteFacts } from '@/components/AthleteFacts';
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { BeltWithName } from '@/components/Belt';
-import { Card, Row, Stack } from '@/components/Layout';
+import { IconLine } from '@/components/IconLine';
+import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { colors, radii, space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useWeight } from '@/hooks/useWeight';
 
+import { FollowedAcademies } from '../academies/FollowedAcademies';
 import { BeltStatus } from '../belts/BeltStatus';
 import { ProfileAbout } from './ProfileFacts';
 
@@ -20,36 +22,50 @@ interface ProfileCardProps {
   children: ReactNode;
 }
 
+/** The head of a profile: who the athlete is, their belt and academy, and what they say of themselves. */
 export function ProfileCard({ athlete, children }: ProfileCardProps) {
   const { t } = useTranslation();
   const { isPhone } = useBreakpoint();
+  const weight = useWeight();
+  const facts = [
+    athlete.isInstructor && t('profile.instructor'),
+    weight.format(athlete.weightKg),
+    athlete.age === null ? t('profile.under18') : t('profile.age', { count: athlete.age }),
+    t(`styles.${athlete.style}`),
+  ];
   return (
-    <Card gap={isPhone ? 'md' : 'xl'} style={!isPhone && styles.sideBySide}>
-      <Stack grows={!isPhone}>
+    <Stack gap={isPhone ? 'sm' : 'xl'} style={[styles.head, !isPhone && styles.sideBySide]}>
+      <Stack gap="xs" grows={!isPhone}>
         <Row gap="md">
-          <Avatar name={athlete.displayName} photoUrl={athlete.photoUrl} size={isPhone ? 80 : 112} />
-          <Stack gap={isPhone ? 'xxs' : 'xs'} grows>
-            <Text variant="title" role="heading" aria-level={2}>
+          <View style={styles.portrait}>
+            <Avatar name={athlete.displayName} photoUrl={athlete.photoUrl} size={isPhone ? 72 : 104} />
+          </View>
+          <Stack gap="xxs" grows>
+            <Text variant={isPhone ? 'heading' : 'title'} role="heading" aria-level={2}>
               {athlete.displayName}
             </Text>
             {athlete.alsoKnownAs !== '' && <Text tone="brand">{athlete.alsoKnownAs}</Text>}
-            <Text variant="caption">{athlete.regionLabel}</Text>
-            {!isPhone && <BeltWithName belt={athlete.belt} stripes={athlete.stripes} isLarge />}
+            <BeltWithName belt={athlete.belt} stripes={athlete.stripes} />
+            <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
           </Stack>
         </Row>
-        {isPhone && <BeltWithName belt={athlete.belt} stripes={athlete.stripes} isLarge />}
-        <BeltStatus athlete={athlete} />
+        <Stack gap="xxs">
+          <IconLine icon="map-pin" text={athlete.regionLabel} />
+          <BeltStatus athlete={athlete} />
+        </Stack>
+        <FollowedAcademies athlete={athlete} />
         <ProfileAbout athlete={athlete} />
-        <AthleteFacts athlete={athlete}>
-          {athlete.isInstructor && <Badge tone="info" label={t('profile.instructor')} />}
-        </AthleteFacts>
       </Stack>
-      <Stack style={!isPhone && styles.actions}>{children}</Stack>
-    </Card>
+      <Stack gap="xs" style={!isPhone && styles.actions}>
+        {children}
+      </Stack>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  actions: { width: 240 },
+  head: { padding: space.md, borderRadius: radii.lg, backgroundColor: colors.wash },
+  portrait: { padding: 3, borderRadius: radii.pill, backgroundColor: colors.page },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', padding: space.xl },
+  actions: { width: 260 },
 });

@@ -1,27 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { radii, space, tones, type Tone } from '@/constants/theme';
+import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
-export function Figure({ label, value, tone = 'brand' }: { label: string; value: string; tone?: Tone }) {
+/** One number over its name. Put several in a row. */
+export function Figure({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
   return (
-    <Stack
-      gap="xxs"
-      accessible
-      role="group"
-      aria-label={`${label}: ${value}`}
-      style={[styles.tile, { backgroundColor: tones[tone].tint }]}
-    >
-      <Text variant="heading" tone={tone} isCentered>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Text variant="heading" tone={tone} style={styles.value}>
         {value}
       </Text>
-      <Text variant="label" tone={tone} isCentered>
-        {label}
-      </Text>
-    </Stack>
+      <Text variant="caption">{label}</Text>
+    </View>
   );
 }
 
@@ -33,23 +26,31 @@ interface TallyProps {
 export function Tally({ caption, totals: { wins, losses, draws, ossCount } }: TallyProps) {
   const { t } = useTranslation();
   const { number } = useFormat();
+  const figures: { label: string; value: number; tone?: Tone }[] = [
+    { label: t('ranking.wins'), value: wins, tone: 'success' },
+    { label: t('record.losses'), value: losses, tone: 'danger' },
+    { label: t('record.draws'), value: draws },
+  ];
+  if (ossCount !== undefined) figures.push({ label: t('ranking.oss'), value: ossCount, tone: 'info' });
   return (
     <Stack gap="xs">
       <Row style={styles.caption}>
         <Text variant="strong">{t('record.fights', { count: wins + losses + draws })}</Text>
         <Text variant="caption">{caption}</Text>
       </Row>
-      <Row gap="xs" wraps>
-        <Figure tone="success" label={t('ranking.wins')} value={number(wins)} />
-        <Figure tone="danger" label={t('record.losses')} value={number(losses)} />
-        <Figure tone="warning" label={t('record.draws')} value={number(draws)} />
-        {ossCount !== undefined && <Figure tone="info" label={t('ranking.oss')} value={number(ossCount)} />}
-      </Row>
+      {figures.some(({ value }) => value > 0) && (
+        <Row gap="xs" wraps>
+          {figures.map(({ label, value, tone }) => (
+            <Figure key={label} label={label} value={number(value)} tone={value > 0 ? tone : undefined} />
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: 64, padding: space.xs, borderRadius: radii.md },
+  figure: { flexGrow: 1, minWidth: 64, alignSelf: 'flex-start' },
+  value: { fontSize: 22, lineHeight: 28 },
   caption: { justifyContent: 'space-between' },
 });

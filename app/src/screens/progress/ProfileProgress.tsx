@@ -1,11 +1,15 @@
 import type { PublicProfile } from '@jiu-jitsu/domain/schemas/athletes';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { skillsRead } from '@/api/ratings';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Layout';
+import { IconButton } from '@/components/Button';
+import { Row, Stack } from '@/components/Layout';
 import { Loaded } from '@/components/States';
+import { Text } from '@/components/Text';
+import { colors, space, TOUCH_SIZE } from '@/constants/theme';
 import { useMe } from '@/hooks/useMe';
 import { useRead } from '@/hooks/useRead';
 
@@ -24,33 +28,84 @@ function RatePartner({ athleteId }: { athleteId: string }) {
   return rating ? <RateButton rating={rating} /> : null;
 }
 
+interface PartProps {
+  title: string;
+  /** The label and action of the button that opens the part's own screen. */
+  open?: [label: string, onPress: () => void];
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+function Part({ title, open, style, children }: PartProps) {
+  return (
+    <Stack gap="xs" style={style}>
+      <Row style={styles.title}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {open && <IconButton icon="chevron-right" label={open[0]} onPress={open[1]} />}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+/** What the athlete has done. A part with nothing in it is a line that says how to fill it. */
 export function ProfileProgress({ athlete }: { athlete: PublicProfile }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { id, displayName } = athlete;
+  const { id, displayName, wins, losses, draws } = athlete;
   const isOwn = id === useMe().id;
   const skills = useRead(skillsRead, id);
 
   return (
     <>
       {!isOwn && <RatePartner athleteId={id} />}
-      <Card title={t('nav.record')}>
-        <Tally caption={t('record.challenges')} totals={athlete} />
-        <RecordSources athlete={athlete} />
-        <Button kind="text" label={t('record.open')} onPress={() => navigate('Record', isOwn ? undefined : { id })} />
-      </Card>
-      <Card title={t('card360.title')}>
-        <Loaded query={skills}>{(card) => <SkillRadar series={[{ ...card, name: displayName }]} />}</Loaded>
-        <Button kind="text" label={t('card360.open')} onPress={() => navigate('Card360', { id })} />
-      </Card>
-      <Card title={t('training.title')}>
-        {isOwn ? <OwnActivity /> : <AthleteActivity athleteId={id} />}
-        {isOwn && <Button kind="text" label={t('training.open')} onPress={() => navigate('TrainingLog')} />}
-      </Card>
-      <Card title={t('journey.title')}>
-        <Journey athleteId={id} />
-        <Button kind="text" label={t('journey.open')} onPress={() => navigate('Journey', { id })} />
-      </Card>
+      <Part title={t('training.title')} open={isOwn ? [t('training.open'), () => navigate('TrainingLog')] : undefined}>
+        {isOwn ? (
+          <OwnActivity onOpenDay={(date) => navigate('TrainingLog', { date })} />
+        ) : (
+          <AthleteActivity athleteId={id} />
+        )}
+      </Part>
+      <Row gap="xl" wraps style={styles.columns}>
+        <Stack style={styles.column}>
+          <Part title={t('nav.record')} open={[t('record.open'), () => navigate('Record', isOwn ? undefined : { id })]}>
+            <Tally caption={t('record.challenges')} totals={athlete} />
+            {isOwn && wins + losses + draws === 0 && <Text variant="caption">{t('record.howToFill')}</Text>}
+            <RecordSources athlete={athlete} />
+          </Part>
+          <Part title={t('journey.title')} open={[t('journey.open'), () => navigate('Journey', { id })]}>
+            <Journey athleteId={id} />
+          </Part>
+        </Stack>
+        <Part
+          title={t('card360.title')}
+          open={[t('card360.open'), () => navigate('Card360', { id })]}
+          style={styles.column}
+        >
+          <Loaded query={skills}>
+            {(card) =>
+              card.ratingCount > 0 ? (
+                <SkillRadar series={[{ ...card, name: displayName }]} />
+              ) : (
+                <Text variant="caption">{t('card360.tooFew')}</Text>
+              )
+            }
+          </Loaded>
+        </Part>
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'space-between',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  columns: { alignItems: 'flex-start', rowGap: space.md },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});

@@ -10,10 +10,10 @@ import { TrainingLogScreen } from './training/TrainingLogScreen';
 
 declare module '@/navigation/types' {
   interface ScreenParams {
-    TrainingLog: undefined;
+    TrainingLog: { date?: string } | undefined;
     Record: { id?: string } | undefined;
     Ranking: undefined;
-    NewSession: { inviteId?: string; draft?: string } | undefined;
+    NewSession: { inviteId?: string; date?: string; draft?: string } | undefined;
     EditSession: { id: string; draft?: string };
     NewFight: { draft?: string } | undefined;
     EditFight: { id: string; draft?: string };

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { asFailure, isUnreachable } from '@/api/failure';
@@ -11,33 +12,35 @@ import { Heatmap } from '../charts/Heatmap';
 import { Figure } from '../Figures';
 import { useOwnActivity, type ShownActivity } from './useTraining';
 
-function ActivitySummary({ today, days, currentStreak, bestStreak }: ShownActivity) {
+type DayOpening = Pick<ComponentProps<typeof Heatmap>, 'openDay' | 'onOpenDay'>;
+
+function ActivitySummary({ today, days, currentStreak, bestStreak, ...opening }: ShownActivity & DayOpening) {
   const { t } = useTranslation();
   return (
-    <Stack>
+    <Stack gap="xs">
       <Row gap="xs" wraps>
         <Figure
-          tone="success"
+          tone={currentStreak > 0 ? 'success' : undefined}
           label={t('training.currentStreak')}
           value={t('training.weeks', { count: currentStreak })}
         />
         <Figure label={t('training.bestStreak')} value={t('training.weeks', { count: bestStreak })} />
       </Row>
-      <Heatmap today={today} days={days} />
+      <Heatmap today={today} days={days} openDay={opening.openDay} onOpenDay={opening.onOpenDay} />
     </Stack>
   );
 }
 
-export function OwnActivity() {
+export function OwnActivity(opening: DayOpening) {
   const { t } = useTranslation();
   const { query, activity } = useOwnActivity();
   const failure = asFailure(query.error);
   if (query.currentData || !failure || !isUnreachable(failure)) {
-    return <Loaded query={query}>{() => <ActivitySummary {...activity} />}</Loaded>;
+    return <Loaded query={query}>{() => <ActivitySummary {...activity} {...opening} />}</Loaded>;
   }
   return (
     <>
-      <ActivitySummary {...activity} />
+      <ActivitySummary {...activity} {...opening} />
       <Notice tone="warning" text={t('training.notLoaded')} />
     </>
   );

@@ -1,7 +1,8 @@
 import { LIMITS } from '@jiu-jitsu/domain/limits';
+import { ATTIRES } from '@jiu-jitsu/domain/meetups';
 import { parseDecimal } from '@jiu-jitsu/domain/numbers';
 import { checkNumber, checkText } from '@jiu-jitsu/domain/problems';
-import { checkPastDate, SESSION_TYPES } from '@jiu-jitsu/domain/training';
+import { checkPastDate, SESSION_TYPES, usualSession } from '@jiu-jitsu/domain/training';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +27,8 @@ function SessionForm({ session, isNew, draftKey }: { session: SessionEntry; isNe
   const { t } = useTranslation();
   const format = useFormat();
   const lifetime = useLifetime();
-  const { id, inviteId, date, type, notes } = session;
-  const form = useForm({ date, type, notes, durationMin: format.typedNumber(session.durationMin) });
+  const { id, inviteId, date, type, attire, notes } = session;
+  const form = useForm({ date, type, attire, notes, durationMin: format.typedNumber(session.durationMin) });
   const { values } = form;
   const minutes = parseDecimal(values.durationMin, useLanguage());
 
@@ -51,6 +52,12 @@ function SessionForm({ session, isNew, draftKey }: { session: SessionEntry; isNe
         options={SESSION_TYPES.map((value) => ({ value, label: t(`training.types.${value}`) }))}
         {...form.field('type')}
       />
+      <ChoiceField
+        label={t('training.attire')}
+        options={ATTIRES.map((value) => ({ value, label: t(`styles.${value}`) }))}
+        value={values.attire}
+        onChange={(chosen) => form.set({ attire: chosen === values.attire ? null : chosen })}
+      />
       <TextField label={t('training.duration')} inputMode="numeric" {...form.field('durationMin')} />
       <TextField label={t('training.notes')} hint={t('training.notesHint')} multiline {...form.field('notes')} />
     </EntryForm>
@@ -62,9 +69,12 @@ export function NewSessionScreen({ route: { params } }: ScreenProps<'NewSession'
   const [id] = useState(nanoid);
   const { draft } = useWrite(logSession, params?.draft);
   const suggestion = useFirstFound(useSuggestedSession(params?.inviteId));
-  const blank: SessionEntry = { id, date: today, durationMin: 60, type: suggestion ? 'sparring' : 'class', notes: '' };
+  const date = params?.date ?? today;
+  // The form opens on the athlete's habit, so that repeating it takes only Save.
+  const { type = 'class', attire = null, durationMin = 60 } = usualSession(useSessions().sessions, date) ?? {};
+  const blank: SessionEntry = { id, date, durationMin, type: suggestion ? 'sparring' : type, attire, notes: '' };
   // A draft leaves its invite behind, which may be the very reason that it was refused.
-  const session = draft ? { ...draft, inviteId: null } : { ...blank, ...suggestion };
+  const session = draft ? { ...blank, ...draft, inviteId: null } : { ...blank, ...suggestion };
   return <SessionForm key={suggestion?.inviteId} isNew session={session} draftKey={params?.draft} />;
 }
 

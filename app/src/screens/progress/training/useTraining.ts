@@ -1,12 +1,14 @@
 import type { Activity } from '@jiu-jitsu/domain/schemas/training';
-import { streaksOn, weekRuns } from '@jiu-jitsu/domain/training';
+import { matHours, notesMatcher, streaksOn, weekRuns } from '@jiu-jitsu/domain/training';
 
+import { isUnreachable } from '@/api/failure';
 import {
   activityRead,
   deleteSession,
   editSession,
   logSession,
   trainingLogRead,
+  type LogFilter,
   type SessionEntry,
 } from '@/api/training';
 import { useItems } from '@/components/PagedList';
@@ -24,6 +26,23 @@ export function useSessions() {
   return { query, sessions: latestFirst(useWithQueuedWrites(useItems<Shown<SessionEntry>>(query), OVERLAYS)) };
 }
 
+/** The sessions that fit `filter`. With no signal they are those of the log's copy, and `isPartial` may say so. */
+export function useFilteredSessions({ q = '', date }: LogFilter) {
+  const log = useSessions();
+  const isFiltered = q !== '' || date !== undefined;
+  const query = usePagedRead(trainingLogRead, { q: q || undefined, date }, { skip: !isFiltered });
+  const found = latestFirst(useWithQueuedWrites(useItems<Shown<SessionEntry>>(query), OVERLAYS));
+  if (!isFiltered) return { ...log, isPartial: false };
+
+  const matches = notesMatcher(q);
+  const fits = (session: SessionEntry) => matches(session.notes) && (!date || session.date === date);
+  if (query.currentData || !query.error || !isUnreachable(query.error)) {
+    return { query, sessions: found.filter(fits), isPartial: false };
+  }
+  const copy = { ...log.query, hasNextPage: false };
+  return { query: copy, sessions: log.sessions.filter(fits), isPartial: log.query.hasNextPage };
+}
+
 export type ShownActivity = Pick<Activity, 'today' | 'currentStreak' | 'bestStreak'> & {
   days: { date: string; count: number }[];
 };
@@ -34,9 +53,13 @@ export function useOwnActivity() {
   const { today } = useLifetime();
   const query = useRead(activityRead, me.id);
   const read = query.currentData;
-  const known = read?.days.flatMap(({ date, sessionIds }) => sessionIds.map((id) => ({ id, date }))) ?? [];
+  const known =
+    read?.days.flatMap(({ date, sessionIds, minutes }) =>
+      sessionIds.map((id, at) => ({ id, date, durationMin: minutes[at] ?? 0 })),
+    ) ?? [];
   const sessions = useWithQueuedWrites(known, OVERLAYS as Overlay<typeof known>[]);
-  if (read && sessions === known && read.today === today) return { query, activity: read };
+  const hours = read && matHours([...read.earlierMinutes, ...sessions], today, read.promotedOn);
+  if (read && sessions === known && read.today === today) return { query, activity: read, hours };
 
   const counts = new Map<string, number>();
   for (const { date } of sessions) counts.set(date, (counts.get(date) ?? 0) + 1);
@@ -48,5 +71,5 @@ export function useOwnActivity() {
     currentStreak: Math.max(counted.currentStreak, read ? 0 : me.currentStreak),
     bestStreak: Math.max(counted.bestStreak, read ? 0 : me.bestStreak),
   };
-  return { query, activity };
+  return { query, activity, hours };
 }
