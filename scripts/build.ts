@@ -17,5 +17,9 @@ await whenStale('translations', [TRANSLATION_SOURCES, 'scripts/buildTranslations
 await whenStale('routes', ['server/src', 'domain/src', 'scripts/buildRouteTypes.ts'], buildRouteTypes);
 await buildServer();
 if (process.argv[2] !== 'server') {
-  await whenStale('web', ['app', 'domain/src', 'scripts/buildWeb.ts', 'package-lock.json'], buildWeb);
+  await whenStale(
+    'web',
+    ['app', 'domain/src', 'scripts/buildWeb.ts', 'scripts/buildInstallable.ts', 'package-lock.json'],
+    buildWeb,
+  );
 }

@@ -7,7 +7,7 @@ import { LANGUAGES } from '@jiu-jitsu/domain/languages';
 export const TRANSLATION_SOURCES = 'app/src/i18n/locales';
 const JOINED = 'app/src/generated/locales';
 const JOINED_FOR_SIGN_IN = 'app/src/generated/signInLocales';
-const SIGN_IN_AREAS = ['common', 'welcome'];
+const SIGN_IN_AREAS = ['common', 'faults', 'welcome'];
 
 interface Texts {
   [key: string]: string | Texts;

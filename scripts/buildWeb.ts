@@ -3,13 +3,16 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
-export function buildWeb(): void {
+import { buildInstallable } from './buildInstallable';
+
+export async function buildWeb(): Promise<void> {
   execSync('npx expo export --platform web --output-dir ../dist/web', {
     cwd: 'app',
     // Standard output is kept for the server and for `npm pack`.
     stdio: ['ignore', 2, 2],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  await buildInstallable();
 
   for (const name of readdirSync('dist/web', { recursive: true, encoding: 'utf8' })) {
     if (!/\.(js|css|json|ttf)$/.test(name)) continue;

@@ -15,7 +15,7 @@ export function normalizeCode(typed: string): string {
 /** An address within the app. It cannot name another site, as `//host` would. */
 export const APP_PATH = /^\/(?!\/)[\w%&*+,./=?~-]{0,500}$/;
 
-const LINK_PATH = '/sign-in';
+export const LINK_PATH = '/sign-in';
 
 export interface SignInLink {
   email: string;

@@ -12,14 +12,16 @@ export const DESKTOP = { width: 1280, height: 800 };
 
 const AXE = createRequire(import.meta.url)('axe-core').source;
 
-export function launchChromium() {
+export function chromiumOptions() {
   const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
     .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
     .find(existsSync);
   if (!executablePath) throw new Error('The browser tests need Chromium on PATH');
   const loopbackOnly = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic', loopbackOnly] });
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', loopbackOnly] };
 }
+
+export const launchChromium = () => chromium.launch(chromiumOptions());
 
 /** A browser's storage as it is after `athlete` has signed in. */
 export function signedInStorage(origin, { token, id, profile }) {
@@ -49,6 +51,8 @@ export function browserForTests(server) {
         viewport: PHONE,
         locale: 'en-US',
         timezoneId: 'America/Sao_Paulo',
+        // A service worker would answer in place of the tests' routes.
+        serviceWorkers: 'block',
         storageState: athlete ? signedInStorage(server.url, athlete) : undefined,
         ...options,
       });

@@ -60,6 +60,18 @@ test('what one account saves in a day is bounded, and it can still be deleted', 
   expect((await rita.post('/training-sessions', long)).status).toBe(201);
 });
 
+test('a repeated write gets a reply that an earlier release stored, without the fields that it lacks or should hide', async () => {
+  const rita = await server.athlete();
+  const change = () => rita.patch('/me', { stripes: 2 }, { 'idempotency-key': 'before the upgrade' });
+  const { body } = await change();
+  expect((await change()).body).toEqual(body);
+
+  const { acceptsChallenges: _added, ...earlier } = body;
+  const reply = JSON.stringify({ ...earlier, internal: 'hidden' });
+  await server.db.updateTable('storedReplies').set({ reply }).where('accountId', '=', rita.id).execute();
+  expect(await change()).toEqual({ status: 200, body: earlier });
+});
+
 test('the HSTS header claims no subdomains', async () => {
   expect((await server.app.inject('/')).headers['strict-transport-security']).toMatch(/^max-age=\d+$/);
 });

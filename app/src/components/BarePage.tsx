@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { colors, radii, space, tones } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { Brand } from './Brand';
@@ -34,15 +34,11 @@ export function BarePage({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  scroller: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.md, paddingVertical: space.xxl },
+  scroller: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.md, paddingVertical: space.md },
   sideBySide: { flexDirection: 'row' },
   panel: {
     flex: 1,
-    justifyContent: 'center',
     margin: space.md,
-    padding: space.xl,
-    borderRadius: radii.lg,
-    backgroundColor: tones.brand.tint,
   },
   lowered: { justifyContent: 'center' },
   column: { width: '100%', maxWidth: 480 },

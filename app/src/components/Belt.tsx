@@ -1,6 +1,6 @@
 import type { RosterBelt } from '@jiu-jitsu/domain/members';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { beltColors, colors, tones } from '@/constants/theme';
 
@@ -20,8 +20,13 @@ export function useBeltName(): (belt: RosterBelt, stripes?: number) => string {
     stripes > 0 ? t('beltWithStripes', { belt: t(`belts.${belt}`), count: stripes }) : t(`belts.${belt}`);
 }
 
-/** The belt as a picture. Put its name in words beside it. */
-export function BeltBar({ belt, stripes = 0, width = 56 }: BeltProps & { width?: number }) {
+/** The belt as a picture. Put its name in words beside it. `width` sets its proportions, and its length unless that is given. */
+export function BeltBar({
+  belt,
+  stripes = 0,
+  width = 56,
+  length = width,
+}: BeltProps & { width?: number; length?: DimensionValue }) {
   const stripeWidth = Math.max(2, Math.round(width / 40));
   // A youth belt may have a band of a second colour along its middle.
   const [color, band] = belt.split('_') as [Color, Color?];
@@ -30,7 +35,7 @@ export function BeltBar({ belt, stripes = 0, width = 56 }: BeltProps & { width?:
       aria-hidden
       style={[
         styles.belt,
-        { width, height: Math.max(12, width / 9), backgroundColor: beltColors[color], paddingEnd: width / 10 },
+        { width: length, height: Math.max(12, width / 9), backgroundColor: beltColors[color], paddingEnd: width / 10 },
       ]}
     >
       {band && <View style={[styles.band, { backgroundColor: beltColors[band] }]} />}

@@ -56,6 +56,7 @@ export function LanguageChoice({ testIDPrefix, wraps, onChosen }: LanguageChoice
       <ScrollView horizontal keyboardShouldPersistTaps="handled">
         {names}
       </ScrollView>
+      <Icon name="chevron-right" size={18} />
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // The toast library would add React Native's whole Animated module, a tenth of the sign-in page.
@@ -15,7 +15,8 @@ export function presentToast(card: ReactElement, visibilityTime: number): void {
 
 export function ToastLayer({ top }: { top: number }) {
   const [card, set] = useState<ReactElement | null>(null);
-  useEffect(() => {
+  // Before any screen's effect, which may already have something to say.
+  useLayoutEffect(() => {
     setCard = set;
   }, []);
   return card && <View style={[styles.layer, { top }]}>{card}</View>;

@@ -36,3 +36,5 @@ export function useFormActivity(activity: Activity): boolean {
 }
 
 export const hasUnsavedForm = () => [...underWay].some(({ activity }) => activity === 'unsaved');
+
+export const isAnyFormActive = () => underWay.size > 0;

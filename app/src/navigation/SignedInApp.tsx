@@ -1,4 +1,5 @@
 import type { OwnProfile } from '@jiu-jitsu/domain/schemas/athletes';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { changeProfile, ownProfileRead, type ProfileEdit } from '@/api/athletes';
@@ -11,10 +12,12 @@ import { MeContext } from '@/hooks/useMe';
 import { useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { useLinkWhileSignedIn } from '@/screens/welcome/useLinkWhileSignedIn';
 import { useStoreSelector } from '@/store/hooks';
 import { overlay } from '@/store/outbox/overlays';
 
 import { MainNavigator } from './MainNavigator';
+import { startWebUpdates } from './webUpdates';
 
 const PROFILE_OVERLAYS = [
   overlay<OwnProfile, ProfileEdit>(changeProfile, (me, { changes, preview }) => ({ ...me, ...changes, ...preview })),
@@ -37,6 +40,8 @@ export function SignedInApp() {
   const isOutdated = useStoreSelector(({ session }) => session.profileShape !== PROFILE_SHAPE);
   // Its replies keep the session's copy fresh, and end an onboarding whose profile was since made elsewhere.
   const { error, refetch } = useRead(ownProfileRead);
+  useLinkWhileSignedIn(stored?.email);
+  useEffect(() => startWebUpdates(), []);
 
   if (!me) return <OnboardingScreen />;
   if (isOutdated) return error ? <UpdateNeedsServer onRetry={refetch} /> : <Splash />;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { DAY_MS } from '@jiu-jitsu/domain/calendar';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
 import { idsInJson } from '../db/ids';
@@ -24,11 +24,26 @@ declare module '../db/database' {
 
 const KEPT_DAYS = 60;
 
+const lenientSchemas = new WeakMap<object, Record<string, unknown>>();
+
+/** A reply that an earlier release stored can lack fields that today's schema requires. It is still filtered by it. */
+function serializeStored(response: FastifyReply, schema: object | undefined, json: string): string | undefined {
+  const reply: unknown = JSON.parse(json);
+  if (!schema) return undefined;
+  const withoutRequired = (key: string, value: unknown) =>
+    key === 'required' && Array.isArray(value) ? undefined : value;
+  const lenient =
+    lenientSchemas.get(schema) ?? (JSON.parse(JSON.stringify(schema, withoutRequired)) as Record<string, unknown>);
+  lenientSchemas.set(schema, lenient);
+  return response.type('application/json').serializeInput(reply as Record<string, unknown>, lenient) as string;
+}
+
 /** Runs `write`, unless this account has used the request's key before: then it gives that first reply. */
 export async function writeOnce(
   { db, now }: Context,
   accountId: string,
-  request: FastifyRequest,
+  { request, response }: { request: FastifyRequest; response: FastifyReply },
+  replySchema: object | undefined,
   write: () => Promise<unknown>,
 ): Promise<unknown> {
   const key = request.headers['idempotency-key'];
@@ -65,7 +80,7 @@ export async function writeOnce(
     throw new ApiError(422, 'idempotency_key_reused', 'This Idempotency-Key was used for a different request.');
   }
   if (first.reply === null) throw notFound();
-  return JSON.parse(first.reply) ?? undefined;
+  return serializeStored(response, replySchema, first.reply);
 }
 
 /** Erases the stored replies that name `id`. Their keys stay used, so a repeat still changes nothing. */

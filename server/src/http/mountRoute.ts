@@ -11,6 +11,7 @@ import { ApiError, diskFull, refuseProblems } from './errors';
 import { writeOnce } from './idempotency';
 import type { Account, Route } from './route';
 import { createQueues, withTimeout } from './waiting';
+import { readWebVersion } from './webApp';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -48,6 +49,7 @@ export function routeMounter(
   // Otherwise one athlete's retries, all waiting for one lock, would take every connection.
   const inAccountsTurn = createQueues(WRITES_AT_ONCE, timeoutMs);
   const withinAllowance = createDailyAllowance();
+  const webVersion = readWebVersion();
   api.decorateRequest('account', null).decorateRequest('admittedAfterMs', 0);
 
   async function admitInTime(request: FastifyRequest, route: Route): Promise<void> {
@@ -71,7 +73,7 @@ export function routeMounter(
         // A write that timed out while it waited is not begun.
         if (response.sent) throw timedOut();
         const context = contextOn(tx);
-        return writeOnce(context, account.id, request, () => route.handle(context, input));
+        return writeOnce(context, account.id, input, route.reply, () => route.handle(context, input));
       });
     // Signing out and deleting the account, which need no profile and have no body, are always open.
     const isLeaving = route.access === 'account' && !route.body && !route.readUpload;
@@ -92,6 +94,8 @@ export function routeMounter(
         if (route.method !== 'GET' && !services.database.hasRoom()) throw diskFull();
         const upload = route.readUpload && (await route.readUpload(request));
         response.status(status).header('cache-control', 'no-store');
+        // An open page reloads itself when this is not its own version.
+        if (webVersion) response.header('app-version', webVersion);
         return withTimeout(answer(route, request, response, upload), timeoutMs - request.admittedAfterMs, timedOut);
       },
     });
