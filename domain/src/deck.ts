@@ -6,6 +6,7 @@ import type { Style } from './profile';
 import { checkWeight, type WeightUnit } from './weight';
 
 export const SKIP_DAYS = 7;
+export const RECENT_TRAINING_DAYS = 30;
 
 /** What a filter may ask for. It is wider than what a profile may hold, so that "from 0" works. */
 export const FILTER_RANGES = { weightKg: { min: 0, max: 999 }, age: { min: 0, max: LIMITS.age.max } } as const;
@@ -17,6 +18,8 @@ export interface DeckFilters {
   minAge?: number;
   maxAge?: number;
   style?: Style;
+  challengeable?: boolean;
+  womenOnly?: boolean;
 }
 
 export const RANGE_FILTERS = ['minWeightKg', 'maxWeightKg', 'minAge', 'maxAge'] as const;

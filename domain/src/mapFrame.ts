@@ -52,6 +52,11 @@ export function boxOf({ left, top, right, bottom }: Frame): Box {
   return right - left >= 1 ? { west: -180, south, east: 180, north } : { west, south, east, north };
 }
 
+export const middleOf = ({ left, top, right, bottom }: Frame): FlatPoint => ({
+  x: (left + right) / 2,
+  y: (top + bottom) / 2,
+});
+
 /** Wider and higher by `share` of its size on every side. */
 export function padded({ left, top, right, bottom }: Frame, share: number): Frame {
   const [across, down] = [(right - left) * share, (bottom - top) * share];

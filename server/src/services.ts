@@ -52,6 +52,7 @@ export interface Feature {
   onBlocked?(context: Context, blockerId: string, blockedId: string): Promise<void>;
   /** Runs while the athlete's rows still exist; whatever cascades from them needs no hook. */
   onAthleteDeleting?(context: Context, athlete: AthleteRow): Promise<void>;
+  onAcademyCreated?(context: Context, academy: AcademyRow): Promise<void>;
   /** Its details or its owner changed. */
   onAcademyChanged?(context: Context, academy: AcademyRow, before: AcademyRow): Promise<void>;
   /** Runs while the academy's rows still exist, also when it goes with its owner's account. */

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@jiu-jitsu/domain/calendar';
+import { DAY_MS, shiftDays } from '@jiu-jitsu/domain/calendar';
 import { distanceKm } from '@jiu-jitsu/domain/geo';
 import { boxHolds } from '@jiu-jitsu/domain/mapFrame';
 import fc from 'fast-check';
@@ -8,6 +8,7 @@ import { recountCells } from '../src/discovery/cells';
 import { setSuspended } from '../src/moderation';
 import { seedAthletes } from '../src/seed/athletes';
 import { Random } from '../src/seed/random';
+import { dateIn } from '../src/timeZones';
 import { GYM } from './support/academies';
 import { CITIES, serverForTests } from './support/testServer';
 
@@ -45,6 +46,7 @@ async function allPages(viewer, path, query) {
 async function academy(owner, name, location) {
   const { body } = await owner.post('/academies', { name, location: GYM, region: CITIES.saoPaulo });
   await server.db.updateTable('academies').set(location).where('id', '=', body.id).execute();
+  await recountCells(server.db);
   return { ...body, location };
 }
 
@@ -83,6 +85,46 @@ describe('the map', () => {
     expect(await items(viewer, '/map', around({ lat: -40, lng: -20 }, 3))).toMatchObject([
       { kind: 'cluster', count: 3, academyCount: 1 },
     ]);
+  });
+
+  test('in a city, academies keep their own pins among a crowd, and the list holds all that is in view', async () => {
+    const centre = { lat: -42, lng: -110 };
+    const viewer = await at(centre.lat, centre.lng);
+    const crowd = await Promise.all(Array.from({ length: 21 }, () => at(-42.01, -110)));
+    const [far] = [await at(-42.05, -110, { belt: 'blue' }), await at(-42.2, -110)];
+    const gyms = [await academy(viewer, 'Perto', { lat: -42.01, lng: -110 })];
+    gyms.push(await academy(viewer, 'Ao Lado', { lat: -42.0101, lng: -110 }));
+    const box = { ...around(centre, 0.1), columns: 8 };
+
+    const pins = await items(viewer, '/map', box);
+    expect(idsOf(pins.filter(({ kind }) => kind === 'academy')).sort()).toEqual(idsOf(gyms).sort());
+    expect(pins).toContainEqual(expect.objectContaining({ count: 21, academyCount: 0 }));
+
+    const listed = await allPages(viewer, '/map/list', box);
+    expect(idsOf(listed)).toEqual([...idsOf(gyms), ...idsOf(crowd).sort(), far.id]);
+    expect(listed.at(-1)).toMatchObject({ kind: 'athlete', belt: 'blue', distanceKm: 5.6 });
+    expect(idsOf(await items(viewer, '/map/list', { ...box, only: 'athletes', belt: 'blue' }))).toEqual([far.id]);
+  });
+
+  test('counts a world of academies by cell, names one that stands alone, and lists each once', async () => {
+    const owner = await server.athlete();
+    const alone = await academy(owner, 'Ilha', { lat: -62.1234567, lng: 100.7654321 });
+    const row = await server.db.selectFrom('academies').selectAll().where('id', '=', alone.id).executeTakeFirst();
+    const copies = Array.from({ length: 320 }, (_, at) => ({
+      ...row,
+      id: `copy${at}`,
+      lat: 70 + at / 50,
+      lng: at / 9,
+    }));
+    await server.db.insertInto('academies').values(copies).execute();
+    await recountCells(server.db);
+    const all = await server.db.selectFrom('academies').select('id').execute();
+
+    const pins = await items(owner, '/map', { ...WORLD, only: 'academies' });
+    expect(headCount(pins)).toBe(all.length);
+    expect(pins).toContainEqual({ kind: 'academy', id: alone.id, name: 'Ilha', location: alone.location });
+    const listed = await allPages(owner, '/map/list', { ...WORLD, only: 'academies' });
+    expect(idsOf(listed).sort()).toEqual(idsOf(all).sort());
   });
 
   test('has pins on both sides of the 180th meridian', async () => {
@@ -157,6 +199,7 @@ describe('privacy', () => {
     address('/map', WORLD),
     ...[30, 0.1, 0.004].map((reach) => address('/map', around(centre, reach))),
     address('/map/spot', around(centre, 0.0009)),
+    address('/map/list', around(centre, 0.02)),
     '/deck',
   ];
   const replies = (viewer, paths) => Promise.all(paths.map(async (path) => JSON.stringify(await viewer.get(path))));
@@ -164,10 +207,16 @@ describe('privacy', () => {
   test('moving within one grid cell changes no byte of what anyone else gets', async () => {
     const centre = { lat: -50, lng: 40 };
     const viewer = await at(-50.0031, 40.0042, { locationVisibility: 'exact' });
-    const mover = await at(centre.lat, centre.lng, { displayName: 'Zuleica Andarilha' });
-    const paths = [...views(centre), `/users/${mover.id}`, '/search?q=zuleica', `/search?region=${CITIES.saoPaulo}`];
+    const mover = await at(centre.lat, centre.lng, { displayName: 'Zuleica Andarilha', weightKg: 222 });
+    const paths = [
+      ...views(centre),
+      `/deck?region=${CITIES.tokyo}&minWeightKg=222`,
+      `/users/${mover.id}`,
+      '/search?q=zuleica',
+      `/search?region=${CITIES.saoPaulo}`,
+    ];
     const before = await replies(viewer, paths);
-    expect(before.filter((reply) => reply.includes(mover.id)).length).toBeGreaterThanOrEqual(7);
+    expect(before.filter((reply) => reply.includes(mover.id)).length).toBeGreaterThanOrEqual(9);
 
     const shift = fc.double({ min: -0.00499, max: 0.00499, noNaN: true });
     await fc.assert(
@@ -197,13 +246,21 @@ describe('privacy', () => {
     expect(await replies(viewer, views(centre))).toEqual(before);
   });
 
-  test('the cell counts stay what a recount gives while people move at the same time', async () => {
+  test('the cell counts stay what a recount gives while people and academies come, move and go', async () => {
     const movers = await Promise.all([0, 1, 2, 3].map((each) => at(-30, -100 + each * 20)));
     await Promise.all(
       movers.map((mover, each) => mover.patch('/me', { belt: 'blue', location: { lat: -30, lng: -40 - each * 20 } })),
     );
+    const gym = { name: 'Nômade', location: GYM, region: CITIES.saoPaulo };
+    const gyms = await Promise.all(movers.map(async (owner) => (await owner.post('/academies', gym)).body));
+    const changes = await Promise.all([
+      movers[0].patch(`/academies/${gyms[0].id}`, { location: { lat: GYM.lat + 0.05, lng: GYM.lng } }),
+      movers[1].delete(`/academies/${gyms[1].id}`),
+      movers[2].delete('/me'),
+    ]);
+    expect(changes.map(({ status }) => status)).toEqual([200, 204, 204]);
     const cells = () =>
-      server.db.selectFrom('mapCells').selectAll().orderBy('level').orderBy('x').orderBy('y').orderBy('belt').execute();
+      server.db.selectFrom('mapCells').selectAll().orderBy('level').orderBy('x').orderBy('y').orderBy('kind').execute();
     const kept = await cells();
     await recountCells(server.db);
     expect(kept).toEqual(await cells());
@@ -261,6 +318,71 @@ describe('the deck', () => {
     server.clock.advance(1);
     expect(await first(secondPhone)).toBe(other.id);
     expect((await viewer.put('/deck/skips/nobody')).status).toBe(404);
+
+    await viewer.put(`/deck/skips/${other.id}`);
+    expect((await viewer.delete(`/deck/skips/${other.id}`)).status).toBe(204);
+    expect(await first(secondPhone)).toBe(other.id);
+  });
+
+  test('looks in another city from its centre, and leaves the viewer where they were', async () => {
+    const weight = { minWeightKg: 203, maxWeightKg: 203 };
+    const viewer = await server.athlete({ weightKg: 203 });
+    const neighbour = await server.athlete({ weightKg: 203 });
+    const local = await server.athlete({ weightKg: 203, region: CITIES.tokyo });
+    const seenAtHome = await items(neighbour, '/deck', weight);
+
+    const cards = await items(viewer, '/deck', { ...weight, region: CITIES.tokyo });
+    expect(idsOf(cards)).toEqual([local.id, neighbour.id]);
+    expect(cards[0].distanceKm).toBeLessThan(1);
+    expect(await items(neighbour, '/deck', weight)).toEqual(seenAtHome);
+  });
+
+  test('keeps only those whom the viewer may challenge', async () => {
+    const viewer = await server.athlete();
+    const open = await server.athlete({ weightKg: 204, belt: 'purple' });
+    await server.athlete({ weightKg: 204, belt: 'black' });
+    await (await server.athlete({ weightKg: 204 })).patch('/me', { acceptsChallenges: 'nobody' });
+    const weight = { minWeightKg: 204, maxWeightKg: 204 };
+    expect(await items(viewer, '/deck', { ...weight, challengeable: false })).toHaveLength(3);
+    expect(idsOf(await items(viewer, '/deck', { ...weight, challengeable: true }))).toEqual([open.id]);
+  });
+
+  test('the women’s filter is for those who are in it, and the setting changes nothing that others get', async () => {
+    const [ana, bia, rui] = [await at(-57, 150), await at(-57.01, 150), await at(-57.02, 150)];
+    const child = await at(-57, 150, { birthDate: '2012-01-01', locationVisibility: 'approximate' });
+    const seenByRui = () =>
+      Promise.all(
+        ['/deck', '/deck?womenOnly=true', `/users/${bia.id}`].map(async (path) => (await rui.get(path)).body),
+      );
+    const before = await seenByRui();
+    expect(before[1].error.code).toBe('women_training_needed');
+
+    for (const woman of [ana, bia]) await woman.patch('/me', { womenTraining: true });
+    expect((await child.patch('/me', { womenTraining: true })).status).toBe(422);
+    expect(await seenByRui()).toEqual(before);
+    const found = idsOf(await allPages(ana, '/deck', { womenOnly: true }));
+    const women = (await onMap()).filter(({ id, womenTraining }) => womenTraining && id !== ana.id);
+    expect([found[0], [...found].sort()]).toEqual([bia.id, idsOf(women).sort()]);
+  });
+
+  test('a card has the academy unless under 18, the last 30 days’ training, and a mark for an open invite', async () => {
+    const viewer = await at(-56, 120);
+    const adult = await at(-56.01, 120);
+    const child = await at(-56.02, 120, { birthDate: '2012-01-01', locationVisibility: 'approximate' });
+    const gym = await academy(await server.athlete(), 'Maré Alta', GYM);
+    for (const follower of [adult, child]) await follower.put(`/academies/${gym.id}/follow`);
+    const today = dateIn('America/Sao_Paulo', server.clock.now());
+    for (const daysAgo of [0, 29, 30]) {
+      await adult.post('/training-sessions', { date: shiftDays(today, -daysAgo), durationMin: 60, type: 'class' });
+    }
+    const startAt = new Date(server.clock.now().getTime() + DAY_MS).toISOString();
+    const terms = { place: { ...GYM, label: 'Park' }, startAt, durationMin: 60, price: 0, currency: 'BRL', note: '' };
+    await viewer.post('/invites', { ...terms, toId: adult.id });
+
+    expect((await items(viewer, '/deck')).slice(0, 2)).toMatchObject([
+      { id: adult.id, academyName: 'Maré Alta', recentSessions: 2, wins: 0, planned: 'invite' },
+      { id: child.id, academyName: null, recentSessions: 0, planned: null },
+    ]);
   });
 
   test.each([
@@ -268,6 +390,7 @@ describe('the deck', () => {
     ['minAge=1e9', 'minAge'],
     ['maxAge=20.5', 'maxAge'],
     ['style=karate', 'style'],
+    ['region=BR', 'region'],
     ['cursor=abc', 'cursor'],
   ])('refuses %s by naming %s', async (query, field) => {
     const { status, body } = await (await server.athlete()).get(`/deck?${query}`);
@@ -286,8 +409,9 @@ describe('places', () => {
 
   test('search folds academies’ names as it does athletes’, follows a rename, and puts the followed first', async () => {
     const viewer = await at(50, 20);
-    const near = await academy(viewer, 'Łódź Jiu-Jitsu', { lat: 51, lng: 19 });
-    const far = await academy(viewer, 'Борьба O’Dea Jiu Jitsu Łódź', { lat: 10, lng: 10 });
+    const owner = await server.athlete();
+    const near = await academy(owner, 'Łódź Jiu-Jitsu', { lat: 51, lng: 19 });
+    const far = await academy(owner, 'Борьба O’Dea Jiu Jitsu Łódź', { lat: 10, lng: 10 });
     const found = async (q) => idsOf((await items(viewer, '/places', { q })).filter(({ kind }) => kind === 'academy'));
     expect(await found('lodz jitsu')).toEqual([near.id, far.id]);
     expect(await found('jiujitsu lod')).toEqual([near.id]);
@@ -296,7 +420,7 @@ describe('places', () => {
 
     await viewer.put(`/academies/${far.id}/follow`);
     expect(await found('lodz')).toEqual([far.id, near.id]);
-    await viewer.patch(`/academies/${far.id}`, { name: '東京柔術' });
+    await owner.patch(`/academies/${far.id}`, { name: '東京柔術' });
     expect([await found('lodz'), await found('柔術')]).toEqual([[near.id], [far.id]]);
   });
 
@@ -307,6 +431,20 @@ describe('places', () => {
     await partner.put(`/academies/${gyms[1].id}/follow`);
     expect(idsOf(await items(viewer, '/places/followed'))).toEqual(idsOf(gyms));
     expect(idsOf(await items(partner, '/places/followed'))).toEqual([gyms[1].id]);
+  });
+
+  test('a country’s bounds hold its mainland and little else', async () => {
+    const viewer = await server.athlete();
+    const boundsOf = async (q) => (await items(viewer, '/places', { q })).find(({ kind }) => kind === 'country').bounds;
+    const states = await boundsOf('united states');
+    const [seattle, miami, honolulu] = [
+      { lat: 47.6, lng: -122.3 },
+      { lat: 25.8, lng: -80.2 },
+      { lat: 21.3, lng: -157.9 },
+    ];
+    expect([seattle, miami, honolulu].map((city) => boxHolds(states, city))).toEqual([true, true, false]);
+    const { west, east } = await boundsOf('singapore');
+    expect(east - west).toBeLessThan(0.6);
   });
 
   test('a point has a nearest city, a distance and a bearing', async () => {

@@ -1,5 +1,6 @@
 import Type, { type Static } from 'typebox';
 
+import { RECENT_TRAINING_DAYS } from '../deck';
 import { AthleteSummary, Standing, Style } from './athletes';
 import { Belt, Cursor, Id, Latitude, Longitude, Nullable, OneOf, Page, Point } from './common';
 
@@ -34,12 +35,25 @@ export const MapPin = Type.Object({
 });
 export type MapPin = Static<typeof MapPin>;
 
+export const MapEntry = Type.Object({
+  kind: OneOf(['athlete', 'academy']),
+  id: Id,
+  name: Type.String(),
+  place: Type.String({ description: 'An academy’s street address, or else the city.' }),
+  distanceKm: Type.Number({ description: 'From the middle of the box.' }),
+  belt: Type.Optional(Belt),
+  stripes: Type.Optional(Type.Integer()),
+  photoUrl: Type.Optional(Nullable(Type.String())),
+});
+export type MapEntry = Static<typeof MapEntry>;
+
 export const PlaceMatch = Type.Object({
   id: Id,
   kind: OneOf(['academy', 'city', 'state', 'country']),
   name: Type.String(),
   regionLabel: Type.String(),
   location: Point,
+  bounds: Type.Optional(Box),
   isMember: Type.Optional(Type.Boolean({ description: 'In the list of your academies, whether you are a member.' })),
 });
 export type PlaceMatch = Static<typeof PlaceMatch>;
@@ -74,6 +88,13 @@ export const DeckQuery = Type.Object({
   minAge: Bound,
   maxAge: Bound,
   style: Type.Optional(Style),
+  challengeable: Type.Optional(Type.Boolean({ description: 'Keeps only those whom you may challenge.' })),
+  womenOnly: Type.Optional(
+    Type.Boolean({ description: 'Keeps only those whose `womenTraining` is on. Refused unless your own is.' }),
+  ),
+  region: Type.Optional(
+    Type.String({ maxLength: 100, description: 'A city, whose centre stands in for your position.' }),
+  ),
   cursor: Cursor,
 });
 export type DeckQuery = Static<typeof DeckQuery>;
@@ -85,6 +106,13 @@ export const DeckCard = Type.Object({
   style: Style,
   age: Nullable(Type.Integer({ description: 'Null under 18.' })),
   distanceKm: Type.Number(),
+  bio: Type.String(),
+  academyName: Nullable(Type.String({ description: 'The academy that they have followed longest. Null under 18.' })),
+  wins: Type.Integer(),
+  losses: Type.Integer(),
+  draws: Type.Integer(),
+  recentSessions: Type.Integer({ description: `Training sessions in the last ${RECENT_TRAINING_DAYS} days.` }),
+  planned: Nullable(OneOf(['invite', 'challenge'])),
 });
 export type DeckCard = Static<typeof DeckCard>;
 

@@ -90,6 +90,7 @@ export async function createAcademy(context: RequestContext, id: string, input: 
     })
     .execute();
   await setLists(context, academy, input);
+  for (const feature of context.services.features) await feature.onAcademyCreated?.(context, academy);
   return academy;
 }
 

@@ -10,13 +10,17 @@ import { notFound, refuseProblems } from '../http/errors';
 import type { RequestContext } from '../http/route';
 import { findCity } from '../regions/gazetteer';
 
-export function refuseUpsideDown({ south, north }: Box): void {
+export function refuseSouthAboveNorth({ south, north }: Box): void {
   refuseProblems({ south: south > north ? { code: 'too_large', limit: north } : undefined });
 }
 
-export function insideBox(box: Box, lat: string, lng: string): RawBuilder<boolean> {
-  const ranges = longitudeRanges(box).map(([from, to]) => sql`${sql.ref(lng)} between ${from} and ${to}`);
-  return sql<boolean>`(${sql.ref(lat)} between ${box.south} and ${box.north} and (${sql.join(ranges, sql` or `)}))`;
+export const POSITION_COLUMNS = { athletes: ['shown_lat', 'shown_lng'], academies: ['lat', 'lng'] } as const;
+export type MappedTable = keyof typeof POSITION_COLUMNS;
+
+export function insideBox(box: Box, table: MappedTable): RawBuilder<boolean> {
+  const [lat, lng] = POSITION_COLUMNS[table].map((column) => sql.ref(column));
+  const ranges = longitudeRanges(box).map(([from, to]) => sql`${lng} between ${from} and ${to}`);
+  return sql<boolean>`(${lat} between ${box.south} and ${box.north} and (${sql.join(ranges, sql` or `)}))`;
 }
 
 /** Without `belts` it names them all, since the indexes of athletes' positions start with the belt. */

@@ -1,51 +1,33 @@
-import { ADULT_AGE, ageOn } from '@jiu-jitsu/domain/age';
+import { ADULT_AGE } from '@jiu-jitsu/domain/age';
 import { DAY_MS, shiftDays, shiftYears } from '@jiu-jitsu/domain/calendar';
 import { checkDeckRanges, fitsAgeRange, SKIP_DAYS, stylesMatching } from '@jiu-jitsu/domain/deck';
-import { roundKm } from '@jiu-jitsu/domain/directions';
 import type { Point } from '@jiu-jitsu/domain/geo';
-import type { Box } from '@jiu-jitsu/domain/mapFrame';
-import { Id, type Page } from '@jiu-jitsu/domain/schemas/common';
+import type { Page } from '@jiu-jitsu/domain/schemas/common';
 import type { DeckCard, DeckQuery } from '@jiu-jitsu/domain/schemas/discovery';
 import { sql, type RawBuilder } from 'kysely';
-import Type from 'typebox';
 
-import { isMinor, requireVisibleAthlete } from '../athletes/lookup';
-import { STANDING_COLUMNS, standingOf } from '../athletes/standing';
-import { summarize, SUMMARY_COLUMNS } from '../athletes/summary';
-import { refuseProblems } from '../http/errors';
+import { findAthlete, requireVisibleAthlete } from '../athletes/lookup';
+import { mayBeChallengedBy } from '../athletes/standing';
+import { ApiError, invalidInput, refuseProblems } from '../http/errors';
 import { keysetPaging } from '../http/paging';
 import type { RequestContext } from '../http/route';
+import { findCity } from '../regions/gazetteer';
 import { dateIn } from '../timeZones';
-import { discoverableBy, hasBelt, insideBox, ownPosition } from './area';
+import { discoverableBy, hasBelt, ownPosition } from './area';
+import { cardsOf } from './cards';
+import { findNearest, Nearness } from './nearest';
 
-const EARTH_RADIUS_M = 6_371_008.8;
-const FIRST_REACH_M = 1500;
-const WHOLE_WORLD_M = 21_000_000;
-
-const paging = keysetPaging(Type.Object({ metres: Type.Integer({ minimum: 0, maximum: WHOLE_WORLD_M }), id: Id }));
-
-/** A box that holds every point within `metres`. */
-function boxAround({ lat, lng }: Point, metres: number): Box {
-  const angle = (metres + 1) / EARTH_RADIUS_M;
-  const [south, north] = [lat - (angle * 180) / Math.PI, lat + (angle * 180) / Math.PI];
-  if (south <= -90 || north >= 90) return { west: -180, south, east: 180, north };
-  const across = (Math.asin(Math.sin(angle) / Math.cos((lat * Math.PI) / 180)) * 180) / Math.PI;
-  return { west: ((lng - across + 540) % 360) - 180, south, east: ((lng + across + 540) % 360) - 180, north };
-}
-
-function metresFrom({ lat, lng }: Point): RawBuilder<number> {
-  return sql`round(${2 * EARTH_RADIUS_M} * asin(least(1, sqrt(
-    sin(radians(shown_lat - ${lat}) / 2) ^ 2 +
-    ${Math.cos((lat * Math.PI) / 180)} * cos(radians(shown_lat)) * sin(radians(shown_lng - ${lng}) / 2) ^ 2))))::int`;
-}
+const paging = keysetPaging(Nearness);
 
 /** Birth dates get two days' slack, since "today" depends on each athlete's city. `fitsAgeRange` has the last word. */
-function filterConditions(filters: DeckQuery, now: Date): RawBuilder<unknown>[] {
+function filterConditions({ viewer, now }: RequestContext, filters: DeckQuery): RawBuilder<unknown>[] {
   const { minWeightKg, maxWeightKg, minAge = 0, maxAge } = filters;
   const bornYearsAgo = (years: number, slack: number) => shiftDays(shiftYears(dateIn('UTC', now), -years), slack);
   const styles = stylesMatching(filters.style);
   return [
     hasBelt(filters.belt),
+    filters.challengeable && mayBeChallengedBy(viewer, now),
+    filters.womenOnly && sql`women_training and adult_at <= ${now}`,
     styles && sql`style in (${sql.join(styles)})`,
     minWeightKg !== undefined && sql`weight_kg >= ${minWeightKg}`,
     maxWeightKg !== undefined && sql`weight_kg <= ${maxWeightKg}`,
@@ -55,62 +37,37 @@ function filterConditions(filters: DeckQuery, now: Date): RawBuilder<unknown>[] 
   ].filter((condition) => !!condition);
 }
 
+/** The filter would reveal who has the setting, so it is only for those who have it themselves. */
+async function requireWomenTraining({ db, viewer }: RequestContext): Promise<void> {
+  if ((await findAthlete(db, viewer.id))?.womenTraining) return;
+  throw new ApiError(403, 'women_training_needed', 'This filter is for those whose own womenTraining is on.');
+}
+
+function cityCentre(id: string): Point {
+  const city = findCity(id);
+  if (!city) throw invalidInput({ region: { code: 'not_a_city' } });
+  return city.location;
+}
+
 export async function dealCards(context: RequestContext, query: DeckQuery): Promise<Page<DeckCard>> {
-  const { db, now, viewer, language } = context;
+  const { db, now, viewer } = context;
   refuseProblems(checkDeckRanges(query));
-  const after = paging.read(query.cursor) ?? { metres: 0, id: '' };
-  const origin = await ownPosition(context);
-
-  const cardsWithin = (metres: number) => {
-    const nearest = sql<{ id: string; metres: number }>`(
-      select * from (
-        select id, ${metresFrom(origin)} as metres from athletes
-        where ${insideBox(boxAround(origin, metres), 'shown_lat', 'shown_lng')}
-          and ${sql.join(filterConditions(query, now), sql` and `)}
-          and ${discoverableBy(viewer.id)}
-          and id not in (select skipped_id from skips where athlete_id = ${viewer.id} and ends_at > ${now})
-        offset 0
-      ) matches
-      where metres <= ${metres} and (metres, id) > (${after.metres}, ${after.id})
-      order by metres, id limit ${paging.limit})`;
-    return db
-      .selectFrom(nearest.as('nearest'))
-      .innerJoin('athletes', 'athletes.id', 'nearest.id')
-      .select([
-        ...SUMMARY_COLUMNS,
-        ...STANDING_COLUMNS,
-        'metres',
-        'weightKg',
-        'style',
-        'birthDate',
-        'adultAt',
-        'timeZone',
-      ])
-      .orderBy('metres')
-      .orderBy('athletes.id')
-      .execute();
-  };
-
-  // Sorting everyone by distance would be slow, so each try looks farther: by less, the fuller its page is.
-  let reach = FIRST_REACH_M;
-  let rows = await cardsWithin(after.metres + reach);
-  while (rows.length < paging.limit && reach < WHOLE_WORLD_M) {
-    reach = Math.min(WHOLE_WORLD_M, reach * (rows.length < paging.limit / 4 ? 7 : 3));
-    rows = await cardsWithin(after.metres + reach);
-  }
-  const { items, nextCursor } = paging.page(
-    rows,
-    ({ metres, id }) => ({ metres, id }),
-    (row): DeckCard => ({
-      ...summarize(row, language),
-      ...standingOf(row, now),
-      weightKg: row.weightKg,
-      style: row.style,
-      age: isMinor(row, now) ? null : ageOn(row.birthDate, dateIn(row.timeZone, now)),
-      distanceKm: roundKm(row.metres / 1000),
-    }),
-  );
-  return { items: items.filter(({ age }) => fitsAgeRange(age, query)), nextCursor };
+  if (query.womenOnly) await requireWomenTraining(context);
+  const found = await findNearest(db, {
+    table: 'athletes',
+    after: paging.read(query.cursor),
+    origin: query.region === undefined ? await ownPosition(context) : cityCentre(query.region),
+    conditions: [
+      ...filterConditions(context, query),
+      discoverableBy(viewer.id),
+      sql`id not in (select skipped_id from skips where athlete_id = ${viewer.id} and ends_at > ${now})`,
+    ],
+    limit: paging.limit,
+  });
+  const same = (nearness: Nearness) => nearness;
+  const { items, nextCursor } = paging.page(found, same, same);
+  const cards = await cardsOf(context, items);
+  return { items: cards.filter(({ age }) => fitsAgeRange(age, query)), nextCursor };
 }
 
 export async function skipAthlete(context: RequestContext, id: string): Promise<void> {
@@ -120,4 +77,8 @@ export async function skipAthlete(context: RequestContext, id: string): Promise<
   await sql`
     insert into skips select ${context.viewer.id}, id, ${endsAt} from athletes where id = ${id} for key share
     on conflict (athlete_id, skipped_id) do update set ends_at = excluded.ends_at`.execute(context.db);
+}
+
+export async function unskipAthlete({ db, viewer }: RequestContext, id: string): Promise<void> {
+  await db.deleteFrom('skips').where('athleteId', '=', viewer.id).where('skippedId', '=', id).execute();
 }

@@ -9,6 +9,7 @@ import {
   DeckCard,
   DeckQuery,
   Directions,
+  MapEntry,
   MapPin,
   MapQuery,
   PlaceMatch,
@@ -20,12 +21,13 @@ import Type from 'typebox';
 
 import { route } from '../http/route';
 import { presentRegion } from '../regions/gazetteer';
-import type { Feature } from '../services';
-import { ownPosition, refuseUpsideDown } from './area';
-import { backdropOf } from './backdrop';
-import { moveInCells } from './cells';
-import { dealCards, skipAthlete } from './deck';
 import { nearestCity } from '../regions/nearestCity';
+import type { Feature } from '../services';
+import { ownPosition, refuseSouthAboveNorth } from './area';
+import { backdropOf } from './backdrop';
+import { moveAcademyCount, moveAthleteCount } from './cells';
+import { dealCards, skipAthlete, unskipAthlete } from './deck';
+import { listInView } from './list';
 import { findPins } from './pins';
 import { ownAcademies, searchPlaces } from './places';
 import { listSpot } from './spot';
@@ -34,21 +36,34 @@ const mapRoutes = [
   route(
     { method: 'GET', url: '/map', summary: 'Pins and clusters in a box', query: MapQuery, reply: Page(MapPin) },
     async (context, { query }) => {
-      refuseUpsideDown(query);
+      refuseSouthAboveNorth(query);
       return { items: await findPins(context, query), nextCursor: null };
+    },
+  ),
+  route(
+    {
+      method: 'GET',
+      url: '/map/list',
+      summary: 'The academies in a box, then its athletes, from its middle outwards',
+      query: SpotQuery,
+      reply: Page(MapEntry),
+    },
+    (context, { query }) => {
+      refuseSouthAboveNorth(query);
+      return listInView(context, query);
     },
   ),
   route(
     { method: 'GET', url: '/map/spot', summary: 'Who shares one spot', query: SpotQuery, reply: SpotPage },
     (context, { query }) => {
-      refuseUpsideDown(query);
+      refuseSouthAboveNorth(query);
       return listSpot(context, query);
     },
   ),
   route(
     { method: 'GET', url: '/map/backdrop', summary: 'Outlines and towns in a box', query: Box, reply: Backdrop },
     async (_context, { query }) => {
-      refuseUpsideDown(query);
+      refuseSouthAboveNorth(query);
       return backdropOf(query);
     },
   ),
@@ -62,6 +77,9 @@ const deckRoutes = [
   route(
     { method: 'PUT', url: '/deck/skips/:id', summary: `Skip an athlete for ${SKIP_DAYS} days`, params: IdParams },
     (context, { params }) => skipAthlete(context, params.id),
+  ),
+  route({ method: 'DELETE', url: '/deck/skips/:id', summary: 'Undo a skip', params: IdParams }, (context, { params }) =>
+    unskipAthlete(context, params.id),
   ),
 ];
 
@@ -106,8 +124,11 @@ const placeRoutes = [
 
 export const discovery: Feature = {
   routes: [...mapRoutes, ...deckRoutes, ...placeRoutes],
-  onAthleteSaved: ({ db }, athlete, before) => moveInCells(db, before, athlete),
-  onAthleteDeleting: ({ db }, athlete) => moveInCells(db, athlete, null),
+  onAthleteSaved: ({ db }, athlete, before) => moveAthleteCount(db, before, athlete),
+  onAthleteDeleting: ({ db }, athlete) => moveAthleteCount(db, athlete, null),
+  onAcademyCreated: ({ db }, academy) => moveAcademyCount(db, null, academy),
+  onAcademyChanged: ({ db }, academy, before) => moveAcademyCount(db, before, academy),
+  onAcademyDeleting: ({ db }, academy) => moveAcademyCount(db, academy, null),
   async sweep({ db, now }) {
     await db.deleteFrom('skips').where('endsAt', '<=', now).execute();
   },

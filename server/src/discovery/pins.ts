@@ -1,18 +1,23 @@
-import type { Belt } from '@jiu-jitsu/domain/belts';
-import { boxHolds, frameOf, type Box } from '@jiu-jitsu/domain/mapFrame';
+import { BELTS, type Belt } from '@jiu-jitsu/domain/belts';
+import { boxHolds, frameOf } from '@jiu-jitsu/domain/mapFrame';
 import type { MapPin, MapQuery } from '@jiu-jitsu/domain/schemas/discovery';
 import { characters } from '@jiu-jitsu/domain/text';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { RequestContext } from '../http/route';
-import { discoverableBy, hasBelt, insideBox } from './area';
-import { countCells, levelFor } from './cells';
+import { discoverableBy, hasBelt, insideBox, POSITION_COLUMNS, type MappedTable } from './area';
+import { countCells, levelFor, type CellKind } from './cells';
 import { cluster, dotOf, presentDot, sizeOf, type Dot } from './cluster';
 
+const TABLES = ['athletes', 'academies'] as const;
 const PINS_PER_VIEW = 150;
 const MOST_PINS_IN_A_LINE = 30;
-/** Up to this many athletes are read one by one, which makes the box's edges and clusters' bounds exact. */
-const FEW_ATHLETES = 300;
+/** Up to this many athletes or academies are read one by one, which makes the box's edges and clusters' bounds exact. */
+const FEW = 300;
+/** A box whose shorter side is at most this many degrees, about 150 km, shows a city. */
+const CITY_DEGREES = 1.5;
+/** In a city, academies keep their own pins while they need at most this share of the view's room for pins. */
+const ACADEMIES_SHARE = 0.4;
 /** Keeps a reply small whatever the names are. */
 const PIN_NAME_LENGTH = 40;
 
@@ -37,64 +42,78 @@ function pinSpacing(query: MapQuery): number {
   );
 }
 
-async function athleteDots(
+/** The athletes or academies that meet `condition`, for each row of `points` if that is given. */
+async function readDots(
   { db, viewer }: RequestContext,
-  belts: Belt[] | undefined,
-  where: RawBuilder<unknown>,
+  query: MapQuery,
+  table: MappedTable,
+  condition: RawBuilder<unknown>,
+  points = sql`(select) everywhere`,
 ): Promise<Dot[]> {
-  const { rows } = await sql<{ id: string; name: string; belt: Belt; lat: number; lng: number }>`
-    select id, display_name as name, belt, shown_lat as lat, shown_lng as lng
-    from ${where} and ${hasBelt(belts)} and ${discoverableBy(viewer.id)}`.execute(db);
+  const found =
+    table === 'academies'
+      ? sql`select id, name, null as belt, lat, lng from academies where ${condition}`
+      : sql`select id, display_name as name, belt, shown_lat as lat, shown_lng as lng from athletes
+          where ${condition} and ${hasBelt(query.belt)} and ${discoverableBy(viewer.id)}`;
+  const { rows } = await sql<{ id: string; name: string; belt: Belt | null; lat: number; lng: number }>`
+    select found.* from ${points}, lateral (${found} offset 0) found order by id`.execute(db);
   return rows.map(({ id, name, belt, lat, lng }) =>
-    dotOf({ kind: 'athlete', id, name: pinName(name), belt, location: { lat, lng } }),
+    dotOf({
+      id,
+      name: pinName(name),
+      location: { lat, lng },
+      ...(belt ? { kind: 'athlete', belt } : { kind: 'academy' }),
+    }),
   );
 }
 
-/** The mean of one is that athlete's own position, to a millionth of a degree. */
-function standingAt(dots: Dot[]): RawBuilder<unknown> {
-  const positions = JSON.stringify(dots.map(({ location }) => ({ at_lat: location.lat, at_lng: location.lng })));
-  return sql`
-    json_to_recordset(${positions}::text::json) lone (at_lat float8, at_lng float8),
-    lateral (
-      select * from athletes
-      where shown_lat between at_lat - 6e-7 and at_lat + 6e-7 and shown_lng between at_lng - 6e-7 and at_lng + 6e-7
-        and ${hasBelt()} and not suspended offset 0
-    ) athletes where true`;
+/** Looks up who or what each cell of one is. The mean of one is its own position, to a millionth of a degree. */
+async function nameLoneDots(context: RequestContext, query: MapQuery, dots: Dot[]): Promise<Dot[]> {
+  const isUnnamed = (dot: Dot) => sizeOf(dot) === 1 && !dot.pin;
+  const named = await Promise.all(
+    TABLES.map((table) => {
+      const lone = dots.filter((dot) => isUnnamed(dot) && dot[table] > 0);
+      if (lone.length === 0) return [];
+      const positions = JSON.stringify(lone.map(({ location }) => ({ at_lat: location.lat, at_lng: location.lng })));
+      const [lat, lng] = POSITION_COLUMNS[table].map((column) => sql.ref(column));
+      return readDots(
+        context,
+        query,
+        table,
+        sql`${lat} between at_lat - 6e-7 and at_lat + 6e-7 and ${lng} between at_lng - 6e-7 and at_lng + 6e-7`,
+        sql`json_to_recordset(${positions}::text::json) lone (at_lat float8, at_lng float8)`,
+      );
+    }),
+  );
+  return [...dots.filter((dot) => !isUnnamed(dot)), ...named.flat()];
 }
 
-async function academyDots({ db }: RequestContext, box: Box, cellDegrees: number): Promise<Dot[]> {
-  const { rows } = await sql<Box & { id: string; name: string; lat: number; lng: number; academies: number }>`
-    select cells.*, name from (
-      select min(id) as id, count(*) as academies, avg(lat) as lat, avg(lng) as lng,
-        min(lng) as west, min(lat) as south, max(lng) as east, max(lat) as north
-      from academies where ${insideBox(box, 'lat', 'lng')}
-      group by floor(lng / ${cellDegrees}), floor(lat / ${cellDegrees})
-    ) cells, lateral (select name from academies where id = cells.id offset 0) first`.execute(db);
-  return rows.map(({ id, name, lat, lng, academies, ...bounds }) =>
-    academies === 1
-      ? dotOf({ kind: 'academy', id, name: pinName(name), location: { lat, lng } })
-      : { location: { lat, lng }, bounds, athletes: 0, academies },
-  );
+function kindsAsked({ only, belt }: MapQuery): CellKind[] {
+  const belts = only === 'academies' ? [] : belt?.length ? belt : BELTS;
+  return only === 'athletes' ? [...belts] : [...belts, 'academy'];
 }
 
 export async function findPins(context: RequestContext, query: MapQuery): Promise<MapPin[]> {
   const spacing = pinSpacing(query);
-  const level = levelFor(spacing * 360 * 1.5);
-  const [cells, academies] = await Promise.all([
-    query.only === 'academies' ? [] : countCells(context, query, level, query.belt),
-    query.only === 'athletes' ? [] : academyDots(context, query, Math.max(spacing * 180, 1e-6)),
-  ]);
+  const cells = await countCells(context, query, levelFor(spacing * 360 * 1.5), kindsAsked(query));
 
-  const total = cells.reduce((sum, { athletes }) => sum + athletes, 0);
-  if (total <= FEW_ATHLETES) {
-    const inView = sql`athletes where ${insideBox(query, 'shown_lat', 'shown_lng')}`;
-    const athletes = total === 0 ? [] : await athleteDots(context, query.belt, inView);
-    return cluster([...academies, ...athletes], spacing).map(presentDot);
+  async function dotsOf(table: MappedTable): Promise<Dot[]> {
+    const own = cells.filter((cell) => cell[table] > 0);
+    const total = own.reduce((sum, cell) => sum + cell[table], 0);
+    if (total > FEW) return own.filter(({ location }) => boxHolds(query, location));
+    return total === 0 ? [] : readDots(context, query, table, insideBox(query, table));
   }
 
-  const dots = cluster([...academies, ...cells.filter(({ location }) => boxHolds(query, location))], spacing);
-  const isUnnamed = (dot: Dot) => sizeOf(dot) === 1 && !dot.pin;
-  const lone = dots.filter(isUnnamed);
-  const named = lone.length === 0 ? [] : await athleteDots(context, query.belt, standingAt(lone));
-  return cluster([...dots.filter((dot) => !isUnnamed(dot)), ...named], spacing).map(presentDot);
+  // Naming comes between two rounds, since few cells are still alone after the first.
+  const grouped = async (dots: Dot[]) => cluster(await nameLoneDots(context, query, cluster(dots, spacing)), spacing);
+
+  const [athletes, academies] = await Promise.all([dotsOf('athletes'), dotsOf('academies')]);
+  const { left, top, right, bottom } = frameOf(query);
+  const [width, height] = [right - left, bottom - top];
+  if (Math.min(width * 360, query.north - query.south) > CITY_DEGREES)
+    return (await grouped([...academies, ...athletes])).map(presentDot);
+
+  const haveRoom =
+    academies.every(({ pin }) => pin) && academies.length * spacing ** 2 <= ACADEMIES_SHARE * width * height;
+  return [...(await grouped(athletes)), ...(haveRoom ? academies : await grouped(academies))].map(presentDot);
 }

@@ -12,6 +12,7 @@ import { presentRegion, regionLabel } from '../regions/gazetteer';
 import { suggestRegions } from '../regions/suggest';
 import { isNamedLike } from '../search/findAcademies';
 import { ownPosition } from './area';
+import { boxOfRegion } from './regionBoxes';
 
 const ACADEMIES_SUGGESTED = 6;
 const REGIONS_SUGGESTED = 6;
@@ -65,6 +66,13 @@ export async function searchPlaces(context: RequestContext, typed: string): Prom
     .map(({ region, alias }) => presentRegion(region, language, alias));
   return [
     ...academies.map((row) => presentAcademy(row, language)),
-    ...regions.map(({ id, kind, name, label, location }) => ({ id, kind, name, regionLabel: label, location })),
+    ...regions.map(({ id, kind, name, label, location }) => ({
+      id,
+      kind,
+      name,
+      regionLabel: label,
+      location,
+      bounds: boxOfRegion(id),
+    })),
   ];
 }

@@ -21,7 +21,7 @@ export async function listSpot(context: RequestContext, query: SpotQuery): Promi
   const here = db
     .selectFrom('athletes')
     .select('id')
-    .where(insideBox(query, 'shown_lat', 'shown_lng'))
+    .where(insideBox(query, 'athletes'))
     .where(hasBelt(query.belt))
     .where(discoverableBy(viewer.id))
     // Keeps the planner from walking every athlete in the order of their ids.
@@ -38,11 +38,7 @@ export async function listSpot(context: RequestContext, query: SpotQuery): Promi
       : db.selectFrom('athletes').select(SUMMARY_COLUMNS).where('id', 'in', pageIds).orderBy('id').execute(),
     query.only === 'athletes' || after
       ? []
-      : academyPlaces(db)
-          .where(insideBox(query, 'lat', 'lng'))
-          .orderBy('name')
-          .limit(LIMITS.pageSize)
-          .execute(),
+      : academyPlaces(db).where(insideBox(query, 'academies')).orderBy('name').limit(LIMITS.pageSize).execute(),
   ]);
   return {
     ...paging.page(

@@ -1,8 +1,8 @@
-import type { Belt } from '@jiu-jitsu/domain/belts';
+import type { CellKind } from './cells';
 
 declare module '../db/database' {
   interface Tables {
     skips: { athleteId: string; skippedId: string; endsAt: Date };
-    mapCells: { level: number; x: number; y: number; belt: Belt; athletes: number; latSum: number; lngSum: number };
+    mapCells: { level: number; x: number; y: number; kind: CellKind; total: number; latSum: number; lngSum: number };
   }
 }

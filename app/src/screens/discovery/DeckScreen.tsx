@@ -87,6 +87,7 @@ export function DeckScreen() {
                 icon="x"
                 label={t('deck.skip')}
                 spokenLabel={t('deck.skipNamed', { name: top.displayName })}
+                testID="deck-skip"
                 onPress={() => skip(top)}
                 style={styles.fill}
               />
