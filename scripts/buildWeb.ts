@@ -1,11 +1,13 @@
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { buildInstallable } from './buildInstallable';
 
 export async function buildWeb(): Promise<void> {
+  // Expo leaves earlier exports' files in a folder outside the app, and the service worker would keep them all.
+  rmSync('dist/web', { recursive: true, force: true });
   execSync('npx expo export --platform web --output-dir ../dist/web', {
     cwd: 'app',
     // Standard output is kept for the server and for `npm pack`.

@@ -79,7 +79,7 @@ export function routeMounter(
     const isLeaving = route.access === 'account' && !route.body && !route.readUpload;
     return inAccountsTurn(
       account.id,
-      isLeaving ? write : () => withinAllowance(account.id, services.clock.now(), body, write),
+      isLeaving ? write : () => withinAllowance(account.id, services.clock.now(), route.body && body, write),
     );
   }
 
