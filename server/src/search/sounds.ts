@@ -82,11 +82,12 @@ const VOWEL_KEY = '[ㅏ-ㅣ]';
 const familyName = (keys: string) => new RegExp(`^${keys}(?=$|.${VOWEL_KEY})`, 'g');
 /** Folded Hangul is the keys that type it. Family names keep older spellings than the official ones. */
 const HANGUL: Rule[] = [
-  [familyName('ㅇㅣ'), 'lee', 'yi'],
+  [familyName('[ㅇㄹ]ㅣ'), 'lee', 'yi'],
   [familyName('ㅂㅏㄱ'), 'park', 'bak'],
   [familyName('ㅊㅗㅣ'), 'choi'],
-  [familyName('ㅇㅣㅁ'), 'lim', 'im'],
-  [familyName('ㄴㅗ'), 'no', 'ro'],
+  [familyName('[ㅇㄹ]ㅣㅁ'), 'lim', 'im'],
+  [familyName('[ㄴㄹ]ㅗ'), 'no', 'ro'],
+  [familyName('ㄹㅠ'), 'ryu', 'yu'],
   [familyName('ㅈㅗ'), 'cho', 'jo'],
   [/^ㄱ/g, 'k', 'g'],
   [/ㅇ(?![ㅏ-ㅣ])/g, 'ng'],
@@ -150,6 +151,7 @@ const SOUNDS: Rule[] = [
   [/kh/g, 'h'],
   [/dj/g, 'J', 'd'],
   [/d?zh/g, 'J'],
+  [/j(?=i)/g, 'J'],
   [/j/g, 'J', 'i'],
   [/t(?:s?ch|sh)|cz/g, 'C'],
   [/s(?:hch|ch|h|z)|t[sz]|z/g, 's'],
