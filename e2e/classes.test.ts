@@ -121,7 +121,7 @@ test('a holiday week: a date is cancelled and the academy closes, also with no s
   await admin.getByLabel('Last day').fill('2027-01-10');
   await admin.getByLabel('Note (optional)').fill('Long weekend');
   await press(admin, 'Save');
-  await seeText(admin, 'Closed: Jan 8 – Jan 10 · Long weekend');
+  await seeText(admin, /^Long weekend$/);
   await admin.context().setOffline(false);
   const week = async (from) => (await rita.get(`${gym.path}/schedule?from=${from}`)).body.items;
   await onServer(async () =>

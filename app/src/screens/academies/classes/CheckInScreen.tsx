@@ -97,7 +97,7 @@ function CheckIn(props: CheckInProps) {
 
   function row(attendee: Attendee) {
     const { heading, isPresent, hasConfirmed, isOnRoster, isWaiting } = attendee;
-    const status = (isPresent || hasConfirmed) && attendanceStatus(isPresent, lesson, now);
+    const status = hasConfirmed && !isPresent && attendanceStatus(false, lesson, now);
     return (
       <>
         {heading && (
@@ -107,12 +107,9 @@ function CheckIn(props: CheckInProps) {
         )}
         <PersonRow
           person={attendee}
-          detail={joinFacts([
-            !isOnRoster && t('attendance.visitor'),
-            status && t(`attendance.status.${status}`),
-            isWaiting && t('outbox.waiting'),
-          ])}
+          detail={joinFacts([!isOnRoster && t('attendance.visitor'), status && t(`attendance.status.${status}`)])}
           isChecked={isPresent}
+          isWaiting={isWaiting}
           disabled={!mayTick}
           onChange={(isChecked) => tick(attendee, isChecked)}
         />

@@ -22,9 +22,11 @@ interface LessonActionProps {
   lesson: Pick<Lesson, 'id' | 'classId' | 'date' | 'title' | 'startAt' | 'durationMin'> & {
     ownStatus: AttendanceStatus | null;
   };
+  /** Closes the sheet that holds the button, since a question may follow and iOS shows one modal at a time. */
+  onToggle?(): void;
 }
 
-export function ConfirmButton({ academy, lesson, isWide }: LessonActionProps & { isWide?: boolean }) {
+export function ConfirmButton({ academy, lesson, onToggle, isWide }: LessonActionProps & { isWide?: boolean }) {
   const { id, classId, date, title, startAt, durationMin, ownStatus } = lesson;
   const { allowOverlaps } = useOverlapCheck();
   const { t } = useTranslation();
@@ -33,6 +35,7 @@ export function ConfirmButton({ academy, lesson, isWide }: LessonActionProps & {
   const label = t(isConfirmed ? 'attendance.withdraw' : 'attendance.confirm');
 
   async function toggle() {
+    onToggle?.();
     if (!isConfirmed && !(await allowOverlaps({ id, startAt, durationMin }, t('attendance.confirmAnyway')))) return;
     const { id: academyId, name, timeZone, utcOffsets } = academy;
     const place = { id: academyId, name, timeZone, utcOffsets };
@@ -51,7 +54,7 @@ export function ConfirmButton({ academy, lesson, isWide }: LessonActionProps & {
 }
 
 /** Confirm and Check in, side by side, with the reason if checking in is refused. */
-export function ArrivalActions({ academy, lesson }: LessonActionProps) {
+export function ArrivalActions({ academy, lesson, onToggle }: LessonActionProps) {
   const { t } = useTranslation();
   const { submit, isBusy } = useWrite(checkIn);
   const [failure, setFailure] = useState<Failure | null>(null);
@@ -72,7 +75,7 @@ export function ArrivalActions({ academy, lesson }: LessonActionProps) {
       <LocationNotice problem={problem} advice={t('position.askAdmin')} />
       <FailureNotice failure={failure} />
       <Row gap="xs" wraps>
-        <ConfirmButton academy={academy} lesson={lesson} isWide />
+        <ConfirmButton academy={academy} lesson={lesson} onToggle={onToggle} isWide />
         <Button
           icon="map-pin"
           label={t('attendance.checkIn')}

@@ -138,9 +138,9 @@ function LessonSheet(props: LessonSheetProps) {
           {isStaff(academy) && <StaffActions {...props} onCancel={() => setIsCancelling(true)} onRestore={restore} />}
           {mayAttend &&
             (phase === 'open' || lesson.date === today ? (
-              <ArrivalActions academy={academy} lesson={lesson} />
+              <ArrivalActions academy={academy} lesson={lesson} onToggle={onClose} />
             ) : (
-              <ConfirmButton academy={academy} lesson={lesson} isWide />
+              <ConfirmButton academy={academy} lesson={lesson} onToggle={onClose} isWide />
             ))}
         </>
       )}

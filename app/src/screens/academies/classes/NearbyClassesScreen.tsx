@@ -18,6 +18,7 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useLocate } from '@/hooks/useLocate';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/types';
@@ -56,9 +57,15 @@ function NearbyRow({ lesson, now }: { lesson: Shown<NearbyLesson>; now: Date }) 
 
 function Filters({ search: { filters, setFilters } }: { search: NearbySearch }) {
   const { t } = useTranslation();
+  const { isPhone } = useBreakpoint();
   const { kind, part, welcomesVisitors } = filters;
   return (
-    <ScrollView horizontal role="group" aria-label={t('nearby.filters')} contentContainerStyle={styles.chips}>
+    <ScrollView
+      horizontal={isPhone}
+      role="group"
+      aria-label={t('nearby.filters')}
+      contentContainerStyle={[styles.chips, !isPhone && styles.wrapped]}
+    >
       <Chip
         label={t('classes.welcomesVisitors')}
         isSelected={Boolean(welcomesVisitors)}
@@ -175,5 +182,6 @@ export function NearbyClassesScreen({ route, navigation }: ScreenProps<'NearbyCl
 const styles = StyleSheet.create({
   place: { zIndex: 1 },
   placeRow: { alignItems: 'flex-end', zIndex: 1 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   chips: { gap: space.xs, paddingVertical: space.xxs },
 });

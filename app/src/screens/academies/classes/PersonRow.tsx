@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
@@ -16,10 +17,12 @@ interface PersonRowProps {
   isChecked: boolean;
   onChange(isChecked: boolean): void;
   disabled?: boolean;
+  isWaiting?: boolean;
 }
 
-/** A person with a check box. The whole row ticks it. */
-export function PersonRow({ person, detail, isChecked, onChange, disabled }: PersonRowProps) {
+/** A person with a check box. The whole row ticks it, and keeps its height, so the rows below stay under the finger. */
+export function PersonRow({ person, detail, isChecked, onChange, disabled, isWaiting }: PersonRowProps) {
+  const { t } = useTranslation();
   const name = useMemberName()(person);
   return (
     <Touchable
@@ -34,11 +37,20 @@ export function PersonRow({ person, detail, isChecked, onChange, disabled }: Per
         <Text variant="strong" numberOfLines={2}>
           {name}
         </Text>
-        <Row gap="xs" wraps style={styles.facts}>
+        <Row gap="xs" style={styles.facts}>
           <MemberBelt belt={person.belt} stripes={person.stripes} />
-          {detail ? <Text variant="caption">{detail}</Text> : null}
+          {detail ? (
+            <Text variant="caption" numberOfLines={1} style={styles.detail}>
+              {detail}
+            </Text>
+          ) : null}
         </Row>
       </Stack>
+      {isWaiting && (
+        <View role="img" aria-label={t('outbox.waiting')}>
+          <Icon name="clock" size={16} color={tones.warning.ink} />
+        </View>
+      )}
       <View style={[styles.box, isChecked && styles.checked, disabled && styles.disabled]}>
         {isChecked && <Icon name="check" size={18} color={colors.onFill} />}
       </View>
@@ -56,7 +68,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   words: { gap: 0 },
-  facts: { rowGap: 0 },
+  facts: { minHeight: 18 },
+  detail: { flex: 1 },
   box: {
     width: 28,
     height: 28,

@@ -11,7 +11,7 @@ import { reopenAcademy } from '@/api/classes';
 import { Button } from '@/components/Button';
 import { DayStrip } from '@/components/DayStrip';
 import { Row, Stack } from '@/components/Layout';
-import { Notice } from '@/components/Notice';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { EmptyState, Loaded } from '@/components/States';
 import { Text } from '@/components/Text';
@@ -35,17 +35,24 @@ interface DayProps {
   today: CalendarDate;
 }
 
-function ClosureNotice({ academy, today, closure }: DayProps & { closure: Closure }) {
+function ClosureRow({ academy, today, closure }: DayProps & { closure: Closure }) {
   const { t } = useTranslation();
   const words = useClassWords();
   const { run } = useWrite(reopenAcademy);
   const closed = t('classes.closed', { days: words.range(closure.firstDate, closure.lastDate) });
   return (
-    <Notice tone="warning" icon="lock" text={joinFacts([closed, closure.note])}>
-      {isStaff(academy) && closure.lastDate >= today && (
-        <Button kind="text" label={t('classes.reopen')} onPress={() => run({ ...closure, academyId: academy.id })} />
-      )}
-    </Notice>
+    <ListRow
+      icon="lock"
+      tone="warning"
+      title={closed}
+      detail={closure.note}
+      trailing={
+        isStaff(academy) &&
+        closure.lastDate >= today && (
+          <Button kind="text" label={t('classes.reopen')} onPress={() => run({ ...closure, academyId: academy.id })} />
+        )
+      }
+    />
   );
 }
 
@@ -130,7 +137,7 @@ function Schedule({ academy, asked = '' }: { academy: Academy; asked?: string })
         {timetable?.closures
           .filter(({ firstDate, lastDate }) => firstDate <= sunday && lastDate >= monday)
           .map((closure) => (
-            <ClosureNotice key={closure.id} academy={academy} today={today} closure={closure} />
+            <ClosureRow key={closure.id} academy={academy} today={today} closure={closure} />
           ))}
         <Loaded query={query}>{week}</Loaded>
         <Text variant="caption">

@@ -70,7 +70,7 @@ function FeeLine({ title, onOpen, period, ...props }: FeeLineProps) {
   const planned = period && changeAfter(account.months, period);
   const facts = joinFacts([
     t(`fees.status.${month.status}`),
-    dueDayName(format, month),
+    !month.paidAt && !month.isWaived && dueDayName(format, month),
     month.isLast && t('fees.lastMonth'),
     planned &&
       planned.amount !== month.amount &&
