@@ -21,20 +21,23 @@ function tellBoth(context: Context, meetups: MeetupRow[], news: 'place_moved' | 
   );
 }
 
-/** Gives unstarted meetups their academy's new name and pin. A real move is announced, and ends a minor's with an adult. */
+/**
+ * Gives unstarted meetups their academy's new name and pin. A move of over 100 m is announced, and cancels those
+ * between an adult and someone under 18.
+ */
 export async function followAcademy(context: Context, academy: AcademyRow, before: AcademyRow): Promise<void> {
   const { db, now } = context;
   if ((['name', 'lat', 'lng', 'timeZone'] as const).every((column) => academy[column] === before[column])) return;
   const { name, lat, lng, timeZone } = academy;
-  const followers = await db
+  const updated = await db
     .updateTable('meetups')
     .set((row) => ({ placeLabel: name, placeLat: lat, placeLng: lng, timeZone, revision: row('revision', '+', 1) }))
     .where(unstartedAt(academy.id, now))
     .returningAll()
     .execute();
-  await refreshParties(context, followers);
+  await refreshParties(context, updated);
 
-  const moved = followers.filter(
+  const moved = updated.filter(
     ({ announcedLat, announcedLng }) => !isSamePlace({ lat: announcedLat ?? lat, lng: announcedLng ?? lng }, academy),
   );
   const isMoved = sql<boolean>`meetups.id = any(${moved.map(({ id }) => id)}::text[])`;

@@ -37,7 +37,7 @@ export function CalendarScreen() {
   const { t } = useTranslation();
   const query = useRead(calendarFeedRead);
   const [create, end] = [useWrite(createCalendarFeed), useWrite(endCalendarFeed)];
-  // The server keeps only a hash of the link, so it is shown once.
+  // The server cannot be asked for the link again, so it is shown once.
   const [url, setUrl] = useState<string>();
   const confirmEnding = (action: string) => confirm({ title: action, body: t('calendar.endBody'), action });
 

@@ -26,6 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen title={t('nav.settings')} width="form">
       <ListSection>
         <LanguageRow />
+        <ListRow icon="calendar" title={t('calendar.title')} onPress={() => navigation.navigate('Calendar')} />
         <ListRow icon="slash" title={t('safety.blockedPeople')} onPress={() => navigation.navigate('BlockedPeople')} />
       </ListSection>
       <LocationSettings />
