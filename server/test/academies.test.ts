@@ -6,7 +6,7 @@ import { academyHelpers, EVENING, GYM } from './support/academies';
 import { CITIES, serverForTests } from './support/testServer';
 
 const server = serverForTests();
-const { openAcademy, addClass, follower } = academyHelpers(server);
+const { openAcademy, addClass, follower, member } = academyHelpers(server);
 
 // Noon on Wednesday in São Paulo, where the evening class runs from 22:00 to 23:00 UTC.
 const TODAY = '2027-01-06';
@@ -27,6 +27,7 @@ describe('the academy page', () => {
   test('shows tidied details, instructors and followers, and appears on a follower’s profile', async () => {
     const coach = await server.athlete({ displayName: 'Caio Lopes' });
     const gym = await openAcademy({ name: '  <b>Heron</b>   BJJ ', instructorIds: [coach.id, coach.id] });
+    await coach.put(`${gym.path}/teaching`);
     const student = await follower(gym);
     await student.put(`${gym.path}/follow`);
     expect((await student.get(gym.path)).body).toMatchObject({
@@ -45,11 +46,73 @@ describe('the academy page', () => {
   test.each([
     [{ name: ' \u200B ' }, { name: { code: 'required' } }],
     [{ region: 'BR' }, { region: { code: 'not_a_city' } }],
+    [{ region: CITIES.newYork }, { location: { code: 'pin_far_from_city', limit: 200 } }],
+    [{ location: { lat: 38.7, lng: -9.1 } }, { location: { code: 'pin_far_from_city', limit: 200 } }],
+    [{ link: 'JavaScript:alert(1)' }, { link: { code: 'not_a_web_link' } }],
+    [{ link: 'https://bank.example@elsewhere.example' }, { link: { code: 'not_a_web_link' } }],
+    [{ phone: 'call us' }, { phone: { code: 'not_a_phone' } }],
     [{ photoIds: ['nope'] }, { photoIds: { code: 'unknown_photo' } }],
     [{ photoIds: [...'abcdefghijk'] }, { photoIds: { code: 'too_many', limit: 10 } }],
   ])('refuses %j by field', async (change, fields) => {
     const gym = await openAcademy();
     expect((await gym.owner.patch(gym.path, change)).body.error.fields).toEqual(fields);
+  });
+
+  test('keeps what visitors need, and a change leaves the other details alone', async () => {
+    const details = { address: 'Rua Augusta, 100', phone: '+55 (11) 5555-0100', visitorNote: 'Bring a gi.' };
+    const gym = await openAcademy({
+      ...details,
+      link: ' instagram.com/heron ',
+      dropIn: { price: 49.9, currency: 'brl' },
+    });
+    const kept = { ...details, link: 'https://instagram.com/heron' };
+    expect((await gym.owner.get(gym.path)).body).toMatchObject({ ...kept, isPublished: false });
+    const published = await gym.owner.patch(gym.path, { isPublished: true });
+    expect(published.body).toMatchObject({ ...kept, isPublished: true, dropIn: { price: 49.9, currency: 'BRL' } });
+    expect((await gym.owner.patch(gym.path, { dropIn: null })).body).toMatchObject({ isPublished: true, dropIn: null });
+  });
+
+  test('an instructor is asked first, is shown once they accept, and can step down', async () => {
+    const [coach, stranger] = [await server.athlete(), await server.athlete()];
+    const gym = await openAcademy({ instructorIds: [coach.id] });
+    expect((await stranger.get(gym.path)).body).toMatchObject({ instructors: [], askedInstructors: [] });
+    expect((await coach.get('/notifications')).body.items).toMatchObject([{ kind: 'instructor_asked' }]);
+    expect((await gym.owner.post(`${gym.path}/classes`, { ...EVENING, instructorId: coach.id })).status).toBe(422);
+    expect((await stranger.put(`${gym.path}/teaching`)).status).toBe(404);
+
+    await coach.put(`${gym.path}/teaching`);
+    await gym.owner.patch(gym.path, { instructorIds: [gym.owner.id, coach.id] });
+    expect((await stranger.get(gym.path)).body.instructorIds).toEqual([gym.owner.id, coach.id]);
+    await addClass(gym, { instructorId: coach.id });
+    await coach.delete(`${gym.path}/teaching`);
+    expect((await stranger.get(gym.path)).body.instructorIds).toEqual([gym.owner.id]);
+    expect((await stranger.get(`${gym.path}/classes`)).body.items).toMatchObject([{ instructorId: null }]);
+  });
+
+  test('an academy that was handed over outlives its first owner’s account, with its photos', async () => {
+    const gym = await openAcademy();
+    const photo = await uploadPhoto(gym.owner);
+    await gym.owner.patch(gym.path, { photoIds: [photo.id] });
+    const [heir, teen] = [await member(gym), await member(gym, { birthDate: '2011-03-03' })];
+    const offer = ({ memberId }) => gym.owner.put(`${gym.path}/handover`, { memberId });
+    expect((await offer(teen)).body.error.code).toBe('adult_member_needed');
+
+    await offer(heir);
+    await heir.delete(`${gym.path}/handover`);
+    expect((await heir.post(`${gym.path}/handover/accept`)).status).toBe(404);
+    await offer(heir);
+    expect((await heir.get(gym.path)).body).toMatchObject({ role: 'member', isOfferedOwnership: true });
+    expect((await heir.post(`${gym.path}/handover/accept`)).body).toMatchObject({ role: 'owner', ownerId: heir.id });
+    expect((await gym.owner.get(gym.path)).body.role).toBe('member');
+
+    await gym.owner.delete('/me');
+    expect([(await heir.get(gym.path)).status, await photoStatus(photo)]).toEqual([200, 200]);
+    await heir.delete('/me');
+    expect((await teen.get(gym.path)).status).toBe(404);
+    expect((await teen.get('/notifications')).body.items[0]).toMatchObject({
+      kind: 'academy_deleted',
+      details: { academy: 'Heron Jiu-Jitsu' },
+    });
   });
 
   test('keeps photos in order, and erases those removed and those of a deleted academy', async () => {
@@ -67,6 +130,7 @@ describe('the academy page', () => {
     const gym = await openAcademy();
     const [teen, adult] = [await follower(gym, { birthDate: '2011-03-03' }), await server.athlete()];
     await gym.owner.patch(gym.path, { instructorIds: [teen.id] });
+    await teen.put(`${gym.path}/teaching`);
     expect((await adult.get(`/users/${teen.id}/academies`)).body.items).toEqual([]);
     expect((await adult.get(gym.path)).body.instructors).toEqual([]);
     expect((await teen.get(`/users/${teen.id}/academies`)).body.items).toHaveLength(1);
@@ -121,7 +185,7 @@ describe('the academy page', () => {
 describe('the made-up academy', () => {
   const seeded = serverForTests();
 
-  test('gives the first athlete 120 members to page through, with classes and attendance', async () => {
+  test('gives the first athlete 161 members to page through, with classes and attendance', async () => {
     await seed(seeded.services, 200);
     const owner = await seeded.signIn('athlete1@example.com');
     const path = `/academies/${(await owner.get('/me/academies')).body.items[0].id}`;
@@ -131,7 +195,7 @@ describe('the made-up academy', () => {
       memberIds.push(...body.items.map(({ memberId }) => memberId));
       cursor = body.nextCursor;
     }
-    expect([memberIds.length, new Set(memberIds).size]).toEqual([120, 120]);
+    expect([memberIds.length, new Set(memberIds).size]).toEqual([161, 161]);
     const [{ classId, date }] = (await owner.get(`${path}/schedule?from=2026-12-28`)).body.items;
     const { items } = (await owner.get(`/classes/${classId}/attendance?date=${date}`)).body;
     expect(items.map(({ status }) => status)).toContain('checked_in');
@@ -142,7 +206,9 @@ describe('the made-up academy', () => {
       .execute();
     const visits = await seeded.db
       .selectFrom('attendance')
+      .innerJoin('members', 'members.id', 'memberId')
       .select('date')
+      .where('isAccepted', '=', true)
       .where('checkedInAt', 'is not', null)
       .execute();
     expect(logged).toHaveLength(visits.length);

@@ -4,11 +4,12 @@ import { CLOSE_CODES } from '@jiu-jitsu/domain/realtime';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { notFound } from '../src/http/errors';
+import { recordFromAccount } from '../src/members/records';
 import { Random } from '../src/seed/random';
 import { EXAMPLES } from './routes';
 import { operationsOf, pathOf } from './routes/example';
 import { malformations, spoilers, toJson } from './routes/malformed';
-import { createScene, made, newcomer, PERSON, PRIVATE_TEXT } from './routes/scene';
+import { createScene, made, newcomer, PERSON, PRIVATE_TEXT, ROSTER_TEXT } from './routes/scene';
 import { apiClient } from './support/apiClient';
 import { chatBetween, openSocket } from './support/socket';
 import { serverForTests } from './support/testServer';
@@ -62,6 +63,25 @@ function expectNoneOf(secrets, { text }, request) {
   expect(secrets.filter((secret) => text.includes(secret) && !said.includes(secret))).toEqual([]);
 }
 
+/** Four people at the academy, or at the class's academy. Staff have written a note about each who has a record. */
+async function peopleOfEachRole(id) {
+  const weekly = await server.db.selectFrom('classes').select('academyId').where('id', '=', id).executeTakeFirst();
+  const people = { visitor: await newcomer(host, STRANGER) };
+  for (const [role, standing] of Object.entries({
+    former: { status: 'left' },
+    member: { status: 'active', isAccepted: true },
+    coach: { status: 'active', isAccepted: true, role: 'coach' },
+  })) {
+    people[role] = await newcomer(host, STRANGER);
+    const record = recordFromAccount(weekly?.academyId ?? id, people[role]);
+    await server.db
+      .insertInto('members')
+      .values({ ...record, ...standing, note: ROSTER_TEXT })
+      .execute();
+  }
+  return people;
+}
+
 test('every route in the OpenAPI document has an example in server/test/routes', () => {
   expect(Object.keys(EXAMPLES).sort()).toEqual(Object.keys(operations).sort());
 });
@@ -83,7 +103,7 @@ describe.each(Object.entries(EXAMPLES))('%s', (route, { audience, make }) => {
       const [toBlocked, toStranger] = [await send(route, request, blocked), await send(route, request, stranger)];
 
       const { lat, lng } = PERSON.location;
-      const secrets = [owner.email, partner.email, PERSON.birthDate, `${lat}`, `${lng}`, PRIVATE_TEXT];
+      const secrets = [owner.email, partner.email, PERSON.birthDate, `${lat}`, `${lng}`, PRIVATE_TEXT, ROSTER_TEXT];
       expectNoneOf(secrets, toStranger, request);
       expectNoneOf([...secrets, owner.id, partner.id], toBlocked, request);
 
@@ -99,6 +119,31 @@ describe.each(Object.entries(EXAMPLES))('%s', (route, { audience, make }) => {
     expect(own.status, own.text).toBeLessThan(300);
     if (!request.by) expectNoneOf([partner.email], own, request);
   });
+
+  test.runIf(/ \/(academies|classes)\/\{id\}/.test(route) && audience !== 'public')(
+    'gives a visitor, a former member, a member and a coach only what their role allows',
+    async () => {
+      server.clock.set(START);
+      const scene = await createScene(host);
+      const request = await make(scene);
+      const people = await peopleOfEachRole(request.params.id);
+      // A route's summary says whom it is for, and this holds it to its word.
+      const { summary } = operations[route];
+      const allowed = /Staff only/.test(summary)
+        ? ['coach']
+        : /you are a member/.test(summary)
+          ? ['member', 'coach']
+          : [];
+
+      for (const [role, person] of Object.entries(people)) {
+        const reply = await send(route, request, person);
+        const said = `${role}: ${reply.text}`;
+        if (audience !== 'owner' || allowed.includes(role)) expect(reply.status, said).toBeLessThan(300);
+        else expect([403, 404], said).toContain(reply.status);
+        if (role !== 'coach' || !/Staff only/.test(summary)) expectNoneOf([ROSTER_TEXT], reply, request);
+      }
+    },
+  );
 
   test('never fails on malformed input', async () => {
     server.clock.set(START + MINUTE_MS);

@@ -9,19 +9,20 @@ import { readSettings } from '../src/settings';
 const UPGRADE = new Date('2027-01-06T15:00:00Z');
 const upTo = (last) => Object.fromEntries(Object.entries(MIGRATIONS).filter(([name]) => name.slice(0, 3) <= last));
 
-test('0.1.0’s fees keep their amounts, payments and ends, and its debts raise no notice', async () => {
+test('0.1.0’s people get records, its fees keep their amounts, payments and ends, and its debts raise no notice', async () => {
   const database = await connect({ ...readSettings({}), dataDir: null });
   onTestFinished(() => database.close());
   const migrateTo = (last) => database.db.transaction().execute((tx) => migrateTables(tx, upTo(last), UPGRADE));
   await migrateTo('008');
   await sql
     .raw(
-      `insert into accounts select id, id, 'en', false, now() from unnest('{owner,rita,bia}'::text[]) as id;
+      `insert into accounts select id, id, 'en', false, now() from unnest('{owner,rita,bia,caio}'::text[]) as id;
       insert into athletes (id, display_name, belt, stripes, weight_kg, birth_date, adult_at, style, city_id,
                             country_id, time_zone, location_visibility, created_at)
       select id, id, 'white', 0, 70, '1990-01-01', '2008-01-01', 'gi', '1850147', 'JP', 'Asia/Tokyo', 'hidden', now()
       from accounts;
       insert into academies values ('gym', 'owner', 'Heron', '', '', 35.7, 139.7, '1850147', 'Asia/Tokyo', now());
+      insert into academy_instructors values ('gym', 'owner', 0), ('gym', 'caio', 1);
       insert into fee_terms values
         ('gym', 'rita', '2026-11', '2027-01', 1000.50, 'JPY', 1), ('gym', 'rita', '2027-01', null, 1200, 'JPY', 10),
         ('gym', 'bia', '2026-10', '2026-12', 99999, 'JPY', 31);
@@ -29,6 +30,20 @@ test('0.1.0’s fees keep their amounts, payments and ends, and its debts raise 
     )
     .execute(database.db);
   await migrateTo('014');
+
+  const read = async (query) =>
+    (await sql.raw(query).execute(database.db)).rows.map((row) => Object.values(row).join(' '));
+  // The owner is a member, those with a fee hold an offer, and an instructor stays listed, is told, and has no rights.
+  expect(await read('select athlete_id, status, is_accepted, role from members order by 1')).toEqual([
+    'bia active false student',
+    'owner active true student',
+    'rita active false student',
+  ]);
+  expect(await read('select athlete_id from academy_instructors where is_accepted order by 1')).toEqual([
+    'caio',
+    'owner',
+  ]);
+  expect(await read('select athlete_id, kind from notifications')).toEqual(['caio instructor_listed']);
 
   const fees = await database.db
     .selectFrom('fees')

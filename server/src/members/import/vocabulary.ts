@@ -64,9 +64,9 @@ const COLORS = {
 };
 type Color = keyof typeof COLORS;
 
-/** What may stand around the colours in a belt's cell. */
-const FILLERS = `and, with, e, com, y, con, et, und, mit, и, с, و, 色, 带, 本, 条, 杠, 段, kids, youth, degree, grado, barrette,
-  tacca, полоска, полосок, st, nd, rd, th, o, a`;
+/** What may stand around the colours in a belt's cell, and what may follow its number of stripes. */
+const FILLERS = 'and, with, e, com, y, con, et, und, mit, и, с, و, 色, 带, ストライプ, kids, youth';
+const STRIPE_UNITS = 'degree, grado, barrette, tacca, полоска, полосок, 本, 条, 杠, 段';
 const TOTALS =
   'Total, totals, sum, subtotal, grand total, count | Soma | Suma | Summe, Gesamt | Totale | Итого, всего | 合計 | 합계 | 合计, 总计 | المجموع';
 
@@ -94,18 +94,20 @@ export const isTotalsLabel = (cell: string) => TOTAL_WORDS.has(fold(cell).replac
 const COLOR_BY_WORD = new Map(
   Object.entries(COLORS).flatMap(([color, entry]) => wordsOf(entry).map((word) => [word, color as Color])),
 );
-const BELT_WORDS = [...COLOR_BY_WORD.keys(), ...[FILLERS, HEADINGS.belt, HEADINGS.stripes].flatMap(wordsOf)];
+const anyOf = (words: string[]) => words.sort((a, b) => b.length - a.length).join('|');
 // Folding drops spaces, and some languages have none, so a cell is cut into the longest known words.
-const BELT_WORD = new RegExp([...BELT_WORDS.sort((a, b) => b.length - a.length), '\\d+'].join('|'), 'gy');
+const BELT_WORD = new RegExp(anyOf([...COLOR_BY_WORD.keys(), ...[FILLERS, HEADINGS.belt].flatMap(wordsOf)]), 'gy');
+// These are taken out first, since the Portuguese `grau` is a stripe and the German one is grey.
+const STRIPES = new RegExp(`(\\d)(?:st|nd|rd|th|o)?(?:${anyOf([STRIPE_UNITS, HEADINGS.stripes].flatMap(wordsOf))})?`);
 
 /** Reads `Gray/White Belt`, `cinza e branca` or `Blue, 2 stripes`. Null if it is no belt. */
 export function readBelt(cell: string): { belt: RosterBelt; stripes?: number } | null {
-  const folded = fold(cell);
-  const words: string[] = folded.match(BELT_WORD) ?? [];
+  const folded = fold(cell.slice(0, 100));
+  const [stripes, rest] = [STRIPES.exec(folded)?.[1], folded.replace(STRIPES, '')];
+  const words: string[] = rest.match(BELT_WORD) ?? [];
   const colors = words.flatMap((word) => COLOR_BY_WORD.get(word) ?? []);
   const belt = ROSTER_BELTS.find((each) => each === colors.join('_') || each === [...colors].reverse().join('_'));
-  const stripes = words.find((word) => /^\d/.test(word));
-  return belt && words.join('') === folded ? { belt, ...(stripes && { stripes: Number(stripes) }) } : null;
+  return belt && words.join('') === rest ? { belt, ...(stripes && { stripes: Number(stripes) }) } : null;
 }
 
 export function beltName(belt: RosterBelt, language: Language): string {
