@@ -27,7 +27,7 @@ const MANIFEST = {
 export async function buildInstallable(): Promise<void> {
   mkdirSync(join(WEB, 'icons'));
   for (const size of ICON_SIZES) {
-    await sharp('app/assets/icon.svg', { density: size })
+    await sharp(readFileSync('app/assets/icon.png'))
       .resize(size)
       .png()
       .toFile(join(WEB, iconPath(size)));
