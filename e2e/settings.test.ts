@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { listReports } from '../server/src/moderation';
@@ -76,4 +79,13 @@ test('someone who is blocked and unblocked from a search is back in its results'
   await seeText(page, 'No athletes found');
   await page.getByTestId('search-name').fill('zul');
   await result.waitFor();
+});
+
+test('Settings downloads the athlete’s data as a zip', async () => {
+  const rita = await server.athlete();
+  const page = await browser.open(rita, '/settings');
+  const downloading = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download your data' }).click();
+  const files = unzipSync(readFileSync(await (await downloading).path()));
+  expect(JSON.parse(strFromU8(files['accounts.json']))).toMatchObject([{ email: rita.email }]);
 });

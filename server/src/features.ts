@@ -8,6 +8,7 @@ import { chat } from './chat';
 import { classes } from './classes';
 import { deletion } from './deletion';
 import { discovery } from './discovery';
+import { dataExport } from './export';
 import { fees } from './fees';
 import { invites } from './invites';
 import { meetups } from './meetups';
@@ -32,6 +33,7 @@ export const FEATURES: readonly Feature[] = [
   blocking,
   moderation,
   deletion,
+  dataExport,
   meetups,
   challenges,
   invites,

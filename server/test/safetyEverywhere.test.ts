@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 
 import { HOUR_MS } from '@jiu-jitsu/domain/calendar';
+import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { newId } from '../src/db/ids';
+import { NOT_EXPORTED, OWN_DATA } from '../src/export/ownData';
 import { listReports } from '../src/moderation';
 import { academyHelpers, GYM, metresNorth } from './support/academies';
 import { photoForm } from './support/photo';
@@ -81,6 +83,7 @@ async function shareEverything(displayName, secret) {
     photoIds: [gymPhoto.id],
   });
   await write(gym.owner, 'patch', gym.path, { instructorIds: [one.id, other.id] });
+  for (const instructor of [one, other]) await write(instructor, 'put', `${gym.path}/teaching`);
   const lesson = await addClass(gym, { instructorId: one.id });
   await write(other, 'put', `/academies/${own.id}/follow`);
   for (const student of [one, other]) {
@@ -177,4 +180,65 @@ test('after an account that used every feature is deleted, no table holds its da
   expect((await listReports(server.db)).find(({ id }) => id === report.id).reason).toBe(
     '[deleted] ([deleted]) came late.',
   );
+});
+
+async function exportOf({ token }) {
+  const reply = await fetch(`${server.url}/api/v1/me/export`, { headers: { authorization: `Bearer ${token}` } });
+  const files = Object.entries(unzipSync(new Uint8Array(await reply.arrayBuffer())));
+  return Object.fromEntries(files.map(([name, bytes]) => [name, strFromU8(bytes)]));
+}
+
+test('the export holds all that the athlete gave, as text in a spreadsheet, and nothing hidden from them', async () => {
+  const { one: bia, other: rui, photoIds } = await shareEverything('Bia Quixabeira', '=Xyloglyph');
+  const files = await exportOf(bia);
+  const holding = (text) => Object.keys(files).filter((name) => files[name].includes(text));
+  expect(holding('Xyloglyph').sort()).toEqual([
+    'academies.json',
+    'fights.csv',
+    'fights.json',
+    'meetups.json',
+    'messages.json',
+    'training-sessions.csv',
+    'training-sessions.json',
+  ]);
+  expect(files['training-sessions.csv']).toContain(`${TODAY},60,open_mat,,"'=Xyloglyph"`);
+  expect(holding(bia.email)).toEqual(['accounts.json']);
+  expect(Object.keys(files)).toEqual(expect.arrayContaining(photoIds.map((id) => `photos/${id}.jpg`)));
+  expect(JSON.parse(files['fees.json'])).toContainEqual(expect.objectContaining({ amount: 200 }));
+  expect([...holding(rui.email), ...holding('See you there')]).toEqual([]);
+
+  await write(bia, 'put', `/blocks/${rui.id}`);
+  const ofBlocked = Object.values(await exportOf(rui)).join();
+  expect(ofBlocked).toContain('See you there');
+  expect(ofBlocked).not.toMatch(new RegExp(`Quixabeira|${bia.id}`));
+  expect(JSON.parse((await exportOf(rui))['meetups.json']).map(({ note }) => note)).toEqual(['']);
+});
+
+test('every table is exported, or says why it is not', async () => {
+  const { rows } = await sql`select tablename as name from pg_tables where schemaname = 'public'`.execute(server.db);
+  const tables = rows.map(({ name }) => name.replace(/_(.)/g, (_match, letter) => letter.toUpperCase()));
+  expect([...Object.keys(OWN_DATA), ...Object.keys(NOT_EXPORTED)].sort()).toEqual(tables.sort());
+});
+
+test('a deletion reaches every column that holds an id by its foreign key, except those listed here', async () => {
+  const { rows } = await sql`
+    select attrelid::regclass || '.' || attname as name
+    from pg_attribute join pg_class on pg_class.oid = attrelid
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and attname ~ '_(id|by)$' and attname !~ '^(city|state|country)_'
+      and atttypid = 'text'::regtype
+      and not exists (select from pg_constraint where conrelid = attrelid and contype = 'f' and attnum = any (conkey))
+    order by 1`.execute(server.db);
+  const erasedByAHook = ['blocks.blocked_id', 'search_entries.athlete_id'];
+  const keptOnPurpose = ['reports.target_id'];
+  const namingNoAccount = [
+    'calendar_links.entry_id',
+    'fights.challenge_id',
+    'lessons.academy_id',
+    'meetups.interrupted_by',
+    'notifications.subject_id',
+    'ratings.source_id',
+    'training_sessions.class_id',
+    'training_sessions.invite_id',
+  ];
+  expect(rows.map(({ name }) => name).sort()).toEqual([...erasedByAHook, ...keptOnPurpose, ...namingNoAccount].sort());
 });

@@ -53,3 +53,5 @@ export const deleteAccount = defineWrite({
   request: () => route('DELETE /me'),
   invalidates: [],
 });
+
+export const ownDataRequest = () => route('GET /me/export');

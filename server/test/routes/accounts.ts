@@ -23,6 +23,7 @@ export const ACCOUNT_EXAMPLES = {
   'GET /me': forAnyone(),
   'PUT /me': forAnyone(async (scene) => ({ by: await scene.newcomer(null), body: { ...PERSON, location: GYM } })),
   'PATCH /me': forAnyone(() => ({ body: { weightKg: 71.5, location: { lat: -23.5, lng: -46.6 } } })),
+  'GET /me/export': forAnyone(),
   'DELETE /me': forAnyone(byNewcomer),
   'GET /users/{id}': forUnblocked(aboutSomeone),
 

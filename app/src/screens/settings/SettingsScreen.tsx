@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ownDataRequest } from '@/api/safety';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Layout';
 import { ListRow, ListSection } from '@/components/ListRow';
@@ -7,6 +8,7 @@ import { FailureNotice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useMe } from '@/hooks/useMe';
+import { useSaveFile } from '@/hooks/useSharing';
 import { useSignOut } from '@/hooks/useSignOut';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -19,6 +21,7 @@ import { useAccountDeletion } from './useAccountDeletion';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { email } = useMe();
+  const download = useSaveFile();
   const signOut = useSignOut();
   const deletion = useAccountDeletion();
 
@@ -37,6 +40,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </ListSection>
       <Card title={t('settings.account')} gap="sm">
         <Text variant="caption">{t('settings.signedInAs', { email })}</Text>
+        <Button
+          kind="outline"
+          icon="download"
+          label={t('settings.export')}
+          isBusy={download.isBusy}
+          onPress={() =>
+            download.saveFile({
+              request: ownDataRequest(),
+              name: 'jiu-jitsu-social.zip',
+              type: 'application/zip',
+              webPath: '/settings',
+            })
+          }
+        />
         <Button kind="outline" icon="log-out" label={t('nav.signOut')} onPress={signOut} />
         <Button
           kind="danger"

@@ -79,7 +79,14 @@ export function TrainingLogScreen({ navigation, route: { params } }: ScreenProps
   );
   const header = (
     <Stack gap="sm">
-      {date ? null : <SearchField label={t('training.searchNotes')} typing={typing} testID="notes-search" />}
+      {date ? null : (
+        <SearchField
+          label={t('training.search')}
+          placeholder={t('training.searchHint')}
+          typing={typing}
+          testID="notes-search"
+        />
+      )}
       {typing.text === '' || date ? charts : null}
       {date && (
         <Button
