@@ -68,7 +68,8 @@ export function BottomBar({ current }: { current: string | undefined }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.page, borderTopWidth: 1, borderTopColor: colors.line },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  // The tabs are equal, except that on a narrow phone a long name takes room from the short ones.
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: '17%', alignItems: 'center', gap: 2, paddingVertical: 6 },
   icon: { paddingHorizontal: space.md, paddingVertical: space.xxs, borderRadius: radii.pill },
   current: { backgroundColor: tones.brand.tint },
   count: { position: 'absolute', top: 4, start: '56%' },
