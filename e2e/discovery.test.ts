@@ -40,6 +40,10 @@ test('acceptance check 3: with purple and 70–80 kg, the deck shows only matchi
   await button(page, 'Show athletes').click();
   await seeText(page, 'The lowest allowed is 70.');
   await checkScreen(page, 'deck-filters');
+  await button(page, 'Close').click();
+  await button(page, 'Filters (1)').click();
+  expect(await page.getByRole('checkbox', { name: 'Purple belt' }).isChecked()).toBe(true);
+  await page.getByLabel('Weight from (kg)').fill('70');
   await page.getByLabel('Weight up to (kg)').fill('80,0');
   await button(page, 'Show athletes').click();
   await expect.poll(() => topCard(page)).toContain('Marta Roxa');
@@ -57,10 +61,66 @@ test('acceptance check 3: with purple and 70–80 kg, the deck shows only matchi
   await button(page, 'Challenge').click();
   await page.waitForURL(`**/athletes/${kenji.id}/challenge`);
   await button(page, 'Back').click();
+  await page.getByTestId('deck-skip').click();
   await seeText(page, 'No athletes match — widen filters.');
   await checkScreen(page, 'deck-empty');
   await page.reload();
   await button(page, 'Filters (2)').waitFor();
+});
+
+test('a traveller’s deck: another city, women who train with women, Undo, and an invited athlete marked and last', async () => {
+  const lisbon = '2267057';
+  const local = (displayName, north, profile) =>
+    server.athlete({ displayName, region: lisbon, location: { lat: 38.73 + north, lng: -9.15 }, ...profile });
+  const rita = await server.athlete({ womenTraining: true });
+  const tiago = await local('Tiago Mota', 0, { belt: 'black' });
+  const ines = await local('Inês Faria', 0.01, {
+    belt: 'purple',
+    stripes: 2,
+    womenTraining: true,
+    bio: 'Guard player.',
+  });
+  await local('Sara Melo', 0.02, { womenTraining: true });
+  const location = { lat: 38.72, lng: -9.14 };
+  const gym = (await tiago.post('/academies', { name: 'Tejo Jiu-Jitsu', location, region: lisbon })).body;
+  await ines.put(`/academies/${gym.id}/follow`);
+
+  const page = await browser.open(rita, '/deck');
+  await page.getByTestId('deck-origin').click();
+  await page.getByTestId('deck-city').fill('lisbon');
+  await page
+    .getByRole('option', { name: /Portugal/ })
+    .first()
+    .click();
+  await expect.poll(() => topCard(page)).toMatch(/Tiago Mota.*Within 1 km of the centre of Lisbon/s);
+  await page.getByTestId('deck-filters').click();
+  await page.getByRole('switch', { name: 'Women training with women' }).click();
+  await button(page, 'Show athletes').click();
+  await expect.poll(() => topCard(page)).toMatch(/Inês Faria.*Tejo Jiu-Jitsu/s);
+  await checkScreen(page, 'deck-travelling');
+
+  await page.getByTestId('deck-skip').dblclick({ delay: 80 });
+  await expect.poll(() => topCard(page)).toContain('Sara Melo');
+  await page.getByTestId('toast-undo').click();
+  await expect.poll(() => topCard(page)).toContain('Inês Faria');
+  const dealt = async () => (await rita.get(`/deck?region=${lisbon}&womenOnly=true`)).body.items.length;
+  await expect.poll(dealt).toBe(2);
+
+  const startAt = new Date(server.clock.now().getTime() + 86_400_000).toISOString();
+  const terms = {
+    place: { ...location, label: 'Park' },
+    startAt,
+    durationMin: 60,
+    price: 0,
+    currency: 'EUR',
+    note: '',
+  };
+  await rita.post('/invites', { ...terms, toId: ines.id });
+  await expect.poll(() => topCard(page)).toContain('Sara Melo');
+  await page.getByTestId('deck-skip').click();
+  await expect.poll(() => topCard(page)).toMatch(/Inês Faria.*You two have an open invite/s);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.screenshot({ path: 'e2e/screenshots/deck.small.png' });
 });
 
 test('the map opens on the chosen city, moves by mouse and keyboard, opens pins, and keeps them offline, less whoever is blocked there', async () => {
@@ -82,6 +142,11 @@ test('the map opens on the chosen city, moves by mouse and keyboard, opens pins,
   await ruiPin.waitFor();
   await seeText(page, 'São Paulo');
   await checkScreen(page, 'map');
+  await page.getByTestId('map-list-switch').click();
+  await page.getByTestId('map-entry').filter({ hasText: 'Caio Reis' }).waitFor();
+  expect(await page.getByTestId('map-entry').first().innerText()).toContain('Tatame Paulista');
+  await checkScreen(page, 'map-list');
+  await page.getByTestId('map-list-switch').click();
 
   await button(page, 'Group of 2. Athletes: 2. Academies: 0.').click();
   await seeText(page, 'Caio Reis');
@@ -124,7 +189,11 @@ test('the map opens on the chosen city, moves by mouse and keyboard, opens pins,
   await page.reload();
   await ruiPin.waitFor();
   await button(page, 'Group').waitFor();
-  expect(await page.evaluate(() => localStorage.getItem('cache//map#home'))).not.toContain('"count"');
+  const saved = await page.evaluate(() =>
+    Object.entries(localStorage).filter(([key]) => key.startsWith('cache//map#')),
+  );
+  expect(saved.join()).toContain(rui.id);
+  expect(saved.join()).not.toContain('"count"');
   await page.unrouteAll();
   await button(page, 'Ana Lima, Blue belt').waitFor();
 });
@@ -141,14 +210,62 @@ test('the map centres on the device, finds places, and shows both sides of the 1
   const east = await button(page, 'East Side, White belt').boundingBox();
   expect(east.x - west.x).toBeGreaterThan(100);
 
-  await button(page, 'Go to a place').click();
-  await page.getByTestId('place-search').fill('reykjavik');
+  await page.getByTestId('map-search').click();
+  await page.keyboard.type('reykjavik');
   await page.getByTestId('place-option').filter({ hasText: 'Iceland' }).first().waitFor();
   await checkScreen(page, 'map-find');
   await page.getByTestId('place-option').first().click();
   await seeText(page, 'No one here yet.');
   await seeText(page, 'Kópavogur');
+  await button(page, 'Add your academy').waitFor();
   await checkScreen(page, 'map-empty');
+  const scale = await page.getByTestId('map-scale').innerText();
+  await button(page, 'Widen the search').click();
+  await expect.poll(() => page.getByTestId('map-scale').innerText()).not.toBe(scale);
+});
+
+test('offline, the areas viewed stay through a tab change, a count is right or absent, and an unsaved area says so', async () => {
+  const porto = { region: '2735943', location: { lat: 41.15, lng: -8.61 } };
+  const rita = await server.athlete({ location: { lat: -30.03, lng: -51.23 } });
+  await server.athlete({ displayName: 'Rui Perto', location: { lat: -30.05, lng: -51.2 } });
+  const [owner] = await Promise.all(['black', 'blue', 'blue'].map((belt) => server.athlete({ ...porto, belt })));
+  await owner.post('/academies', { ...porto, name: 'Douro BJJ' });
+  const page = await browser.open(rita, '/', { permissions: [] });
+  const [neighbour, group] = [button(page, 'Rui Perto, White belt'), button(page, /^Group of 3\./)];
+  const chip = (name) => page.getByRole('checkbox', { name });
+  const search = page.getByTestId('map-search');
+  const goTo = async (place) => page.getByTestId('place-option').filter({ hasText: place }).first().click();
+  await neighbour.waitFor();
+  await search.fill('porto portugal');
+  await goTo('Portugal');
+  await group.waitFor();
+  for (const direction of ['Left', 'Right', 'Up', 'Down', 'Right', 'Left', 'Down', 'Up', 'Left']) {
+    const loaded = page.waitForResponse(/\/map\?/);
+    await page.getByTestId('drawn-map').press(`Arrow${direction}`);
+    await loaded;
+  }
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.getByTestId('drawn-map').press('+');
+  await page.getByTestId('offline-banner').waitFor();
+  await page.getByTestId('drawn-map').press('-');
+  await chip('Black belt').click();
+  await button(page, 'Group').waitFor();
+  await page.getByTestId('main-navigation').getByRole('button', { name: 'Deck' }).click();
+  await page.getByTestId('main-navigation').getByRole('button', { name: 'Map' }).click();
+  await button(page, 'Group').waitFor();
+  await chip('Black belt').click();
+  await group.waitFor();
+  await button(page, 'Academy: Douro BJJ').waitFor();
+  await checkScreen(page, 'map-saved');
+
+  await button(page, 'Go to my location').click();
+  await neighbour.waitFor();
+  await button(page, 'Zoom out').click();
+  await seeText(page, 'Only part of this area is saved on this device.');
+  await search.click();
+  await goTo('São Paulo');
+  await seeText(page, 'This area will load when you are back online.');
 });
 
 test('two fingers zoom the map, and a tap on a cluster parts it', async () => {

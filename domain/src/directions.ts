@@ -18,3 +18,6 @@ export function compassPoint(degrees: number): (typeof COMPASS_POINTS)[number] {
 
 /** A distance as it is told: to 100 m. */
 export const roundKm = (km: number) => Math.round(km * 10) / 10;
+
+/** Tenths of a kilometre are shown only for what is near. */
+export const shownKm = (km: number) => (km < 10 ? roundKm(km) : Math.round(km));

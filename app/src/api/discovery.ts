@@ -13,26 +13,29 @@ declare module './baseApi' {
   }
 }
 
-/** Panning would push all else out of the offline cache, so only the opening view and the latest one are kept. */
-export const VIEW_COPIES = ['home', 'latest'] as const;
-export type ViewCopy = (typeof VIEW_COPIES)[number];
-
-export const pinsCopyAddress = (copy: ViewCopy) => `/map#${copy}`;
-
 export const mapPinsRead = defineRead({
-  request: ({ copy, ...query }: MapQuery & { copy: ViewCopy }) => route('GET /map', { query }),
-  cacheAs: ({ copy }) => pinsCopyAddress(copy),
+  request: (query: MapQuery) => route('GET /map', { query }),
+  cacheAs: (query) => `/map#${JSON.stringify(query)}`,
   isBrief: true,
   tags: ['Discovery', 'Academies'],
   withoutBlocked: dropItems(({ kind, id }) => (kind === 'athlete' ? id : null)),
 });
 
 export const backdropRead = defineRead({
-  request: ({ copy, ...query }: Box & { copy: ViewCopy }) => route('GET /map/backdrop', { query }),
-  cacheAs: ({ copy }) => `/map/backdrop#${copy}`,
+  request: (query: Box) => route('GET /map/backdrop', { query }),
+  cacheAs: (query) => `/map/backdrop#${JSON.stringify(query)}`,
   isBrief: true,
   tags: [],
   withoutBlocked: keepAll,
+});
+
+export const inViewRead = defineRead({
+  request: (query: SpotQuery) => route('GET /map/list', { query }),
+  // Offline the list is made from the saved pins, so every view's copy may replace the last.
+  cacheAs: () => '/map/list',
+  isBrief: true,
+  tags: ['Discovery', 'Academies'],
+  withoutBlocked: dropItems(({ kind, id }) => (kind === 'athlete' ? id : null)),
 });
 
 export const spotRead = defineRead({
@@ -42,8 +45,8 @@ export const spotRead = defineRead({
 });
 
 export const deckRead = defineRead({
-  request: (query: DeckFilters) => route('GET /deck', { query }),
-  tags: ['Discovery'],
+  request: (query: DeckFilters & { region?: string }) => route('GET /deck', { query }),
+  tags: ['Discovery', 'Meetups'],
   withoutBlocked: dropItems(({ id }) => id),
 });
 
@@ -72,10 +75,26 @@ export const directionsRead = defineRead({
   withoutBlocked: keepAll,
 });
 
+interface Skip {
+  id: string;
+  displayName?: string;
+}
+
+const aboutSkip = ({ id, displayName }: Skip) =>
+  ({ name: displayName, link: { name: 'Athlete', params: { id } } }) as const;
+
 export const skipAthlete = defineWrite({
   kind: 'deck.skip',
   label: 'deck.skipChange',
-  request: ({ id }: { id: string; displayName?: string }) => route('PUT /deck/skips/:id', { params: { id } }),
+  request: ({ id }: Skip) => route('PUT /deck/skips/:id', { params: { id } }),
   invalidates: ['Discovery'],
-  about: ({ id, displayName }) => ({ name: displayName, link: { name: 'Athlete', params: { id } } }),
+  about: aboutSkip,
+});
+
+export const unskipAthlete = defineWrite({
+  kind: 'deck.unskip',
+  label: 'deck.unskipChange',
+  request: ({ id }: Skip) => route('DELETE /deck/skips/:id', { params: { id } }),
+  invalidates: ['Discovery'],
+  about: aboutSkip,
 });

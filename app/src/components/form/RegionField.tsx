@@ -25,6 +25,7 @@ interface RegionFieldProps extends FieldProps {
   /** Lays the suggestions over what follows the field, instead of pushing that down. */
   floats?: boolean;
   placeholder?: string;
+  autoFocus?: boolean;
   testID?: string;
 }
 

@@ -3,25 +3,27 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { backdropRead } from '@/api/discovery';
 import { radii } from '@/constants/theme';
-import { useRead } from '@/hooks/useRead';
 
 import { Touchable } from '../Touchable';
-import { pixelOf } from './camera';
+import { boxToLoad, pixelOf } from './camera';
 import { MapDrawing } from './MapDrawing';
-import { boxToLoad } from './request';
+import { useSavedView } from './savedViews';
 import { ScaleBar } from './ScaleBar';
 import { MARKER_SIZE, type SurfaceProps } from './surface';
-import { useLastOnline } from './useLastOnline';
 import { useMapGestures } from './useMapGestures';
 
 const BACKDROP_MARGIN = 0.25;
+const SAVED_BACKDROPS = { name: 'backdrops', read: backdropRead };
+// Kept apart, so that the small maps of places do not push out the areas that were explored.
+const SAVED_INSETS = { name: 'insets', read: backdropRead };
 
 /** Our own map, for browsers and for Android without a key. It needs no tile server. */
 export function DrawnMap(props: SurfaceProps) {
-  const { label, camera, size, viewport, markers, copy, onMove } = props;
+  const { label, camera, size, viewport, markers, onMove } = props;
   const surface = useRef<View>(null);
   const gestures = useMapGestures(surface, props);
-  const { data: backdrop } = useRead(backdropRead, useLastOnline({ ...boxToLoad(viewport, BACKDROP_MARGIN), copy }));
+  const saved = onMove ? SAVED_BACKDROPS : SAVED_INSETS;
+  const backdrop = useSavedView(saved, boxToLoad(viewport.frame, BACKDROP_MARGIN)).query.data;
   const shown = markers
     .map((marker) => ({ ...marker, ...pixelOf(marker.location, camera, size) }))
     .filter(({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height);

@@ -2,15 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { ViewCopy } from '@/api/discovery';
-import { colors, space } from '@/constants/theme';
-
 import { IconButton } from '../Button';
-import type { IconName } from '../Icon';
-import { Stack } from '../Layout';
-import { dragged, MIDDLE } from './camera';
 import { MapSurface } from './MapSurface';
-import { FLOATING_SHADOW, mapColors } from './palette';
+import { mapColors } from './palette';
 import type { MapMarker } from './surface';
 import type { MapCamera } from './useMapCamera';
 
@@ -22,45 +16,44 @@ interface GeoMapProps {
   isStill?: boolean;
   /** A tap moves what was tapped to the middle. */
   centresOnTap?: boolean;
-  copy?: ViewCopy;
-  /** `MapButton`s, above the two that zoom. */
-  buttons?: ReactNode;
   /** Laid over the map. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function MapButton(props: { icon: IconName; label: string; onPress(): void; disabled?: boolean }) {
-  return <IconButton {...props} isRepeatable style={styles.button} />;
-}
-
-export function GeoMap({ label, map, markers = [], isStill, centresOnTap, copy = 'latest', ...rest }: GeoMapProps) {
-  const { t } = useTranslation();
+export function GeoMap({ label, map, markers = [], isStill, centresOnTap, children, style }: GeoMapProps) {
   const { camera, size, viewport, move } = map;
-  const zoom = (factor: number) => move(dragged(camera, size, MIDDLE, MIDDLE, factor));
   return (
-    <View testID="map" onLayout={map.measure} style={[styles.map, rest.style]}>
+    <View testID="map" onLayout={map.measure} style={[styles.map, style]}>
       {map.isMeasured && (
         <MapSurface
-          {...{ label, camera, size, viewport, markers, copy }}
+          {...{ label, camera, size, viewport, markers }}
           onMove={isStill ? undefined : move}
           onTap={centresOnTap ? move : undefined}
         />
       )}
-      {rest.children}
-      {!isStill && (
-        <Stack gap="xs" style={styles.buttons}>
-          {rest.buttons}
-          <MapButton icon="plus" label={t('map.zoomIn')} onPress={() => zoom(2)} />
-          <MapButton icon="minus" label={t('map.zoomOut')} onPress={() => zoom(0.5)} />
-        </Stack>
-      )}
+      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { overflow: 'hidden', backgroundColor: mapColors.land },
-  buttons: { position: 'absolute', end: space.sm, bottom: space.sm },
-  button: { backgroundColor: colors.page, boxShadow: FLOATING_SHADOW },
-});
+interface MapButtonsProps {
+  onZoom(factor: number): void;
+  onLocate(): void;
+  isLocating: boolean;
+  /** For each button. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MapButtons({ onZoom, onLocate, isLocating, style }: MapButtonsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton icon="crosshair" label={t('map.locate')} disabled={isLocating} onPress={onLocate} style={style} />
+      <IconButton isRepeatable icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(2)} style={style} />
+      <IconButton isRepeatable icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(0.5)} style={style} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ map: { overflow: 'hidden', backgroundColor: mapColors.land } });

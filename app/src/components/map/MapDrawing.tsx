@@ -1,4 +1,4 @@
-import { frameOf, repeatNear, type Frame } from '@jiu-jitsu/domain/mapFrame';
+import { frameOf, type Frame } from '@jiu-jitsu/domain/mapFrame';
 import { unpackOutline, type Outline } from '@jiu-jitsu/domain/outlines';
 import type { Backdrop } from '@jiu-jitsu/domain/schemas/discovery';
 import { Fragment, useId, useMemo } from 'react';
@@ -8,7 +8,7 @@ import Svg, { Circle, ClipPath, Defs, G, Path, RadialGradient, Rect, Stop, Text 
 import { colors, fonts } from '@/constants/theme';
 import { roughWorld } from '@/generated/roughWorld';
 
-import { frameSeen, type Camera, type Size } from './camera';
+import { frameSeen, overlap, type Camera, type Size } from './camera';
 import { builtUpDiscs, gridPath, landPaths, placeNames, type DrawnMarker } from './drawing';
 import { mapColors } from './palette';
 
@@ -27,20 +27,6 @@ const NAME_STYLES = {
   caption: { fontFamily: fonts.strong, fontSize: 11, fill: colors.text },
   town: { fontFamily: fonts.body, fontSize: 11, fill: mapColors.name },
 };
-
-/** The part of `seen` that `frame` covers, if any. */
-function overlap(seen: Frame, frame: Frame): Frame | undefined {
-  const middle = (frame.left + frame.right) / 2;
-  const shift = repeatNear(middle, (seen.left + seen.right) / 2) - middle;
-  const isWholeWidth = frame.right - frame.left >= 1;
-  const part = {
-    left: isWholeWidth ? seen.left : Math.max(seen.left, frame.left + shift),
-    top: Math.max(seen.top, frame.top),
-    right: isWholeWidth ? seen.right : Math.min(seen.right, frame.right + shift),
-    bottom: Math.min(seen.bottom, frame.bottom),
-  };
-  return part.left < part.right && part.top < part.bottom ? part : undefined;
-}
 
 export function MapDrawing({ camera, size, backdrop, markers }: MapDrawingProps) {
   const detail = useMemo(() => backdrop?.land.map(unpackOutline) ?? [], [backdrop]);

@@ -16,11 +16,19 @@ export function AthleteFace({ belt }: { belt: Belt }) {
   );
 }
 
-/** An academy, or whatever place the map is about. */
-export function PlaceFace({ icon = 'home' }: { icon?: IconName }) {
+function Count({ words, color }: { words: string; color: string }) {
+  return (
+    <Text variant="action" allowFontScaling={false} style={{ color, fontSize: words.length > 3 ? 11 : 13 }}>
+      {words}
+    </Text>
+  );
+}
+
+/** An academy, or whatever place the map is about. With `words`, that many academies. */
+export function PlaceFace({ icon = 'home', words }: { icon?: IconName; words?: string }) {
   return (
     <View style={[styles.face, styles.place]}>
-      <Icon name={icon} size={16} color={colors.onFill} />
+      {words ? <Count words={words} color={colors.onFill} /> : <Icon name={icon} size={16} color={colors.onFill} />}
     </View>
   );
 }
@@ -30,13 +38,7 @@ export function ClusterFace({ words = '', hasAcademy }: { words?: string; hasAca
   const width = words.length < 2 ? 32 : words.length < 3 ? 36 : 42;
   return (
     <View style={[styles.face, styles.cluster, { width, height: width }]}>
-      {words ? (
-        <Text variant="action" tone="brand" allowFontScaling={false} style={{ fontSize: words.length > 3 ? 11 : 13 }}>
-          {words}
-        </Text>
-      ) : (
-        <Icon name="users" size={15} />
-      )}
+      {words ? <Count words={words} color={tones.brand.ink} /> : <Icon name="users" size={15} />}
       {hasAcademy && (
         <View style={styles.academyMark}>
           <Icon name="home" size={9} color={colors.onFill} />
@@ -58,7 +60,7 @@ const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: 
 
 const styles = StyleSheet.create({
   face: { ...centred, width: 34, height: 34, borderWidth: 2, borderColor: colors.page, boxShadow: FLOATING_SHADOW },
-  place: { backgroundColor: tones.success.solid, borderRadius: radii.sm },
+  place: { backgroundColor: tones.success.ink, borderRadius: radii.sm },
   cluster: { backgroundColor: tones.warning.tint, borderColor: tones.warning.solid },
   academyMark: {
     ...centred,

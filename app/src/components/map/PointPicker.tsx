@@ -3,7 +3,7 @@ import { unflatten } from '@jiu-jitsu/domain/mapFrame';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { tones } from '@/constants/theme';
+import { colors, space, tones } from '@/constants/theme';
 import { useLocate } from '@/hooks/useLocate';
 
 import { Icon } from '../Icon';
@@ -11,7 +11,8 @@ import { Stack } from '../Layout';
 import { LocationNotice } from '../LocationNotice';
 import { Text } from '../Text';
 import { frameAround, KM_ACROSS } from './camera';
-import { GeoMap, MapButton } from './GeoMap';
+import { GeoMap, MapButtons } from './GeoMap';
+import { FLOATING_SHADOW } from './palette';
 import { insetMapStyles } from './PlaceView';
 import type { MapCamera } from './useMapCamera';
 
@@ -29,16 +30,13 @@ export function PointPicker({ map }: { map: MapCamera }) {
   const { locate, isLocating, problem } = useLocate((here) => map.show(frameAround(here, KM_ACROSS.street / 4)));
   return (
     <Stack gap="xs">
-      <GeoMap
-        centresOnTap
-        label={t('place.pickHint')}
-        map={map}
-        buttons={<MapButton icon="crosshair" label={t('map.locate')} disabled={isLocating} onPress={locate} />}
-        style={[insetMapStyles.map, styles.map]}
-      >
+      <GeoMap centresOnTap label={t('place.pickHint')} map={map} style={[insetMapStyles.map, styles.map]}>
         <View style={styles.pin}>
           <Icon name="map-pin" size={PIN_SIZE} color={tones.danger.solid} />
         </View>
+        <Stack gap="xs" style={styles.buttons}>
+          <MapButtons onZoom={map.zoom} onLocate={locate} isLocating={isLocating} style={styles.button} />
+        </Stack>
       </GeoMap>
       {problem ? <LocationNotice problem={problem} /> : <Text variant="caption">{t('place.pickHint')}</Text>}
     </Stack>
@@ -47,6 +45,8 @@ export function PointPicker({ map }: { map: MapCamera }) {
 
 const styles = StyleSheet.create({
   map: { height: 300 },
+  buttons: { position: 'absolute', end: space.sm, bottom: space.sm },
+  button: { backgroundColor: colors.page, boxShadow: FLOATING_SHADOW },
   pin: {
     position: 'absolute',
     inset: 0,

@@ -1,5 +1,14 @@
 import type { Point } from '@jiu-jitsu/domain/geo';
-import { clamp, flatten, repeatNear, type FlatPoint, type Frame } from '@jiu-jitsu/domain/mapFrame';
+import {
+  boxOf,
+  clamp,
+  flatten,
+  padded,
+  repeatNear,
+  type Box,
+  type FlatPoint,
+  type Frame,
+} from '@jiu-jitsu/domain/mapFrame';
 
 export interface Size {
   width: number;
@@ -41,6 +50,30 @@ export function cameraFitting({ left, top, right, bottom }: Frame, size: Size): 
 export function frameSeen({ x, y, worldSize }: Camera, { width, height }: Size): Frame {
   const [across, down] = [width / 2 / worldSize, height / 2 / worldSize];
   return { left: x - across, top: y - down, right: x + across, bottom: y + down };
+}
+
+/** The part of `seen` that `frame` covers, if any. */
+export function overlap(seen: Frame, frame: Frame): Frame | undefined {
+  const middle = (frame.left + frame.right) / 2;
+  const shift = repeatNear(middle, (seen.left + seen.right) / 2) - middle;
+  const isWholeWidth = frame.right - frame.left >= 1;
+  const part = {
+    left: isWholeWidth ? seen.left : Math.max(seen.left, frame.left + shift),
+    top: Math.max(seen.top, frame.top),
+    right: isWholeWidth ? seen.right : Math.min(seen.right, frame.right + shift),
+    bottom: Math.min(seen.bottom, frame.bottom),
+  };
+  return part.left < part.right && part.top < part.bottom ? part : undefined;
+}
+
+export const areaOf = (frame: Frame | undefined) =>
+  frame ? (frame.right - frame.left) * (frame.bottom - frame.top) : 0;
+
+/** What to ask the server for: the view and a margin, so that a short drag uncovers nothing blank. */
+export function boxToLoad(frame: Frame, margin: number): Box {
+  const { west, south, east, north } = boxOf(padded(frame, margin));
+  const short = (degrees: number) => Number(degrees.toFixed(5));
+  return { west: short(west), south: short(south), east: short(east), north: short(north) };
 }
 
 /** Where `point` is drawn, in pixels from the map's top left corner. */

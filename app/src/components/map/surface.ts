@@ -2,8 +2,6 @@ import type { Point } from '@jiu-jitsu/domain/geo';
 import type { Frame } from '@jiu-jitsu/domain/mapFrame';
 import type { ReactElement } from 'react';
 
-import type { ViewCopy } from '@/api/discovery';
-
 import type { Camera, Size } from './camera';
 
 /** A marker is this wide and high, with its position in the middle. */
@@ -33,7 +31,6 @@ export interface SurfaceProps {
   size: Size;
   viewport: Viewport;
   markers: readonly MapMarker[];
-  copy: ViewCopy;
   /** Without it, the map is a still picture. */
   onMove?(camera: Camera): void;
   onTap?(camera: Camera): void;

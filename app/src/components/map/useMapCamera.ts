@@ -1,8 +1,8 @@
 import type { Frame } from '@jiu-jitsu/domain/mapFrame';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Dimensions, type LayoutChangeEvent } from 'react-native';
 
-import { cameraFitting, frameSeen, limited, type Camera, type Size } from './camera';
+import { cameraFitting, dragged, frameSeen, limited, MIDDLE, type Camera, type Size } from './camera';
 import type { Viewport } from './surface';
 
 const REST_MS = 150;
@@ -21,7 +21,24 @@ export function useMapCamera(opening: Frame) {
     return () => clearTimeout(timer);
   }, [moved]);
 
-  const viewport: Viewport = { frame: frameSeen(rested ?? fitted, size), width: size.width, height: size.height };
+  const viewport = useMemo(
+    (): Viewport => ({ frame: frameSeen(rested ?? fitted, size), width: size.width, height: size.height }),
+    [rested, fitted, size],
+  );
+  const zoom = useCallback(
+    (factor: number) => setMoved((camera = fitted) => dragged(camera, size, MIDDLE, MIDDLE, factor)),
+    [fitted, size],
+  );
+  /** Shows `frame`, and comes nearer even if it already fills the view. */
+  const zoomInto = useCallback(
+    (frame: Frame) =>
+      setMoved((camera = fitted) => {
+        const fitting = cameraFitting(frame, size);
+        return { ...fitting, worldSize: Math.max(fitting.worldSize, camera.worldSize * 1.5) };
+      }),
+    [fitted, size],
+  );
+
   return {
     camera: moved ?? fitted,
     size,
@@ -29,6 +46,8 @@ export function useMapCamera(opening: Frame) {
     isMeasured: measured !== undefined,
     hasMoved: rested !== undefined,
     move: setMoved as (camera: Camera) => void,
+    zoom,
+    zoomInto,
     show: (frame: Frame) => setMoved(cameraFitting(frame, size)),
     measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
       // A screen lower in the stack has no size in a browser.

@@ -1,5 +1,6 @@
 import { checkDeckRanges, RANGE_FILTERS, type DeckFilters, type RangeFilter } from '@jiu-jitsu/domain/deck';
 import { parseDecimal } from '@jiu-jitsu/domain/numbers';
+import { hasProblems } from '@jiu-jitsu/domain/problems';
 import type { Style } from '@jiu-jitsu/domain/profile';
 import { fromKg, toKg } from '@jiu-jitsu/domain/weight';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +10,13 @@ import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
+import { ToggleField } from '@/components/form/ToggleField';
 import { Row, Stack } from '@/components/Layout';
 import { Sheet } from '@/components/Overlay';
 import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toasts';
 import { useForm } from '@/hooks/useForm';
+import { useMe } from '@/hooks/useMe';
 import { useWeight } from '@/hooks/useWeight';
 import { useLanguage } from '@/i18n';
 import { useFormat } from '@/i18n/format';
@@ -25,6 +29,8 @@ interface DeckFilterSheetProps {
   onClose(filters: DeckFilters): void;
 }
 
+const WEIGHTS: RangeFilter[] = ['minWeightKg', 'maxWeightKg'];
+const AGES: RangeFilter[] = ['minAge', 'maxAge'];
 const isWeight = (name: RangeFilter) => name === 'minWeightKg' || name === 'maxWeightKg';
 
 const eachRange = <Value,>(valueOf: (name: RangeFilter) => Value) =>
@@ -34,26 +40,40 @@ export function DeckFilterSheet({ filters, onClose }: DeckFilterSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { typedNumber } = useFormat();
+  const { womenTraining } = useMe();
   const { unit } = useWeight();
   const converted = (name: RangeFilter, value: number, convert: typeof toKg) =>
     isWeight(name) ? convert(value, unit) : value;
   const form = useForm({
     belt: filters.belt ?? [],
     style: filters.style ?? ('both' as Style),
+    challengeable: filters.challengeable ?? false,
+    womenOnly: filters.womenOnly ?? false,
     ...eachRange((name) => (filters[name] === undefined ? '' : typedNumber(converted(name, filters[name], fromKg)))),
   });
 
-  /** Gives false if something typed has to be mended first. */
-  function apply(): boolean {
-    const { belt, style, ...typed } = form.values;
-    const bounds = eachRange((name) => (typed[name].trim() === '' ? undefined : parseDecimal(typed[name], language)));
-    if (!form.check(checkDeckRanges(bounds, unit))) return false;
+  const { belt, style, challengeable, womenOnly, ...typed } = form.values;
+  const bounds = eachRange((name) => (typed[name].trim() === '' ? undefined : parseDecimal(typed[name], language)));
+  const problems = checkDeckRanges(bounds, unit);
+
+  /** A range that cannot be used stays as it was, and all else is kept. */
+  function close(): void {
+    function chosen(name: RangeFilter): number | undefined {
+      if ((isWeight(name) ? WEIGHTS : AGES).some((each) => problems[each])) return filters[name];
+      return typeof bounds[name] === 'number' ? converted(name, bounds[name], toKg) : undefined;
+    }
+    if (hasProblems(problems)) showToast({ text: t('deck.rangeKept'), tone: 'warning' });
     onClose({
-      ...eachRange((name) => (typeof bounds[name] === 'number' ? converted(name, bounds[name], toKg) : undefined)),
+      ...eachRange(chosen),
       belt: belt.length > 0 ? belt : undefined,
       style: style === 'both' ? undefined : style,
+      challengeable: challengeable || undefined,
+      womenOnly: womenOnly || undefined,
     });
-    return true;
+  }
+
+  function apply(): void {
+    if (form.check(problems)) close();
   }
 
   const range = (names: RangeFilter[], inputMode: 'decimal' | 'numeric') => (
@@ -72,15 +92,15 @@ export function DeckFilterSheet({ filters, onClose }: DeckFilterSheetProps) {
   );
 
   return (
-    <Sheet title={t('deck.filters')} onClose={() => apply() || onClose(filters)}>
+    <Sheet title={t('deck.filters')} onClose={close}>
       <Field label={t('profile.belt')}>
         <Row gap="xs" wraps>
           <BeltChips {...form.field('belt')} />
         </Row>
       </Field>
-      {range(['minWeightKg', 'maxWeightKg'], 'decimal')}
+      {range(WEIGHTS, 'decimal')}
       <Stack gap="xs">
-        {range(['minAge', 'maxAge'], 'numeric')}
+        {range(AGES, 'numeric')}
         <Text variant="caption">{t('deck.ageHint')}</Text>
       </Stack>
       <ChoiceField
@@ -92,6 +112,10 @@ export function DeckFilterSheet({ filters, onClose }: DeckFilterSheetProps) {
         ]}
         {...form.field('style')}
       />
+      <ToggleField label={t('deck.challengeable')} {...form.field('challengeable')} />
+      {womenTraining && (
+        <ToggleField label={t('profile.womenTraining')} hint={t('deck.womenHint')} {...form.field('womenOnly')} />
+      )}
       <Button label={t('deck.apply')} onPress={apply} />
       <Button kind="text" label={t('deck.clear')} onPress={() => onClose({})} />
     </Sheet>

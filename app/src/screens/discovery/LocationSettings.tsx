@@ -9,11 +9,11 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { Card, Row } from '@/components/Layout';
 import { LocationNotice } from '@/components/LocationNotice';
 import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toasts';
 import { useHome } from '@/hooks/useHome';
 import { useLocate } from '@/hooks/useLocate';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
-import { showToast } from '@/components/Toasts';
 
 export function LocationSettings() {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function LocationSettings() {
 
   function standAtCity(): void {
     cancel();
-    void change({ location: null });
+    if (me.location) void change({ location: null });
   }
 
   return (
@@ -57,7 +57,13 @@ export function LocationSettings() {
       <LocationNotice problem={problem} />
       <Row wraps>
         <Button kind="outline" icon="crosshair" label={t('location.update')} isBusy={isLocating} onPress={locate} />
-        {me.location && <Button kind="text" label={t('location.remove')} onPress={standAtCity} />}
+        {(me.location || isLocating) && (
+          <Button
+            kind="text"
+            label={t(me.location ? 'location.remove' : 'onboarding.skipLocation')}
+            onPress={standAtCity}
+          />
+        )}
       </Row>
     </Card>
   );

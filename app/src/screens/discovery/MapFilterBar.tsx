@@ -1,4 +1,5 @@
 import type { MapFilters } from '@jiu-jitsu/domain/schemas/discovery';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -13,7 +14,7 @@ interface MapFilterBarProps {
 }
 
 /** With no chip on, the map shows everything. Academies have no belt, so a belt means athletes. */
-export function MapFilterBar({ value: { only, belt }, onChange }: MapFilterBarProps) {
+export const MapFilterBar = memo(function MapFilterBar({ value: { only, belt }, onChange }: MapFilterBarProps) {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -38,7 +39,7 @@ export function MapFilterBar({ value: { only, belt }, onChange }: MapFilterBarPr
       />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },

@@ -1,18 +1,20 @@
-import type { Point } from '@jiu-jitsu/domain/geo';
-import { frameOf, isOneSpot, padded, type Box } from '@jiu-jitsu/domain/mapFrame';
+import { snapToGrid, type Point } from '@jiu-jitsu/domain/geo';
+import { frameOf, isOneSpot, padded, unflatten, type Box } from '@jiu-jitsu/domain/mapFrame';
 import type { MapFilters, MapPin } from '@jiu-jitsu/domain/schemas/discovery';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { cameraFitting, frameAround, KM_ACROSS } from '@/components/map/camera';
-import { GeoMap, MapButton } from '@/components/map/GeoMap';
+import { Button } from '@/components/Button';
+import { Row, Stack } from '@/components/Layout';
+import { frameAround, KM_ACROSS } from '@/components/map/camera';
+import { GeoMap, MapButtons } from '@/components/map/GeoMap';
 import { HereFace } from '@/components/map/PinFaces';
 import { frameOfPlace } from '@/components/map/PlaceMatches';
 import { useMapCamera } from '@/components/map/useMapCamera';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toasts';
-import { colors, radii, space } from '@/constants/theme';
+import { colors, radii, space, tones } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useHome } from '@/hooks/useHome';
 import { useLocate } from '@/hooks/useLocate';
@@ -20,22 +22,27 @@ import type { ScreenProps } from '@/navigation/types';
 import { devicePosition } from '@/utils/devicePosition';
 
 import { NextUpCard } from '../agenda/NextUpCard';
-import { FindPlaceSheet } from './FindPlaceSheet';
+import { InViewList } from './InViewList';
 import { MapFilterBar } from './MapFilterBar';
 import { MapStatus } from './MapStatus';
+import { PlaceSearch } from './PlaceSearch';
 import { SpotSheet } from './SpotSheet';
 import { useMapPins } from './useMapPins';
 import { usePinMarkers } from './usePinMarkers';
 
+// One element for every render, so that dragging the map does not redraw it.
+const NEXT_UP = <NextUpCard />;
+
 export function MapScreen({ navigation }: ScreenProps<'Map'>) {
   const { t } = useTranslation();
-  const { isDesktop } = useBreakpoint();
+  const { isPhone } = useBreakpoint();
   const home = useHome().position;
   const [here, setHere] = useState<Point | null>(null);
   const [filters, setFilters] = useState<MapFilters>({});
   const [spot, setSpot] = useState<Box>();
-  const [isFinding, setIsFinding] = useState(false);
+  const [isListChosen, setIsListChosen] = useState(false);
   const map = useMapCamera(frameAround(here ?? home, KM_ACROSS.city));
+  const { zoom, zoomInto } = map;
   const found = useMapPins(map, filters);
   useEffect(() => void devicePosition().then(setHere), []);
 
@@ -50,56 +57,93 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>) {
     map.show(frameAround(home, KM_ACROSS.city));
   }
 
-  function open(screen: 'Athlete' | 'Academy', id: string): void {
-    setSpot(undefined);
-    navigation.navigate(screen, { id });
+  const widen = useCallback(() => zoom(1 / 4), [zoom]);
+  const open = useCallback(
+    (screen: 'Athlete' | 'Academy', id: string) => {
+      setSpot(undefined);
+      navigation.navigate(screen, { id });
+    },
+    [navigation],
+  );
+  const pins = usePinMarkers(
+    found.pins,
+    useCallback(
+      ({ kind, id, bounds }: MapPin) => {
+        if (id) open(kind === 'academy' ? 'Academy' : 'Athlete', id);
+        else if (bounds && isOneSpot(bounds)) setSpot(bounds);
+        else if (bounds) zoomInto(padded(frameOf(bounds), 0.3));
+      },
+      [open, zoomInto],
+    ),
+  );
+
+  function openClasses(): void {
+    navigation.navigate('NearbyClasses', map.hasMoved || here ? snapToGrid(unflatten(map.camera)) : undefined);
   }
 
-  function press({ kind, id, bounds }: MapPin): void {
-    if (id) open(kind === 'academy' ? 'Academy' : 'Athlete', id);
-    else if (bounds && isOneSpot(bounds)) setSpot(bounds);
-    else if (bounds) {
-      const fitted = cameraFitting(padded(frameOf(bounds), 0.3), map.size);
-      map.move({ ...fitted, worldSize: Math.max(fitted.worldSize, map.camera.worldSize * 1.5) });
-    }
-  }
-
-  const pins = usePinMarkers(found.pins, press);
+  const list = map.isMeasured && (
+    <InViewList frame={map.viewport.frame} filters={filters} pins={found.inView} onOpen={open} onWiden={widen} />
+  );
   return (
     <Screen title={t('nav.map')} width="wide" isFixed isFlush>
-      <NextUpCard />
-      <MapFilterBar value={filters} onChange={setFilters} />
-      <GeoMap
-        label={t('map.label')}
-        map={map}
-        markers={here ? [{ key: 'here', location: here, face: <HereFace /> }, ...pins] : pins}
-        copy={map.hasMoved ? 'latest' : 'home'}
-        buttons={
-          <>
-            <MapButton icon="calendar" label={t('nearby.title')} onPress={() => navigation.navigate('NearbyClasses')} />
-            <MapButton icon="search" label={t('map.findPlace')} onPress={() => setIsFinding(true)} />
-            <MapButton icon="crosshair" label={t('map.locate')} disabled={isLocating} onPress={goHome} />
-          </>
+      <PlaceSearch
+        onPick={(place) => map.show(frameOfPlace(place))}
+        action={
+          <Button
+            icon="calendar"
+            label={t('map.classes')}
+            spokenLabel={t('nearby.title')}
+            testID="map-classes"
+            onPress={openClasses}
+          />
         }
-        style={[styles.map, isDesktop && styles.framed]}
       >
-        <MapStatus {...found} />
-      </GeoMap>
+        <MapFilterBar value={filters} onChange={setFilters} />
+        <View style={styles.columns}>
+          <Stack grows style={styles.flush}>
+            {isPhone && isListChosen ? (
+              list
+            ) : (
+              <GeoMap
+                label={t('map.label')}
+                map={map}
+                markers={here ? [{ key: 'here', location: here, face: <HereFace /> }, ...pins] : pins}
+                style={[styles.map, !isPhone && styles.framed]}
+              >
+                <MapStatus found={found} onWiden={widen} />
+              </GeoMap>
+            )}
+            {NEXT_UP}
+            {/* The buttons stand beside the map, where they hide no pin. */}
+            <Row gap="xs" style={styles.tools}>
+              <Row grows>
+                {isPhone && (
+                  <Button
+                    kind="outline"
+                    icon={isListChosen ? 'map' : 'list'}
+                    label={t(isListChosen ? 'map.showMap' : 'map.showList')}
+                    testID="map-list-switch"
+                    onPress={() => setIsListChosen(!isListChosen)}
+                  />
+                )}
+              </Row>
+              <MapButtons onZoom={zoom} onLocate={goHome} isLocating={isLocating} style={styles.tool} />
+            </Row>
+          </Stack>
+          {!isPhone && <View style={styles.side}>{list}</View>}
+        </View>
+      </PlaceSearch>
       {spot && <SpotSheet spot={{ ...spot, ...filters }} onOpen={open} onClose={() => setSpot(undefined)} />}
-      {isFinding && (
-        <FindPlaceSheet
-          onClose={() => setIsFinding(false)}
-          onPick={(place) => {
-            setIsFinding(false);
-            map.show(frameOfPlace(place));
-          }}
-        />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, borderTopWidth: 1, borderColor: colors.line },
-  framed: { margin: space.md, marginTop: space.xs, borderWidth: 1, borderRadius: radii.lg },
+  columns: { flex: 1, flexDirection: 'row' },
+  flush: { gap: 0 },
+  side: { width: 340 },
+  map: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
+  framed: { marginHorizontal: space.md, borderWidth: 1, borderRadius: radii.lg },
+  tools: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  tool: { backgroundColor: tones.brand.tint },
 });

@@ -1,24 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { asFailure, isUnreachable } from '@/api/failure';
+import { isUnreachable } from '@/api/failure';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { Stack } from '@/components/Layout';
 import { FLOATING_SHADOW } from '@/components/map/palette';
 import { Text } from '@/components/Text';
 import { colors, radii, space } from '@/constants/theme';
-import { useIsOnline } from '@/store/hooks';
 
-import type { useMapPins } from './useMapPins';
+import { EmptyPlaceActions } from './EmptyPlaceActions';
+import type { FoundPins } from './useMapPins';
 
-/** Floats over the map while it has no pins to show, and says why. */
-export function MapStatus({ query, pins, isFiltered }: ReturnType<typeof useMapPins>) {
+/** Says that the view holds nothing, and what to do next. */
+export function NothingInView({ isFiltered, onWiden }: { isFiltered: boolean; onWiden(): void }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const failure = query.isFetching ? undefined : asFailure(query.error);
+  return (
+    <Stack gap="xs" style={styles.nothing}>
+      <Text variant="strong" isCentered>
+        {t(isFiltered ? 'map.noMatch' : 'map.empty')}
+      </Text>
+      <Button icon="zoom-out" label={t('map.widen')} onPress={onWiden} />
+      {!isFiltered && <EmptyPlaceActions />}
+    </Stack>
+  );
+}
+
+/** Floats over the map while pins are missing from it, and says why. */
+export function MapStatus({ found, onWiden }: { found: FoundPins; onWiden(): void }) {
+  const { t } = useTranslation();
+  const { query, inView, isUnsaved, isFiltered } = found;
 
   function content() {
-    if (failure && !isUnreachable(failure)) {
+    if (query.error && !query.isFetching && !isUnreachable(query.error)) {
       return (
         <>
           <Text variant="caption">{t('common.loadFailed')}</Text>
@@ -26,16 +39,16 @@ export function MapStatus({ query, pins, isFiltered }: ReturnType<typeof useMapP
         </>
       );
     }
-    if (pins.length > 0) return null;
-    if (!isOnline) return <Text variant="caption">{t('map.notCached')}</Text>;
+    if (isUnsaved) return <Text variant="caption">{t(inView.length > 0 ? 'map.partlyCached' : 'map.notCached')}</Text>;
+    if (inView.length > 0) return null;
     if (!query.currentData) return <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />;
-    return <Text variant="caption">{t(isFiltered ? 'map.noMatch' : 'map.empty')}</Text>;
+    return <NothingInView isFiltered={isFiltered} onWiden={onWiden} />;
   }
 
   const shown = content();
   return (
     <View role="status" aria-live="polite" style={styles.top}>
-      {shown && <Row style={styles.note}>{shown}</Row>}
+      {shown && <View style={[styles.note, isUnsaved && styles.untouchable]}>{shown}</View>}
     </View>
   );
 }
@@ -51,10 +64,12 @@ const styles = StyleSheet.create({
   },
   note: {
     maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radii.md,
     backgroundColor: colors.page,
     boxShadow: FLOATING_SHADOW,
   },
+  untouchable: { pointerEvents: 'none' },
+  nothing: { alignItems: 'center', paddingTop: space.xs },
 });
