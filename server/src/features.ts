@@ -18,6 +18,7 @@ import { notifications } from './notifications';
 import { photos } from './photos';
 import { profiles } from './profiles';
 import { progress } from './progress';
+import { publicPage } from './publicPage';
 import { regions } from './regions';
 import { search } from './search';
 import type { Feature } from './services';
@@ -46,6 +47,7 @@ export const FEATURES: readonly Feature[] = [
   academies,
   classes,
   fees,
+  publicPage,
   // Last, so that the others' hooks still find a deleted athlete's records.
   members,
 ];

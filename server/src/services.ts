@@ -1,8 +1,10 @@
+import type { Language } from '@jiu-jitsu/domain/languages';
 import type { FastifyInstance } from 'fastify';
 
 import type { AcademyRow } from './academies/tables';
 import type { AthleteRow } from './athletes/tables';
 import type { Database, Db } from './db/database';
+import type { PublicPage } from './http/publicPages';
 import type { Route } from './http/route';
 import type { Mailer } from './mail/mailer';
 import type { MemberRow } from './members/tables';
@@ -43,6 +45,8 @@ export interface Feature {
   socketWrites?: SocketWrite[];
   /** For what a plain route cannot be, such as a socket. */
   attach?(api: FastifyInstance, services: Services): Promise<void>;
+  /** What the web app's address `path`, given without its first slash, shows to those who are not signed in. */
+  publicPage?(context: Context, path: string, language: Language): Promise<PublicPage | null>;
   /** Timed work, run every few seconds on every server. No read may depend on it having run. */
   sweep?(context: Context): Promise<void>;
   /** `before` is null at onboarding. Suspending and restoring count as changes too. */

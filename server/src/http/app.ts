@@ -115,6 +115,6 @@ export async function buildApp(services: Services, settings: Settings, tokens: T
     },
   });
   await app.register((api) => serveApi(api, services, settings, tokens), { prefix: API_PREFIX });
-  await app.register(serveWebApp);
+  await app.register((web) => serveWebApp(web, services));
   return app;
 }

@@ -3,7 +3,7 @@ import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Stack } from '@/components/Layout';
 import { ListRow, ListSection } from '@/components/ListRow';
@@ -18,6 +18,7 @@ import { NextLessons } from './classes/Lessons';
 import { StaffToday } from './classes/StaffToday';
 import { Instructors, VisitorInfo } from './page/About';
 import { Cover } from './page/Cover';
+import { ShareButton } from './page/ShareButton';
 import { Shortcuts } from './page/Shortcuts';
 import { Ties } from './page/Ties';
 import { WithAcademy } from './WithAcademy';
@@ -50,7 +51,10 @@ function Page({ academy }: { academy: Shown<Academy> }) {
   const { description, address, location, regionLabel } = academy;
   return (
     <Screen title={t('academy.title')}>
-      <Cover academy={academy} />
+      <View>
+        <Cover academy={academy} />
+        <ShareButton academy={academy} />
+      </View>
       <Stack style={!isPhone && styles.columns}>
         <Stack grows={!isPhone}>
           {!isStaff && <Ties academy={academy} />}
