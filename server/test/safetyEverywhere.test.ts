@@ -164,6 +164,7 @@ test('after an account that used every feature is deleted, no table holds its da
     reason: `Zebedeu (${zed.email}) came late.`,
   });
 
+  await server.api.post('/auth/code', { email: zed.email });
   const emailHash = createHash('sha256').update(zed.email).digest('base64url');
   const traces = [zed.email, emailHash, 'Zebedeu', 'Quixabeira', 'Xyloglyph', ...photoIds];
   for (const trace of traces) expect(await tablesHolding(trace), trace).not.toEqual([]);
@@ -197,6 +198,7 @@ test('the export holds all that the athlete gave, as text in a spreadsheet, and 
     'fights.csv',
     'fights.json',
     'meetups.json',
+    'members.json',
     'messages.json',
     'training-sessions.csv',
     'training-sessions.json',
