@@ -117,7 +117,7 @@ test('a gym moves in: 120 members imported, a children’s class ticked offline,
 
   const lesson = await addClass(gym, { title: 'Kids', kind: 'children' });
   const coachPage = await browser.open(coach, gym.path);
-  for (const text of ['Caio Alves', 'memberIds']) {
+  for (const text of ['Caio Alves', '/regulars', '/attendance']) {
     await coachPage.waitForFunction((part) => Object.entries(localStorage).join().includes(part), text);
   }
   await coachPage.context().setOffline(true);
@@ -148,7 +148,10 @@ test('a gym moves in: 120 members imported, a children’s class ticked offline,
   await press(coachPage, /Requests to join/);
   await seeText(coachPage, '122 members');
   await checkScreen(coachPage, 'roster');
-  await press(coachPage, /Bruno Alves/);
+  await coachPage
+    .getByRole('button', { name: /Bruno Alves/ })
+    .first()
+    .click();
   expect(await coachPage.getByRole('radio', { checked: true }).count()).toBe(0);
   await coachPage.getByRole('radio', { name: /Bruno Alves/ }).click();
   await checkScreen(coachPage, 'admit');

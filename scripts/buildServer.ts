@@ -9,6 +9,7 @@ export async function buildServer(): Promise<void> {
       cli: 'server/src/cli/main.ts',
       'embedded-worker': 'server/src/db/embedded/worker.ts',
       'heic-worker': 'server/src/photos/heicWorker.ts',
+      'sheet-worker': 'server/src/members/import/sheetWorker.ts',
     },
     outdir: 'dist',
     bundle: true,

@@ -5,7 +5,7 @@ import { LIMITS } from './limits';
 import { checkText, type Problem, type Problems } from './problems';
 import type { MemberFields } from './schemas/members';
 import { normalizeEmail } from './signIn';
-import { tidyLine } from './text';
+import { hasPiledMarks, tidyLine } from './text';
 
 /** Fewest rights first. Each role may do all that the ones before it may. */
 export const ROLES = ['visitor', 'member', 'coach', 'owner'] as const;
@@ -73,6 +73,10 @@ export function isChild({ birthDate, belt, guardian }: AgeSigns, today: Calendar
   return guardian !== null || (belt !== null && isYouthBelt(belt));
 }
 
+function checkEmail(email: string): Problem | undefined {
+  return hasPiledMarks(email) || !normalizeEmail(email) ? { code: 'invalid_email' } : undefined;
+}
+
 function checkBirthDate(birthDate: CalendarDate, today: CalendarDate): Problem | undefined {
   return birthDate > today || ageOn(birthDate, today) > LIMITS.age.max ? { code: 'not_a_birth_date' } : undefined;
 }
@@ -82,7 +86,7 @@ export function checkMemberFields(fields: MemberFields, today: CalendarDate): Pr
   const { name, email, phone, birthDate, guardian, note } = fields;
   return {
     name: name === undefined ? undefined : checkText(tidyLine(name), MEMBER_LIMITS.name),
-    email: email?.trim() && !normalizeEmail(email) ? { code: 'invalid_email' } : undefined,
+    email: email?.trim() ? checkEmail(email) : undefined,
     phone: checkText(phone ?? '', MEMBER_LIMITS.contact),
     birthDate: birthDate ? checkBirthDate(birthDate, today) : undefined,
     guardian: checkText(guardian ?? '', MEMBER_LIMITS.contact),

@@ -1,5 +1,4 @@
 import { IMPORT_FIELDS, MEMBER_LIMITS, type ImportField } from '@jiu-jitsu/domain/members';
-import { fold } from '@jiu-jitsu/domain/names/fold';
 import type { ImportOptions } from '@jiu-jitsu/domain/schemas/members';
 
 import { ApiError, invalidInput } from '../../http/errors';
@@ -53,7 +52,7 @@ export function readTable(sheet: SheetRow[], { columns, hasHeadings = true }: Im
 
   // Printed lists repeat their headings on each page, and end in a line of totals.
   const isHeadings = ({ cells }: SheetRow) =>
-    cells.length === headings.length && cells.every((cell, column) => fold(cell) === fold(headings[column] ?? ''));
+    cells.length === headings.length && cells.every((cell, column) => cell === headings[column]);
   const rows = sheet.slice(at + 1).filter((row) => !isHeadings(row) && !isTotalsLabel(row.cells.find(Boolean) ?? ''));
   if (rows.length > MEMBER_LIMITS.fileRows) throw tooManyRows();
   return { headings, fields, rows };

@@ -56,7 +56,7 @@ function currencyIn(cell: string): string | undefined {
 
 function readEntry(row: number, cells: Cells, order: DateOrder, today: CalendarDate): Entry | ImportProblem {
   const name = nameIn(cells);
-  if (tidyLine(name.slice(0, 1000)) === '') return problemAt(row, { code: 'no_name' });
+  if (!/[\p{L}\p{N}]/u.test(name)) return problemAt(row, { code: 'no_name' });
 
   const { email, phone, guardian, note, recordId, fee } = cells;
   const [birthDate, joinedOn] = DATE_FIELDS.map((field) => cells[field] && readDate(cells[field], today)[order]);

@@ -89,7 +89,7 @@ export function fieldOfHeading(heading: string): ImportField | null {
 export const headingOf = (field: ImportField, language: Language) => wordIn(HEADINGS[field], language);
 
 const TOTAL_WORDS = new Set(wordsOf(TOTALS));
-export const isTotalsLabel = (cell: string) => TOTAL_WORDS.has(fold(cell).replace(/\d/g, ''));
+export const isTotalsLabel = (cell: string) => TOTAL_WORDS.has(fold(cell.slice(0, 100)).replace(/\d/g, ''));
 
 const COLOR_BY_WORD = new Map(
   Object.entries(COLORS).flatMap(([color, entry]) => wordsOf(entry).map((word) => [word, color as Color])),
