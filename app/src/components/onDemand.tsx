@@ -1,5 +1,20 @@
 import { useEffect, useState, type ComponentType } from 'react';
 
+let sharedScript: Promise<unknown> | undefined;
+
+/** Loads the code that the on-demand chunks share. The build names it in the page. */
+function loadSharedScript(): Promise<unknown> | undefined {
+  const src = document.querySelector<HTMLMetaElement>('meta[name=shared-script]')?.content;
+  if (!src) return undefined;
+  return (sharedScript ??= new Promise((onload, reject) => {
+    function onerror(): void {
+      sharedScript = undefined;
+      reject(new Error(`${src} did not download`));
+    }
+    document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror }));
+  }));
+}
+
 /**
  * A component that a browser downloads when it is needed, with `Waiting` in its place until then.
  * React's `lazy` would hold that stand-in for 300 ms, however soon the download ends.
@@ -11,7 +26,10 @@ export function onDemand<Props extends object>(
   { isOptional = false } = {},
 ) {
   let loaded: ComponentType<Props> | undefined;
-  const download = async () => (loaded ??= await load());
+  async function download() {
+    await loadSharedScript();
+    return (loaded ??= await load());
+  }
 
   function Component(props: Props) {
     const [{ Shown, error }, setState] = useState<{ Shown: ComponentType<Props>; error?: unknown }>({

@@ -37,9 +37,11 @@ export function TabNavigator(props: Parameters<typeof useNavigationBuilder>[1]) 
   if (open && !mounted.includes(open)) setMounted([...mounted, open]);
 
   const next = state.routeNames.find((name) => !mounted.includes(name));
+  // The app's first screen has time to load before any other work starts.
+  const pauseMs = mounted.length > 1 ? 300 : LOADING_MS;
   useEffect(() => {
-    if (next) return whenIdle(() => startTransition(() => setMounted((names) => [...names, next])));
-  }, [next, open]);
+    if (next) return whenIdle(pauseMs, () => startTransition(() => setMounted((names) => [...names, next])));
+  }, [next, open, pauseMs]);
 
   return (
     <NavigationContent>

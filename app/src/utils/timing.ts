@@ -1,6 +1,5 @@
 const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 10_000;
-const IDLE_PAUSE_MS = 600;
 
 export function sleep(milliseconds: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, milliseconds));
@@ -12,13 +11,13 @@ export function backoffMs(attempt: number): number {
 }
 
 /** Runs `work` after a pause, when the device has nothing else to do. Gives a function that calls it off. */
-export function whenIdle(work: () => void): () => void {
+export function whenIdle(pauseMs: number, work: () => void): () => void {
   let request: number | undefined;
   const timer = setTimeout(() => {
     // Safari has no idle callbacks.
     if (typeof requestIdleCallback === 'undefined') work();
     else request = requestIdleCallback(work);
-  }, IDLE_PAUSE_MS);
+  }, pauseMs);
   return () => {
     clearTimeout(timer);
     if (request !== undefined) cancelIdleCallback(request);

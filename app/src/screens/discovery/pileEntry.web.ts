@@ -2,8 +2,7 @@ import { onDemand } from '@/components/onDemand';
 
 import { StillPile, type PileProps } from './StillPile';
 
-// Gestures and animation are a large download that only the deck needs. The chunk holds nothing
-// else, because Expo moves whatever two chunks share into the first load.
+// Gestures and animation are a large download that only the deck needs.
 const { Component } = onDemand<PileProps>(async () => (await import('./SwipePile')).SwipePile, StillPile, {
   isOptional: true,
 });
