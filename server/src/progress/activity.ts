@@ -52,6 +52,7 @@ export const activityRoute = route(
         .where('athleteId', '=', athlete.id)
         .where('date', '>=', start)
         .orderBy('date')
+        .orderBy('id')
         .execute(),
       isOwn ? trainedWeeks(db, athlete.id).where('date', '<', start).execute() : [],
       isOwn ? earlierMatTime(db, athlete.id, start) : { promotedOn: null, earlierMinutes: [] },
