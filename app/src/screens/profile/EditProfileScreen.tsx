@@ -33,7 +33,9 @@ export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>) {
         <RankFields form={form} saved={me}>
           {beltWarning !== '' && <Notice tone="warning" text={beltWarning} testID="belt-warning" />}
         </RankFields>
-        {(maySetPrice({ ...me, belt, isInstructor }) || form.problems.lessonRate) && <LessonRateFields form={form} />}
+        {(maySetPrice({ ...me, belt, isInstructor }) || form.values.lessonRate !== '') && (
+          <LessonRateFields form={form} />
+        )}
       </Card>
       <Card title={t('profile.partners')}>
         <PartnerFields form={form} isMinor={me.isMinor} />
