@@ -540,7 +540,11 @@ describe('fees', () => {
     await gym.owner.put(waiver('2027-01'));
     expect(await overdue()).toMatchObject({ items: [], earlierDebts: [] });
     expect((await month('2027-01')).items).toMatchObject([{ status: 'waived' }]);
+    const held = async (query = '') =>
+      (await gym.owner.get(`${gym.path}/fee-accounts${query}`)).body.items[0].months.map(({ period }) => period);
+    expect([(await held())[0], (await held(`?memberId=${member.id}`))[0]]).toEqual(['2027-02', '2027-01']);
     await gym.owner.delete(waiver('2027-01'));
+    expect((await held())[0]).toBe('2027-01');
     expect((await overdue()).items).toHaveLength(1);
   });
 

@@ -12,8 +12,8 @@ declare module './baseApi' {
 }
 
 export const feeAccountsRead = defineRead({
-  request: ({ academyId, period }: { academyId: string; period?: Period }) =>
-    route('GET /academies/:id/fee-accounts', { params: { id: academyId }, query: { period } }),
+  request: ({ academyId, ...query }: { academyId: string; period?: Period; memberId?: string }) =>
+    route('GET /academies/:id/fee-accounts', { params: { id: academyId }, query }),
   tags: ['Fees', 'Members'],
   withoutBlocked: keepAll,
 });

@@ -26,7 +26,7 @@ import type { AcademyRow } from '../academies/tables';
 import { keysetPaging } from '../http/paging';
 import type { RequestContext } from '../http/route';
 import { accountSeenBy, LINKED_COLUMNS, linkedMember, listedMember } from '../members/listed';
-import { inNameOrder, NamePosition, SORT_NAME } from '../members/lookup';
+import { inNameOrder, NamePosition, requireMember, SORT_NAME } from '../members/lookup';
 import type { MemberRow } from '../members/tables';
 import type { Context } from '../services';
 import { dateIn } from '../timeZones';
@@ -99,28 +99,34 @@ export async function monthOfFees(
   return { ...page, period, totals, earlierDebts };
 }
 
-/** Each member's months from last month on, with all that is unsettled, and the month `period` if one is named. */
+/** Each member's months from last month on, with all that is unsettled, and any `period` named. Or all of one member's. */
 export async function feeAccounts(
   { db, now }: Context,
   academy: AcademyRow,
-  { period, cursor }: { period?: Period; cursor?: string },
+  { period, memberId, cursor }: { period?: Period; memberId?: string; cursor?: string },
 ): Promise<Page<FeeAccount>> {
   const lastMonth = shiftMonths(periodOf(dateIn(academy.timeZone, now)), -1);
-  const isWanted = sql<boolean>`(period >= ${lastMonth} or period = ${period ?? lastMonth} or ${IS_UNSETTLED} or recurs)`;
-  // A last month comes along, so that the month before it is not taken to recur.
-  const stored = db
-    .selectFrom('fees')
-    .select(['academyId', 'memberId', 'period', 'amount', 'currency', 'dueDay', 'paidAt', 'isWaived', 'isLast'])
-    .where('academyId', '=', academy.id);
+  const member = memberId === undefined ? null : await requireMember(db, academy.id, memberId);
+  const isRecent = sql<boolean>`(period >= ${member ? FIRST_PERIOD : lastMonth} or period = ${period ?? lastMonth})`;
+  // A last month comes along, so that an unsettled one before it is not taken to recur.
+  const wanted = db.selectFrom('fees').where(sql<boolean>`(${isRecent} or (${IS_UNSETTLED} or recurs or is_last))`);
   const members = db
     .selectFrom('members')
     .select(LINKED_COLUMNS)
-    .where('academyId', '=', academy.id)
-    .where('id', 'in', stored.clearSelect().select('memberId').where(isWanted));
+    .where((row) => row.and({ academyId: academy.id, ...(member && { id: member.id }) }))
+    .where(
+      'id',
+      'in',
+      wanted
+        .select('memberId')
+        .where('academyId', '=', academy.id)
+        .where(sql<boolean>`(${isRecent} or ${IS_UNSETTLED} or recurs)`),
+    );
   const rows = await inNameOrder(members, byMember.read(cursor)).limit(byMember.limit).execute();
   const months = groupByMember(
-    await stored
-      .where(sql<boolean>`member_id = any(${rows.map(({ id }) => id)}) and (${isWanted} or is_last)`)
+    await wanted
+      .select(['academyId', 'memberId', 'period', 'amount', 'currency', 'dueDay', 'paidAt', 'isWaived', 'isLast'])
+      .where(sql<boolean>`member_id = any(${rows.map(({ id }) => id)})`)
       .orderBy('period')
       .execute(),
   );

@@ -35,9 +35,9 @@ export const feeRoutes = [
     {
       method: 'GET',
       url: '/academies/:id/fee-accounts',
-      summary: 'Each member’s fees from last month on, all that is unsettled, and any month named. Owner only',
+      summary: 'Each member’s fees from last month on, with all that is unsettled, or all of one member’s. Owner only',
       params: IdParams,
-      query: Type.Object(inMonth),
+      query: Type.Object({ ...inMonth, memberId: Type.Optional(Id) }),
       reply: Page(FeeAccount),
     },
     async (context, { params, query }) => feeAccounts(context, await owned(context, params), query),

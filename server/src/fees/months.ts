@@ -27,7 +27,7 @@ export function monthOf(row: MonthRow): FeeMonth {
 
 /** The months from `first` to `last` in which the `source` rows recur. */
 const recurrences = (source: RawBuilder<unknown>, first: Period, last: Period) => sql`
-  select academy_id, member_id, to_char(first_day, 'YYYY-MM') as period, amount, currency, due_day,
+  select academy_id, member_id, to_char(first_day, 'YYYY-MM')::month as period, amount, currency, due_day,
          null::timestamptz as paid_at, false as is_waived, false as is_last
   from ${source} as newest, generate_series(
     greatest((newest.period || '-01')::timestamp + '1 month', ${`${first}-01`}::timestamp),

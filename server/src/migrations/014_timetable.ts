@@ -6,7 +6,6 @@ import { dateIn } from '../timeZones';
 
 const TIMETABLE = `
 alter table classes add kind text, add welcomes_visitors boolean not null default false;
-create index on classes (academy_id, weekday) where removed_at is null;
 create index academies_near_city on academies (city_id);
 
 alter table lessons

@@ -24,7 +24,7 @@ declare module '@/navigation/types' {
     NearbyClasses: { lat?: number; lng?: number } | undefined;
     CheckIn: { id: string; classId: string; date: string };
     Fees: { id: string; status?: string; period?: string };
-    MemberFees: { id: string; memberId: string; period?: string };
+    MemberFees: { id: string; memberId: string };
     FeeEditor: { id: string; memberId?: string; draft?: string };
     OwnFees: { id: string };
   }

@@ -27,10 +27,12 @@ export const edgeColor = ({ kind, isCancelled }: Marked) =>
 
 /** The start of a lesson's row: its time, beside a bar in the colour of its kind. */
 export function LessonTime({ lesson }: { lesson: Marked & Pick<Lesson, 'startTime'> }) {
+  const time = useFormat().timeOfDay(lesson.startTime);
+  // A clock with AM and PM needs the wider column.
   return (
-    <View style={[styles.time, { borderEndColor: edgeColor(lesson) }]}>
+    <View style={[styles.time, { minWidth: time.length > 5 ? 72 : 50, borderEndColor: edgeColor(lesson) }]}>
       <Text variant="action" style={[styles.clock, lesson.isCancelled && styles.struck]}>
-        {useFormat().timeOfDay(lesson.startTime)}
+        {time}
       </Text>
     </View>
   );
@@ -61,7 +63,7 @@ export function headCount({ confirmed, present }: ClassList) {
 }
 
 const styles = StyleSheet.create({
-  time: { minWidth: 70, alignSelf: 'stretch', justifyContent: 'center', paddingEnd: space.xxs, borderEndWidth: 3 },
+  time: { alignSelf: 'stretch', justifyContent: 'center', paddingEnd: space.xxs, borderEndWidth: 3 },
   clock: { fontSize: 13 },
   struck: { textDecorationLine: 'line-through', color: colors.muted },
   status: { marginTop: space.xxs },

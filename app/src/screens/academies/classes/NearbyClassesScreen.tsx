@@ -42,12 +42,16 @@ function NearbyRow({ lesson, now }: { lesson: Shown<NearbyLesson>; now: Date }) 
       <ListRow
         leading={<LessonTime lesson={lesson} />}
         title={title}
-        detail={joinFacts([academy.name, t('nearby.distance', { value: format.number(lesson.distanceKm) })])}
+        detail={academy.name}
         onPress={() => navigation.navigate('Academy', { id: academy.id })}
         trailing={mayConfirm && <ConfirmButton academy={academy} lesson={lesson} />}
       >
         <Text variant="caption">
-          {joinFacts([words.summary(lesson), lesson.welcomesVisitors && t('classes.welcomesVisitors')])}
+          {joinFacts([
+            t('nearby.distance', { value: format.number(lesson.distanceKm) }),
+            words.summary(lesson),
+            lesson.welcomesVisitors && t('classes.welcomesVisitors'),
+          ])}
         </Text>
         <LessonStatus lesson={lesson} />
       </ListRow>

@@ -1,5 +1,5 @@
 import { changeAfter } from '@jiu-jitsu/domain/feeMonths';
-import { totalsOf, type Period } from '@jiu-jitsu/domain/fees';
+import { dueDate, shiftMonths, totalsOf, type Period } from '@jiu-jitsu/domain/fees';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -58,8 +58,8 @@ export function PaidTick({ academyId, account, month }: FeeRowProps) {
 interface FeeLineProps extends FeeRowProps {
   title: string;
   onOpen(): void;
-  /** The month that the list is of, for which a planned change is told. */
-  period?: Period;
+  /** The month that the list is of. A debt from another is dated with its year. */
+  period: Period;
 }
 
 function FeeLine({ title, onOpen, period, ...props }: FeeLineProps) {
@@ -67,12 +67,15 @@ function FeeLine({ title, onOpen, period, ...props }: FeeLineProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useBreakpoint();
-  const planned = period && changeAfter(account.months, period);
+  const planned = month.period === period && !month.isLast && changeAfter(account.months, period);
   const facts = joinFacts([
     t(`fees.status.${month.status}`),
-    !month.paidAt && !month.isWaived && dueDayName(format, month),
+    !month.paidAt &&
+      !month.isWaived &&
+      (month.period === period ? dueDayName(format, month) : format.date(dueDate(month.period, month.dueDay))),
     month.isLast && t('fees.lastMonth'),
     planned &&
+      planned.period === shiftMonths(period, 1) &&
       planned.amount !== month.amount &&
       t('fees.planned', {
         amount: format.money(planned.amount, planned.currency),
@@ -124,7 +127,7 @@ export function AccountRow({ months, ...props }: AccountRowProps) {
           <FeeLine
             key={month.period}
             {...props}
-            period={undefined}
+
             month={month}
             title={monthName(format, month.period)}
           />

@@ -70,7 +70,7 @@ function Fees({ academy, params }: { academy: Academy; params: ScreenProps<'Fees
   const [thisMonth, nextMonth] = changeablePeriods(dateAt(academy, useNow()));
   const period = params.period?.match(PERIOD_PATTERN) && params.period <= nextMonth ? params.period : thisMonth;
   const status = STATUSES.find((each) => each === params.status);
-  const { query, accounts, today, isWhole } = useFeeAccounts(academy, period);
+  const { query, accounts, today, isWhole } = useFeeAccounts(academy, { period });
 
   const owed = useMemo(
     () =>
@@ -143,8 +143,8 @@ function Fees({ academy, params }: { academy: Academy; params: ScreenProps<'Fees
             academyId={academy.id}
             account={account}
             months={months}
-            period={period >= thisMonth ? period : undefined}
-            onOpen={() => navigation.navigate('MemberFees', { id: academy.id, memberId: account.id, period })}
+            period={period}
+            onOpen={() => navigation.navigate('MemberFees', { id: academy.id, memberId: account.id })}
           />
         )}
         empty={

@@ -1,5 +1,5 @@
 import { firstChangeable } from '@jiu-jitsu/domain/feeMonths';
-import { changeablePeriods, PERIOD_PATTERN, totalsOf, type Period } from '@jiu-jitsu/domain/fees';
+import { changeablePeriods, shiftMonths, totalsOf } from '@jiu-jitsu/domain/fees';
 import type { Academy } from '@jiu-jitsu/domain/schemas/academies';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -27,6 +27,8 @@ import { PaidTick, type FeeRowProps } from './FeeRows';
 import { FeeSheet } from './FeeSheet';
 import { dueDayName, FEE_TONES, monthName, sumsOf } from './feeWords';
 import { debtsOf, isNamedBy, monthsOf, nameFee, useFeeAccounts } from './useFeeAccounts';
+
+const MONTHS_BACK = 2;
 
 function MonthRow(props: FeeRowProps) {
   const { academyId, account, month } = props;
@@ -74,25 +76,34 @@ function MonthRow(props: FeeRowProps) {
 interface MemberFeesProps {
   academy: Academy;
   member: { id: string };
-  /** An older month to show as well. */
-  period?: Period;
   /** Heads the list with the member's name, where the page does not. */
   isNamed?: boolean;
 }
 
-/** For the owner: one member's recent months and debts, and the way to change their fee. */
-export function MemberFees({ academy, member, period, isNamed }: MemberFeesProps) {
+/** For the owner: one member's months and debts, and the way to change their fee. */
+export function MemberFees({ academy, member, isNamed }: MemberFeesProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useMemberName();
   const navigation = useNavigation();
-  const { query, accounts, today, isWhole } = useFeeAccounts(academy, period);
+  const history = useFeeAccounts(academy, { memberId: member.id });
+  const recent = useFeeAccounts(academy);
+  // With no signal, the recent months that the device has for everyone serve.
+  const { query, accounts, today, isWhole } = history.isWhole ? history : recent;
+  const [isExpanded, setIsExpanded] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
   const [thisMonth, nextMonth] = changeablePeriods(today);
   const account = accounts.find((each) => isNamedBy(each, member.id));
   const current = account && firstChangeable(account.months, thisMonth);
   const debts = account ? debtsOf(account, today) : [];
   const newest = account?.months.at(-1)?.period ?? nextMonth;
+  const months = account ? monthsOf(account, newest > nextMonth ? newest : nextMonth, today).reverse() : [];
+  // A debt stays listed once it is settled here, so that the mark can be seen and taken back.
+  const [oldestDebt, setOldestDebt] = useState(thisMonth);
+  if (debts[0] && debts[0].period < oldestDebt) setOldestDebt(debts[0].period);
+  const shown = months.filter(
+    ({ period }) => isExpanded || period >= oldestDebt || period >= shiftMonths(thisMonth, -MONTHS_BACK),
+  );
 
   return (
     <Loaded query={{ ...query, currentData: account || isWhole ? true : undefined }}>
@@ -111,10 +122,13 @@ export function MemberFees({ academy, member, period, isNamed }: MemberFeesProps
           )}
           <ListSection title={t('fees.title')} action={account?.isWaiting && <WaitingBadge />}>
             {account &&
-              monthsOf(account, newest > nextMonth ? newest : nextMonth, today)
-                .reverse()
-                .map((month) => <MonthRow key={month.period} academyId={academy.id} account={account} month={month} />)}
+              shown.map((month) => (
+                <MonthRow key={month.period} academyId={academy.id} account={account} month={month} />
+              ))}
           </ListSection>
+          {shown.length < months.length && (
+            <Button kind="text" label={t('attendance.showMore')} onPress={() => setIsExpanded(true)} />
+          )}
           {account?.status !== 'left' && current && (
             <Button kind="outline" icon="edit-2" label={t('fees.edit')} onPress={() => setIsEditing(true)} />
           )}
@@ -143,12 +157,11 @@ export function MemberFees({ academy, member, period, isNamed }: MemberFeesProps
 
 export function MemberFeesScreen({ route: { params } }: ScreenProps<'MemberFees'>) {
   const title = useTranslation().t('fees.change');
-  const period = params.period?.match(PERIOD_PATTERN)?.[0];
   return (
     <WithAcademy id={params.id} title={title} least="owner">
       {(academy) => (
         <Screen title={title} width="form">
-          <MemberFees academy={academy} member={{ id: params.memberId }} period={period} isNamed />
+          <MemberFees academy={academy} member={{ id: params.memberId }} isNamed />
         </Screen>
       )}
     </WithAcademy>

@@ -86,12 +86,12 @@ function overlaysFor(ownId: string, today: CalendarDate) {
 
 /**
  * Every member's fees, with the queued changes. One read holds last month, this one, the next and all debts,
- * so they can be filtered and changed with no signal. An older `period` has a read of its own.
+ * so they can be filtered and changed with no signal. An older `period`, and one member's whole history, have reads of their own.
  */
-export function useFeeAccounts(academy: Academy, period?: Period) {
+export function useFeeAccounts(academy: Academy, { period, memberId }: { period?: Period; memberId?: string } = {}) {
   const today = dateAt(academy, useNow());
   const isOld = period !== undefined && period < shiftMonths(periodOf(today), -1);
-  const query = usePagedRead(feeAccountsRead, { academyId: academy.id, period: isOld ? period : undefined });
+  const query = usePagedRead(feeAccountsRead, { academyId: academy.id, memberId, period: isOld ? period : undefined });
   useEveryPage(query);
   const overlays = useMemo(() => overlaysFor(academy.id, today), [academy.id, today]);
   const accounts = useWithQueuedWrites<Account[]>(useItems(query), overlays);
