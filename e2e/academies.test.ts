@@ -40,7 +40,7 @@ test('an athlete creates an academy with a photo, a pin and an instructor, then 
   await press(page, 'Save');
 
   await seeText(page, 'instagram.com/mangrove');
-  await seeText(page, 'Measured from the centre of São Paulo');
+  await seeText(page, 'km from the centre of São Paulo');
   expect(await page.getByRole('button', { name: 'Follow', exact: true }).count()).toBe(0);
   await checkScreen(page, 'academy');
   const city = owner.profile.regions[0].location;

@@ -67,6 +67,11 @@ describe('joining', () => {
     const tonight = (await gym.owner.get(`${lesson}/attendance?date=2027-01-06`)).body.items;
     expect(tonight).toMatchObject([{ recordId: father.id }]);
     expect(await codeOf(gym.owner.patch(`${gym.path}/members/${rui.id}`, TEEN))).toBe('adult_on_child_record');
+
+    const unlink = ({ id }) => gym.owner.patch(`${gym.path}/members/${id}`, { athleteId: null });
+    expect((await unlink(father)).body).toMatchObject({ status: 'active', athleteId: null, belt: null });
+    expect(await standingOf(rui, gym)).toBe('none');
+    expect(await codeOf(unlink(await member(gym)))).toBe('record_from_account');
   });
 
   test('declining the offer of someone else’s record leaves that record and its fee alone', async () => {

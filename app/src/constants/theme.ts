@@ -20,7 +20,7 @@ export const colors = {
 
 /** `ink` is the shade that reads at 4.5:1 on the tone's own `tint`. */
 export const tones = {
-  brand: { solid: colors.brand, tint: '#F1EEEC', ink: colors.brandDeep },
+  brand: { solid: colors.brand, tint: '#F3F0EE', ink: colors.brandDeep },
   info: { solid: '#1A237E', tint: '#E8E9F2', ink: '#1A237E' },
   success: { solid: '#558B2F', tint: '#EBF1E6', ink: '#456E25' },
   warning: { solid: '#F9A825', tint: '#FEF3E0', ink: '#8A5A00' },

@@ -69,6 +69,7 @@ export type Member = Static<typeof Member>;
 
 export const MemberPage = Type.Object({
   ...Member.properties,
+  canUnlink: Type.Boolean({ description: 'Whether an account is linked to a record that staff made.' }),
   promotions: Type.Array(
     Type.Object({ date: CalendarDate, belt: RosterBelt, stripes: Type.Integer(), by: Nullable(Type.String()) }),
     { description: 'Newest first.' },

@@ -1,7 +1,7 @@
 import { deleteAcademy } from '../academies/save';
 import type { AthleteRow } from '../athletes/tables';
 import type { Context } from '../services';
-import { endMembership } from './membership';
+import { endMembership, withoutAccountBelt } from './membership';
 import { updateRecord } from './records';
 import { lockAcademy } from './roles';
 
@@ -36,7 +36,7 @@ export async function forgetAccount(context: Context, { id }: AthleteRow): Promi
       isAccepted: false,
       role: 'student',
       ...(linked.nameSource === 'account' && { name: DELETED_NAME, nameSource: 'deleted' }),
-      ...(linked.isBeltFromAccount && { belt: null, stripes: 0, isBeltFromAccount: false }),
+      ...withoutAccountBelt(linked),
     });
     // Someone whom staff recorded under their own name may well train on without the app.
     if (member.nameSource === 'deleted' && member.status === 'active') await endMembership(context, academy, member);

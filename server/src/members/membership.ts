@@ -29,7 +29,14 @@ export async function endMembership(context: Context, academy: AcademyRow, activ
   return member;
 }
 
-/** Parts a record from an account that was linked to it by mistake. The record is then the academy's own. */
+/** The columns that take from a record the belt that came from its account. */
+export const withoutAccountBelt = ({ isBeltFromAccount }: MemberRow): Partial<MemberRow> =>
+  isBeltFromAccount ? { belt: null, stripes: 0, isBeltFromAccount: false } : {};
+
+/** Parts a record from an account that was linked to it by mistake. Nothing of the account may stay behind. */
 export function unlink(context: Context, academy: AcademyRow, member: MemberRow): Promise<MemberRow> {
-  return revoke(context, academy, member, { athleteId: null, nameSource: 'staff', isBeltFromAccount: false });
+  if (member.nameSource === 'account') {
+    throw new ApiError(422, 'record_from_account', 'This record was made from the account. Mark it as left instead.');
+  }
+  return revoke(context, academy, member, { athleteId: null, ...withoutAccountBelt(member) });
 }

@@ -46,5 +46,9 @@ export async function memberPage(context: RequestContext, academy: AcademyRow, i
     .where('memberId', '=', id)
     .orderBy('date', 'desc')
     .execute();
-  return { ...memberPresenter(context, academy)(row), promotions };
+  return {
+    ...memberPresenter(context, academy)(row),
+    promotions,
+    canUnlink: row.athleteId !== null && row.nameSource === 'staff',
+  };
 }

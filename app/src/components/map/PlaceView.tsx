@@ -28,13 +28,25 @@ export const insetMapStyles = StyleSheet.create({
   map: { height: 160, borderRadius: radii.md, borderWidth: 1, borderColor: colors.line },
 });
 
+/** Says what it is measured from: the reader's saved position, or else their city. */
+function Distance({ distanceKm, bearing }: { distanceKm: number; bearing: number }) {
+  const { t } = useTranslation();
+  const value = useFormat().number(distanceKm);
+  const { city } = useHome();
+  const fromPosition = distanceKm === 0 ? t('place.veryNear') : t(`place.away.${compassPoint(bearing)}`, { value });
+  return (
+    <Text variant="caption">
+      {useMe().location
+        ? `${fromPosition}\n${t('place.fromPosition')}`
+        : t('place.fromCity', { value, city: city.name })}
+    </Text>
+  );
+}
+
 /** A place on a small map, how far it is from the reader, and the way to the device's maps app. */
 export function PlaceView({ place: { lat, lng, label } }: PlaceViewProps) {
   const { t } = useTranslation();
-  const { number } = useFormat();
   const location = { lat, lng };
-  const { city } = useHome();
-  const hasPosition = useMe().location !== null;
   const map = useMapCamera(frameAround(location, KM_ACROSS.street * 2));
   const { currentData: way } = useRead(directionsRead, location);
   const open = () =>
@@ -52,18 +64,7 @@ export function PlaceView({ place: { lat, lng, label } }: PlaceViewProps) {
       <Row wraps>
         <Stack gap="xxs" grows style={styles.words}>
           {label ? <Text variant="strong">{label}</Text> : null}
-          {way && (
-            <Text variant="caption">
-              {way.distanceKm === 0
-                ? t('place.veryNear')
-                : t(`place.away.${compassPoint(way.bearing)}`, { value: number(way.distanceKm) })}
-            </Text>
-          )}
-          {way && (
-            <Text variant="caption">
-              {hasPosition ? t('place.fromPosition') : t('place.fromCity', { city: city.name })}
-            </Text>
-          )}
+          {way && <Distance {...way} />}
         </Stack>
         <Button kind="outline" icon="navigation" label={t('place.directions')} onPress={open} />
       </Row>

@@ -13,13 +13,14 @@ import { useWrite } from '@/hooks/useWrite';
 
 import { MemberPicker } from './MemberPicker';
 import { MemberRow, useMemberName, useTellingDetails } from './MemberRow';
+import type { OpenedMember } from './WithMember';
 
 /** Only an adult who has joined in the app can coach, or take the academy over. */
 export const mayLead = ({ athleteId, isOffer, isChild, status, role }: Member) =>
   athleteId !== null && !isOffer && !isChild && status === 'active' && role !== 'owner';
 
 /** What staff can do to a record, beyond editing it. */
-export function MemberActions({ academy, member }: { academy: Academy; member: Member }) {
+export function MemberActions({ academy, member }: { academy: Academy; member: OpenedMember }) {
   const { t } = useTranslation();
   const nameOf = useMemberName();
   const detailsOf = useTellingDetails();
@@ -57,7 +58,7 @@ export function MemberActions({ academy, member }: { academy: Academy; member: M
       )}
       <ListSection>
         {isOwner && <ListRow icon="git-merge" title={t('members.merge')} onPress={() => setIsMerging(true)} />}
-        {mayRemove && member.athleteId !== null && (
+        {mayRemove && member.canUnlink && (
           <ListRow
             icon="user-x"
             title={t('members.unlink')}

@@ -15,7 +15,7 @@ import {
 import type { Write } from '@/api/defineWrite';
 import { WaitingBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Card, Row, Stack } from '@/components/Layout';
+import { Card, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
 import { useWrite } from '@/hooks/useWrite';
@@ -60,7 +60,7 @@ export function Ties({ academy }: { academy: Shown<Academy> }) {
   const [isOpen, setIsOpen] = useState(false);
   const { id, role, membership, isFollowing } = academy;
   return (
-    <Stack gap="xs">
+    <>
       {membership === 'offered' && (
         <Offer
           academy={academy}
@@ -105,7 +105,7 @@ export function Ties({ academy }: { academy: Shown<Academy> }) {
       )}
       {academy.isWaiting && <WaitingBadge />}
       {isOpen && <MembershipSheet academy={academy} onClose={() => setIsOpen(false)} />}
-    </Stack>
+    </>
   );
 }
 
