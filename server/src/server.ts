@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { authenticate, endedByDeletion } from './auth/sessions';
+import { authenticate, endedByDeletion, recall } from './auth/sessions';
 import { connect } from './db/connect';
 import { migrate } from './db/migrate';
 import { FEATURES } from './features';
@@ -71,7 +71,7 @@ async function finishRequests(app: FastifyInstance): Promise<void> {
 }
 
 export async function startServer(services: Services, settings: Settings): Promise<RunningServer> {
-  const app = await buildApp(services, settings, { authenticate, endedByDeletion });
+  const app = await buildApp(services, settings, { authenticate, endedByDeletion, recall });
   const url = await listen(app, settings);
   // The stack only: a database error's other fields can hold a whole row.
   const logFailure = (error: unknown) => app.log.error({ stack: (error as Error).stack }, 'Timed work failed');

@@ -145,6 +145,35 @@ describe('results', () => {
     expect(await namesFound(viewer, { q: 'quirino', challengeable: true })).toEqual(['Quirino Azul']);
   });
 
+  test('the token is checked in the search itself, so its end or a change to the searcher shows at once', async () => {
+    await server.athlete({ displayName: 'Ximena Preta', belt: 'black' });
+    const searcher = await server.athlete();
+    const mayChallenge = async () => (await search(searcher, { q: 'ximena' })).body.items[0].challenge.allowed;
+    expect([await mayChallenge(), await mayChallenge()]).toEqual([false, false]);
+    await searcher.patch('/me', { belt: 'brown' });
+    expect(await mayChallenge()).toBe(true);
+
+    // These changes are made behind the server's back, as a second server's would be.
+    const endings = [
+      (id) => server.db.deleteFrom('sessions').where('accountId', '=', id).execute(),
+      (id) => server.db.updateTable('athletes').set({ suspended: true }).where('id', '=', id).execute(),
+      (id) =>
+        server.db
+          .updateTable('sessions')
+          .set({ lastUsedAt: new Date(0) })
+          .where('accountId', '=', id)
+          .execute(),
+    ];
+    for (const end of endings) {
+      for (const query of [{ q: 'ximena' }, {}]) {
+        const athlete = await server.athlete();
+        expect((await search(athlete, query)).status).toBe(200);
+        await end(athlete.id);
+        expect((await search(athlete, query)).status).toBe(401);
+      }
+    }
+  });
+
   test('a rename and a move show in the very next search', async () => {
     const athlete = await server.athlete({ displayName: 'Gaspar Oldname' });
     await athlete.patch('/me', { displayName: 'Gaspar Newname', region: CITIES.munich });

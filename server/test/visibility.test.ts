@@ -1,5 +1,5 @@
-// The map's counts and the rankings' totals keep their own copy of who may be seen. This holds them, and every other
-// list of people, to the rule in athletes/visibility.ts.
+// The search index, the map's counts and the rankings' totals keep their own copy of who may be seen. This holds
+// them, and the deck, to the rule in athletes/visibility.ts.
 import { DAY_MS } from '@jiu-jitsu/domain/calendar';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -79,7 +79,7 @@ test('search, rankings, the map and the deck show exactly those whom the rule le
     const { items: pins } = (await viewer.get(`/map?${new URLSearchParams(WORLD)}`)).body;
     expect(pins.reduce((sum, { count = 1 }) => sum + count, 0)).toBe(onTheMap.length);
     // The map answers from its counts only where it has hundreds of athletes, so they are read here directly.
-    const cells = await countCells({ db: server.db, viewer }, WORLD, levelFor(10));
+    const cells = await countCells({ db: server.db, viewer }, WORLD, levelFor(10), ['white']);
     expect(cells.reduce((sum, { athletes }) => sum + athletes, 0)).toBe(onTheMap.length);
   }
 

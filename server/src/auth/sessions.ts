@@ -1,17 +1,18 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import { DAY_MS, MINUTE_MS } from '@jiu-jitsu/domain/calendar';
+import { DAY_MS } from '@jiu-jitsu/domain/calendar';
 import { LIMITS } from '@jiu-jitsu/domain/limits';
 
 import type { Account, Viewer } from '../http/route';
 import type { Context, Services } from '../services';
+import { NOTE_USE_MS, recallViewer, rememberViewer } from './recentViewers';
 
 const IDLE_MS = LIMITS.tokenIdleDays * DAY_MS;
 
 const FIND_SESSION = {
   name: 'find_session',
   text: `
-    select s.account_id as id, date_part('epoch', s.last_used_at) * 1000 as "lastUsedMs",
+    select s.account_id as id, date_part('epoch', s.last_used_at) * 1000 as "lastUsedMs", a.xmin::text as version,
            a.belt, a.city_id as "cityId", a.time_zone as "timeZone", a.accepts_challenges as "acceptsChallenges",
            a.belt_confirmed as "beltConfirmed", a.held_belt as "heldBelt", to_json(a.held_until) #>> '{}' as "heldUntil"
     from sessions s left join athletes a on a.id = s.account_id
@@ -39,18 +40,23 @@ export async function endSession({ db }: Context, tokenHash: string): Promise<vo
 export async function authenticate({ database, clock }: Services, token: string): Promise<Account | Viewer | null> {
   const tokenHash = digest(token);
   const [session] = await database.runPrepared<SessionRow>(FIND_SESSION, [tokenHash]);
+  rememberViewer(tokenHash, null);
   if (!session) return null;
 
   const now = clock.now();
   const idleMs = now.getTime() - session.lastUsedMs;
   if (idleMs >= IDLE_MS) return null;
-  // Noting every use would turn each read into a write.
-  if (idleMs > 10 * MINUTE_MS && database.hasRoom()) {
+  if (idleMs > NOTE_USE_MS && database.hasRoom()) {
     await database.db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
   }
 
-  return session.belt ? Object.assign(session, { tokenHash }) : { id: session.id, tokenHash };
+  if (!session.belt) return { id: session.id, tokenHash };
+  const viewer = Object.assign(session, { tokenHash, belt: session.belt });
+  rememberViewer(tokenHash, viewer);
+  return viewer;
 }
+
+export const recall = (token: string) => recallViewer(digest(token));
 
 /** Keeps the hashes of the account's tokens, and nothing else of it, so that its devices can be told why they ended. */
 export async function rememberDeletedSessions({ db }: Context, accountId: string): Promise<void> {

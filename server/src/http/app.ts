@@ -23,6 +23,8 @@ const API_PREFIX = '/api/v1';
 interface Tokens {
   authenticate(services: Services, token: string): Promise<Account | Viewer | null>;
   endedByDeletion(services: Services, token: string): Promise<boolean>;
+  /** Who last used the token here, unchecked. */
+  recall(token: string): Viewer | undefined;
 }
 
 const serviceRoutes = [
@@ -56,9 +58,9 @@ async function serveApi(api: FastifyInstance, services: Services, settings: Sett
     keyGenerator: (request) => `${request.account?.id} ${Math.floor(services.clock.now().getTime() / MINUTE_MS)}`,
   });
 
-  async function admit(request: FastifyRequest, { access = 'athlete' }: Route): Promise<void> {
+  async function admit(request: FastifyRequest, { access = 'athlete', confirmsViewer }: Route): Promise<void> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const account = token ? await tokens.authenticate(services, token) : null;
+    const account = token && ((confirmsViewer && tokens.recall(token)) || (await tokens.authenticate(services, token)));
     if (!account) {
       const cause = token && (await tokens.endedByDeletion(services, token)) ? { values: { cause: 'deleted' } } : {};
       throw new ApiError(401, 'signed_out', 'Sign in, and send the token as a bearer header.', cause);

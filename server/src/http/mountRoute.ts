@@ -83,6 +83,14 @@ export function routeMounter(
     );
   }
 
+  /** What was read for a viewer who is still unconfirmed is dropped, and read again after a full check of the token. */
+  async function answerConfirmed(route: Route, request: FastifyRequest, response: FastifyReply, upload: unknown) {
+    const reply = await answer(route, request, response, upload);
+    if (!request.account?.isUnconfirmed) return reply;
+    await admit(request, { ...route, confirmsViewer: false });
+    return answer(route, request, response, upload);
+  }
+
   return (route) => {
     const status = route.status ?? (route.reply ? 200 : 204);
     api.route({
@@ -96,7 +104,11 @@ export function routeMounter(
         response.status(status).header('cache-control', 'no-store');
         // An open page reloads itself when this is not its own version.
         if (webVersion) response.header('app-version', webVersion);
-        return withTimeout(answer(route, request, response, upload), timeoutMs - request.admittedAfterMs, timedOut);
+        return withTimeout(
+          answerConfirmed(route, request, response, upload),
+          timeoutMs - request.admittedAfterMs,
+          timedOut,
+        );
       },
     });
   };

@@ -10,6 +10,8 @@ import type { Context } from '../services';
 export interface Account {
   id: string;
   tokenHash: string;
+  /** Only in a route that `confirmsViewer`, until it has. */
+  isUnconfirmed?: boolean;
 }
 
 /** A signed-in athlete, as they were when the request arrived. A rule that must hold at the write re-reads its rows. */
@@ -17,6 +19,8 @@ export interface Viewer extends Account, Standing {
   belt: Belt;
   cityId: string;
   timeZone: string;
+  /** Of the athlete's row. */
+  version: string;
 }
 
 interface ViewerByAccess {
@@ -37,6 +41,8 @@ interface RouteSpec<Who extends Access, Params, Query, Body, Reply, Upload = unk
   summary: string;
   /** `athlete` unless given. `account` also admits those who have not onboarded. */
   access?: Who;
+  /** For a read that checks the token in its own query (auth/recentViewers.ts). If it does not, it is run again. */
+  confirmsViewer?: boolean;
   params?: Params;
   query?: Query;
   body?: Body;

@@ -7,13 +7,16 @@ drop table search_entries, search_typos;
 
 -- athlete_id has no foreign key, whose index would double the cost of a write. A hook removes the rows.
 create table search_entries (
+  hidden_until timestamptz,
   size smallint not null,
   key text collate "C" not null,
   athlete_id text collate "C" not null,
   city_path text collate "C" not null,
-  other_words text collate "C"
+  other_words text collate "C",
+  card text not null
 ) with (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
-create unique index search_entries_in_order on search_entries (key, size, athlete_id, city_path) include (other_words);
+create unique index search_entries_in_order on search_entries (key, size, athlete_id, city_path)
+  include (other_words, card, hidden_until);
 
 create table athlete_vocabulary (
   key text collate "C" not null,

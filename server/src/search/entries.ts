@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { AthleteRow } from '../athletes/tables';
 import type { Db } from '../db/database';
+import { writeCard } from './card';
 import { cityPath, clip, listKey, pairKey, WORLD, wordKey } from './keys';
 
 type Names = Pick<AthleteRow, 'displayName' | 'alsoKnownAs'>;
@@ -23,10 +24,12 @@ export function searchedParts({ displayName, alsoKnownAs }: Names): Part[] {
 
 /** An athlete's entries as lines of delimited text. The keys of one line share its other columns. */
 export function entryLines(athlete: AthleteRow): string[] {
+  if (athlete.suspended) return [];
   const parts = searchedParts(athlete);
   const spellings = spellingsOf(parts).map(({ text, firstPart }) => ({ text: clip(text), firstPart }));
   const regionIds = [athlete.countryId, athlete.stateId, athlete.cityId].filter((id) => id !== null);
-  const shared = [parts.length, athlete.id, cityPath(athlete)].join(NEXT_FIELD);
+  const hiddenUntil = athlete.locationVisibility === 'hidden' ? athlete.adultAt.toISOString() : '';
+  const shared = [parts.length, athlete.id, cityPath(athlete), writeCard(athlete), hiddenUntil].join(NEXT_FIELD);
   const line = (keys: string[], otherWords = '') => [keys.join(','), otherWords, shared].join(NEXT_FIELD);
 
   const wordLines = [...new Set(spellings.map(({ text }) => text))].map((word) => {
@@ -46,14 +49,14 @@ export function entryLines(athlete: AthleteRow): string[] {
 function entryRows(athletes: AthleteRow[]) {
   return sql`(
     select string_to_table(field[1], ',') as key, field[2] as other_words, field[3]::smallint as size,
-           field[4] as athlete_id, field[5] as city_path
+           field[4] as athlete_id, field[5] as city_path, field[6] as card, field[7]::timestamptz as hidden_until
     from string_to_table(${athletes.flatMap(entryLines).join(NEXT_LINE)}, ${NEXT_LINE}) as line,
          string_to_array(line, ${NEXT_FIELD}, '') as field)`;
 }
 
 export async function addEntries(db: Db, athletes: AthleteRow[]): Promise<void> {
   await sql`
-    insert into search_entries (key, other_words, size, athlete_id, city_path)
+    insert into search_entries (key, other_words, size, athlete_id, city_path, card, hidden_until)
     select * from ${entryRows(athletes)} as entry`.execute(db);
 }
 

@@ -4,9 +4,10 @@ import { spellingsOf } from '@jiu-jitsu/domain/names/words';
 
 import type { RequestContext } from '../http/route';
 import { findCity, type RegionRecord } from '../regions/gazetteer';
+import type { Card } from './card';
 import { searchedParts } from './entries';
 import { exactLookups, firstMatch, isNear, nearLookups, type Lookup } from './lookups';
-import { readIndex, type Candidate, type Position, type ResultRow } from './readIndex';
+import { readIndex, type Candidate, type Position } from './readIndex';
 import { readTyped } from './readings';
 import { scansFor, scansForListing, type Scan } from './scans';
 import { vocabularyQuery, type VocabularyQuery } from './vocabulary';
@@ -21,15 +22,15 @@ export interface AthleteSearch {
 }
 
 export interface Hit {
-  athlete: ResultRow;
+  athlete: Card;
   nearMatch: boolean;
   position: Position;
 }
 
 /** A hidden child is never a near match, and only fellow members find them by less than their whole name. */
-function mayBeFound({ hiddenChild, displayName }: Candidate, typed: string, nearMatch: boolean): boolean {
+function mayBeFound({ hiddenChild, athlete }: Candidate, typed: string, nearMatch: boolean): boolean {
   if (!hiddenChild) return true;
-  return !nearMatch && (hiddenChild === 'fellowMember' || isWholeName(displayName, typed));
+  return !nearMatch && (hiddenChild === 'fellowMember' || isWholeName(athlete.displayName, typed));
 }
 
 /** The next athletes that the viewer may see, in the order of the results. */
@@ -40,12 +41,13 @@ export async function findAthletes(context: RequestContext, search: AthleteSearc
   const hits: Hit[] = [];
 
   /** The index only proposes. The matcher has the last word, and lists each athlete under one entry only. */
-  function consider(athlete: Candidate, scan: Scan, lookups: Lookup[], position: Position): void {
+  function consider(candidate: Candidate, scan: Scan, lookups: Lookup[], position: Position): void {
+    const { athlete, key } = candidate;
     const match = scan.lists && firstMatch(spellingsOf(searchedParts(athlete)), lookups);
-    if (scan.lists && !(match && scan.lists(match, athlete.key))) return;
+    if (scan.lists && !(match && scan.lists(match, key))) return;
     const nearMatch = match !== undefined && isNear(match.lookup.tier);
     if (onlyChallengeable && !eligibility(viewer, athlete, now).allowed) return;
-    if (mayBeFound(athlete, typed, nearMatch)) hits.push({ athlete, nearMatch, position });
+    if (mayBeFound(candidate, typed, nearMatch)) hits.push({ athlete, nearMatch, position });
   }
 
   /** Reads until there are enough hits, and then gives null. If the scans end first, gives the vocabulary's answer. */
@@ -57,7 +59,7 @@ export async function findAthletes(context: RequestContext, search: AthleteSearc
       const { candidates, vocabularyRows } = await readIndex(context, { scans, after, belts, vocabulary }, round);
       for (const candidate of candidates) {
         const scan = scans[candidate.scan] as Scan;
-        after = [scan.name, candidate.key, candidate.size, candidate.id];
+        after = [scan.name, candidate.key, candidate.size, candidate.athlete.id];
         consider(candidate, scan, lookups, after);
         if (hits.length === limit) return null;
       }

@@ -14,10 +14,10 @@ import { route, type RequestContext } from '../http/route';
 import { findRegion } from '../regions/gazetteer';
 import type { Feature } from '../services';
 import { addAcademyWords } from './academyIndex';
+import type { Card } from './card';
 import { findAcademies } from './findAcademies';
 import { findAthletes } from './findAthletes';
 import { isNear, TIERS } from './lookups';
-import type { ResultRow } from './readIndex';
 import { reindexAthlete } from './upkeep';
 
 const SmallInteger = Type.Integer({ minimum: 0, maximum: 32_767 });
@@ -34,7 +34,7 @@ function readTerms(query: AcademySearchQuery) {
   return { typed, region };
 }
 
-export function presentResult({ viewer, language, now }: RequestContext, athlete: ResultRow, nearMatch: boolean) {
+export function presentResult({ viewer, language, now }: RequestContext, athlete: Card, nearMatch: boolean) {
   const { weightKg, alsoKnownAs } = athlete;
   // Several times quicker than a spread.
   return Object.assign(summarize(athlete, language), standingOf(athlete, now), {
@@ -52,6 +52,7 @@ export const search: Feature = {
         method: 'GET',
         url: '/search',
         summary: 'Athletes by name, by region or by both',
+        confirmsViewer: true,
         query: SearchQuery,
         reply: Page(SearchResult),
       },

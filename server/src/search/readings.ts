@@ -21,8 +21,9 @@ export interface Readings {
 }
 
 const TITLES = new Set('coach dr filho jr junior master mestre mr mrs ms neto prof professor sensei sr'.split(' '));
-/** Longer text is no name that someone half remembers, and would take many lookups. */
+/** Longer text would take many lookups, so its words are not tried by sound, or left out in turn. */
 export const MAX_LOOSE_WORDS = 5;
+const MAX_SHORTENED_WORDS = 9;
 
 function readWords(parts: Part[], link: 'continues' | 'joins'): Reading {
   const sources = wordsOf(
@@ -51,7 +52,7 @@ function respace(words: Reading, parts: Part[]): Reading[] {
 }
 
 function shorten(words: Reading): Reading[] {
-  if (words.length < 3 || words.length > MAX_LOOSE_WORDS) return [];
+  if (words.length < 3 || words.length > MAX_SHORTENED_WORDS) return [];
   const withoutFillers = words.filter(({ text }) => !PARTICLES.has(text) && !TITLES.has(text));
   const middleFirst = [...words.slice(1, -1), words[0], words.at(-1)];
   const withoutOne = middleFirst.map((extra) => words.filter((word) => word !== extra));

@@ -8,6 +8,10 @@ export interface SearchEntryRow {
   cityPath: string;
   /** The name's words but the key's first, between spaces. Null if they are too long to keep. */
   otherWords: string | null;
+  /** See `writeCard`. */
+  card: string;
+  /** The 18th birthday of an athlete who is hidden. */
+  hiddenUntil: Date | null;
 }
 
 /** A word that some name has, or the start of one, under a key that the words near it share. */

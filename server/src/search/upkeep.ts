@@ -11,7 +11,8 @@ import { LAST, WORLD, wordKey } from './keys';
 import { SHORT_WORD_LETTERS, UNFINISHED, vocabularyWords } from './vocabulary';
 import { addToVocabulary, rowsOfWords } from './vocabularyStore';
 
-const wordsOfAthlete = (athlete: AthleteRow) => spellingsOf(searchedParts(athlete)).map(({ text }) => text);
+const wordsOfAthlete = (athlete: AthleteRow) =>
+  spellingsOf(athlete.suspended ? [] : searchedParts(athlete)).map(({ text }) => text);
 const vocabularyOf = (athlete: AthleteRow | null) =>
   new Set(athlete ? wordsOfAthlete(athlete).flatMap(vocabularyWords) : []);
 

@@ -17,7 +17,6 @@ import { Random } from './random';
 import type { World } from './world';
 
 const STEPS = [
-  seedSearch,
   seedAcademies,
   seedClasses,
   seedFeeHistory,
@@ -27,6 +26,8 @@ const STEPS = [
   seedBelts,
   seedBlocking,
   seedDiscovery,
+  // The index copies what the steps before it change.
+  seedSearch,
 ];
 
 /** Replaces whatever made-up world the database holds with one of `count` athletes. */
