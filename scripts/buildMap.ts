@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
-import { boxOf, flatten, padded, repeatNear, type FlatPoint } from '@jiu-jitsu/domain/mapFrame';
+import { boxOf, flatten, padded, repeatNear, type FlatPoint, type Frame } from '@jiu-jitsu/domain/mapFrame';
 import { packRing, thinRing, type Ring } from '@jiu-jitsu/domain/outlines';
 import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
@@ -13,9 +13,9 @@ const MIN_TOWN_POPULATION = 3000;
 const BUNDLED_TOWNS = 120;
 /** About 20 km. Repeated steps compress well, which the app's download needs. */
 const toRoughGrid = (value: number) => Math.round(value * 2048) / 2048;
-/** The share of a region's towns that its box leaves out on each side, so that far islands do not widen it. */
-const OUTLYING_SHARE = 0.02;
 const BOX_MARGIN = 0.1;
+/** About 45 km on the Mercator square, since a small country may list only a few towns. */
+const LEAST_BOX_SIDE = 0.4 / 360;
 const GONE = new Set(['PPLH', 'PPLQ', 'PPLW']);
 
 /** The source's rings jump at the 180th meridian. These run on past it, and Antarctica closes far below the square. */
@@ -49,10 +49,25 @@ function townsOf(places: string[][]): BackdropFile['towns'] {
     .sort((a, b) => b[3] - a[3]);
 }
 
-function innerRange(values: number[]): [number, number] {
-  const sorted = values.sort((a, b) => a - b);
-  const outlying = Math.floor(sorted.length * OUTLYING_SHARE);
-  return [sorted[outlying] ?? 0, sorted.at(-1 - outlying) ?? 0];
+/** The frame of `points`, less `share` of them on each side. */
+function innerFrame(points: FlatPoint[], share: number): Frame {
+  const outlying = Math.floor(points.length * share);
+  function rangeOf(axis: 'x' | 'y'): [number, number] {
+    const sorted = points.map((point) => point[axis]).sort((a, b) => a - b);
+    const [least, most] = [sorted[outlying] ?? 0, sorted.at(-1 - outlying) ?? 0];
+    const shortfall = Math.max(0, LEAST_BOX_SIDE / (1 + 2 * BOX_MARGIN) - (most - least));
+    return [least - shortfall / 2, most + shortfall / 2];
+  }
+  const [[left, right], [top, bottom]] = [rangeOf('x'), rangeOf('y')];
+  return { left, top, right, bottom };
+}
+
+/** Leaves out towns that are farther from the bulk than it is long, such as the Azores', and then the outermost few. */
+function mainlandFrame(towns: FlatPoint[]): Frame {
+  const { left, top, right, bottom } = innerFrame(towns, 0.1);
+  const length = Math.max(right - left, bottom - top);
+  const near = towns.filter(({ x, y }) => Math.max(left - x, x - right, top - y, y - bottom) <= length);
+  return padded(innerFrame(near, 0.02), BOX_MARGIN);
 }
 
 function regionBoxesOf(places: string[][]): RegionBoxes {
@@ -67,12 +82,7 @@ function regionBoxesOf(places: string[][]): RegionBoxes {
       byRegion.set(id, points);
     }
   }
-  const boxes = [...byRegion].map(([id, points]) => {
-    const [left, right] = innerRange(points.map(({ x }) => x));
-    const [top, bottom] = innerRange(points.map(({ y }) => y));
-    return [id, boxOf(padded({ left, top, right, bottom }, BOX_MARGIN))];
-  });
-  return Object.fromEntries(boxes);
+  return Object.fromEntries([...byRegion].map(([id, towns]) => [id, boxOf(mainlandFrame(towns))]));
 }
 
 export function buildMap(): void {

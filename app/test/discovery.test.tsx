@@ -57,6 +57,34 @@ test('settings change the visibility, and update and remove the position', async
   await saved({ location: null });
 });
 
+test('in the settings, a fix that comes after “Use my city instead” is not stored', async () => {
+  const rita = await createAthlete();
+  await openPart(rita, <LocationSettings />);
+  let giveFix;
+  requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  getCurrentPositionAsync.mockReturnValueOnce(new Promise((resolve) => (giveFix = resolve)));
+
+  await press('Use my current position');
+  await press('Use my city instead');
+  await act(async () => giveFix({ coords: { latitude: -23.5, longitude: -46.6 } }));
+  // Writes are sent in order, so a stored position would have arrived before this one.
+  fireEvent.press(screen.getByRole('radio', { name: 'Hidden' }));
+  await waitFor(async () => expect((await rita.api.get('/me')).data.locationVisibility).toBe('hidden'));
+  expect((await rita.api.get('/me')).data.location).toBeNull();
+});
+
+test('a hidden child is asked before adults can find them', async () => {
+  const child = await createAthlete({ birthDate: `${new Date().getFullYear() - 15}-01-01` });
+  await openApp(child, 'Settings');
+  const visibility = async () => (await child.api.get('/me')).data.locationVisibility;
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Approximate' }));
+  const confirm = await screen.findByTestId('confirm');
+  expect(await visibility()).toBe('hidden');
+  fireEvent.press(confirm);
+  await waitFor(async () => expect(await visibility()).toBe('approximate'));
+});
+
 test('a place is a followed academy, one’s own city, or a named point', async () => {
   const rita = await createAthlete();
   const location = { lat: -23.5, lng: -46.6 };

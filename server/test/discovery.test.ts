@@ -443,8 +443,13 @@ describe('places', () => {
       { lat: 21.3, lng: -157.9 },
     ];
     expect([seattle, miami, honolulu].map((city) => boxHolds(states, city))).toEqual([true, true, false]);
-    const { west, east } = await boundsOf('singapore');
-    expect(east - west).toBeLessThan(0.6);
+    const [{ bounds: singapore }] = await items(viewer, '/places', { q: 'singapore' });
+    const [jurong, tampines] = [
+      { lat: 1.34, lng: 103.72 },
+      { lat: 1.35, lng: 103.95 },
+    ];
+    expect([boxHolds(singapore, jurong), boxHolds(singapore, tampines)]).toEqual([true, true]);
+    expect(singapore.east - singapore.west).toBeLessThan(0.6);
   });
 
   test('a point has a nearest city, a distance and a bearing', async () => {

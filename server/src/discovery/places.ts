@@ -63,16 +63,9 @@ export async function searchPlaces(context: RequestContext, typed: string): Prom
   const academies = await suggestAcademies(context, text);
   const regions = suggestRegions(text)
     .slice(0, REGIONS_SUGGESTED)
-    .map(({ region, alias }) => presentRegion(region, language, alias));
-  return [
-    ...academies.map((row) => presentAcademy(row, language)),
-    ...regions.map(({ id, kind, name, label, location }) => ({
-      id,
-      kind,
-      name,
-      regionLabel: label,
-      location,
-      bounds: boxOfRegion(id),
-    })),
-  ];
+    .map(({ region, alias }): PlaceMatch => {
+      const { id, kind, name, label, location } = presentRegion(region, language, alias);
+      return { id, kind, name, regionLabel: label, location, bounds: boxOfRegion(region) };
+    });
+  return [...academies.map((row) => presentAcademy(row, language)), ...regions];
 }

@@ -1,4 +1,4 @@
-import { frameOf, type Frame } from '@jiu-jitsu/domain/mapFrame';
+import { frameOf } from '@jiu-jitsu/domain/mapFrame';
 import type { PlaceMatch } from '@jiu-jitsu/domain/schemas/discovery';
 import { useTranslation } from 'react-i18next';
 
@@ -9,19 +9,15 @@ import { ActionRow } from '../ActionRow';
 import { Stack } from '../Layout';
 import { ErrorState, LoadingRows } from '../States';
 import { Text } from '../Text';
-import { areaOf, frameAround, KM_ACROSS } from './camera';
+import { frameAround, KM_ACROSS } from './camera';
 
 interface PlaceRowsProps {
   places: readonly PlaceMatch[];
   onPick(place: PlaceMatch): void;
 }
 
-/** A region of a town or two is shown as a city is. */
-export function frameOfPlace({ kind, location, bounds }: PlaceMatch): Frame {
-  if (!bounds) return frameAround(location, KM_ACROSS[kind === 'academy' ? 'street' : kind]);
-  const [towns, city] = [frameOf(bounds), frameAround(location, KM_ACROSS.city)];
-  return areaOf(towns) > areaOf(city) ? towns : city;
-}
+export const frameOfPlace = ({ kind, location, bounds }: PlaceMatch) =>
+  bounds ? frameOf(bounds) : frameAround(location, KM_ACROSS[kind === 'academy' ? 'street' : kind]);
 
 export function PlaceRows({ places, onPick }: PlaceRowsProps) {
   return (

@@ -9,13 +9,15 @@ import { StyleSheet, View } from 'react-native';
 import { photoAddress } from '@/api/photos';
 import { AthleteFacts } from '@/components/AthleteFacts';
 import { Avatar } from '@/components/Avatar';
-import { BeltWithName } from '@/components/Belt';
+import { BeltBar, BeltWithName } from '@/components/Belt';
 import { EligibilityBadge } from '@/components/EligibilityBadge';
 import { IconLine } from '@/components/IconLine';
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { beltColors, CARD_SHADOW, colors, radii, space, tones } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
+
+const TINT_ALPHA = '2E';
 
 interface AthleteCardProps {
   card: DeckCard;
@@ -44,10 +46,14 @@ export const AthleteCard = memo(function AthleteCard({ card, centreOf: city, isC
     : t(distanceKm < 1 ? 'deck.near' : 'deck.distance', { value });
   return (
     <View style={styles.card}>
-      <View aria-hidden style={[styles.picture, belt !== 'white' && { backgroundColor: beltColors[belt] }]}>
+      <View
+        aria-hidden
+        style={[styles.picture, belt !== 'white' && { backgroundColor: beltColors[belt] + TINT_ALPHA }]}
+      >
         <View style={styles.ring}>
-          <Avatar name={displayName} photoUrl={null} size={isCompact ? 48 : 104} />
+          <Avatar name={displayName} photoUrl={null} size={isCompact ? 48 : 96} />
         </View>
+        {!isCompact && <BeltBar belt={belt} stripes={stripes} width={240} />}
         {photoUrl && (
           <Image source={photoAddress(photoUrl, 'large')} alt="" draggable={false} style={StyleSheet.absoluteFill} />
         )}
@@ -91,6 +97,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: space.md,
     backgroundColor: tones.warning.tint,
   },
   ring: { borderWidth: 4, borderColor: colors.page, borderRadius: radii.pill },

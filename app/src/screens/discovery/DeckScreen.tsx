@@ -27,7 +27,7 @@ import { useDeck, useDeckChoices } from './useDeck';
 
 /** Below this window height the cards are compact. */
 const TALL = 760;
-const LEAST_PILE_HEIGHT = 380;
+const LEAST_PILE_HEIGHT = 360;
 
 function countFilters({ minWeightKg, maxWeightKg, minAge, maxAge, ...others }: DeckFilters): number {
   return [minWeightKg ?? maxWeightKg, minAge ?? maxAge, ...Object.values(others)].filter(
@@ -150,7 +150,7 @@ const styles = StyleSheet.create({
   top: { paddingHorizontal: space.md, paddingTop: space.xs },
   scroller: { maxHeight: 640 },
   column: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.xs },
-  actions: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  actions: { paddingHorizontal: space.md, paddingTop: space.xxs, paddingBottom: space.xs },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
   reversed: { flexDirection: 'row-reverse' },
 });

@@ -72,7 +72,8 @@ export const InViewList = memo(function InViewList({ frame, filters, pins, onOpe
   const isOnline = useIsOnline();
   const view = { ...boxToLoad(frame, 0), ...filters };
   const query = usePagedRead(inViewRead, view, { skip: !isOnline });
-  const entries = useItems(query);
+  // The last view's rows stay while the next load.
+  const entries = useItems({ currentData: query.error ? query.currentData : query.data });
   const offlineQuery = { ...query, error: undefined, hasNextPage: false, currentData: { pages: [] } };
   return (
     <Stack grows gap="xxs" style={styles.list}>
