@@ -62,11 +62,11 @@ function innerFrame(points: FlatPoint[], share: number): Frame {
   return { left, top, right, bottom };
 }
 
-/** Leaves out towns that are farther from the bulk than it is long, such as the Azores', and then the outermost few. */
+/** Leaves out towns that are far from the bulk for its length, such as the Azores', and then the outermost few. */
 function mainlandFrame(towns: FlatPoint[]): Frame {
-  const { left, top, right, bottom } = innerFrame(towns, 0.1);
+  const { left, top, right, bottom } = innerFrame(towns, 0.15);
   const length = Math.max(right - left, bottom - top);
-  const near = towns.filter(({ x, y }) => Math.max(left - x, x - right, top - y, y - bottom) <= length);
+  const near = towns.filter(({ x, y }) => Math.max(left - x, x - right, top - y, y - bottom) <= 2 * length);
   return padded(innerFrame(near, 0.02), BOX_MARGIN);
 }
 
