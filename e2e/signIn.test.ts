@@ -64,13 +64,15 @@ test('a link never switches accounts, and can be pasted once the code is throttl
     await server.api.post('/auth/code', { email });
     for (let tries = 0; tries < 5; tries++) await server.api.post('/auth/verify', { email, code: 'wrong' });
   }
-  const page = await browser.open(null);
+  const page = await browser.open(null, '/deck');
   await askForCode(page, email);
   await page.getByTestId('welcome-code').fill(server.lastCode(email));
   await page.getByTestId('welcome-verify').click();
   await seeText(page, 'The limit of 20 wrong codes a day is reached');
 
-  await seeText(await browser.open(rui, lastLink(email)), `To sign in as ${email}, sign out first`);
+  const ruisPage = await browser.open(rui, lastLink(email));
+  await seeText(ruisPage, `To sign in as ${email}, sign out first`);
+  expect(addressOf(ruisPage)).toBe('/deck');
 
   await page.getByTestId('welcome-code').fill(`https://mats.example.com${lastLink(email)}`);
   await page.getByTestId('welcome-verify').click();

@@ -22,6 +22,8 @@ test.each([
   ['SMTP_URL', 'user:hunter2@127.0.0.1'],
   ['SMTP_URL', 'smtp://user:hunter2@127.0.0.1:port'],
   ['MAIL_FROM', 'nobody'],
+  ['PUBLIC_URL', 'mats.example.com'],
+  ['PUBLIC_URL', 'https://user:hunter2@mats.example.com/app'],
   ['MAIL_FROM', 'a@example.com\r\nBcc: b@example.com'],
   ['TRUST_PROXY', 'yes'],
   ['TRUST_PROXY', '127.0.0.1/33'],

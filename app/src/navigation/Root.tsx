@@ -4,11 +4,13 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Splash } from '@/components/Splash';
 import { Toasts } from '@/components/Toasts';
 import { useStartup } from '@/hooks/useStartup';
+import { takeLinkFromAddress } from '@/screens/welcome/mailedLink';
 import { WelcomeScreen } from '@/screens/welcome/WelcomeScreen';
 import { useStoreSelector } from '@/store/hooks';
 
 import { prefetchSignedInApp, SignedInApp } from './signedInEntry';
 
+takeLinkFromAddress();
 prefetchSignedInApp();
 
 export function Root() {

@@ -1,13 +1,18 @@
 import { APP_PATH, LINK_PATH, readSignInLink, type SignInLink } from '@jiu-jitsu/domain/signIn';
 
-// The address becomes the link's destination at once, so the token is not left on show and any way of signing in
-// ends there. The history entry keeps the link through a reload.
-if (location.pathname === LINK_PATH) {
-  const signInLink = readSignInLink(location.hash);
-  history.replaceState({ signInLink }, '', signInLink?.next ?? '/');
-}
+let link: SignInLink | null = null;
 
-let link = (history.state as { signInLink?: SignInLink | null } | null)?.signInLink ?? null;
+/**
+ * Call it before anything reads the address. That becomes the link's destination, so the token is not left on show
+ * and any way of signing in ends there. The history entry keeps the link through a reload.
+ */
+export function takeLinkFromAddress(): void {
+  if (location.pathname === LINK_PATH) {
+    const signInLink = readSignInLink(location.hash);
+    history.replaceState({ signInLink }, '', signInLink?.next ?? '/');
+  }
+  link = (history.state as { signInLink?: SignInLink | null } | null)?.signInLink ?? null;
+}
 
 /** The mailed link that opened this page, until it is used or put aside. */
 export const openedLink = () => link;
