@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, space, type Tone } from '@/constants/theme';
@@ -89,14 +89,12 @@ export function ListSection({ title, action, children }: ListSectionProps) {
           {action}
         </Row>
       )}
-      {Children.map(children, (row, index) =>
-        row ? (
-          <Fragment>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ) : null,
-      )}
+      {Children.map(Children.toArray(children), (row, index) => (
+        <>
+          {index > 0 && <Divider />}
+          {row}
+        </>
+      ))}
     </View>
   );
 }
