@@ -35,7 +35,7 @@ test('a new athlete signs in by code and onboards with location denied', async (
   await press('Use my city instead');
 
   await press('Profile');
-  expect(await screen.findByText('72 kg')).toBeOnTheScreen();
+  expect(await screen.findByText(/^72 kg · /)).toBeOnTheScreen();
   expect(screen.getByText('Munich, Bavaria, Germany')).toBeOnTheScreen();
 });
 

@@ -19,7 +19,7 @@ test('an athlete mends a refused weight with a decimal comma, and saves a new na
   fireEvent.press((await screen.findAllByTestId('region-suggestion'))[0]);
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-  expect(await screen.findByText('72.5 kg')).toBeOnTheScreen();
+  expect(await screen.findByText(/^72\.5 kg · /)).toBeOnTheScreen();
   expect(screen.getByText('Munich, Bavaria, Germany')).toBeOnTheScreen();
   const saved = { displayName: 'Rita Vilela', weightKg: 72.5, stripes: 3, region: '2867714', location: null };
   await waitFor(async () => expect((await rita.api.get('/me')).data).toMatchObject(saved));
