@@ -41,7 +41,7 @@ function useListKey(isEmpty: boolean): number {
   return list.key;
 }
 
-const AHEAD_AFTER_MS = 1500;
+const AHEAD_AFTER_MS = 3000;
 const DRAW_DISTANCE = 500;
 
 /** A new list draws only the rows in view. Those beyond follow when it is scrolled, or after a moment. */

@@ -1,14 +1,17 @@
 import { TabRouter, useIsFocused, useNavigationBuilder } from '@react-navigation/native';
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createTabWork, TabWorkContext } from '@/hooks/useWhileAwake';
+import { useStoreSelector } from '@/store/hooks';
 import { afterPaint, whenIdle } from '@/utils/timing';
 
 import { Pane } from './Pane';
 
 /** A tab that is mounted ahead gets this long to load, before it falls asleep like any hidden one. */
 const LOADING_MS = 1500;
+const FIRST_PAUSE_MS = 1000;
+const NEXT_PAUSE_MS = 200;
 
 function Tab({ isShown, children }: { isShown: boolean; children: ReactNode }) {
   const [work] = useState(createTabWork);
@@ -28,6 +31,15 @@ function Tab({ isShown, children }: { isShown: boolean; children: ReactNode }) {
   );
 }
 
+/** Calls `run` once nothing has been loading for a while, so that it never holds up the screen that is on show. */
+function WhenQuiet({ pauseMs, run }: { pauseMs: number; run(): void }) {
+  const isLoading = useStoreSelector(({ api }) =>
+    Object.values(api.queries).some((query) => query?.status === 'pending'),
+  );
+  useEffect(() => (isLoading ? undefined : whenIdle(pauseMs, run)), [isLoading, pauseMs, run]);
+  return null;
+}
+
 /** Keeps each tab mounted once it has been opened, and mounts the others one by one while the device is idle. */
 export function TabNavigator(props: Parameters<typeof useNavigationBuilder>[1]) {
   const { state, descriptors, NavigationContent } = useNavigationBuilder(TabRouter, props);
@@ -37,11 +49,9 @@ export function TabNavigator(props: Parameters<typeof useNavigationBuilder>[1]) 
   if (open && !mounted.includes(open)) setMounted([...mounted, open]);
 
   const next = state.routeNames.find((name) => !mounted.includes(name));
-  // The app's first screen has time to load before any other work starts.
-  const pauseMs = mounted.length > 1 ? 300 : LOADING_MS;
-  useEffect(() => {
-    if (next) return whenIdle(pauseMs, () => startTransition(() => setMounted((names) => [...names, next])));
-  }, [next, open, pauseMs]);
+  const mountNext = useCallback(() => {
+    if (next) startTransition(() => setMounted((names) => [...names, next]));
+  }, [next]);
 
   return (
     <NavigationContent>
@@ -55,6 +65,7 @@ export function TabNavigator(props: Parameters<typeof useNavigationBuilder>[1]) 
             ),
         )}
       </View>
+      {next && <WhenQuiet pauseMs={mounted.length > 1 ? NEXT_PAUSE_MS : FIRST_PAUSE_MS} run={mountNext} />}
     </NavigationContent>
   );
 }
