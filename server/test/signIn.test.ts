@@ -3,6 +3,7 @@ import { createServer } from 'node:net';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@jiu-jitsu/domain/calendar';
 import { readSignInLink } from '@jiu-jitsu/domain/signIn';
+import pLimit from 'p-limit';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { createMailer, requiresTls } from '../src/mail/mailer';
@@ -18,6 +19,9 @@ const from = (address) => ({ 'x-forwarded-for': address });
 const lastLink = (email) => /^https:\S+/m.exec(server.mails.findLast(({ to }) => to === email).text)[0];
 const lastToken = (email) => readSignInLink(new URL(lastLink(email)).hash).token;
 const errorOf = async (reply) => (await reply).body.error?.code;
+
+/** Sends `count` requests, eight at once: more would time out waiting for a connection on a slow machine. */
+const inBatches = (count, request) => pLimit(8).map(Array.from({ length: count }).keys(), request);
 
 test('two spellings of an email are one account, and a pasted code with a space works', async () => {
   expect(await ask(' Rita@Example.COM ')).toEqual({ status: 204, body: undefined });
@@ -116,7 +120,7 @@ test('an hour allows 5 codes for one email and 300 for one address', async () =>
   expect(sameEmail.map(({ status }) => status).sort()).toEqual([204, 204, 204, 204, 204, 429]);
 
   const gym = { 'x-forwarded-for': 'the-gym' };
-  const sameGym = await Promise.all(Array.from({ length: 301 }, (_, index) => ask(`member${index}@example.com`, gym)));
+  const sameGym = await inBatches(301, (index) => ask(`member${index}@example.com`, gym));
   expect(sameGym.filter(({ status }) => status === 204)).toHaveLength(300);
 
   server.clock.advance(HOUR_MS);
@@ -147,7 +151,7 @@ test('an athlete gets 1,200 requests a minute, at no cost to others', async () =
   const request = () =>
     server.app.inject({ url: '/api/v1/regions/BR', headers: { authorization: `Bearer ${busy.token}` } });
   // Onboarding was the first.
-  const replies = await Promise.all(Array.from({ length: 1200 }, request));
+  const replies = await inBatches(1200, request);
   const refused = replies.filter(({ statusCode }) => statusCode === 429);
   expect(refused.map(({ headers }) => headers['retry-after'])).toEqual(['60']);
   expect((await calm.get('/me')).status).toBe(200);
