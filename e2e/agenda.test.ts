@@ -107,6 +107,52 @@ test('a second invite at the same hour is pointed out first, and Upcoming, the M
   await seeText(page, 'Thursday, January 7');
 });
 
+test('sending, proposing a time and confirming a class point out an overlap, and a class confirmed offline is in Upcoming', async () => {
+  const [rui, bia, gym] = [await named('Rui'), await named('Bia'), await openAcademy()];
+  await addClass(gym, { weekday: 5 });
+  for (const startAt of ['2027-01-08T22:30:00Z', '2027-01-09T22:00:00Z']) {
+    await rui.post(`/invites/${(await invite(bia, rui, { startAt })).body.id}/accept`);
+  }
+  const friday = /It overlaps “Training with Bia”.*Fri, Jan 8 · 7:30\sPM/;
+
+  const page = await browser.open(rui, `/athletes/${gym.owner.id}/invite`);
+  await page.getByTestId('place-field').click();
+  await page.getByTestId('place-option').first().click();
+  await field(page, 'Date').fill('2027-01-08');
+  await field(page, 'Start time').fill('20:00');
+  await page.getByTestId('invite-send').click();
+  await seeText(page, friday);
+  expect((await gym.owner.get('/inbox')).body.items).toEqual([]);
+  await press(page, 'Send anyway');
+  await expect.poll(async () => (await gym.owner.get('/inbox')).body.items).toHaveLength(1);
+
+  await openTab(page, 'Upcoming');
+  await rows(page).filter({ hasText: '7:00' }).click();
+  await press(page, 'Propose a new time');
+  await field(page, 'Date').fill('2027-01-08');
+  await seeText(page, friday);
+  await field(page, 'Start time').fill('20:30');
+  await page.getByText(friday).waitFor({ state: 'hidden' });
+
+  await page.goto(`${gym.path}/schedule?date=2027-01-08`);
+  await seeText(page, 'Fundamentals');
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+  await press(page, 'Confirm attendance');
+  await seeText(page, friday);
+  await press(page, 'Confirm anyway');
+  await page
+    .getByTestId('main-navigation')
+    .getByRole('button', { name: /^Invites/ })
+    .click();
+  await openTab(page, 'Upcoming');
+  await expect
+    .poll(() => rows(page).allTextContents())
+    .toEqual(['Fundamentals', 'Bia', 'Bia'].map((title) => expect.stringContaining(title)));
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await rui.get('/agenda')).body.lessons).toHaveLength(1);
+});
+
 test('a loser who stays silent or blocks is shown as unsettled, and the match leaves Upcoming', async () => {
   const [rui, bia, loser, next] = await Promise.all(['Rui', 'Bia', 'Leo', 'Teo'].map((name) => named(name)));
   for (const winner of [rui, bia]) await giveResult(winner, await foughtChallenge(winner, loser), winner);

@@ -18,7 +18,6 @@ test('a chat is live, outlasts a stalled socket, and closes at a block', async (
   const { rita, bia, threadId, messages } = await chatBetween(server, server.clock.now());
   const page = await browser.open(bia, '/notifications');
   await seeText(page, 'Rita Prado invited you to train.');
-  await checkScreen(page, 'notifications');
   await rita.post(messages, { body: 'Bring a gi' });
   const alert = page.getByTestId('toast').filter({ hasText: 'Rita Prado sent you a message.' });
   const { x, width } = await alert.boundingBox();

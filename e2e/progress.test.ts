@@ -152,6 +152,29 @@ test('a completed invite, dated with its year under Past, fills in a log entry, 
   await expect.poll(logged).toMatchObject([{ notes: 'Knee cuts', inviteId: sourceId }]);
 });
 
+test('a long log keeps its place through an edit', async () => {
+  const rita = await server.athlete();
+  const logged = Array.from({ length: 45 }, (_, index) => {
+    const date = new Date(Date.UTC(2026, 10, 1 + index)).toISOString().slice(0, 10);
+    return rita.post('/training-sessions', { date, durationMin: 60, type: 'class', notes: `Drill ${index}.` });
+  });
+  await Promise.all(logged);
+  const page = await browser.open(rita, '/training');
+  await page.getByTestId('session').first().hover();
+  const old = page.getByTestId('session').filter({ hasText: 'Drill 5.' });
+  await expect.poll(() => page.mouse.wheel(0, 600).then(() => old.count()), { interval: 100 }).toBe(1);
+  await old.click({ trial: true });
+  const { y } = await old.boundingBox();
+
+  await old.click();
+  await page.getByLabel('Notes', { exact: true }).fill('Drill 5. Again');
+  await press(page, 'Save');
+  await expect.poll(async () => (await rita.get('/training-sessions?q=again')).body.items).toHaveLength(1);
+  await old.getByText('Again').waitFor();
+  await page.waitForLoadState('networkidle');
+  expect((await old.boundingBox()).y).toBeCloseTo(y, -1);
+});
+
 test('a win shows in the record and the ranking; fights and promotions are added and changed', async () => {
   const [rita, rui] = [await server.athlete({ belt: 'blue' }), await server.athlete({ displayName: 'Rui Vale' })];
   await beat(rita, rui);
@@ -165,12 +188,15 @@ test('a win shows in the record and the ranking; fights and promotions are added
   await logged.waitFor();
   await seeText(page, 'Rui Vale');
   await checkScreen(page, 'record');
+  // The edit is made from an old copy, and keeps the event that another device has since given.
+  const fight = `/fights/${(await rita.get(`/users/${rita.id}/fights`)).body.items.find((each) => !each.challengeId).id}`;
   await logged.click();
   await page.getByLabel('Method').fill('Triangle');
+  await rita.patch(fight, { event: 'Winter Open' });
   await press(page, 'Save');
   await expect
-    .poll(async () => (await rita.get(`/users/${rita.id}/fights`)).body.items.map(({ method }) => method))
-    .toContain('Triangle');
+    .poll(async () => (await rita.get(fight)).body)
+    .toMatchObject({ method: 'Triangle', event: 'Winter Open' });
   await logged.filter({ hasText: 'Triangle' }).click();
   await press(page, 'Delete fight');
   await page.getByTestId('confirm').click();

@@ -152,8 +152,11 @@ test('tabs keep their state, rest while hidden, drop someone blocked, and leave 
 
   await openTab(page, 'Search');
   await button(page, 'Menu').click();
+  await meetupHelpers(server).invite(await server.athlete(), me);
+  await page.getByTestId('toast').filter({ hasText: 'invited you' }).waitFor();
   await button(page, 'Sign out').click();
   await page.getByTestId('welcome-email').fill(zelda.email);
+  expect(await page.getByTestId('toast').count()).toBe(0);
   await page.getByTestId('welcome-send').click();
   await page.getByTestId('welcome-code').waitFor();
   await page.getByTestId('welcome-code').fill(server.lastCode(zelda.email));

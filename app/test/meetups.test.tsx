@@ -58,7 +58,7 @@ test('a challenge is accepted from the inbox, cancelled, and then found under Pa
 test('a notification opens its challenge, which is declined, and whose chat is live', async () => {
   const { rita, rui, reaches, messages } = await challenged();
   await openApp(rita, 'Notifications');
-  fireEvent.press(await screen.findByText('New'));
+  fireEvent.press(await screen.findByLabelText('New'));
 
   await press('Decline');
   fireEvent.press(await screen.findByTestId('confirm'));

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 
 import { LANGUAGES } from '@jiu-jitsu/domain/languages';
 import { expect, test } from 'vitest';
@@ -44,4 +45,10 @@ test('Android starts on plain white, and stays light on a dark device', () => {
   expect(style('Theme.App.SplashScreen').item).toEqual([
     { $: { name: 'android:windowBackground' }, _: '@android:color/white' },
   ]);
+});
+
+test('each web twin has its phone file’s extension, or Metro could bundle the phone’s for the web', () => {
+  const files = readdirSync('app/src', { recursive: true });
+  const twins = files.filter((file) => file.includes('.web.'));
+  expect(files).toEqual(expect.arrayContaining(twins.map((twin) => twin.replace('.web.', '.'))));
 });

@@ -93,15 +93,19 @@ function MeetupDetails({ meetup }: { meetup: ShownMeetup }) {
     price: side === 'from' && price > 0 ? typedNumber(price) : '',
     currency,
   };
+  // An answer comes after the terms that it agrees to. A result or a rating comes before them, where it is in view.
+  const isPending = meetup.status === 'pending';
+  const buttons = <MoveButtons meetup={meetup} moves={moves} />;
 
   return (
     <>
       <OtherParty meetup={meetup} onPress={() => other && navigation.navigate('Athlete', { id: other.id })} />
       <Headline meetup={meetup} />
       {challenge && <Claims challenge={challenge} />}
+      {!isPending && buttons}
       <Terms meetup={meetup} />
       {contenders && <Matchup {...contenders} />}
-      <MoveButtons meetup={meetup} moves={moves} />
+      {isPending && buttons}
       {reason && other && (
         <BeltReasonCard reason={reason} side={side} otherName={other.displayName}>
           <Button

@@ -12,11 +12,13 @@ export type Zoned = Partial<PlaceZone>;
 export const clockAt = ({ utcOffsets }: Zoned, instant: string | Date) =>
   wallClock(zoneFrom(utcOffsets), new Date(instant));
 
+export const cityOfZone = (timeZone: string) => timeZone.split('/').at(-1)?.replaceAll('_', ' ');
+
 /** The city that the zone is named after, if its clocks differ from the device's at `instant`. */
 export function foreignZoneCity({ timeZone, utcOffsets }: Zoned, instant: string | Date): string | undefined {
   const moment = new Date(instant);
   if (zoneFrom(utcOffsets)(moment.getTime()) === -moment.getTimezoneOffset()) return undefined;
-  return timeZone?.split('/').at(-1)?.replaceAll('_', ' ');
+  return timeZone && cityOfZone(timeZone);
 }
 
 /** Writes instants as the clocks of their place show them. The offsets are the server's, never the device's. */

@@ -1,71 +1,66 @@
-import { subjectAddress } from '@jiu-jitsu/domain/notifications';
 import type { Notification } from '@jiu-jitsu/domain/schemas/notifications';
-import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { markRead, notificationsRead } from '@/api/notifications';
-import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { IconTile } from '@/components/Icon';
-import { Row, Stack } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { PagedList, useItems } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/States';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { radii, space } from '@/constants/theme';
+import { space, TOUCH_SIZE } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
 import { usePagedRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
-import { useFormat } from '@/i18n/format';
+import { deviceDate } from '@/utils/deviceTime';
 
-import { wordsOf } from './notificationWords';
+import { usePlaceTime } from '../meetups/placeTime';
+import { NotificationRow } from './NotificationRow';
 import { useShownNotifications, useUnreadCount } from './useUnreadCount';
 
-function NotificationRow({ notification }: { notification: Notification }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const openAddress = useLinkTo();
-  const { actor, isRead, createdAt } = notification;
-  return (
-    <Touchable onPress={() => openAddress(subjectAddress(notification))} style={styles.row}>
-      <Row>
-        {actor ? <Avatar name={actor.displayName} photoUrl={actor.photoUrl} /> : <IconTile name="bell" size={48} />}
-        <Stack gap="xxs" grows>
-          <Text variant={isRead ? 'body' : 'strong'}>{wordsOf(notification)}</Text>
-          <Text variant="caption">{format.instant(createdAt)}</Text>
-        </Stack>
-        {!isRead && <Badge tone="info" label={t('notifications.new')} />}
-      </Row>
-    </Touchable>
-  );
-}
+const dateOf = (notification?: Notification) => notification && deviceDate(new Date(notification.createdAt));
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
+  const { day } = usePlaceTime();
+  const today = deviceDate(useNow());
   const query = usePagedRead(notificationsRead);
   const items = useShownNotifications(useItems(query));
-  const unreadCount = useUnreadCount();
+  const hasUnread = useUnreadCount() > 0;
   const { run } = useWrite(markRead);
-  const [newest] = items;
+
+  function renderRow(item: Notification, index: number) {
+    const date = dateOf(item);
+    return (
+      <>
+        {date && date !== dateOf(items[index - 1]) && (
+          <Row wraps gap="xxs" style={styles.heading}>
+            <Text variant="label" role="heading" aria-level={2}>
+              {date === today ? t('agenda.today') : day(date, 'long')}
+            </Text>
+            {index === 0 && hasUnread && (
+              <Button
+                kind="text"
+                label={t('notifications.markAllRead')}
+                onPress={() => void run({ upTo: item.position })}
+                style={styles.markAll}
+              />
+            )}
+          </Row>
+        )}
+        <NotificationRow notification={item} />
+      </>
+    );
+  }
 
   return (
     <Screen title={t('nav.notifications')} width="form" isFixed>
       <PagedList
         query={query}
         items={items}
-        renderRow={(item) => <NotificationRow notification={item} />}
-        header={
-          newest && unreadCount > 0 ? (
-            <Button
-              kind="outline"
-              icon="check"
-              label={t('notifications.markAllRead')}
-              onPress={() => void run({ upTo: newest.position })}
-            />
-          ) : undefined
-        }
+        ItemSeparatorComponent={null}
+        renderRow={renderRow}
         empty={<EmptyState icon="bell" title={t('notifications.empty')} body={t('notifications.emptyBody')} />}
       />
     </Screen>
@@ -73,5 +68,7 @@ export function NotificationsScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.xs, borderRadius: radii.md },
+  // As high as its button, so that the rows stay put when that goes.
+  heading: { minHeight: TOUCH_SIZE, justifyContent: 'space-between', alignContent: 'center' },
+  markAll: { minHeight: TOUCH_SIZE, paddingHorizontal: space.xxs },
 });

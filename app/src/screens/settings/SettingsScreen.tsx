@@ -55,6 +55,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           }
         />
         <Button kind="outline" icon="log-out" label={t('nav.signOut')} onPress={signOut} />
+        <FailureNotice failure={deletion.failure} />
         <Button
           kind="danger"
           icon="trash-2"
@@ -62,7 +63,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           isBusy={deletion.isBusy}
           onPress={deletion.start}
         />
-        <FailureNotice failure={deletion.failure} />
         {deletion.ownerQuestion && <OwnedAcademiesSheet {...deletion.ownerQuestion} />}
       </Card>
     </Screen>
