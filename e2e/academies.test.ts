@@ -137,8 +137,21 @@ test('a gym moves in: 120 members imported, a children’s class ticked offline,
   await page.emulateMedia({ media: 'print' });
   expect(await page.getByRole('heading').allInnerTexts()).toEqual(['Heron Jiu-Jitsu', 'Join us in the app']);
 
-  const bruno = await server.athlete({ displayName: 'Bruno Alves', belt: 'blue' });
-  const student = await browser.open(bruno, url);
+  const student = await browser.open(null, url);
+  await student.getByTestId('welcome-email').fill('bruno@example.com');
+  await student.getByTestId('welcome-send').click();
+  await student.getByTestId('welcome-code').waitFor();
+  await student.getByTestId('welcome-code').fill(server.lastCode('bruno@example.com'));
+  await student.getByTestId('welcome-verify').click();
+  await student.getByLabel('Display name').fill('Bruno Alves');
+  await press(student, 'Continue');
+  await student.getByLabel('Birth date').fill('1992-08-23');
+  await student.getByLabel('City', { exact: true }).fill('sao pau');
+  await student.getByTestId('region-suggestion').first().click();
+  await press(student, 'Continue');
+  await student.getByLabel('Weight (kg)').fill('80');
+  await press(student, 'Continue');
+  await press(student, 'Use my city instead');
   await seeText(student, 'Do you train at Heron Jiu-Jitsu?');
   await checkScreen(student, 'join');
   await press(student, 'Ask to join');
@@ -157,6 +170,7 @@ test('a gym moves in: 120 members imported, a children’s class ticked offline,
   await checkScreen(coachPage, 'admit');
   await press(coachPage, 'Link to Bruno Alves');
   await seeText(student, 'You are a member');
+  const bruno = await server.signIn('bruno@example.com');
   expect((await bruno.get('/training-sessions')).body.items).toMatchObject([{ date: '2026-12-30' }]);
   await press(student, 'Open the academy’s page');
   await seeText(student, 'Kids');

@@ -29,8 +29,11 @@ async function exportRoster({ db, now, language }: RequestContext, academy: Acad
     const fee = fees?.get(member.id);
     const cells: Partial<Record<ImportField, string | number | null>> = {
       ...member,
-      ...{ belt: member.belt && beltName(member.belt, language), recordId: member.id },
-      ...{ fee: fee?.amount, currency: fee?.currency, dueDay: fee?.dueDay },
+      belt: member.belt && beltName(member.belt, language),
+      recordId: member.id,
+      fee: fee?.amount,
+      currency: fee?.currency,
+      dueDay: fee?.dueDay,
     };
     return fields.map((field) => cells[field]);
   });

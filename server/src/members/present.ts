@@ -27,7 +27,14 @@ export function memberPresenter(context: RequestContext, academy: AcademyRow): (
     const { email, phone, birthDate, guardian, joinedOn, leftOn, note, lastAttendedOn, adultAt } = row;
     return {
       ...summarizeMember(row),
-      ...{ email, phone, birthDate, guardian, joinedOn, leftOn, note, lastAttendedOn },
+      email,
+      phone,
+      birthDate,
+      guardian,
+      joinedOn,
+      leftOn,
+      note,
+      lastAttendedOn,
       role: row.athleteId === academy.ownerId ? 'owner' : row.role,
       athleteId: row.seenId,
       isOffer: row.status === 'active' && row.athleteId !== null && !row.isAccepted,

@@ -1,6 +1,7 @@
 import { hasRole, type Role } from '@jiu-jitsu/domain/members';
 import { sql, type RawBuilder } from 'kysely';
 
+import { requireAcademy } from '../academies/lookup';
 import type { AcademyRow } from '../academies/tables';
 import type { Db } from '../db/database';
 import { notFound } from '../http/errors';
@@ -40,10 +41,9 @@ export async function lockAcademy(db: Db, id: string): Promise<AcademyRow> {
  * The one permission check: the viewer holds at least the role `least`, or gets the 404 of an unknown academy.
  * A write by staff locks the academy, so call this before locking a class or an athlete.
  */
-export async function requireRole({ db, viewer }: RequestContext, id: string, least: Role): Promise<AcademyWithRole> {
-  const academy = hasRole(least, 'coach')
-    ? await lockAcademy(db, id)
-    : await db.selectFrom('academies').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+export async function requireRole(context: RequestContext, id: string, least: Role): Promise<AcademyWithRole> {
+  const { db, viewer } = context;
+  const academy = hasRole(least, 'coach') ? await lockAcademy(db, id) : await requireAcademy(context, id);
   const role = await roleIn(db, academy, viewer.id);
   if (!hasRole(role, least)) throw notFound();
   return { ...academy, role };

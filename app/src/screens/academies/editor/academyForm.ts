@@ -27,12 +27,36 @@ export interface AcademyValues extends Pick<
 /** An academy before anything has been typed. */
 export function blankAcademy(id: string, me: OwnProfile): Academy {
   return {
-    ...{ id, name: '', description: '', address: '', phone: '', link: '', visitorNote: '', dropIn: null },
-    ...{ region: me.region, regionLabel: me.regionLabel, location: { lat: 0, lng: 0 }, isPublished: false },
-    ...{ timeZone: me.timeZone, utcOffsets: me.utcOffsets, photoUrl: null, photos: [], photoFiles: [] },
-    ...{ instructorIds: [], instructors: [], askedInstructors: [], followerCount: 0, requestCount: 0 },
-    ...{ ownerId: me.id, nextOwner: null, isFollowing: false, hasFees: false },
-    ...{ role: 'owner', membership: 'member', teaching: 'none', isOfferedOwnership: false },
+    id,
+    name: '',
+    description: '',
+    address: '',
+    phone: '',
+    link: '',
+    visitorNote: '',
+    dropIn: null,
+    region: me.region,
+    regionLabel: me.regionLabel,
+    location: { lat: 0, lng: 0 },
+    isPublished: false,
+    timeZone: me.timeZone,
+    utcOffsets: me.utcOffsets,
+    photoUrl: null,
+    photos: [],
+    photoFiles: [],
+    instructorIds: [],
+    instructors: [],
+    askedInstructors: [],
+    followerCount: 0,
+    requestCount: 0,
+    ownerId: me.id,
+    nextOwner: null,
+    isFollowing: false,
+    hasFees: false,
+    role: 'owner',
+    membership: 'member',
+    teaching: 'none',
+    isOfferedOwnership: false,
   };
 }
 
@@ -40,7 +64,14 @@ export function valuesOf(academy: Academy, reader: { language: Language; currenc
   const { name, description, address, phone, link, visitorNote, isPublished, location, dropIn, timeZone } = academy;
   const label = academy.regionLabel;
   return {
-    ...{ name, description, address, phone, link, visitorNote, isPublished, location },
+    name,
+    description,
+    address,
+    phone,
+    link,
+    visitorNote,
+    isPublished,
+    location,
     region: { id: academy.region, kind: 'city', name: label, label, location, timeZone },
     dropIn: dropIn ? formatFor(reader.language).typedNumber(dropIn.price) : '',
     currency: dropIn?.currency ?? reader.currency,

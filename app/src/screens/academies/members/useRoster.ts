@@ -15,9 +15,23 @@ import { deviceDate } from '@/utils/deviceTime';
 export type ListedMember = Shown<Member>;
 
 const BLANK: Omit<Member, 'id'> = {
-  ...{ name: '', isDeleted: false, belt: null, stripes: 0, status: 'active', role: 'student', note: '' },
-  ...{ email: null, phone: null, birthDate: null, guardian: null, joinedOn: null, leftOn: null },
-  ...{ athleteId: null, isOffer: false, isChild: false, lastAttendedOn: null },
+  name: '',
+  isDeleted: false,
+  belt: null,
+  stripes: 0,
+  status: 'active',
+  role: 'student',
+  note: '',
+  email: null,
+  phone: null,
+  birthDate: null,
+  guardian: null,
+  joinedOn: null,
+  leftOn: null,
+  athleteId: null,
+  isOffer: false,
+  isChild: false,
+  lastAttendedOn: null,
 };
 
 /** A record as it will be once the server has the changes. */
