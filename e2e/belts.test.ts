@@ -16,8 +16,11 @@ const { openAcademy, member } = academyHelpers(server);
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const me = (athlete) => bodyOf(athlete.get('/me'));
 
-async function chooseBelt(page, label) {
-  await page.goto('/profile/edit');
+/** The editor starts from the profile that the device has, so this first waits until that has the belt `from`. */
+async function chooseBelt(page, from, label) {
+  await page.goto('/profile');
+  await page.waitForFunction((belt) => JSON.parse(localStorage.session).user.belt === belt, from);
+  await press(page, 'Edit profile');
   await page.getByLabel('Belt', { exact: true }).selectOption({ label });
 }
 
@@ -25,15 +28,17 @@ test('a black belt who passes as blue for one challenge loses the match, keeps t
   const rui = await server.athlete({ displayName: 'Rui Vale', belt: 'black', stripes: 2 });
   const novice = await server.athlete({ displayName: 'Nina Paz' });
   const page = await browser.open(rui);
-  await chooseBelt(page, 'Blue belt');
+  await chooseBelt(page, 'black', 'Blue belt');
   await seeText(page, 'This corrects a mistake');
   await press(page, 'Save');
+  await page.waitForURL('/profile');
   await expect.poll(() => me(rui)).toMatchObject({ belt: 'blue', stripes: 0 });
   const match = await bodyOf(challenge(rui, novice, { startAt: inHours(48) }));
   await bodyOf(novice.post(`/challenges/${match.id}/accept`));
 
-  await chooseBelt(page, 'Black belt');
+  await chooseBelt(page, 'blue', 'Black belt');
   await press(page, 'Save');
+  await page.waitForURL('/profile');
   await expect.poll(async () => (await novice.get(`/challenges/${match.id}`)).body.status).toBe('cancelled');
   await page.goto(`/athletes/${rui.id}/journey`);
   await seeText(page, 'Lowered from: Black belt');
@@ -42,11 +47,12 @@ test('a black belt who passes as blue for one challenge loses the match, keeps t
   await seeText(page, 'cannot be deleted until Apr 6, 2027');
   expect(await page.getByRole('button', { name: 'Delete promotion' }).count()).toBe(0);
 
-  await chooseBelt(page, 'Blue belt');
+  await chooseBelt(page, 'black', 'Blue belt');
   await seeText(page, 'For 90 days your profile will show');
   await checkScreen(page, 'profile-editor-lowering');
   await press(page, 'Save');
   await page.getByTestId('confirm').click();
+  await page.waitForURL('/profile');
   await expect.poll(() => me(rui)).toMatchObject({ belt: 'blue', heldBelt: 'black' });
 
   await bodyOf(novice.patch('/me', { acceptsChallenges: 'confirmed' }));
