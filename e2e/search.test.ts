@@ -217,6 +217,8 @@ test('more load on scroll, and Back returns to the same query and scroll positio
       { timeout: 20_000 },
     )
     .toBe('45 athletes');
+  // At its very end a list stays in place merely by being unable to scroll further.
+  await page.mouse.wheel(0, -600);
   // The wheel's scroll is animated, and has ended once the list stands still for some frames.
   await page.getByTestId('search-results').evaluate(async (list) => {
     for (let still = 0; still < 10;) {

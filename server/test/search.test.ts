@@ -326,6 +326,15 @@ describe('academies', () => {
     expect([await names({ q: 'harbour' }), await names({ q: 'lihgthouse' })]).toEqual([[], ['Lighthouse']]);
   });
 
+  test('a word leaves the vocabulary with the last academy that has it', async () => {
+    const [one, other] = [await openAcademy({ name: 'Kestrel' }), await openAcademy({ name: 'Kestrel North' })];
+    await one.owner.delete(one.path);
+    expect(await names({ q: 'kestrle' })).toEqual(['Kestrel North']);
+    await other.owner.patch(other.path, { name: 'North' });
+    expect(JSON.stringify(await server.db.selectFrom('academyVocabulary').selectAll().execute())).not.toMatch(/kest/);
+    expect(await names({ q: 'nroth' })).toEqual(['North']);
+  });
+
   test('are paged with no repeats or gaps', async () => {
     for (let count = 0; count < 22; count++) await openAcademy({ name: 'Pelican', region: CITIES.newYork });
     const first = await list({ q: 'pelikan' });

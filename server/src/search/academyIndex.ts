@@ -4,11 +4,12 @@ import { sql } from 'kysely';
 import type { AcademyRow } from '../academies/tables';
 import type { Db } from '../db/database';
 import type { DerivedTable } from '../db/migrate';
+import { lockName } from '../db/transaction';
 import { regionChain } from '../regions/gazetteer';
 import { wordsIn } from './entries';
 import { clip } from './keys';
-import { vocabularyWords } from './vocabulary';
-import { addToVocabulary } from './vocabularyStore';
+import { UNFINISHED, vocabularyWords } from './vocabulary';
+import { addToVocabulary, removeFromVocabulary } from './vocabularyStore';
 
 const BATCH_ACADEMIES = 5000;
 
@@ -17,9 +18,30 @@ export function searchColumnsOf(name: string, cityId: string): Pick<AcademyRow, 
   return { nameWords: wordsIn(name).map(clip).join(' '), regionIds: regionChain(cityId).map(({ id }) => id) };
 }
 
-/** Words are never removed. They are public, and one that no academy has any longer finds nothing. */
-export function addAcademyWords(db: Db, names: string[]): Promise<void> {
-  return addToVocabulary(db, 'academyVocabulary', [...new Set(names.flatMap(wordsIn).flatMap(vocabularyWords))]);
+const vocabularyOf = (names: string[]) => [...new Set(names.flatMap(wordsIn).flatMap(vocabularyWords))];
+
+/** Without this lock, a word could be removed as unused while an uncommitted change gives it to another academy. */
+const lockVocabulary = (tx: Db) => lockName(tx, 'academy vocabulary');
+
+export async function addAcademyWords(tx: Db, names: string[]): Promise<void> {
+  await lockVocabulary(tx);
+  await addToVocabulary(tx, 'academyVocabulary', vocabularyOf(names));
+}
+
+/** Removes those of the academy's words that no other academy has. */
+export async function removeAcademyWords(tx: Db, { id, name }: AcademyRow): Promise<void> {
+  await lockVocabulary(tx);
+  const { rows } = await sql<{ word: string }>`
+    select word from unnest(${vocabularyOf([name])}::text[]) as word
+    where not exists (
+      select from academies where id <> ${id} and name_words @@ replace(word, ${UNFINISHED}, ':*')::tsquery)`.execute(
+    tx,
+  );
+  await removeFromVocabulary(
+    tx,
+    'academyVocabulary',
+    rows.map(({ word }) => word),
+  );
 }
 
 export const academySearchIndex: DerivedTable = {

@@ -13,7 +13,7 @@ import { keysetPaging } from '../http/paging';
 import { route, type RequestContext } from '../http/route';
 import { findRegion } from '../regions/gazetteer';
 import type { Feature } from '../services';
-import { addAcademyWords } from './academyIndex';
+import { addAcademyWords, removeAcademyWords } from './academyIndex';
 import type { Card } from './card';
 import { findAcademies } from './findAcademies';
 import { findAthletes } from './findAthletes';
@@ -93,6 +93,9 @@ export const search: Feature = {
   onAthleteSaved: ({ db }, athlete, before) => reindexAthlete(db, before, athlete),
   onAthleteDeleting: ({ db }, athlete) => reindexAthlete(db, athlete, null),
   async onAcademyChanged({ db }, { name }, before) {
-    if (name !== before.name) await addAcademyWords(db, [name]);
+    if (name === before.name) return;
+    await removeAcademyWords(db, before);
+    await addAcademyWords(db, [name]);
   },
+  onAcademyDeleting: ({ db }, academy) => removeAcademyWords(db, academy),
 };

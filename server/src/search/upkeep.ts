@@ -9,7 +9,7 @@ import type { DerivedTable } from '../db/migrate';
 import { addEntries, entryLines, removeEntries, searchedParts } from './entries';
 import { LAST, WORLD, wordKey } from './keys';
 import { SHORT_WORD_LETTERS, UNFINISHED, vocabularyWords } from './vocabulary';
-import { addToVocabulary, rowsOfWords } from './vocabularyStore';
+import { addToVocabulary, removeFromVocabulary } from './vocabularyStore';
 
 const wordsOfAthlete = (athlete: AthleteRow) =>
   spellingsOf(athlete.suspended ? [] : searchedParts(athlete)).map(({ text }) => text);
@@ -31,10 +31,11 @@ async function removeUnusedWords(tx: Db, words: string[]): Promise<void> {
     where (select true from search_entries
            where key between replace(own, ${UNFINISHED}, '!') and replace(own, ${UNFINISHED}, ${LAST})
            order by key limit 1) is null`.execute(tx);
-  if (rows.length === 0) return;
-  await sql`
-    delete from athlete_vocabulary as stored using ${rowsOfWords(rows.map(({ word }) => word))} as unused
-    where stored.key = unused.key and stored.word = unused.word`.execute(tx);
+  await removeFromVocabulary(
+    tx,
+    'athleteVocabulary',
+    rows.map(({ word }) => word),
+  );
 }
 
 /** Runs in the transaction that saves or deletes the athlete. Null stands for no athlete. */

@@ -9,7 +9,7 @@ import { MAX_COMPLETIONS, vocabularyRows } from './vocabulary';
 const BATCH_WORDS = 5000;
 
 /** The rows of these vocabulary words, as a subquery. */
-export function rowsOfWords(words: string[]) {
+function rowsOfWords(words: string[]) {
   const lines = vocabularyRows(words).map(({ key, word }) => `${key} ${word}`);
   return sql`(
     select split_part(line, ' ', 1) as key, split_part(line, ' ', 2) as word
@@ -23,6 +23,13 @@ export async function addToVocabulary(db: Db, table: VocabularyTable, words: str
       select * from ${rowsOfWords(words.slice(first, first + BATCH_WORDS))} as given order by key, word
       on conflict do nothing`.execute(db);
   }
+}
+
+export async function removeFromVocabulary(db: Db, table: VocabularyTable, words: string[]): Promise<void> {
+  if (words.length === 0) return;
+  await sql`
+    delete from ${sql.table(table)} as stored using ${rowsOfWords(words)} as unused
+    where stored.key = unused.key and stored.word = unused.word`.execute(db);
 }
 
 /** Reads a `VocabularyQuery`, whose lists are given with spaces between their items. `parseRows` reads the result. */
