@@ -21,7 +21,7 @@ test('the map is the device’s own on iOS and ours on Android without a key, an
 
   expect(await screen.findByTestId(Platform.OS === 'ios' ? 'device-map' : 'drawn-map')).toBeOnTheScreen();
   fireEvent.press(await screen.findByLabelText(`${name}, Brown belt`));
-  expect(await screen.findByText('91 kg')).toBeOnTheScreen();
+  expect(await screen.findByText(/91 kg/)).toBeOnTheScreen();
 });
 
 test('the deck skips by button, and a swipe to the right shows whether a challenge is allowed', async () => {
@@ -36,7 +36,8 @@ test('the deck skips by button, and a swipe to the right shows whether a challen
 
   act(() => fireGestureHandler(getByGestureTestId('deck-swipe'), [{ translationX: 0 }, { translationX: 160 }]));
   expect(await screen.findByRole('button', { name: 'Invite to train' })).toBeOnTheScreen();
-  expect(screen.getByText('Open to challenge')).toBeOnTheScreen();
+  // Once on the card, and once in the sheet.
+  expect(screen.getAllByText('Open to challenge')).toHaveLength(2);
 });
 
 test('settings change the visibility, and update and remove the position', async () => {
