@@ -151,6 +151,8 @@ test('sending, proposing a time and confirming a class point out an overlap, and
     .toEqual(['Fundamentals', 'Bia', 'Bia'].map((title) => expect.stringContaining(title)));
   await page.context().setOffline(false);
   await expect.poll(async () => (await rui.get('/agenda')).body.lessons).toHaveLength(1);
+  await rows(page).first().click();
+  await page.waitForURL(`${gym.path}/schedule?date=2027-01-08`);
 });
 
 test('a loser who stays silent or blocks is shown as unsettled, and the match leaves Upcoming', async () => {

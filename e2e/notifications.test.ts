@@ -61,7 +61,7 @@ test('a notification of every type opens its subject, and is read there', async 
     ['belt', 'confirmed your belt', `/athletes/${me.id}/journey`, 'Add an earlier promotion'],
     ['academy', 'show you as an instructor', gym.path, 'Heron Jiu-Jitsu'],
     ['fee', 'Your monthly fee', `${gym.path}/my-fees`, 'My fees'],
-    ['roster', 'asks to join', `${gym.path}/members`, 'Admit'],
+    ['roster', 'asks to join', `${gym.path}/members`, 'Requests to join'],
     ['deleted_academy', 'was deleted', '/academies', 'Heron Jiu-Jitsu'],
     ['lesson', 'is cancelled', `${gym.path}/schedule?date=2027-01-15`, 'Cancelled'],
   ]) {

@@ -1,5 +1,4 @@
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,14 +32,6 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rend
 
 const Gap = () => <View style={styles.gap} />;
 
-/** A FlashList that is emptied and refilled under another screen never draws a row again, so a new one takes its place. */
-function useListKey(isEmpty: boolean): number {
-  const navigation = useNavigation();
-  const [list, setList] = useState({ key: 0, isEmpty });
-  if (list.isEmpty !== isEmpty) setList({ key: list.key + Number(isEmpty && !navigation.isFocused()), isEmpty });
-  return list.key;
-}
-
 const AHEAD_AFTER_MS = 3000;
 const DRAW_DISTANCE = 500;
 
@@ -71,7 +62,6 @@ export function PagedList<Item extends { id: string }>({
   empty,
   ...listProps
 }: PagedListProps<Item>) {
-  const listKey = useListKey(items.length === 0);
   const firstScreenful = useFirstScreenful(listProps.onScroll);
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.error;
   function footer() {
@@ -82,7 +72,6 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
-      key={listKey}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderRow(item, index)}

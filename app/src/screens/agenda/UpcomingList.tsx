@@ -30,7 +30,7 @@ function LessonRow({ lesson }: { lesson: PlannedLesson }) {
       title={lesson.title}
       status={{ label: t('agenda.class'), tone: 'success' }}
       when={usePlaceTime().time(lesson, lesson.startAt)}
-      onPress={() => navigation.navigate('Schedule', { id: lesson.academyId })}
+      onPress={() => navigation.navigate('Schedule', { id: lesson.academyId, date: lesson.date })}
       trailing={<IconButton icon="calendar" label={t('calendar.add')} onPress={() => addToCalendar(lesson.id)} />}
     >
       <Fact isSmall icon="map-pin" text={inLine(minutes, lesson.academyName)} lines={2} />

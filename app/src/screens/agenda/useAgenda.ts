@@ -67,8 +67,8 @@ export function useAgenda() {
 
 export function describePlan(plan: Plan, t: TFunction): { title: string; place?: string; link: ScreenLink } {
   if ('lesson' in plan) {
-    const { title, academyName, academyId } = plan.lesson;
-    return { title, place: academyName, link: { name: 'Schedule', params: { id: academyId } } };
+    const { title, academyName, academyId, date } = plan.lesson;
+    return { title, place: academyName, link: { name: 'Schedule', params: { id: academyId, date } } };
   }
   const { id, kind, other, place } = plan.meetup;
   return {
