@@ -18,7 +18,8 @@ import { beginSession, deleteEverywhere, restoreSession } from '@/store/sessionA
 import { logError } from '@/utils/logError';
 import { sleep } from '@/utils/timing';
 
-import releasedQueue from './fixtures/queue-0.1.0.json';
+import firstQueue from './fixtures/queue-0.1.0.json';
+import secondQueue from './fixtures/queue-0.2.0.json';
 import { createAthlete, uniqueWord } from './support/app';
 
 jest.mock('@/utils/timing', () => {
@@ -218,10 +219,13 @@ test('a log, an edit and a deletion outlast a lost reply and a restart', async (
   expect(await notesOnServer(rita)).toEqual(['Edited']);
 });
 
-test('a queue stored by release 0.1.0 outlives a dead token, and is sent at the next sign-in', async () => {
+test.each([
+  ['0.1.0', firstQueue],
+  ['0.2.0', secondQueue],
+])('a queue stored by release %s outlives a dead token, and is sent at the next sign-in', async (_release, queue) => {
   const rita = await createAthlete();
-  for (const [key, write] of Object.entries(releasedQueue)) {
-    await AsyncStorage.setItem(key.replace('ACCOUNT', rita.id), JSON.stringify({ ...write, accountId: rita.id }));
+  for (const [key, write] of Object.entries(JSON.parse(JSON.stringify(queue).replaceAll('ACCOUNT', rita.id)))) {
+    await AsyncStorage.setItem(key, JSON.stringify(write));
   }
   const phone = await phoneOf({ ...rita, token: 'expired' });
   await until(() => !phone.store.getState().session.accountId);
