@@ -67,7 +67,7 @@ test('an unknown address opens the app, and the fonts really load', async () => 
   const loadedFonts = () => [...document.fonts].filter(({ status }) => status === 'loaded').map(({ family }) => family);
   await expect
     .poll(() => page.evaluate(loadedFonts))
-    .toEqual(expect.arrayContaining(['Inter_600SemiBold', 'Montserrat_700Bold', 'feather']));
+    .toEqual(expect.arrayContaining(['Inter_600SemiBold', 'Montserrat_700Bold', 'Feather']));
 });
 
 test('Block is not offered where a loading profile is about to appear', async () => {

@@ -127,10 +127,10 @@ test('tabs keep their state, rest while hidden, drop someone blocked, and leave 
   const page = await browser.open(me, '/search?q=zelda', { hasIdleTime: true });
   await page.getByTestId('search-result').waitFor();
   await page.getByTestId('deck-card').first().waitFor({ state: 'attached' });
-  for (const tab of ['Map', 'Deck', 'Invites', 'Profile']) await openTab(page, tab);
+  for (const tab of ['Map', 'Deck', 'Invites']) await openTab(page, tab);
+  await Promise.all([page.waitForResponse(/\/activity/), openTab(page, 'Profile')]);
 
   // Coming back to the app refreshes what is on show, and nothing else.
-  await page.waitForResponse(/\/activity/);
   const asked = [];
   page.on('request', (request) => asked.push(new URL(request.url()).pathname));
   await expect
