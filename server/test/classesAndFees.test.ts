@@ -139,6 +139,16 @@ describe('classes and check-in', () => {
     expect(await roster()).toMatchObject([{ id: student.id, status: 'checked_in' }]);
   });
 
+  test('an untick that waited for a signal leaves a later check-in alone', async () => {
+    const { tick, student, checkIn, sessions } = await evening();
+    at('22:10:00');
+    await checkIn();
+    await tick(student, { isPresent: false, tickedAt: `${TODAY}T21:50:00Z` });
+    expect(await sessions()).toHaveLength(1);
+    await tick(student, { isPresent: false, tickedAt: `${TODAY}T22:09:30Z` });
+    expect(await sessions()).toEqual([]);
+  });
+
   test('the admin adds only followers as walk-ins, and unticking takes back the session', async () => {
     const { gym, lesson, tick, student, roster, sessions } = await evening();
     const [walkIn, stranger] = [await follower(gym), await server.athlete()];
@@ -407,7 +417,11 @@ describe('classes near a place', () => {
     expect(await inMunich('kind=gi&kind=women_only')).toEqual(['women_only', 'gi']);
     expect(await inMunich('part=evening')).toEqual(['no_gi', 'gi']);
     expect(await inMunich('welcomesVisitors=true')).toEqual(['no_gi']);
-    expect((await find('region=DE')).error.fields).toEqual({ region: { code: 'not_a_city' } });
+    // A country has no centre, so its distances are from the traveller in São Paulo.
+    const inGermany = (await find('region=DE&kind=gi')).items;
+    expect(inGermany.map(({ academy }) => academy.name)).toEqual(['Suburb', 'Far']);
+    expect(inGermany[0].distanceKm).toBeCloseTo(9860, -2);
+    expect((await find('region=nowhere')).error.fields).toEqual({ region: { code: 'not_a_city' } });
   });
 
   test('pages through classes that start together, each once', async () => {

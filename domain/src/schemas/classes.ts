@@ -104,7 +104,9 @@ export const ScheduledLesson = Type.Object({
 export type ScheduledLesson = Static<typeof ScheduledLesson>;
 
 export const NearbyQuery = Type.Object({
-  region: Type.Optional(Type.String({ maxLength: 100, description: 'A city. Without one, give `lat` and `lng`.' })),
+  region: Type.Optional(
+    Type.String({ maxLength: 100, description: 'A city, state or country. Without one, give `lat` and `lng`.' }),
+  ),
   lat: Type.Optional(Latitude),
   lng: Type.Optional(Longitude),
   date: CalendarDate,
@@ -119,7 +121,9 @@ export const NearbyLesson = Type.Object({
   id: Id,
   ...lesson,
   academy: Type.Object({ id: Id, name: Type.String(), timeZone: Type.String(), utcOffsets: UtcOffsets }),
-  distanceKm: Type.Number({ description: 'From the city’s centre, or from the given position.' }),
+  distanceKm: Type.Number({
+    description: 'From the city’s centre or the given position. In a state or country, from you.',
+  }),
   ownStatus: Nullable(Status),
 });
 export type NearbyLesson = Static<typeof NearbyLesson>;

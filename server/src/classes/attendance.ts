@@ -138,11 +138,17 @@ export async function checkIn(
   return addOwnEntry(context, weekly, lesson, context.now);
 }
 
-async function untick(context: Context, weekly: ClassAtAcademy, { classId, date }: Lesson, member: MemberRow) {
+/** How far a device's clock may run behind the server's. */
+const CLOCK_SLACK_MS = 60_000;
+
+async function untick(context: Context, weekly: ClassAtAcademy, lesson: Lesson, member: MemberRow, at: Date) {
   const { db } = context;
+  const { classId, date } = lesson;
   const where = isEntry(classId, date, member);
   const entry = await db.selectFrom('attendance').selectAll().where(where).executeTakeFirst();
   if (!entry?.checkedInAt) return;
+  // An untick that waited for a signal does not take back a check-in that was made after it.
+  if (entry.checkedInAt.getTime() > at.getTime() + CLOCK_SLACK_MS) return;
   if (entry.hasConfirmed)
     await db.updateTable('attendance').set({ checkedInAt: null, loggedFor: null }).where(where).execute();
   else await db.deleteFrom('attendance').where(where).execute();
@@ -170,6 +176,6 @@ export async function tick(context: RequestContext, weekly: ClassAtAcademy, memb
     if (hasConfirmed || member.status !== 'left') await logAttendance(context, member, lesson);
   } else {
     const member = await findMember(db, weekly.academyId, memberId);
-    if (member) await untick(context, weekly, lesson, member);
+    if (member) await untick(context, weekly, lesson, member, at);
   }
 }

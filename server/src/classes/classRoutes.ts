@@ -95,7 +95,7 @@ export const classRoutes = [
     {
       method: 'GET',
       url: '/lessons',
-      summary: 'One day’s classes within 25 km of a city or a position, without those that are cancelled',
+      summary: 'One day’s classes in a region, or within 25 km of a city or a position, unless cancelled',
       query: NearbyQuery,
       reply: Page(NearbyLesson),
     },

@@ -7,39 +7,32 @@ import { DAY_PARTS, lessonOn, timeLesson, TIMETABLE_LIMITS } from '@jiu-jitsu/do
 import { sql } from 'kysely';
 import Type from 'typebox';
 
+import { insideBox, ownPosition } from '../discovery/area';
+import { boxAround, metresFrom } from '../discovery/nearest';
 import { invalidInput } from '../http/errors';
 import { keysetPaging } from '../http/paging';
 import type { RequestContext } from '../http/route';
-import { findCity } from '../regions/gazetteer';
+import { findRegion, isCity } from '../regions/gazetteer';
 import { utcOffsetsOf, zoneNamed } from '../timeZones';
 import { ownAttendance } from './schedule';
 import type { ClassRow } from './tables';
 
 const paging = keysetPaging(Type.Tuple([Type.String(), Type.Integer({ minimum: 0, maximum: 2 ** 30 }), Id]));
-const KM_PER_DEGREE = 111.195;
+const REACH_M = TIMETABLE_LIMITS.nearKm * 1000;
 
-function centreOf({ region, lat, lng }: NearbyQuery): Point {
-  if (region === undefined && lat !== undefined && lng !== undefined) return { lat, lng };
-  const city = findCity(region ?? '');
-  if (!city) throw invalidInput({ region: { code: region ? 'not_a_city' : 'required' } });
-  return city.location;
-}
+const isWithinReach = (centre: Point) =>
+  sql`(${insideBox(boxAround(centre, REACH_M), 'academies')} and ${metresFrom(centre, 'academies')} <= ${REACH_M})`;
 
-/** The academies within reach of the centre, and all of the city's own. Over so short a way the earth is flat. */
-function academiesNear({ lat, lng }: Point, cityId: string | undefined) {
-  const reach = TIMETABLE_LIMITS.nearKm / KM_PER_DEGREE;
-  const narrowing = Math.max(Math.cos((lat * Math.PI) / 180), 0.01);
-  const wide = reach / narrowing;
-  // The second range holds what lies across the 180th meridian.
-  const across = lng - 360 * Math.sign(lng);
-  const eastward = sql`least(abs(lng - ${lng}), 360 - abs(lng - ${lng})) * ${narrowing}`;
-  const degrees = sql`sqrt((lat - ${lat}) ^ 2 + (${eastward}) ^ 2)`;
-  return sql`
-    select id, name, time_zone, (${degrees} * ${KM_PER_DEGREE * 1000})::integer as metres from academies
-    where city_id = ${cityId ?? null} or (
-      lat between ${lat - reach} and ${lat + reach}
-      and (lng between ${lng - wide} and ${lng + wide} or lng between ${across - wide} and ${across + wide})
-      and ${degrees} <= ${reach})`;
+/** Which academies a query covers, and where their distances are measured from. */
+async function areaOf(context: RequestContext, { region, lat, lng }: NearbyQuery) {
+  if (region === undefined && lat !== undefined && lng !== undefined) {
+    return { centre: { lat, lng }, covers: isWithinReach({ lat, lng }) };
+  }
+  const found = findRegion(region ?? '');
+  if (!found) throw invalidInput({ region: { code: region ? 'not_a_city' : 'required' } });
+  return isCity(found)
+    ? { centre: found.location, covers: sql`city_id = ${found.id} or ${isWithinReach(found.location)}` }
+    : { centre: await ownPosition(context), covers: sql`region_ids @> array[${found.id}::text]` };
 }
 
 interface Row extends ClassRow {
@@ -50,10 +43,9 @@ interface Row extends ClassRow {
 }
 
 /** One day's lessons across the academies near a place: by time, then nearest first. */
-export async function lessonsNear(
-  { db, viewer, now }: RequestContext,
-  query: NearbyQuery,
-): Promise<Page<NearbyLesson>> {
+export async function lessonsNear(context: RequestContext, query: NearbyQuery): Promise<Page<NearbyLesson>> {
+  const { db, viewer, now } = context;
+  const { centre, covers } = await areaOf(context, query);
   const { date, kind, part } = query;
   const after = paging.read(query.cursor);
   const conditions = [
@@ -66,7 +58,7 @@ export async function lessonsNear(
   const details = sql`academy_id, title, start_time, duration_min, kind, welcomes_visitors`;
 
   const { rows } = await sql<Row>`
-    with near as (${academiesNear(centreOf(query), query.region)}),
+    with near as (select id, name, time_zone, ${metresFrom(centre, 'academies')} as metres from academies where ${covers}),
     held as (
       select class_id as id, ${details}, name, time_zone, metres, ${ownAttendance(viewer.id)}
       from near join lessons on academy_id = near.id and date = ${date}

@@ -26,7 +26,7 @@ interface NearestSearch {
 }
 
 /** A box that holds every point within `metres`. */
-function boxAround({ lat, lng }: Point, metres: number): Box {
+export function boxAround({ lat, lng }: Point, metres: number): Box {
   const angle = (metres + 1) / EARTH_RADIUS_M;
   const [south, north] = [lat - (angle * 180) / Math.PI, lat + (angle * 180) / Math.PI];
   if (south <= -90 || north >= 90) return { west: -180, south, east: 180, north };
@@ -34,7 +34,7 @@ function boxAround({ lat, lng }: Point, metres: number): Box {
   return { west: ((lng - across + 540) % 360) - 180, south, east: ((lng + across + 540) % 360) - 180, north };
 }
 
-function metresFrom({ lat, lng }: Point, table: MappedTable): RawBuilder<number> {
+export function metresFrom({ lat, lng }: Point, table: MappedTable): RawBuilder<number> {
   const [rowLat, rowLng] = POSITION_COLUMNS[table].map((column) => sql.ref(column));
   return sql`round(${2 * EARTH_RADIUS_M} * asin(least(1, sqrt(
     sin(radians(${rowLat} - ${lat}) / 2) ^ 2 +
