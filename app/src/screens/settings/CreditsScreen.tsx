@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 
 const CREDITS = [
   { use: 'cities', icon: 'map-pin', source: 'GeoNames', licence: 'CC BY 4.0', url: 'https://www.geonames.org' },
+  { use: 'cities', icon: 'map-pin', source: 'Unicode CLDR', licence: 'Unicode-3.0', url: 'https://cldr.unicode.org' },
   { use: 'states', icon: 'map', source: 'iso3166-2-db', licence: 'MIT', url: 'https://github.com/esosedi/3166' },
   {
     use: 'outlines',

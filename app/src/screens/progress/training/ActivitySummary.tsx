@@ -6,6 +6,7 @@ import { activityRead } from '@/api/training';
 import { Row, Stack } from '@/components/Layout';
 import { Notice } from '@/components/Notice';
 import { Loaded } from '@/components/States';
+import { Text } from '@/components/Text';
 import { useRead } from '@/hooks/useRead';
 
 import { Heatmap } from '../charts/Heatmap';
@@ -47,6 +48,17 @@ export function OwnActivity(opening: DayOpening) {
 }
 
 export function AthleteActivity({ athleteId }: { athleteId: string }) {
+  const { t } = useTranslation();
   const query = useRead(activityRead, athleteId);
-  return <Loaded query={query}>{(activity) => <ActivitySummary {...activity} />}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {(activity) =>
+        activity.bestStreak > 0 ? (
+          <ActivitySummary {...activity} />
+        ) : (
+          <Text variant="caption">{t('training.empty')}</Text>
+        )
+      }
+    </Loaded>
+  );
 }
