@@ -244,6 +244,14 @@ Tomás Gonçalves\tcasa@example.com\t1988/11/25\t紫帯`,
     expect(await students(gym)).toEqual([]);
   });
 
+  test('reads the stripes that a belt’s cell names', async () => {
+    const gym = await openAcademy();
+    const cells = ['Blue 2 stripes', 'White Belt (1 stripe)', 'Blau 3 Streifen', 'Black 1st degree', 'Noire 2e degré'];
+    await send(gym, ['Name,Belt', ...cells.map((cell, at) => `Student ${at},${cell}`)].join('\n'));
+    const read = (await students(gym)).map(({ belt, stripes }) => `${belt} ${stripes}`);
+    expect(read).toEqual(['blue 2', 'white 1', 'blue 3', 'black 1', 'black 2']);
+  });
+
   test('names each bad row, and the rest go in', async () => {
     const gym = await openAcademy();
     const rows = [

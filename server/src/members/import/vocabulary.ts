@@ -66,7 +66,7 @@ type Color = keyof typeof COLORS;
 
 /** What may stand around the colours in a belt's cell, and what may follow its number of stripes. */
 const FILLERS = 'and, with, e, com, y, con, et, und, mit, и, с, و, 色, 带, ストライプ, kids, youth';
-const STRIPE_UNITS = 'degree, grado, barrette, tacca, полоска, полосок, 本, 条, 杠, 段';
+const STRIPE_UNITS = 'degree, grado, raya, barrette, degré, Grad, tacca, полоска, полосок, 本, 条, 杠, 段';
 const TOTALS =
   'Total, totals, sum, subtotal, grand total, count | Soma | Suma | Summe, Gesamt | Totale | Итого, всего | 合計 | 합계 | 合计, 总计 | المجموع';
 
@@ -98,7 +98,9 @@ const anyOf = (words: string[]) => words.sort((a, b) => b.length - a.length).joi
 // Folding drops spaces, and some languages have none, so a cell is cut into the longest known words.
 const BELT_WORD = new RegExp(anyOf([...COLOR_BY_WORD.keys(), ...[FILLERS, HEADINGS.belt].flatMap(wordsOf)]), 'gy');
 // These are taken out first, since the Portuguese `grau` is a stripe and the German one is grey.
-const STRIPES = new RegExp(`(\\d)(?:st|nd|rd|th|o)?(?:${anyOf([STRIPE_UNITS, HEADINGS.stripes].flatMap(wordsOf))})?`);
+const STRIPE_UNIT = anyOf([STRIPE_UNITS, HEADINGS.stripes].flatMap(wordsOf));
+// The unit is tried before an ordinal's ending, since `stripes` starts like the end of `1st`.
+const STRIPES = new RegExp(`(\\d)(?:${STRIPE_UNIT}|(?:st|nd|rd|th|o|er|e)(?:${STRIPE_UNIT})?)?`);
 
 /** Reads `Gray/White Belt`, `cinza e branca` or `Blue, 2 stripes`. Null if it is no belt. */
 export function readBelt(cell: string): { belt: RosterBelt; stripes?: number } | null {

@@ -19,6 +19,7 @@ export function InstructorField({
   return (
     <SelectField
       {...field}
+      hint={academy.role === 'owner' && offered.length <= 1 ? t('classes.instructorHint') : undefined}
       options={[
         { value: '', label: t('classes.noInstructor') },
         ...offered.map(({ id, displayName }) => ({ value: id, label: displayName })),

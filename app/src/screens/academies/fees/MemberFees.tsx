@@ -114,18 +114,18 @@ export function MemberFees({ academy, member, isNamed }: MemberFeesProps) {
               {nameOf(account)}
             </Text>
           )}
-          {debts.length > 0 && (
-            <Notice
-              tone="warning"
-              text={t('fees.overdueSum', { amount: sumsOf(format, totalsOf(debts), 'overdue') })}
-            />
-          )}
           <ListSection title={t('fees.title')} action={account?.isWaiting && <WaitingBadge />}>
             {account &&
               shown.map((month) => (
                 <MonthRow key={month.period} academyId={academy.id} account={account} month={month} />
               ))}
           </ListSection>
+          {debts.length > 0 && (
+            <Notice
+              tone="warning"
+              text={t('fees.overdueSum', { amount: sumsOf(format, totalsOf(debts), 'overdue') })}
+            />
+          )}
           {shown.length < months.length && (
             <Button kind="text" label={t('attendance.showMore')} onPress={() => setIsExpanded(true)} />
           )}
