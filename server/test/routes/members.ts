@@ -48,7 +48,13 @@ export const MEMBER_EXAMPLES = {
 
   'POST /academies/{id}/join': forAnyone(atAcademy(async (scene) => ({ by: await scene.newcomer() }))),
   'DELETE /academies/{id}/join': forAnyone(atAcademy(async (scene, path) => ({ by: await applicant(scene, path) }))),
-  'GET /academies/{id}/my-record': forOwner(atAcademy(({ partner }) => ({ by: partner }))),
+  'GET /academies/{id}/my-record': forOwner(
+    atAcademy(async ({ owner, partner }, path) => {
+      // The benchmark repeats every example, so the partner may have stepped down since they were last asked.
+      await made(owner.patch(path, { instructorIds: [partner.id] }));
+      return { by: partner };
+    }),
+  ),
   'GET /academies/{id}/join-requests': forOwner(
     atAcademy(async (scene, path) => (await scene.once('applicant', () => applicant(scene, path))) && {}),
   ),
