@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -17,6 +17,9 @@ import { beginSession } from '@/store/sessionActions';
 import { createAthlete, openApp, openPart, uniqueWord } from './support/app';
 
 const readsFinished = () => Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk()));
+
+/** An ordinary action makes the store tell its subscribers of the batched ones, and `act` waits for their renders. */
+const drawEverything = () => act(async () => void store.dispatch(reachabilityChanged(true)));
 
 function Athlete({ id, onDraw = undefined }) {
   const { currentData, error } = useRead(athleteRead, id);
@@ -50,12 +53,13 @@ test('a read starts from the device’s copy, and a refetch redraws only if some
   await readsFinished();
   await screen.findByText('Profile: Bia Reis');
 
+  await drawEverything();
   onDraw.mockClear();
   store.dispatch(invalidate(['All']));
-  expect(await readsFinished()).toHaveLength(2);
-  // An ordinary action makes the store tell its subscribers of the batched ones.
-  store.dispatch(reachabilityChanged(true));
-  await Promise.resolve();
+  const refetches = readsFinished();
+  await drawEverything();
+  expect(await refetches).toHaveLength(2);
+  await drawEverything();
   expect(onDraw).not.toHaveBeenCalled();
 });
 
