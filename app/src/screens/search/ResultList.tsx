@@ -14,7 +14,7 @@ import { NoMatch } from './NoMatch';
 import { rememberSearch } from './recentSearches';
 import { ResultRow } from './ResultRow';
 import { Rule } from './RowLayout';
-import { useKeptScroll } from './useKeptScroll';
+import { useScrollToTop } from './useScrollToTop';
 import type { SearchForm } from './useSearchForm';
 
 interface ResultListProps {
@@ -28,7 +28,7 @@ export function ResultList({ form, search: { query, items: athletes, answered },
   const navigation = useNavigation();
   const { region } = form;
   const q = answered?.q ?? '';
-  const scroll = useKeptScroll<SearchResult>(JSON.stringify(answered ?? null));
+  const scroll = useScrollToTop<SearchResult>(JSON.stringify(answered ?? null));
 
   const { academies, isLoading } = useAcademyMatches(
     { ...form.terms, challengeable: answered?.challengeable },
