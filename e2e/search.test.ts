@@ -204,6 +204,12 @@ test('a late reply, a failure or an input method never costs the field its text,
   ]);
 });
 
+/** Equally good matches come in the order of their ids, which are random. */
+async function namesFor(q, cursor = '') {
+  const { items, nextCursor } = (await rita.get(`/search?${new URLSearchParams({ q, cursor })}`)).body;
+  return [...items.map(({ displayName }) => displayName), ...(nextCursor ? await namesFor(q, nextCursor) : [])];
+}
+
 test('more load on scroll, and Back returns to the same query and scroll position', async () => {
   const page = await browser.open(rita, '/search?q=silva');
   await seeText(page, 'More than 20 athletes');
@@ -237,14 +243,15 @@ test('more load on scroll, and Back returns to the same query and scroll positio
             top: Math.round(row.getBoundingClientRect().top),
             name: row.innerText.match(/Silva N\d+/)[0],
           }))
-          .filter(({ top }) => top > 300 && top < 600)
+          .filter(({ top }) => top > 380 && top < 680)
           .sort((a, b) => a.top - b.top),
     );
   const before = await inView();
   expect(before.length).toBeGreaterThan(1);
-  for (const goBack of [() => page.goBack(), () => press(page, 'Back')]) {
-    await rows(page).filter({ hasText: before[0].name }).click();
-    await page.getByRole('heading', { name: before[0].name }).waitFor();
+  // Each turn opens another row, since Playwright scrolls the list while it waits to tap the same spot again.
+  for (const [turn, goBack] of [() => page.goBack(), () => press(page, 'Back')].entries()) {
+    await rows(page).filter({ hasText: before[turn].name }).click();
+    await page.getByRole('heading', { name: before[turn].name }).waitFor();
     await goBack();
     await expect.poll(inView, { timeout: 10_000 }).toEqual(before);
     expect([await page.getByTestId('search-name').inputValue(), new URL(page.url()).search]).toEqual([
@@ -254,13 +261,13 @@ test('more load on scroll, and Back returns to the same query and scroll positio
   }
 
   await page.getByTestId('search-results').evaluate((list) => (list.scrollTop = list.scrollHeight));
-  await seeRow(page, 'Silva N54');
+  await seeRow(page, (await namesFor('silva')).at(-1));
   const nextPages = [];
   page.on('request', (request) => request.url().includes('cursor=') && nextPages.push(request.url()));
   await page.getByTestId('search-name').fill('silva n');
   await page.getByTestId('name-mark').getByText('N', { exact: true }).first().waitFor();
   await expect.poll(() => page.getByTestId('search-results').evaluate((list) => list.scrollTop)).toBe(0);
-  await seeRow(page, 'Silva N10');
+  await seeRow(page, (await namesFor('silva n'))[0]);
   expect(nextPages).toEqual([]);
 });
 

@@ -63,7 +63,10 @@ export const MEMBER_EXAMPLES = {
   ),
   'GET /academies/{id}/join-code': forOwner(atAcademy(() => ({ query: { origin: 'https://bjj.example.com' } }))),
 
-  'PUT /academies/{id}/teaching': forOwner(atAcademy(({ partner }) => ({ by: partner }))),
+  'PUT /academies/{id}/teaching': forOwner(async (scene) => {
+    const [owner, instructor] = [await scene.newcomer(), await scene.newcomer()];
+    return { params: { id: await openAcademy({ partner: instructor }, owner) }, by: instructor };
+  }),
   'DELETE /academies/{id}/teaching': forAnyone(atAcademy(({ partner }) => ({ by: partner }))),
   'PUT /academies/{id}/handover': forOwner(atAcademy(({ partner }) => ({ body: { memberId: partner.id } }))),
   'DELETE /academies/{id}/handover': forOwner(atAcademy()),
