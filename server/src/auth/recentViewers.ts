@@ -28,9 +28,11 @@ export function recallViewer(tokenHash: string): Viewer | undefined {
  * It is null if the token has ended, or if its use is due to be noted.
  */
 export function currentVersion(tokenHash: Expression<string>, now: Expression<Date>): RawBuilder<string | null> {
+  // A join may be planned as a walk through the athletes in order.
   return sql`(
-    select athletes.xmin::text from sessions join athletes on athletes.id = account_id
-    where token_hash = ${tokenHash} and last_used_at > ${now} - ${sql.lit(`${NOTE_USE_MS} ms`)}::interval)`;
+    select xmin::text from athletes where id = (
+      select account_id from sessions
+      where token_hash = ${tokenHash} and last_used_at > ${now} - ${sql.lit(`${NOTE_USE_MS} ms`)}::interval))`;
 }
 
 export function confirmViewer(viewer: Viewer, version: string | null | undefined): void {

@@ -13,9 +13,11 @@ export function academiesOf(athleteId: AthleteId): RawBuilder<string> {
     select own.academy_id from members as own where own.athlete_id = ${athleteId} and ${isMembership('own')})`;
 }
 
-/** The ids of the athletes who are members of an academy together with this one, as a subquery. */
-export function fellowMembersOf(athleteId: AthleteId): RawBuilder<string> {
-  return sql<string>`(
-    select fellow.athlete_id from members as fellow
-    where fellow.academy_id in ${academiesOf(athleteId)} and ${isMembership('fellow')})`;
+/** Whether the two athletes are members of one academy. */
+export function areFellowMembers(athleteId: AthleteId, otherId: AthleteId): RawBuilder<boolean> {
+  // Without the offset, PostgreSQL may read every member of a large academy.
+  return sql<boolean>`exists (
+    select from members as fellow
+    where fellow.athlete_id = ${otherId} and fellow.academy_id in ${academiesOf(athleteId)} and ${isMembership('fellow')}
+    offset 0)`;
 }

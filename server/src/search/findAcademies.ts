@@ -36,10 +36,10 @@ export function isNamedLike(typed: string): RawBuilder<boolean> | null {
 }
 
 async function allLookups(db: Db, readings: Readings): Promise<Lookup[]> {
-  const { keys, keyStarts, nearTerms } = vocabularyQuery(readings);
-  const read = readVocabulary('academyVocabulary', sql`${keys.join(' ')}::text`, sql`${keyStarts.join(' ')}::text`);
+  const { keys, keyStarts, findings } = vocabularyQuery(readings);
+  const read = readVocabulary('academyVocabulary', sql`${keys}::text`, sql`${keyStarts}::text`);
   const { lines } = await db.selectNoFrom(read.as('lines')).executeTakeFirstOrThrow();
-  return [...exactLookups(readings), ...nearLookups(readings, nearTerms(parseRows(lines)))];
+  return [...exactLookups(readings), ...nearLookups(readings, findings(parseRows(lines)))];
 }
 
 function firstFittingTier(lookups: Lookup[]): RawBuilder<number> {

@@ -21,7 +21,9 @@ import { isNear, TIERS } from './lookups';
 import { reindexAthlete } from './upkeep';
 
 const SmallInteger = Type.Integer({ minimum: 0, maximum: 32_767 });
-const athletePaging = keysetPaging(Type.Tuple([Type.String(), Type.String(), SmallInteger, Type.String()]));
+// These go to the database as fields of delimited text.
+const Field = Type.String({ pattern: '^[^\\t\\n]*$' });
+const athletePaging = keysetPaging(Type.Tuple([Type.String(), Field, SmallInteger, Field]));
 const academyPaging = keysetPaging(Type.Tuple([SmallInteger, Type.Number(), Type.String()]));
 
 function readTerms(query: AcademySearchQuery) {

@@ -3,21 +3,10 @@ import { claimParts, type Claim, type Term } from '@jiu-jitsu/domain/names/match
 import type { Spelling } from '@jiu-jitsu/domain/names/words';
 
 import { MAX_LOOSE_WORDS, type Reading, type Readings, type TypedWord } from './readings';
-import type { NearTerm, Nearness } from './vocabulary';
+import { NEARNESSES, type Findings, type NearTerm, type Nearness } from './vocabulary';
 
 /** The kinds of match, in the order of the results. All but the first two are near matches. */
-export const TIERS = [
-  'whole',
-  'prefix',
-  'typo',
-  'otherAlphabet',
-  'sound',
-  'shortTypo',
-  'unfinishedTypo',
-  'unfinishedAlphabet',
-  'roughSound',
-  'extraWord',
-] as const;
+export const TIERS = ['whole', 'prefix', ...NEARNESSES, 'extraWord'] as const;
 export type Tier = (typeof TIERS)[number];
 
 /** In a near tier one typed word matches in the tier's way. Each of the others matches in one of these ways. */
@@ -68,37 +57,40 @@ export function exactLookups({ asTyped }: Readings): Lookup[] {
   return [...plainLookups('whole', asTyped, () => false), ...plainLookups('prefix', asTyped, () => true)];
 }
 
-type NearTerms = (word: TypedWord) => NearTerm[];
+type FindingsOf = (word: TypedWord) => Findings;
 
 /** One lookup for each word that can be the first to match in the tier's way. */
-function tierLookups(tier: Nearness, words: Reading, reading: number, nearTerms: NearTerms): Lookup[] {
+function tierLookups(tier: Nearness, words: Reading, reading: number, findingsOf: FindingsOf): Lookup[] {
   // Alone, a short word with a typo could be almost any other.
   if (tier === 'shortTypo' && words.length === 1) return [];
   if (tier !== 'typo' && words.length > MAX_LOOSE_WORDS) return [];
-  const termsOf = (word: TypedWord, ways: Tier[]) => [
-    ...(ways.includes('whole') || ways.includes('prefix') ? [asTerm(word, ways.includes('prefix'))] : []),
-    ...nearTerms(word).filter(({ nearness }) => ways.includes(nearness)),
-  ];
+  function termsOf(word: TypedWord, ways: Tier[]): Term[] {
+    const { nearTerms, isUnknown } = findingsOf(word);
+    const near = nearTerms.filter(({ nearness }) => ways.includes(nearness));
+    return isUnknown || ways.every(isNear) ? near : [asTerm(word, ways.includes('prefix')), ...near];
+  }
 
-  return words.flatMap((lead, at) => {
+  const lookups: Lookup[] = [];
+  words.forEach((lead, at) => {
     const leadTerms = termsOf(lead, [tier]);
-    if (leadTerms.length === 0) return [];
+    if (leadTerms.length === 0) return;
     const others = narrowestFirst(words.filter((word) => word !== lead)).map((word) =>
       termsOf(word, words.indexOf(word) < at ? OTHER_WORDS[tier].filter((way) => way !== tier) : OTHER_WORDS[tier]),
     );
-    return { tier, label: labelOf(reading, at), words: [leadTerms, ...others] };
+    if (others.every(({ length }) => length > 0))
+      lookups.push({ tier, label: labelOf(reading, at), words: [leadTerms, ...others] });
   });
+  return lookups;
 }
 
-/** The lookups for the near matches, which follow those of `exactLookups`. */
-export function nearLookups({ asTyped, respaced, shortened }: Readings, nearTerms: NearTerms): Lookup[] {
+/** The lookups for the near matches, which follow those of `exactLookups`. Those that no name can fit are left out. */
+export function nearLookups({ asTyped, respaced, shortened }: Readings, findingsOf: FindingsOf): Lookup[] {
   const readings = [...asTyped, ...respaced];
-  return [
-    ...(Object.keys(OTHER_WORDS) as Nearness[]).flatMap((tier) =>
-      readings.flatMap((words, at) => tierLookups(tier, words, at, nearTerms)),
-    ),
-    ...plainLookups('extraWord', shortened, ({ isLast }) => isLast),
-  ];
+  const lookups: Lookup[] = [];
+  for (const tier of NEARNESSES)
+    readings.forEach((words, at) => lookups.push(...tierLookups(tier, words, at, findingsOf)));
+  const withoutAWord = plainLookups('extraWord', shortened, ({ isLast }) => isLast);
+  return lookups.concat(withoutAWord.filter((_, at) => !shortened[at]?.some((word) => findingsOf(word).isUnknown)));
 }
 
 export interface Match {

@@ -6,9 +6,10 @@ import { blockedWith } from '../athletes/visibility';
 import { confirmViewer, currentVersion } from '../auth/recentViewers';
 import type { Db, Statement } from '../db/database';
 import type { RequestContext } from '../http/route';
-import { fellowMembersOf } from '../members/fellows';
+import { areFellowMembers } from '../members/fellows';
 import { readCard, type Card } from './card';
 import { LAST } from './keys';
+import { isNear } from './lookups';
 import type { Scan } from './scans';
 import type { VocabularyRow } from './tables';
 import type { VocabularyQuery } from './vocabulary';
@@ -44,44 +45,70 @@ export interface Batch {
 }
 
 /** The first batch has a few rows to spare for those that are dropped. Later ones are rare, and grow. */
-const BATCH_ROWS = [24, 100, 1000];
+const BATCH_ROWS = [26, 100, 1000];
+
+/** PostgreSQL sets up every part of a statement, run or not, so a read has only the parts that it needs. */
+interface Parts {
+  rows: number;
+  checksToken: boolean;
+  readsVocabulary: boolean;
+  findsHiddenChildren: boolean;
+}
 
 /**
  * The nested loops run the scans in order and stop at the limit, so a full page never touches the later ones.
- * The rows come back as one text, which is quicker to send and to read than rows or JSON.
+ * Scans and rows travel as delimited text, which is quicker to send and to read than arrays, rows or JSON.
  * The limit is a literal and the values sit in subqueries, or PostgreSQL would plan every call anew.
  */
-function statementFor(db: Db, rows: number): Statement {
+function writeStatement(db: Db, { rows, checksToken, readsVocabulary, findsHiddenChildren }: Parts): string {
   const limit = sql.lit(rows);
-  const text = (position: number) => sql<string>`(select $${sql.lit(position)}::text)`;
-  const now = sql<Date>`(select $2::timestamptz)`;
-  const [viewerId, belts, keys, keyStarts, tokenHash] = [text(3), text(4), text(5), text(6), text(7)];
-  const query = sql`
-    select string_agg(line, e'\\n') as candidates, ${currentVersion(tokenHash, now)} as version,
-           case when count(*) < ${limit} then ${readVocabulary('athleteVocabulary', keys, keyStarts)} end as vocabulary
-    from (
-      select line
-      from json_to_recordset($1::text::json) as scans (
-        scan int, "from" text, "afterSize" smallint, "afterId" text, "to" text, "keyLike" text,
-        "inPath" text, "exceptPath" text, "minSize" smallint, "oneLike" text[], "anotherLike" text[])
-      cross join lateral (
-        select concat_ws(e'\\x1f', scan, key, size, athlete_id, card,
-          case when hidden_until > ${now} then
-            case when athlete_id in ${fellowMembersOf(viewerId)} then 'fellowMember' else 'stranger' end
-          end) as line
-        from search_entries
-        where (key, size, athlete_id) > ("from", "afterSize", "afterId") and key <= "to" and size >= "minSize"
-          and city_path >= "inPath" and city_path < "inPath" || ${sql.lit(LAST)}
-          and city_path is distinct from "exceptPath"
-          and key like "keyLike" is not false
-          and other_words like any ("oneLike") is not false
-          and other_words like any ("anotherLike") is not false
-          and (${belts} = '*' or strpos(${belts}, split_part(card, e'\\t', 1)) > 0)
-          and athlete_id not in ${blockedWith(viewerId)}
-        order by key, size, athlete_id
-        limit ${limit}) as entry
-      limit ${limit}) as candidate`;
-  return { name: `search_${rows}`, text: query.compile(db).sql };
+  const [now, viewerId] = [sql<Date>`given.now`, sql<string>`given.viewer_id`];
+  const vocabulary = readVocabulary('athleteVocabulary', sql`given.keys`, sql`given.key_starts`);
+  const hiddenChild = sql`case when hidden_until > ${now} then
+    case when ${areFellowMembers(viewerId, sql`entry.athlete_id`)} then 'fellowMember' else 'stranger' end end`;
+  return sql`
+    select candidates, ${checksToken ? currentVersion(sql`given.token_hash`, now) : sql`null`} as version,
+           case when row_count < ${limit} then ${readsVocabulary ? vocabulary : sql`''`} end as vocabulary
+    from (select $1::text as scans, $2::timestamptz as now, $3::text as viewer_id, $4::text as belts,
+                 $5::text as keys, $6::text as key_starts, $7::text as token_hash offset 0) as given
+    cross join lateral (
+      select string_agg(line, e'\\n') as candidates, count(*) as row_count
+      from (
+        select line
+        from (select position - 1 as position, field[1] as from_key, field[2]::smallint as after_size,
+                     coalesce(field[3], '') as after_id, coalesce(field[4] || ${sql.lit(LAST)}, field[5]) as to_key,
+                     field[6] as key_like, coalesce(field[7], '') as in_path, field[8] as except_path,
+                     field[9]::smallint as min_size,
+                     string_to_array(field[10], ',') as one_like, string_to_array(field[11], ',') as another_like
+              from (select position, string_to_array(scan, e'\\t', '') as field
+                    from string_to_table(given.scans, e'\\n') with ordinality as lines (scan, position)
+                    offset 0) as fields
+              offset 0) as scan
+        cross join lateral (
+          select concat_ws(e'\\x1f', position, key, size, athlete_id, card,
+                           ${findsHiddenChildren ? hiddenChild : sql`null`}) as line
+          from search_entries as entry
+          where (key, size, athlete_id) > (from_key, after_size, after_id) and key <= to_key and size >= min_size
+            and city_path >= in_path and city_path < in_path || ${sql.lit(LAST)}
+            and city_path is distinct from except_path
+            and key like key_like is not false
+            and other_words like any (one_like) is not false
+            and other_words like any (another_like) is not false
+            and (${sql.lit(findsHiddenChildren)} or hidden_until > ${now} is not true)
+            and (given.belts = '*' or strpos(given.belts, split_part(card, e'\\t', 1)) > 0)
+            and athlete_id not in ${blockedWith(sql<string>`(select $3::text)`)}
+          order by key, size, athlete_id
+          limit ${limit}) as entries
+        limit ${limit}) as candidate) as batch`.compile(db).sql;
+}
+
+const statements = new Map<string, Statement>();
+
+function statementWith(db: Db, parts: Parts): Statement {
+  const name = `search_${Object.values(parts).join('_')}`;
+  const statement = statements.get(name) ?? { name, text: writeStatement(db, parts) };
+  statements.set(name, statement);
+  return statement;
 }
 
 function parseCandidate(line: string): Candidate {
@@ -95,27 +122,15 @@ function parseCandidate(line: string): Candidate {
   };
 }
 
-const statements: Statement[] = [];
-
 /** Whether a key lies at or after another in the index, which sorts by bytes. */
 const isFrom = (key: string, from: string) => Buffer.compare(Buffer.from(key), Buffer.from(from)) >= 0;
 
-function asRecord(scan: Scan, at: number, after: Position | null) {
-  const { name, from, to, keyLike, inPath, exceptPath, minSize, otherWordsLike } = scan;
-  const resumes = after?.[0] === name && isFrom(after[1], from);
-  return {
-    scan: at,
-    from: resumes ? after[1] : from,
-    afterSize: resumes ? after[2] : minSize,
-    afterId: resumes ? after[3] : '',
-    to,
-    keyLike,
-    inPath,
-    exceptPath,
-    minSize,
-    oneLike: otherWordsLike[0],
-    anotherLike: otherWordsLike[1],
-  };
+function scanLine({ name, keys, filter }: Scan, after: Position | null): string {
+  const { from, start, like = '' } = keys;
+  const { inPath, exceptPath = '', minSize, otherWordsLike } = filter;
+  const first = after?.[0] === name && isFrom(after[1], from) ? after.slice(1).join('\t') : `${from}\t${minSize}\t`;
+  const last = start ? `${start}\t` : `\t${from}`;
+  return `${first}\t${last}\t${like}\t${inPath}\t${exceptPath}\t${minSize}\t${otherWordsLike.join('\t')}`;
 }
 
 /** Reads the scans' next rows in one round trip. `round` counts the batches read so far. */
@@ -124,18 +139,22 @@ export async function readIndex(
   { scans, after, belts, vocabulary }: IndexRead,
   round: number,
 ): Promise<Batch> {
-  const step = Math.min(round, BATCH_ROWS.length - 1);
-  const statement = (statements[step] ??= statementFor(db, BATCH_ROWS[step] ?? 0));
+  const statement = statementWith(db, {
+    rows: BATCH_ROWS[Math.min(round, BATCH_ROWS.length - 1)] ?? 0,
+    checksToken: viewer.isUnconfirmed === true,
+    readsVocabulary: vocabulary !== undefined,
+    findsHiddenChildren: scans.some(({ lookup }) => !lookup || !isNear(lookup.tier)),
+  });
   const [reply] = await services.database.runPrepared<Record<'candidates' | 'version' | 'vocabulary', string | null>>(
     statement,
     [
-      JSON.stringify(scans.map((scan, at) => asRecord(scan, at, after))),
+      scans.map((scan) => scanLine(scan, after)).join('\n'),
       now.toISOString(),
       viewer.id,
       belts?.join(' ') ?? '*',
-      vocabulary?.keys.join(' ') ?? '',
-      vocabulary?.keyStarts.join(' ') ?? '',
-      viewer.isUnconfirmed ? viewer.tokenHash : '',
+      vocabulary?.keys ?? '',
+      vocabulary?.keyStarts ?? '',
+      viewer.tokenHash,
     ],
   );
   confirmViewer(viewer, reply?.version);

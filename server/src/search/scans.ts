@@ -12,33 +12,42 @@ export interface Area {
   except?: City;
 }
 
-/** From one key to another, both included. */
+/** The keys from `from` on that start with `start`. Without a start, that key alone. */
 interface KeyRange {
   from: string;
-  to: string;
-  keyLike?: string;
+  start: string | undefined;
+  like: string | undefined;
 }
 
-export interface Scan extends KeyRange {
-  /** Results come in the order of their scans' names. A cursor holds one, so it tells nothing of other scans. */
-  name: string;
+/** What an entry in the range must pass. Many scans share one. */
+export interface EntryFilter {
   inPath: string;
   exceptPath: string | undefined;
+  minSize: number;
   /** For each typed word that the keys leave out, the LIKE patterns of which the entry's other words must fit one. */
   otherWordsLike: string[][];
-  minSize: number;
-  /** Whether this scan, and no other, lists the match, and under this key. A region's list has no matches. */
-  lists?(match: Match, key: string): boolean;
+}
+
+export interface Scan {
+  /** Results come in the order of their scans' names. A cursor holds one, so it tells nothing of other scans. */
+  name: string;
+  keys: KeyRange;
+  filter: EntryFilter;
+  area: Area;
+  /** A region's list has none. */
+  lookup: Lookup | undefined;
+  /** One term of the lookup's first word, and for pair keys one of its second. */
+  terms: Term[];
 }
 
 const LARGE_CITY = 2_000_000;
 /** From this length on, few words start with the typed one. */
 const SELECTIVE_LETTERS = 4;
 
-const exactly = (key: string): KeyRange => ({ from: key, to: key });
-const startingWith = (key: string): KeyRange => ({ from: key, to: key + LAST });
+const exactly = (key: string): KeyRange => ({ from: key, start: undefined, like: undefined });
+const startingWith = (key: string): KeyRange => ({ from: key, start: key, like: undefined });
 /** Without the word itself: `!` sorts after the space that ends a word, and before any letter. */
-const longerThan = (key: string, keyLike?: string): KeyRange => ({ from: `${key}!`, to: key + LAST, keyLike });
+const longerThan = (key: string, like?: string): KeyRange => ({ from: `${key}!`, start: key, like });
 
 /** The searcher's own city, if it lies in the region, then the rest of the region or of the world. */
 function ownCityFirst(ownCity: City | undefined, region: RegionRecord | undefined): Area[] {
@@ -46,13 +55,10 @@ function ownCityFirst(ownCity: City | undefined, region: RegionRecord | undefine
   return isInside ? [{ region: ownCity }, { region, except: ownCity }] : [{ region }];
 }
 
-function pathsOf({ region, except }: Area) {
-  return { inPath: region ? regionPath(region) : '', exceptPath: except && regionPath(except) };
-}
-
 /** Pair keys span the world. In a city, it is often quicker to read one word's own keys and check the others. */
-function prefersWordKeys({ tier, words }: Lookup, { region }: Area): boolean {
-  if (isNear(tier) || !isCity(region)) return false;
+function prefersWordKeys(lookup: Lookup, { region }: Area): boolean {
+  const { tier, words } = lookup;
+  if (!sortsByCity(lookup) || !isCity(region)) return false;
   return region.population < LARGE_CITY || (tier === 'prefix' && (words[0]?.[0]?.text.length ?? 0) < SELECTIVE_LETTERS);
 }
 
@@ -79,30 +85,55 @@ function likePatterns(terms: Term[], otherWords: Term[][]): string[] {
   });
 }
 
-/** `terms` has one term of the lookup's first word, and for pair keys one of its second. */
-function scansForTerms(lookup: Lookup, area: Area, areaName: string, terms: Term[]): Scan[] {
-  const regionId = area.region?.id ?? WORLD;
-  // A word that is known in full leads its pair, which makes the range exact.
-  const isSwapped = terms[0]?.isPrefix && terms[1]?.isPrefix === false;
-  const inKeyOrder = <Item>(items: Item[]) => (isSwapped ? items.slice(0, 2).reverse() : items) as [Item, Item?];
-  const [first, second] = inKeyOrder(terms);
-  const otherWords = lookup.words.toSpliced(isSwapped ? 1 : 0, 1);
-  const texts = terms.map(({ text, isPrefix }) => (isPrefix ? `${text}!` : text)).join(' ');
-
-  const shared = {
-    name: `${areaName} ${String(distanceOf(terms)).padStart(3, '0')} ${lookup.label} ${texts}`,
-    ...pathsOf(area),
-    otherWordsLike: lookup.words.slice(terms.length, terms.length + 2).map((word) => likePatterns(word, otherWords)),
-    minSize: lookup.words.length,
-    lists(match: Match, key: string) {
-      const claims = match.claims.slice(0, terms.length);
-      if (match.lookup !== lookup || claims.some(({ term }, at) => term !== terms[at])) return false;
-      const [word, otherWord] = inKeyOrder(claims.map(({ spelling }) => spelling.text));
-      return key === (otherWord ? pairKey(word, otherWord) : wordKey(regionId, word));
-    },
+function filterFor({ region, except }: Area, words: Term[][], wordsInKey: number): EntryFilter {
+  return {
+    inPath: region ? regionPath(region) : '',
+    exceptPath: except && regionPath(except),
+    minSize: words.length,
+    otherWordsLike: words.slice(wordsInKey, wordsInKey + 2).map((word) => likePatterns(word, words.slice(1))),
   };
-  const ranges = second ? pairRanges(first, second) : [wordRange(lookup, regionId, first)];
-  return ranges.map((range) => Object.assign(range, shared));
+}
+
+/** A word that is known in full leads its pair, which makes the range exact. */
+const isSwapped = (terms: Term[]) => terms[0]?.isPrefix === true && terms[1]?.isPrefix === false;
+
+function scansInArea(lookup: Lookup, area: Area, areaName: string): Scan[] {
+  const [firstWord = [], secondWord, ...laterWords] = lookup.words;
+  const scans: Scan[] = [];
+  function add(terms: Term[], filter: EntryFilter, ranges: KeyRange[]): void {
+    let name = `${areaName} ${String(distanceOf(terms)).padStart(3, '0')} ${lookup.label}`;
+    for (const { text, isPrefix } of terms) name += isPrefix ? ` ${text}!` : ` ${text}`;
+    for (const keys of ranges) scans.push({ name, keys, filter, area, lookup, terms });
+  }
+
+  if (!secondWord || prefersWordKeys(lookup, area)) {
+    const filter = filterFor(area, lookup.words, 1);
+    for (const term of firstWord) add([term], filter, [wordRange(lookup, area.region?.id ?? WORLD, term)]);
+    return scans;
+  }
+  const filter = filterFor(area, lookup.words, 2);
+  const swappedFilter = laterWords.length > 0 ? filterFor(area, [secondWord, firstWord, ...laterWords], 2) : filter;
+  for (const first of firstWord) {
+    for (const second of secondWord) {
+      const terms = [first, second];
+      if (isSwapped(terms)) add(terms, swappedFilter, pairRanges(second, first));
+      else add(terms, filter, pairRanges(first, second));
+    }
+  }
+  return scans;
+}
+
+/** Whether this scan, and no other, lists the match, and under this key. */
+export function listsMatch({ lookup, terms, area }: Scan, match: Match, key: string): boolean {
+  if (match.lookup !== lookup || terms.some((term, at) => term !== match.claims[at]?.term)) return false;
+  const [word = '', otherWord = ''] = match.claims.map(({ spelling }) => spelling.text);
+  if (terms.length === 1) return key === wordKey(area.region?.id ?? WORLD, word);
+  return key === (isSwapped(terms) ? pairKey(otherWord, word) : pairKey(word, otherWord));
+}
+
+/** Whether the scan lists all its entries: a region's list does, and so does the first lookup for one whole word. */
+export function listsEveryEntry({ lookup, terms }: Scan, lookups: Lookup[]): boolean {
+  return !lookup || (lookup === lookups[0] && lookup.words.length === 1 && !mayBeClipped(terms[0]?.text ?? ''));
 }
 
 /** Past the typos, a full name's matches are few and take many scans, so they are not read twice to sort them by city. */
@@ -112,26 +143,21 @@ export function scansFor(lookups: Lookup[], ownCity: City | undefined, region: R
   const byCity = ownCityFirst(ownCity, region);
   const scans: Scan[] = [];
   for (const lookup of lookups) {
-    const [firstWord = [], secondWord] = lookup.words;
     (sortsByCity(lookup) ? byCity : [{ region }]).forEach((area, at) => {
-      const areaName = `${TIERS.indexOf(lookup.tier)}${at}`;
-      const termsOfKeys =
-        secondWord && !prefersWordKeys(lookup, area)
-          ? firstWord.flatMap((first) => secondWord.map((second) => [first, second]))
-          : firstWord.map((term) => [term]);
-      for (const terms of termsOfKeys) scans.push(...scansForTerms(lookup, area, areaName, terms));
+      scans.push(...scansInArea(lookup, area, `${TIERS.indexOf(lookup.tier)}${at}`));
     });
   }
-  return scans.sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name));
+  return scans.sort((a, b) => (a.name < b.name ? -1 : Number(a.name > b.name)));
 }
 
 /** The scans that list everyone in a region, by name. */
 export function scansForListing(ownCity: City | undefined, region: RegionRecord): Scan[] {
   return ownCityFirst(ownCity, region).map((area, at) => ({
     name: String(at),
-    ...startingWith(listKey(area.region?.id ?? WORLD, '')),
-    ...pathsOf(area),
-    otherWordsLike: [],
-    minSize: 0,
+    keys: startingWith(listKey(area.region?.id ?? WORLD, '')),
+    filter: filterFor(area, [], 0),
+    area,
+    lookup: undefined,
+    terms: [],
   }));
 }

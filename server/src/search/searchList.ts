@@ -8,7 +8,7 @@ import { vocabularyQuery, vocabularyRows, vocabularyWords } from './vocabulary';
 export function nearLookupsAmong(names: Spelling[][], readings: Readings): Lookup[] {
   const words = new Set(names.flat().map(({ text }) => text));
   const rows = vocabularyRows(new Set([...words].flatMap(vocabularyWords)));
-  return nearLookups(readings, vocabularyQuery(readings).nearTerms(rows));
+  return nearLookups(readings, vocabularyQuery(readings).findings(rows));
 }
 
 /** Searches a list in memory by the rules of Search. Closer matches come first, and equal ones keep their order. */

@@ -11,7 +11,7 @@ import { consonantsOf, hasHan, inLatinLetters, isLatin, omitsVowels, soundsOf, w
 import type { VocabularyRow } from './tables';
 
 /** How a stored word can be near a typed one, closest first. docs/search.md has an example of each. */
-const NEARNESSES = [
+export const NEARNESSES = [
   'typo',
   'otherAlphabet',
   'sound',
@@ -26,6 +26,13 @@ export interface NearTerm extends Term {
   nearness: Nearness;
   /** From 1 up. Within a tier, the matches whose terms add up to least come first. */
   distance: number;
+}
+
+/** What the vocabulary says of one typed word. */
+export interface Findings {
+  nearTerms: NearTerm[];
+  /** True only where it is certain that no stored word starts with it. */
+  isUnknown: boolean;
 }
 
 /** Ends a vocabulary word that is only the start of stored ones. */
@@ -51,11 +58,12 @@ function typoKeys(word: string, minLetters = SHORT_WORD_LETTERS): string[] {
   const letters = [...word];
   if (letters.length < minLetters - 1 || !mayHoldTypo(word)) return [];
   if (letters.length < minLetters) return [word];
-  return [word, ...letters.map((_, at) => letters.toSpliced(at, 1).join(''))];
+  let at = 0;
+  return [word, ...letters.map(({ length }) => word.slice(0, at) + word.slice((at += length)))];
 }
 
 /** A typed word asks for the keys of the other kind of script. Within one kind, they would find mostly noise. */
-function roughSoundKeys(word: string, sounds: string[], side: 'stored' | 'typed'): string[] {
+function roughSoundKeys(word: string, sounds: string[], side: 'stored' | 'typed', withTypos = true): string[] {
   if (hasHan(word)) return [];
   const isOwnKind = side === 'stored';
   const consonants = KEY.consonants[omitsVowels(word) === isOwnKind ? 'vowelsOmitted' : 'vowelsWritten'];
@@ -63,13 +71,16 @@ function roughSoundKeys(word: string, sounds: string[], side: 'stored' | 'typed'
   return [
     ...sounds.filter(({ length }) => length >= MIN_TYPO_LETTERS).map((sound) => KEY.vowels + withVowelsAlike(sound)),
     ...sounds.map((sound) => consonants + consonantsOf(sound)),
-    ...sounds.slice(0, 2).flatMap((sound) => typoKeys(sound, MIN_TYPO_LETTERS).map((key) => soundTypo + key)),
+    ...sounds
+      .slice(0, withTypos ? 2 : 0)
+      .flatMap((sound) => typoKeys(sound, MIN_TYPO_LETTERS).map((key) => soundTypo + key)),
   ];
 }
 
 /** The word, and the starts of it in which a typo is forgiven. */
 export function vocabularyWords(word: string): string[] {
-  const letters = hasHan(word) || !mayHoldTypo(word) ? [] : [...word].slice(0, -1).slice(0, MAX_UNFINISHED_LETTERS);
+  const letters = [...word].slice(0, -1).slice(0, MAX_UNFINISHED_LETTERS);
+  if (hasHan(word) || !mayHoldTypo(letters.join(''))) return [word];
   const starts = letters.map((_, at) => letters.slice(0, at + 1).join('') + UNFINISHED);
   return [word, ...starts.slice(SHORT_WORD_LETTERS - 1)];
 }
@@ -96,10 +107,11 @@ export function vocabularyRows(words: Iterable<string>): VocabularyRow[] {
 
 /** What to read from the vocabulary for one search, and how to understand the answer. */
 export interface VocabularyQuery {
-  keys: string[];
+  /** Both lists have spaces between their items. */
+  keys: string;
   /** Of the keys that start with one of these, the first `MAX_COMPLETIONS` are read. */
-  keyStarts: string[];
-  nearTerms(rows: VocabularyRow[]): (word: TypedWord) => NearTerm[];
+  keyStarts: string;
+  findings(rows: VocabularyRow[]): (word: TypedWord) => Findings;
 }
 
 function typoNearness({ text, isLast }: TypedWord, word: string): Nearness | undefined {
@@ -135,9 +147,11 @@ function closestTerms(typed: TypedWord, usualLatin: string, found: [word: string
   });
 }
 
-const fromAnyScript = (word: string) => anyAscii(word).toLowerCase();
+const fromAnyScript = (word: string) => (isLatin(word) ? word : anyAscii(word).toLowerCase());
 
-function askAbout(typed: TypedWord, forgives: { typos: boolean; sounds: boolean }) {
+type Forgiven = Record<'typos' | 'sounds' | 'soundTypos', boolean>;
+
+function askAbout(typed: TypedWord, forgives: Forgiven) {
   const { text, source, isLast } = typed;
   const latin = forgives.sounds ? inLatinLetters(isLatin(text) ? text : source) : [];
   const sounds = soundsOf(latin);
@@ -145,11 +159,15 @@ function askAbout(typed: TypedWord, forgives: { typos: boolean; sounds: boolean 
   for (const key of forgives.typos ? typoKeys(text) : []) keys.set(key, 'typo');
   for (const each of latin) keys.set(KEY.latinLetters + each, 'otherAlphabet');
   for (const sound of sounds) keys.set(KEY.sound + sound, 'sound');
-  for (const key of roughSoundKeys(text, sounds, 'typed')) keys.set(key, 'roughSound');
+  for (const key of roughSoundKeys(text, sounds, 'typed', forgives.soundTypos)) keys.set(key, 'roughSound');
   const mayBeUnfinished = isLast && forgives.sounds && (latin[0]?.length ?? 0) >= SHORT_WORD_LETTERS - 1;
   const keyStart = mayBeUnfinished && isLatin(text) ? KEY.latinLetters + text : undefined;
 
-  function nearTerms(rows: VocabularyRow[]): NearTerm[] {
+  // Only such a word is filed under its own key, also as the start of a longer one.
+  const canBeUnknown =
+    keys.has(text) && isLatin(text) && text.length >= SHORT_WORD_LETTERS && text.length <= MAX_UNFINISHED_LETTERS;
+
+  function findings(rows: VocabularyRow[]): Findings {
     // The Latin spellings of a word in another alphabet are looked up as they are.
     const found: [string, Nearness][] = isLatin(text) ? [] : latin.map((each) => [each, 'otherAlphabet']);
     if (mayBeUnfinished && !isLatin(text) && !hasHan(text)) found.push([latin[0] + UNFINISHED, 'unfinishedAlphabet']);
@@ -158,24 +176,40 @@ function askAbout(typed: TypedWord, forgives: { typos: boolean; sounds: boolean 
       const nearness = asked === 'typo' ? typoNearness(typed, word) : asked;
       if (nearness) found.push([word, nearness]);
     }
-    return closestTerms(typed, latin[0] ?? text, found);
+    return {
+      nearTerms: found.length > 0 ? closestTerms(typed, latin[0] ?? text, found) : [],
+      isUnknown: canBeUnknown && !rows.some(({ word }) => word.startsWith(text)),
+    };
   }
-  return { keys, keyStart, nearTerms };
+  return { keys: [...keys.keys()].join(' '), keyStart, findings };
+}
+
+// While a name is typed, its earlier words come again with every letter.
+const recentQuestions = new Map<string, ReturnType<typeof askAbout>>();
+const MAX_RECENT_QUESTIONS = 2000;
+
+function askOnce(typed: TypedWord, forgives: Forgiven) {
+  const id = [typed.text, typed.source, typed.isLast, forgives.typos, forgives.sounds, forgives.soundTypos].join();
+  const question = recentQuestions.get(id) ?? askAbout(typed, forgives);
+  if (recentQuestions.size >= MAX_RECENT_QUESTIONS) recentQuestions.clear();
+  recentQuestions.set(id, question);
+  return question;
 }
 
 export function vocabularyQuery({ asTyped, respaced }: Readings): VocabularyQuery {
   const questions = new Map<TypedWord, ReturnType<typeof askAbout>>();
   for (const words of [...asTyped, ...respaced]) {
-    const forgives = { typos: asTyped.includes(words), sounds: words.length <= MAX_LOOSE_WORDS };
-    for (const word of words) questions.set(word, askAbout(word, forgives));
+    const typos = asTyped.includes(words);
+    const forgives = { typos, sounds: words.length <= MAX_LOOSE_WORDS, soundTypos: typos || words.length > 1 };
+    for (const word of words) questions.set(word, askOnce(word, forgives));
   }
   const asked = [...questions.values()];
   return {
-    keys: asked.flatMap(({ keys }) => [...keys.keys()]),
-    keyStarts: asked.flatMap(({ keyStart }) => keyStart ?? []),
-    nearTerms(rows) {
-      const terms = new Map([...questions].map(([word, question]) => [word, question.nearTerms(rows)]));
-      return (word) => terms.get(word) ?? [];
+    keys: asked.map(({ keys }) => keys).join(' '),
+    keyStarts: asked.flatMap(({ keyStart }) => keyStart ?? []).join(' '),
+    findings(rows) {
+      const byWord = new Map([...questions].map(([word, question]) => [word, question.findings(rows)]));
+      return (word) => byWord.get(word) ?? { nearTerms: [], isUnknown: false };
     },
   };
 }

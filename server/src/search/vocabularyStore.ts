@@ -32,7 +32,7 @@ export async function removeFromVocabulary(db: Db, table: VocabularyTable, words
     where stored.key = unused.key and stored.word = unused.word`.execute(db);
 }
 
-/** Reads a `VocabularyQuery`, whose lists are given with spaces between their items. `parseRows` reads the result. */
+/** Reads a `VocabularyQuery`. `parseRows` reads the result. */
 export function readVocabulary(table: VocabularyTable, keys: Expression<string>, keyStarts: Expression<string>) {
   return sql<string>`array_to_string(array(
     select key || ' ' || word from ${sql.table(table)} where key = any (string_to_array(${keys}, ' '))
