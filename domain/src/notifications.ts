@@ -5,6 +5,10 @@ import type { Notification, NotificationDetails } from './schemas/notifications'
 export const NOTIFICATION_TOPICS = ['invites', 'challenges', 'messages', 'academies', 'classes', 'fees'] as const;
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
+/** With `mail` off, notifications stay in the app. */
+export const ALERT_SWITCHES = [...NOTIFICATION_TOPICS, 'mail'] as const;
+export type AlertSwitch = (typeof ALERT_SWITCHES)[number];
+
 interface Subject {
   topic: NotificationTopic;
   /** The screen that shows it. An alert and a mailed link both open this address. */

@@ -1,4 +1,4 @@
-import { ALERT_SWITCHES } from '@jiu-jitsu/domain/alertSwitches';
+import { ALERT_SWITCHES } from '@jiu-jitsu/domain/notifications';
 import type { AlertSwitches, ReadMark } from '@jiu-jitsu/domain/schemas/notifications';
 
 import { defineRead, dropItems, keepAll } from './defineRead';

@@ -1,5 +1,4 @@
-import type { AlertSwitch } from '@jiu-jitsu/domain/alertSwitches';
-import type { NotificationKind } from '@jiu-jitsu/domain/notifications';
+import type { AlertSwitch, NotificationKind } from '@jiu-jitsu/domain/notifications';
 import type { NotificationDetails } from '@jiu-jitsu/domain/schemas/notifications';
 import type { Generated, JSONColumnType } from 'kysely';
 

@@ -1,4 +1,4 @@
-import { ALERT_SWITCHES } from '@jiu-jitsu/domain/alertSwitches';
+import { ALERT_SWITCHES } from '@jiu-jitsu/domain/notifications';
 import type { AlertSettings, AlertSwitches } from '@jiu-jitsu/domain/schemas/notifications';
 import { useTranslation } from 'react-i18next';
 
