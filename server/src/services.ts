@@ -65,6 +65,8 @@ export interface Feature {
   onMembershipEnded?(context: Context, member: MemberRow): Promise<void>;
   /** The record is now its athlete's membership. It runs again when another record is merged into it. */
   onMemberLinked?(context: Context, member: MemberRow): Promise<void>;
+  /** A wrong link is being undone. `member` still names the athlete. */
+  onMemberUnlinking?(context: Context, member: MemberRow): Promise<void>;
   /** Runs just before `removed` is deleted, so that what points at it can move to `kept`. */
   onMembersMerged?(context: Context, kept: MemberRow, removed: MemberRow): Promise<void>;
 }

@@ -32,12 +32,14 @@ export function givenPosition({ lat, lng }: AthleteRow): Point | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
+export const adultAtIn = (timeZone: string, birthDate: string) => instantAt(timeZone, shiftYears(birthDate, ADULT_AGE));
+
 /** The columns that follow from where an athlete is and when they were born. */
 export function derivedColumns(city: City, position: Point | null, locationVisibility: Visibility, birthDate: string) {
   const shown = shownPosition(locationVisibility, position ?? city.location);
   return {
     birthDate,
-    adultAt: instantAt(city.timeZone, shiftYears(birthDate, ADULT_AGE)),
+    adultAt: adultAtIn(city.timeZone, birthDate),
     cityId: city.id,
     stateId: city.stateId,
     countryId: city.countryId,

@@ -2,24 +2,21 @@ import {
   attendanceStatus,
   CHECK_IN_MARGIN_MIN,
   CHECK_IN_RADIUS_M,
-  CORRECTION_DAYS,
-  correctionWindow,
   metresTooFar,
   windowPhase,
 } from '@jiu-jitsu/domain/attendance';
 import { shiftDays, type CalendarDate } from '@jiu-jitsu/domain/calendar';
 import type { Point } from '@jiu-jitsu/domain/geo';
-import type { Attendance, Tick } from '@jiu-jitsu/domain/schemas/classes';
+import type { Attendance } from '@jiu-jitsu/domain/schemas/classes';
 import type { Lesson } from '@jiu-jitsu/domain/timetable';
 import { sql } from 'kysely';
 
 import { ApiError } from '../http/errors';
 import type { RequestContext } from '../http/route';
-import { recordOf, requireAttendee } from '../members/admit';
-import { findMember, findOwnRecord } from '../members/lookup';
+import { recordOf } from '../members/admit';
+import { findOwnRecord } from '../members/lookup';
 import { staffIds } from '../members/roles';
 import type { MemberRow } from '../members/tables';
-import { unlogClassSession } from '../progress/classSessions';
 import { publish } from '../realtime/publish';
 import type { Context } from '../services';
 import { dateIn } from '../timeZones';
@@ -33,33 +30,43 @@ import {
   storeLesson,
   type ClassAtAcademy,
 } from './lessons';
+import type { AttendanceRow } from './tables';
 
-const isEntry = (classId: string, date: CalendarDate, member: MemberRow) =>
+export const isEntry = (classId: string, date: CalendarDate, member: MemberRow) =>
   sql<boolean>`(${isLesson({ classId, date })} and member_id = ${member.id})`;
 
 /** Has open class lists, and the student's own timetable, fetched again. */
-async function announceEntry(context: Context, { academy }: ClassAtAcademy, member: MemberRow): Promise<void> {
+export async function announceEntry(context: Context, { academy }: ClassAtAcademy, member: MemberRow): Promise<void> {
   await publish(context, await staffIds(context.db, academy), { type: 'attendance:update' });
   await publish(context, [member.athleteId], { type: 'timetable:update' });
 }
 
 /** Puts the member on the lesson's list: checked in at `checkedInAt`, or confirmed if that is null. */
-async function addEntry(
+export async function addEntry(
   context: Context,
   weekly: ClassAtAcademy,
   { classId, date }: Lesson,
   member: MemberRow,
-  checkedInAt: Date | null,
+  { checkedInAt, isOwnVisit }: Pick<AttendanceRow, 'checkedInAt' | 'isOwnVisit'>,
 ) {
   await storeLesson(context.db, weekly, date);
   await announceEntry(context, weekly, member);
   return context.db
     .insertInto('attendance')
-    .values({ classId, date, memberId: member.id, hasConfirmed: !checkedInAt, checkedInAt, loggedFor: null })
+    .values({
+      classId,
+      date,
+      memberId: member.id,
+      hasConfirmed: !checkedInAt,
+      checkedInAt,
+      isOwnVisit,
+      loggedFor: null,
+    })
     .onConflict((conflict) =>
       conflict.columns(['classId', 'date', 'memberId']).doUpdateSet({
         hasConfirmed: sql`attendance.has_confirmed or excluded.has_confirmed`,
-        checkedInAt: sql`coalesce(attendance.checked_in_at, excluded.checked_in_at)`,
+        checkedInAt: sql`greatest(attendance.checked_in_at, excluded.checked_in_at)`,
+        isOwnVisit: sql`attendance.is_own_visit or excluded.is_own_visit`,
       }),
     )
     .returningAll()
@@ -71,7 +78,7 @@ async function addOwnEntry(context: RequestContext, weekly: ClassAtAcademy, less
   const userId = context.viewer.id;
   refuseCancelled(lesson);
   const member = await recordOf(context, weekly.academyId, userId);
-  const entry = await addEntry(context, weekly, lesson, member, checkedInAt);
+  const entry = await addEntry(context, weekly, lesson, member, { checkedInAt, isOwnVisit: checkedInAt !== null });
   if (checkedInAt) await logAttendance(context, member, lesson);
   const status = attendanceStatus(entry.checkedInAt !== null, lesson, context.now);
   return { id: `${lesson.id}:${userId}`, classId, date, userId, status } satisfies Attendance;
@@ -97,7 +104,7 @@ export async function withdraw(context: RequestContext, weekly: ClassAtAcademy, 
   await announceEntry(context, weekly, member);
 }
 
-function tooEarly(): ApiError {
+export function tooEarly(): ApiError {
   const minutes = CHECK_IN_MARGIN_MIN;
   return new ApiError(422, 'too_early', `Check-in opens ${minutes} minutes before the class.`, { values: { minutes } });
 }
@@ -136,46 +143,4 @@ export async function checkIn(
     });
   }
   return addOwnEntry(context, weekly, lesson, context.now);
-}
-
-/** How far a device's clock may run behind the server's. */
-const CLOCK_SLACK_MS = 60_000;
-
-async function untick(context: Context, weekly: ClassAtAcademy, lesson: Lesson, member: MemberRow, at: Date) {
-  const { db } = context;
-  const { classId, date } = lesson;
-  const where = isEntry(classId, date, member);
-  const entry = await db.selectFrom('attendance').selectAll().where(where).executeTakeFirst();
-  if (!entry?.checkedInAt) return;
-  // An untick that waited for a signal does not take back a check-in that was made after it.
-  if (entry.checkedInAt.getTime() > at.getTime() + CLOCK_SLACK_MS) return;
-  if (entry.hasConfirmed)
-    await db.updateTable('attendance').set({ checkedInAt: null, loggedFor: null }).where(where).execute();
-  else await db.deleteFrom('attendance').where(where).execute();
-  if (entry.loggedFor) await unlogClassSession(context, { athleteId: entry.loggedFor, classId, date });
-  await announceEntry(context, weekly, member);
-}
-
-/** A tick by staff or its removal, judged at `tickedAt`, since it may have waited for a signal. */
-export async function tick(context: RequestContext, weekly: ClassAtAcademy, memberId: string, input: Tick) {
-  const { db, now } = context;
-  const at = input.tickedAt && new Date(input.tickedAt) < now ? new Date(input.tickedAt) : now;
-  const lesson = await requireLesson(db, weekly, input.date, at);
-  const phase = windowPhase(correctionWindow(lesson), at);
-  if (phase === 'early') throw tooEarly();
-  if (phase === 'closed') {
-    const days = CORRECTION_DAYS;
-    throw new ApiError(422, 'too_late_to_correct', `A list can be corrected for ${days} days.`, { values: { days } });
-  }
-
-  if (input.isPresent) {
-    refuseCancelled(lesson);
-    const member = await requireAttendee(context, weekly.academyId, memberId);
-    const { hasConfirmed } = await addEntry(context, weekly, lesson, member, at);
-    // An academy does not write in the log of someone who has left it, unless they said that they would come.
-    if (hasConfirmed || member.status !== 'left') await logAttendance(context, member, lesson);
-  } else {
-    const member = await findMember(db, weekly.academyId, memberId);
-    if (member) await untick(context, weekly, lesson, member, at);
-  }
 }

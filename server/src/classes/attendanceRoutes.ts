@@ -16,12 +16,13 @@ import { sendCsv } from '../csv';
 import { route } from '../http/route';
 import { requireMember } from '../members/lookup';
 import { requireRole } from '../members/roles';
-import { checkIn, confirm, tick, withdraw } from './attendance';
+import { checkIn, confirm, withdraw } from './attendance';
 import { attendanceCsv } from './attendanceCsv';
 import { classList, classLists, regularsOf } from './classLists';
 import { attendanceOf } from './history';
 import { requireClass } from './lessons';
 import { rangeFrom } from './schedule';
+import { tick } from './ticks';
 
 const params = IdParams;
 const MemberParams = Type.Object({ id: Id, memberId: Id });

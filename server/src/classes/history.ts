@@ -10,7 +10,7 @@ import type { AthleteRow } from '../athletes/tables';
 import type { Db } from '../db/database';
 import { keysetPaging } from '../http/paging';
 import type { MemberRow } from '../members/tables';
-import { logClassSessions } from '../progress/classSessions';
+import { logClassSessions, unlogClassSessions } from '../progress/classSessions';
 import type { Context } from '../services';
 
 const byLesson = keysetPaging(Type.Tuple([DateSchema, Id]));
@@ -45,20 +45,40 @@ export async function logAttendance(context: Context, member: MemberRow, only?: 
   if (visits.length > 0) await logClassSessions(context, member.athleteId, visits);
 }
 
+/** Takes out of the athlete's log what only their link to this record put there. */
+export async function unlogAttendance(context: Context, { id, athleteId }: MemberRow): Promise<void> {
+  if (!athleteId) return;
+  const { db } = context;
+  const visits = await db
+    .selectFrom('attendance')
+    .select(['classId', 'date'])
+    .where((row) => row.and({ memberId: id, loggedFor: athleteId, isOwnVisit: false }))
+    .execute();
+  await db.updateTable('attendance').set({ loggedFor: null, isOwnVisit: false }).where('memberId', '=', id).execute();
+  if (visits.length > 0) await unlogClassSessions(context, athleteId, visits);
+}
+
 export async function mergeAttendance({ db }: Context, kept: MemberRow, removed: MemberRow): Promise<void> {
   await sql`
-    insert into attendance (class_id, date, member_id, has_confirmed, checked_in_at, logged_for)
-    select class_id, date, ${kept.id}, has_confirmed, checked_in_at, logged_for
+    insert into attendance (class_id, date, member_id, has_confirmed, checked_in_at, is_own_visit, logged_for)
+    select class_id, date, ${kept.id}, has_confirmed, checked_in_at, is_own_visit, logged_for
     from attendance where member_id = ${removed.id}
     on conflict (class_id, date, member_id) do update set
       has_confirmed = attendance.has_confirmed or excluded.has_confirmed,
-      checked_in_at = least(attendance.checked_in_at, excluded.checked_in_at),
+      checked_in_at = greatest(attendance.checked_in_at, excluded.checked_in_at),
+      is_own_visit = attendance.is_own_visit or excluded.is_own_visit,
       logged_for = coalesce(attendance.logged_for, excluded.logged_for)`.execute(db);
+  await sql`
+    insert into unticks (member_id, class_id, date, unticked_at)
+    select ${kept.id}, class_id, date, unticked_at from unticks where member_id = ${removed.id}
+    on conflict (member_id, class_id, date) do update set
+      unticked_at = greatest(unticks.unticked_at, excluded.unticked_at)`.execute(db);
 }
 
 export async function forgetAttendance({ db }: Context, athlete: AthleteRow): Promise<void> {
   const records = db.selectFrom('members').select('id').where('athleteId', '=', athlete.id);
   await db.deleteFrom('attendance').where('memberId', 'in', records).execute();
+  await db.deleteFrom('unticks').where('memberId', 'in', records).execute();
 }
 
 export async function attendanceOf(

@@ -58,7 +58,15 @@ export async function seedAttendance(
       lessons.push({ ...lessonOn(weekly, date), academyId: academy.id });
       for (const memberId of regulars.filter(() => random.chance(0.8))) {
         const checkedInAt = isOver && random.chance(0.9) ? new Date(lesson.startAt) : null;
-        attendance.push({ classId: weekly.id, date, memberId, hasConfirmed: true, checkedInAt, loggedFor: null });
+        attendance.push({
+          classId: weekly.id,
+          date,
+          memberId,
+          hasConfirmed: true,
+          checkedInAt,
+          isOwnVisit: false,
+          loggedFor: null,
+        });
       }
     }
   }

@@ -15,7 +15,10 @@ export interface AttendanceRow {
   date: CalendarDate;
   memberId: string;
   hasConfirmed: boolean;
+  /** When the latest check-in or tick was made. */
   checkedInAt: Date | null;
+  /** The athlete checked in, or was ticked under their account's name. So they came, even if a link is wrong. */
+  isOwnVisit: boolean;
   /** The athlete whose log it has entered. It does so once, so a session that they deleted stays deleted. */
   loggedFor: string | null;
 }
@@ -26,5 +29,6 @@ declare module '../db/database' {
     lessons: LessonRow;
     closures: Closure & { academyId: string };
     attendance: AttendanceRow;
+    unticks: Pick<AttendanceRow, 'classId' | 'date' | 'memberId'> & { untickedAt: Date };
   }
 }

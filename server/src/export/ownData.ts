@@ -128,6 +128,7 @@ export const NOT_EXPORTED: Record<string, string> = {
   migrations: 'It is about the database.',
   academyInstructors: OF_ACADEMY,
   lessons: OF_ACADEMY,
+  unticks: 'It only puts the ticks of an academy’s staff in order.',
   memberPromotions: OF_ACADEMY,
   promotionOffers: OF_ACADEMY,
   beltConfirmations: 'It is a coach’s word. The profile says whether the belt is confirmed.',

@@ -34,9 +34,10 @@ export const withoutAccountBelt = ({ isBeltFromAccount }: MemberRow): Partial<Me
   isBeltFromAccount ? { belt: null, stripes: 0, isBeltFromAccount: false } : {};
 
 /** Parts a record from an account that was linked to it by mistake. Nothing of the account may stay behind. */
-export function unlink(context: Context, academy: AcademyRow, member: MemberRow): Promise<MemberRow> {
+export async function unlink(context: Context, academy: AcademyRow, member: MemberRow): Promise<MemberRow> {
   if (member.nameSource === 'account') {
     throw new ApiError(422, 'record_from_account', 'This record was made from the account. Mark it as left instead.');
   }
+  for (const feature of context.services.features) await feature.onMemberUnlinking?.(context, member);
   return revoke(context, academy, member, { athleteId: null, ...withoutAccountBelt(member) });
 }

@@ -17,6 +17,7 @@ import { visitors } from './015_visitors';
 import { soundSearch } from './016_sound_search';
 import { promotionOffers } from './017_promotion_offers';
 import { trainingLog } from './018_training_log';
+import { corrections } from './019_corrections';
 
 /** Applied in order, on both databases. A released migration never changes: add another. */
 export const MIGRATIONS: Migrations = {
@@ -38,4 +39,5 @@ export const MIGRATIONS: Migrations = {
   '016_sound_search': soundSearch,
   '017_promotion_offers': promotionOffers,
   '018_training_log': trainingLog,
+  '019_corrections': corrections,
 };

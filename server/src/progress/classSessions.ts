@@ -7,7 +7,6 @@ import type { Context } from '../services';
 import { recountStreaks } from './totals';
 
 interface ClassVisit {
-  athleteId: string;
   classId: string;
   /** The class's own date, wherever the student lives. */
   date: CalendarDate;
@@ -17,7 +16,7 @@ interface ClassVisit {
 export async function logClassSessions(
   { db }: Context,
   athleteId: string,
-  visits: (Omit<ClassVisit, 'athleteId'> & { durationMin: number })[],
+  visits: (ClassVisit & { durationMin: number })[],
 ): Promise<void> {
   await lockAthletes(db, [athleteId]);
   const sessions = visits.map((visit) => ({ ...visit, id: newId() }));
@@ -31,12 +30,12 @@ export async function logClassSessions(
   await recountStreaks(db, athleteId);
 }
 
-/** Takes back a check-in's session, unless the athlete has written notes on it. */
-export async function unlogClassSession({ db }: Context, { athleteId, classId, date }: ClassVisit): Promise<void> {
+/** Takes back the sessions of check-ins, but for those on which the athlete has written notes. */
+export async function unlogClassSessions({ db }: Context, athleteId: string, visits: ClassVisit[]): Promise<void> {
   await lockAthletes(db, [athleteId]);
-  await db
-    .deleteFrom('trainingSessions')
-    .where((row) => row.and({ athleteId, classId, classDate: date, notes: '' }))
-    .execute();
+  await sql`
+    delete from training_sessions
+    using json_to_recordset(${JSON.stringify(visits)}::text::json) as visit ("classId" text, date date)
+    where athlete_id = ${athleteId} and class_id = "classId" and class_date = visit.date and notes = ''`.execute(db);
   await recountStreaks(db, athleteId);
 }
