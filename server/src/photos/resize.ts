@@ -1,32 +1,27 @@
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { totalmem } from 'node:os';
 
 import { LIMITS } from '@jiu-jitsu/domain/limits';
 import type { FastifyRequest } from 'fastify';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import type { Metadata } from 'sharp';
 
 import { ApiError } from '../http/errors';
 import { withUploadedFile } from '../http/uploads';
 import { createQueues } from '../http/waiting';
 import { builtFile } from '../paths';
+import { DECODE_SECONDS, openImage, toJpegs, type Jpegs } from './jpegs';
 
-const LARGE_PIXELS = 1280;
-const SMALL_PIXELS = 192;
-const DECODE_SECONDS = 30;
-/** What most phones take. */
-const EVERYDAY_PIXELS = 13_000_000;
+const MB = 2 ** 20;
+/** Enough for the JPEG that most phones take. A photo that needs more gets a process of its own. */
+const EVERYDAY_BYTES = 16 * MB;
+const EMPTY_PROCESS_BYTES = 96 * MB;
+/** For the uploads that arrive while a photo is being decoded, and for the other decoder. */
+const SPARE_BYTES = 128 * MB;
+const LINES_HELD = 1000;
 
-const SPARE_BYTES = 128 * 2 ** 20;
-
-// A decoder can hold hundreds of megabytes, so one everyday photo and one larger are all that is decoded at once.
+// One everyday photo and one larger are all that is decoded at once.
 const inDecodersTurn = createQueues(1, 20_000);
-
-// Only photo formats reach a decoder; an SVG, for one, could name other files.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['Jpeg', 'Png', 'Webp', 'Heif', 'Nsgif', 'Tiff'].map((format) => `VipsForeignLoad${format}Buffer`),
-});
-sharp.cache(false);
 
 const notAnImage = () =>
   new ApiError(422, 'not_an_image', 'Send one JPEG, PNG, HEIC, WebP, AVIF, GIF or TIFF image as a multipart file.');
@@ -41,48 +36,56 @@ function tooLarge(): ApiError {
   );
 }
 
-/** About what decoding holds. A plain JPEG or PNG is read a few lines at a time. */
-function bytesPerPixel({ format, isProgressive, channels, depth }: Metadata): number {
-  if (format === 'heif') return 12;
-  if ((format === 'jpeg' || format === 'png') && !isProgressive) return 1;
-  return channels * (format === 'png' && depth === 'uchar' ? 1 : 2);
+const needsMemory = () =>
+  new ApiError(413, 'photo_needs_memory', 'The server lacks the memory for this photo. Send a smaller one.');
+
+/** About what resizing holds. A plain JPEG or PNG is read some lines at a time, and any other photo whole. */
+function bytesToDecode({ format, isProgressive, width, height, channels, depth }: Metadata): number {
+  const pixels = width * height;
+  const sampleBytes = depth === 'uchar' ? 1 : 2;
+  const lines = width * Math.min(height, LINES_HELD) * channels * sampleBytes;
+  if ((format === 'jpeg' || format === 'png') && !isProgressive) return Math.max(lines, pixels);
+  if (format === 'heif') return pixels * 12;
+  return lines + pixels * channels * (format === 'png' ? sampleBytes : 2);
 }
 
-/** Refuses a photo whose decoding would take the process past its container's memory limit, which would end it. */
-function requireMemoryFor(photo: Metadata): void {
-  const limit = process.constrainedMemory() || Infinity;
-  if (process.memoryUsage.rss() + photo.width * photo.height * bytesPerPixel(photo) + SPARE_BYTES > limit) {
-    throw new ApiError(413, 'photo_needs_memory', 'The server lacks the memory for this photo. Send a smaller one.');
-  }
+/** Refuses to take the server past the memory of its container or machine, which would end it. */
+function requireMemory(bytes: number): void {
+  const limit = Math.min(process.constrainedMemory() || Infinity, totalmem());
+  if (process.memoryUsage.rss() + bytes + SPARE_BYTES > limit) throw needsMemory();
 }
 
-/** sharp reads a HEIC file's size, but is built without its codec. */
-async function decodeHeic(bytes: Buffer): Promise<Sharp> {
-  const worker = new Worker(builtFile('heic-worker.js'), { workerData: bytes, execArgv: [], stdout: true });
-  try {
-    const [decoded] = await once(worker, 'message', { signal: AbortSignal.timeout(DECODE_SECONDS * 1000) });
-    const { width, height, data } = decoded as { width: number; height: number; data: Uint8ClampedArray };
-    return sharp(data, { raw: { width, height, channels: 4 } });
-  } finally {
-    await worker.terminate();
-  }
+async function resizeInOwnProcess(bytes: Buffer): Promise<Jpegs> {
+  const child = fork(builtFile('heic-worker.js'), {
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
+    timeout: DECODE_SECONDS * 1000,
+  });
+  let jpegs: Jpegs | undefined;
+  child.once('message', (message) => (jpegs = message as Jpegs));
+  // A broken pipe means that the process has ended, which is handled below.
+  child.stdin?.on('error', () => {}).end(bytes);
+  await once(child, 'close');
+  if (!jpegs) throw child.signalCode === 'SIGKILL' ? needsMemory() : notAnImage();
+  return jpegs;
 }
 
-async function resize(bytes: Buffer): Promise<[large: Buffer, small: Buffer]> {
-  const image = sharp(bytes, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
+async function resize(bytes: Buffer): Promise<Jpegs> {
+  const image = openImage(bytes);
   const metadata = await image.metadata();
-  const { width, height, compression } = metadata;
-  if (width * height > LIMITS.photoPixels) throw tooLarge();
+  if (metadata.width * metadata.height > LIMITS.photoPixels) throw tooLarge();
 
-  return inDecodersTurn(width * height > EVERYDAY_PIXELS ? 'large' : 'everyday', async () => {
-    requireMemoryFor(metadata);
-    const large = await (compression === 'hevc' ? await decodeHeic(bytes) : image)
-      .resize(LARGE_PIXELS, LARGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 82 })
-      .timeout({ seconds: DECODE_SECONDS })
-      .toBuffer();
-    return [large, await sharp(large).resize(SMALL_PIXELS, SMALL_PIXELS).jpeg({ quality: 80 }).toBuffer()];
+  const needed = bytesToDecode(metadata);
+  if (needed <= EVERYDAY_BYTES && metadata.compression !== 'hevc') {
+    return inDecodersTurn('everyday', () => {
+      requireMemory(needed);
+      return toJpegs(image);
+    });
+  }
+  return inDecodersTurn('large', () => {
+    requireMemory(EMPTY_PROCESS_BYTES + needed);
+    return resizeInOwnProcess(bytes);
   });
 }
 
