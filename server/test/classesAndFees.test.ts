@@ -358,8 +358,8 @@ describe('attendance on the roster', () => {
     expect((await coach.get(`${gym.path}/regulars`)).body.items[0].memberIds).toContain(child.id);
     expect((await coach.get(`${gym.path}/attendance?from=${TODAY}`)).body.lists[0].present).toHaveLength(2);
     expect((await csvOf(coach, `${gym.path}/attendance.csv`)).slice(1)).toEqual([
-      `2027-01-06,19:00,"'=Fundamentals",Luna Reis,,active,checked_in`,
-      `2027-01-06,19:00,"'=Fundamentals",Otávio Brandão,black,active,checked_in`,
+      `2027-01-06,19:00,"'=Fundamentals",Luna Reis,,Member,Checked in`,
+      `2027-01-06,19:00,"'=Fundamentals",Otávio Brandão,Black,Member,Checked in`,
     ]);
   });
 
@@ -548,8 +548,8 @@ describe('fees', () => {
     await pay('2027-02');
     expect(codeOf(await gym.owner.put(waiver('2027-02')))).toEqual([422, 'fee_is_paid']);
     expect((await csvOf(gym.owner, `${gym.path}/fees.csv`)).slice(1)).toEqual([
-      '2027-01,Rita Prado,100,BRL,2027-01-05,overdue,',
-      '2027-03,Rita Prado,100,BRL,2027-03-05,due,',
+      '2027-01,Rita Prado,100,BRL,2027-01-05,Overdue,',
+      '2027-03,Rita Prado,100,BRL,2027-03-05,Due,',
     ]);
     await gym.owner.put(waiver('2027-01'));
     expect(await overdue()).toMatchObject({ items: [], earlierDebts: [] });

@@ -5,19 +5,32 @@ import { checkExportRange, lessonId, timeLesson, TIMETABLE_LIMITS } from '@jiu-j
 import type { AcademyRow } from '../academies/tables';
 import type { CsvRows } from '../csv';
 import { refuseProblems } from '../http/errors';
+import type { RequestContext } from '../http/route';
+import { beltName } from '../members/import/vocabulary';
 import { inNameOrder } from '../members/lookup';
-import type { Context } from '../services';
 import { dateIn, zoneNamed } from '../timeZones';
+import { textOf } from '../translations';
 import { entriesIn } from './classLists';
 import { closuresFrom } from './lessons';
 
+const HEADINGS = [
+  'attendance.columns.date',
+  'classes.startTime',
+  'attendance.columns.class',
+  'members.fields.name',
+  'members.fields.belt',
+  'attendance.columns.membership',
+  'attendance.history',
+];
+const MEMBERSHIPS = { active: 'members.roles.member', visitor: 'attendance.visitor', left: 'attendance.formerMember' };
+
 /** A line for each person at each lesson that was held. Without dates it covers the last 30 days. */
 export async function attendanceCsv(
-  context: Context,
+  context: RequestContext,
   academy: AcademyRow,
   { from, to }: { from?: CalendarDate; to?: CalendarDate },
 ): Promise<CsvRows> {
-  const { db, now } = context;
+  const { db, now, language } = context;
   const last = to ?? dateIn(academy.timeZone, now);
   const first = from ?? shiftDays(last, -TIMETABLE_LIMITS.usualCsvDays);
   refuseProblems({ to: checkExportRange(first, last) });
@@ -37,11 +50,14 @@ export async function attendanceCsv(
     .orderBy('startTime')
     .orderBy('lessons.classId');
 
+  const text = (key: string) => textOf(language, key);
   const lines = (await inNameOrder(entries, null).execute()).flatMap((entry) => {
     const lesson = lessons.get(lessonId(entry));
     if (!lesson || (lesson.isCancelled && !entry.checkedInAt)) return [];
     const attendance = attendanceStatus(entry.checkedInAt !== null, lesson, now);
-    return [[lesson.date, lesson.startTime, lesson.title, entry.name, entry.belt, entry.status, attendance]];
+    const belt = entry.belt && beltName(entry.belt, language);
+    const statuses = [MEMBERSHIPS[entry.status], `attendance.status.${attendance}`].map(text);
+    return [[lesson.date, lesson.startTime, lesson.title, entry.name, belt, ...statuses]];
   });
-  return [['date', 'time', 'class', 'name', 'belt', 'membership', 'attendance'], ...lines];
+  return [HEADINGS.map(text), ...lines];
 }

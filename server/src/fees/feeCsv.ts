@@ -2,14 +2,29 @@ import { dueDate, feeStatusOn, periodOf, type Period } from '@jiu-jitsu/domain/f
 
 import type { AcademyRow } from '../academies/tables';
 import type { CsvRows } from '../csv';
+import type { RequestContext } from '../http/route';
 import { inNameOrder } from '../members/lookup';
-import type { Context } from '../services';
 import { dateIn } from '../timeZones';
+import { textOf } from '../translations';
 import { refuseBeyondNextMonth } from './changes';
 import { feesBetween, FIRST_PERIOD, IS_UNSETTLED, monthOf } from './months';
 
+const HEADINGS = [
+  'fees.columns.month',
+  'members.fields.name',
+  'fees.columns.amount',
+  'members.fields.currency',
+  'fees.columns.dueOn',
+  'fees.columns.status',
+  'fees.columns.paidOn',
+];
+
 /** A month's fees, after those of earlier months that are still unsettled. */
-export async function feeCsv({ db, now }: Context, academy: AcademyRow, asked: Period | undefined): Promise<CsvRows> {
+export async function feeCsv(
+  { db, now, language }: RequestContext,
+  academy: AcademyRow,
+  asked: Period | undefined,
+): Promise<CsvRows> {
   const today = dateIn(academy.timeZone, now);
   const period = asked ?? periodOf(today);
   refuseBeyondNextMonth(period, today);
@@ -26,8 +41,8 @@ export async function feeCsv({ db, now }: Context, academy: AcademyRow, asked: P
     fee.amount,
     fee.currency,
     dueDate(fee.period, fee.dueDay),
-    statusOf(monthOf(fee)),
+    textOf(language, `fees.status.${statusOf(monthOf(fee))}`),
     fee.paidAt && dateIn(academy.timeZone, fee.paidAt),
   ]);
-  return [['month', 'name', 'amount', 'currency', 'due', 'status', 'paid'], ...lines];
+  return [HEADINGS.map((key) => textOf(language, key)), ...lines];
 }

@@ -10,6 +10,7 @@ import Papa from 'papaparse';
 
 import { unescapeCell } from '../../csv';
 import { ApiError } from '../../http/errors';
+import { refuseDoubtfulLetters } from './letters';
 import {
   isWorkbook,
   refusal,
@@ -56,6 +57,7 @@ function readText(bytes: Buffer): SheetRow[] {
       addRow(rows, row, data);
     },
   });
+  if (!encoding.startsWith('UTF')) refuseDoubtfulLetters(rows);
   return rows;
 }
 

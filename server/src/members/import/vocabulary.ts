@@ -4,7 +4,8 @@ import { fold } from '@jiu-jitsu/domain/names/fold';
 
 // Each entry has a group for every language, in the order of LANGUAGES. An export writes a group's first word.
 const HEADINGS: Record<ImportField, string> = {
-  recordId: 'Record ID',
+  recordId: `Record ID | ID da ficha | ID de la ficha | Identifiant de la fiche | Eintrags-ID | ID della scheda |
+    ID карточки | 記録ID | 기록 ID | 档案 ID | معرّف السجل`,
   name: `Name, full name, student, student name, member, member name, athlete | Nome, nome completo, aluno, aluna,
     nome do aluno, atleta | Nombre, nombre completo, nombre y apellidos, alumno, socio | Nom, nom complet, nom et prénom,
     élève, adhérent | Name, vollständiger Name, Mitglied, Schüler | Nome, nome e cognome, allievo, nominativo |
