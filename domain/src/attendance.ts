@@ -28,6 +28,11 @@ export function windowPhase({ opensAt, closesAt }: CheckInWindow, now: Date): Wi
   return now > new Date(closesAt) ? 'closed' : 'open';
 }
 
+/** Check-in stays open for a while after this. */
+export function hasEnded({ startAt, durationMin }: { startAt: string; durationMin: number }, now: Date): boolean {
+  return now >= addMinutes(startAt, durationMin);
+}
+
 /** When staff may tick a class's list: through its check-in, and then to correct it. */
 export function correctionWindow({ opensAt, closesAt }: CheckInWindow): CheckInWindow {
   return { opensAt, closesAt: new Date(Date.parse(closesAt) + CORRECTION_DAYS * DAY_MS).toISOString() };

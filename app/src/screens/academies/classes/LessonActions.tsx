@@ -1,4 +1,4 @@
-import { CHECK_IN_RADIUS_M, type AttendanceStatus } from '@jiu-jitsu/domain/attendance';
+import { CHECK_IN_RADIUS_M, hasEnded, type AttendanceStatus } from '@jiu-jitsu/domain/attendance';
 import type { Point } from '@jiu-jitsu/domain/geo';
 import type { Lesson } from '@jiu-jitsu/domain/timetable';
 import { useState } from 'react';
@@ -22,11 +22,12 @@ interface LessonActionProps {
   lesson: Pick<Lesson, 'id' | 'classId' | 'date' | 'title' | 'startAt' | 'durationMin'> & {
     ownStatus: AttendanceStatus | null;
   };
+  now: Date;
   /** Closes the sheet that holds the button, since a question may follow and iOS shows one modal at a time. */
   onToggle?(): void;
 }
 
-export function ConfirmButton({ academy, lesson, onToggle, isWide }: LessonActionProps & { isWide?: boolean }) {
+export function ConfirmButton({ academy, lesson, now, onToggle, isWide }: LessonActionProps & { isWide?: boolean }) {
   const { id, classId, date, title, startAt, durationMin, ownStatus } = lesson;
   const { allowOverlaps } = useOverlapCheck();
   const { t } = useTranslation();
@@ -42,6 +43,8 @@ export function ConfirmButton({ academy, lesson, onToggle, isWide }: LessonActio
     await run({ classId, date, title, startAt, durationMin, academy: place, isConfirmed: !isConfirmed });
   }
 
+  // Withdraw stays, so that someone who could not come is not marked absent.
+  if (!isConfirmed && hasEnded(lesson, now)) return null;
   return (
     <Button
       kind={isConfirmed ? 'text' : 'outline'}
@@ -54,7 +57,7 @@ export function ConfirmButton({ academy, lesson, onToggle, isWide }: LessonActio
 }
 
 /** Confirm and Check in, side by side, with the reason if checking in is refused. */
-export function ArrivalActions({ academy, lesson, onToggle }: LessonActionProps) {
+export function ArrivalActions({ academy, lesson, now, onToggle }: LessonActionProps) {
   const { t } = useTranslation();
   const { submit, isBusy } = useWrite(checkIn);
   const [failure, setFailure] = useState<Failure | null>(null);
@@ -75,7 +78,7 @@ export function ArrivalActions({ academy, lesson, onToggle }: LessonActionProps)
       <LocationNotice problem={problem} advice={t('position.askAdmin')} />
       <FailureNotice failure={failure} />
       <Row gap="xs" wraps>
-        <ConfirmButton academy={academy} lesson={lesson} onToggle={onToggle} isWide />
+        <ConfirmButton academy={academy} lesson={lesson} now={now} onToggle={onToggle} isWide />
         <Button
           icon="map-pin"
           label={t('attendance.checkIn')}

@@ -138,9 +138,9 @@ function LessonSheet(props: LessonSheetProps) {
           {isStaff(academy) && <StaffActions {...props} onCancel={() => setIsCancelling(true)} onRestore={restore} />}
           {mayAttend &&
             (phase === 'open' || lesson.date === today ? (
-              <ArrivalActions academy={academy} lesson={lesson} onToggle={onClose} />
+              <ArrivalActions academy={academy} lesson={lesson} now={now} onToggle={onClose} />
             ) : (
-              <ConfirmButton academy={academy} lesson={lesson} onToggle={onClose} isWide />
+              <ConfirmButton academy={academy} lesson={lesson} now={now} onToggle={onClose} isWide />
             ))}
         </>
       )}

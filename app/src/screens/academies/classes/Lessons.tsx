@@ -64,7 +64,7 @@ function LessonRow({ academy, lesson, now, list, onOpen }: LessonRowProps & { li
           isStaff(academy) && !lesson.isCancelled ? (
             <ListButton academy={academy} lesson={lesson} list={list} />
           ) : (
-            mayAttend && phase === 'early' && <ConfirmButton academy={academy} lesson={lesson} />
+            mayAttend && phase === 'early' && <ConfirmButton academy={academy} lesson={lesson} now={now} />
           )
         }
       >
@@ -72,7 +72,7 @@ function LessonRow({ academy, lesson, now, list, onOpen }: LessonRowProps & { li
       </ListRow>
       {mayAttend && phase === 'open' && (
         <View style={{ paddingBottom: space.sm }}>
-          <ArrivalActions academy={academy} lesson={lesson} />
+          <ArrivalActions academy={academy} lesson={lesson} now={now} />
         </View>
       )}
     </View>

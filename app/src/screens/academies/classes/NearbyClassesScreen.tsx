@@ -44,7 +44,7 @@ function NearbyRow({ lesson, now }: { lesson: Shown<NearbyLesson>; now: Date }) 
         title={title}
         detail={academy.name}
         onPress={() => navigation.navigate('Academy', { id: academy.id })}
-        trailing={mayConfirm && <ConfirmButton academy={academy} lesson={lesson} />}
+        trailing={mayConfirm && <ConfirmButton academy={academy} lesson={lesson} now={now} />}
       >
         <Text variant="caption">
           {joinFacts([
