@@ -40,6 +40,19 @@ test('the deck skips by button, and a swipe to the right shows whether a challen
   expect(screen.getAllByText('Open to challenge')).toHaveLength(2);
 });
 
+test('Undo puts a skipped athlete back on top of the deck', async () => {
+  const bia = await at(-45.01, { displayName: 'Bia Skipped' });
+  const rita = await at(-45);
+  const topId = async () => (await rita.api.get('/deck')).data.items[0]?.id;
+  await openApp(rita, 'Deck');
+
+  await press('Skip Bia Skipped for 7 days');
+  await waitFor(async () => expect(await topId()).not.toBe(bia.id));
+  await press('Undo');
+  expect(await screen.findByRole('button', { name: 'Meet Bia Skipped' })).toBeOnTheScreen();
+  await waitFor(async () => expect(await topId()).toBe(bia.id));
+});
+
 test('settings change the visibility, and update and remove the position', async () => {
   const rita = await at(-60);
   const saved = (fields) => waitFor(async () => expect((await rita.api.get('/me')).data).toMatchObject(fields));
