@@ -47,7 +47,9 @@ test('kill -9 during writes, 20 times, loses nothing acknowledged and doubles no
   const acknowledged = [];
   let unanswered = [];
   let sent = 0;
-  let server = await startServerProcess({ DATA_DIR });
+  // Each server is killed before V8's optimising of PostgreSQL's code could pay off, so that is turned off.
+  const start = () => startServerProcess({ DATA_DIR }, ['--liftoff-only']);
+  let server = await start();
   const rita = await server.athlete();
 
   // Resolves as false once the server is gone.
@@ -73,7 +75,7 @@ test('kill -9 during writes, 20 times, loses nothing acknowledged and doubles no
     await server.kill('SIGKILL');
     await Promise.all(writers);
 
-    server = await startServerProcess({ DATA_DIR });
+    server = await start();
     // As a phone does with a write whose reply never came.
     const again = unanswered;
     unanswered = [];
