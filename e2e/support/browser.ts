@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { delimiter, join } from 'node:path';
 
@@ -10,10 +10,14 @@ import { PROFILE_SHAPE } from '../../app/src/generated/routes';
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
-const AXE = createRequire(import.meta.url)('axe-core').source;
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
-export function chromiumOptions() {
-  const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
+const FULL_BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The shell is the same engine without the browser's own window, which a full browser builds for every context.
+const LIGHTEST_FIRST = ['chromium-headless-shell', ...FULL_BROWSERS];
+
+export function chromiumOptions(programs = FULL_BROWSERS) {
+  const executablePath = programs
     .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
     .find(existsSync);
   if (!executablePath) throw new Error('The browser tests need Chromium on PATH');
@@ -36,7 +40,7 @@ export function signedInStorage(origin, { token, id, profile }) {
 export function browserForTests(server) {
   let browser;
   const crashes = [];
-  beforeAll(async () => void (browser = await launchChromium()));
+  beforeAll(async () => void (browser = await chromium.launch(chromiumOptions(LIGHTEST_FIRST))));
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()));
     expect(crashes.splice(0)).toEqual([]);
@@ -77,13 +81,16 @@ export function seeText(page, text) {
 /** At phone and desktop size: saves a picture under e2e/screenshots, and fails on serious accessibility faults. */
 export async function checkScreen(page, name) {
   const original = page.viewportSize();
-  await page.evaluate(AXE);
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(AXE);
   for (const [size, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
     await page.setViewportSize(viewport);
     // Lets the new layout and any fade finish.
     await page.waitForTimeout(350);
     await page.screenshot({ path: `e2e/screenshots/${name}.${size}.png` });
-    const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
+    // The rest of the report stays in the page, since it is slow to copy out.
+    const violations = await page.evaluate(
+      async () => (await globalThis.axe.run({ resultTypes: ['violations'] })).violations,
+    );
     const faults = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
