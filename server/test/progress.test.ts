@@ -5,7 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { newId } from '../src/db/ids';
 import { setSuspended } from '../src/moderation';
-import { logClassSessions, unlogClassSession } from '../src/progress/classSessions';
+import { logClassSessions, unlogClassSessions } from '../src/progress/classSessions';
 import { recountScores } from '../src/progress/totals';
 import { bodyOf, logSession, meetupsOn, rate } from './support/progress';
 import { CITIES, serverForTests } from './support/testServer';
@@ -80,7 +80,7 @@ test('a check-in logs one session, which is taken back with it', async () => {
   await logClassSessions(context, rita.id, [visit]);
   await logClassSessions(context, rita.id, [visit]);
   expect((await bodyOf(rita.get('/training-sessions'))).items).toHaveLength(1);
-  await unlogClassSession(context, visit);
+  await unlogClassSessions(context, rita.id, [visit]);
   expect((await me(rita)).currentStreak).toBe(0);
 });
 
