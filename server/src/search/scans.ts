@@ -2,7 +2,7 @@
 import type { Term } from '@jiu-jitsu/domain/names/match';
 
 import { isCity, type City, type RegionRecord } from '../regions/gazetteer';
-import { clip, LAST, listKey, mayBeClipped, pairKey, pairStart, regionPath, WORLD, wordKey } from './keys';
+import { clip, listKey, mayBeClipped, pairKey, pairStart, regionPath, WORLD, wordKey } from './keys';
 import { distanceOf, isNear, TIERS, type Lookup, type Match } from './lookups';
 
 /** Whose athletes a scan reads. */
