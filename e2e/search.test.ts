@@ -210,7 +210,7 @@ async function namesFor(q, cursor = '') {
   return [...items.map(({ displayName }) => displayName), ...(nextCursor ? await namesFor(q, nextCursor) : [])];
 }
 
-test('more load on scroll, and Back returns to the same query and scroll position', async () => {
+test('more load on scroll, and Back or a change of tab returns to the same query and scroll position', async () => {
   const page = await browser.open(rita, '/search?q=silva');
   await seeText(page, 'More than 20 athletes');
   await rows(page).first().hover();
@@ -259,6 +259,11 @@ test('more load on scroll, and Back returns to the same query and scroll positio
       '?q=silva',
     ]);
   }
+
+  const openTab = (name) => page.getByTestId('main-navigation').getByRole('button', { name }).click();
+  await Promise.all([page.waitForResponse('**/inbox?*'), openTab('Invites')]);
+  await Promise.all([page.waitForResponse(/cursor=/), openTab('Search')]);
+  expect([await inView(), await page.getByTestId('search-count').innerText()]).toEqual([before, '45 athletes']);
 
   await page.getByTestId('search-results').evaluate((list) => (list.scrollTop = list.scrollHeight));
   await seeRow(page, (await namesFor('silva')).at(-1));

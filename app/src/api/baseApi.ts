@@ -110,9 +110,7 @@ export const baseApi = createApi({
   refetchOnFocus: true,
   endpoints: (build) => ({
     reply: build.query<unknown, ReadCall>(oneReply),
-    briefReply: build.query<unknown, ReadCall>({ ...oneReply, keepUnusedDataFor: 0 }),
     pages: build.infiniteQuery<Page<unknown>, ReadCall, string>(pageByPage),
-    briefPages: build.infiniteQuery<Page<unknown>, ReadCall, string>({ ...pageByPage, keepUnusedDataFor: 0 }),
   }),
 });
 

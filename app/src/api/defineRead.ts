@@ -16,7 +16,7 @@ export interface Read<Arg, Reply> {
   withoutBlocked: BlockFilter<Reply>;
   /** Where the offline copy is kept, if not under the request's own address. */
   cacheAs?(arg: Arg): string;
-  /** Dropped from memory as soon as no screen shows it, which also cancels its request. */
+  /** Dropped from memory as soon as no mounted screen has it, which also cancels its request. */
   isBrief?: true;
 }
 

@@ -29,6 +29,9 @@ export const backdropRead = defineRead({
   withoutBlocked: keepAll,
 });
 
+/** The small map of a place is asked for again and again, and never panned, so its reply stays in memory. */
+export const insetBackdropRead = defineRead({ ...backdropRead, isBrief: undefined });
+
 export const inViewRead = defineRead({
   request: (query: SpotQuery) => route('GET /map/list', { query }),
   // Offline the list is made from the saved pins, so every view's copy may replace the last.

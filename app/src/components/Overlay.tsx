@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, useContext, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -28,6 +28,9 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** Given by a closed screen that is still mounted. An overlay is drawn outside its screen, so it would stay on show. */
+export const UnmountClosedScreenContext = createContext<(() => void) | null>(null);
+
 const IOS_FADE_MS = 450;
 let openCount = 0;
 let lastClosedAt = 0;
@@ -54,6 +57,8 @@ function useIsPresentable(): boolean {
 
 /** A layer over the dimmed app. Render it only while it is open. */
 export function Overlay({ title, onClose, children, style }: OverlayProps & { style: StyleProp<ViewStyle> }) {
+  const unmountClosedScreen = useContext(UnmountClosedScreenContext);
+  useLayoutEffect(() => unmountClosedScreen?.(), [unmountClosedScreen]);
   return (
     <Modal
       transparent

@@ -1,9 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 
 import { colors, contentWidths, space } from '@/constants/theme';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { afterPaint } from '@/utils/timing';
 
 import { ProblemScroller } from './ProblemScroller';
 
@@ -27,15 +29,22 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** Names the browser's tab. A navigator's own titles would render it again after each screen opens. */
+function PageTitle({ title }: { title: string }) {
+  const pageTitle = [title, useTranslation().t('app.name')].filter(Boolean).join(' · ');
+  const isFocused = useIsFocused();
+  useEffect(() => (isFocused ? afterPaint(() => (document.title = pageTitle)) : undefined), [isFocused, pageTitle]);
+  return null;
+}
+
 export function Screen({ title, width = 'list', isFixed, isFlush, footer, children }: ScreenProps) {
-  const navigation = useNavigation();
   const renderHeader = useContext(HeaderContext);
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   const isWide = !useBreakpoint().isPhone && contentWidths[width] > contentWidths.form;
   const column = [styles.column, { maxWidth: contentWidths[width] }];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {Platform.OS === 'web' && <PageTitle title={title} />}
       {renderHeader({ title, maxWidth: contentWidths[width] })}
       <View role="main" style={styles.screen}>
         {isFixed ? (

@@ -54,11 +54,14 @@ function selectFromResult(state: QueryState & { isUninitialized: boolean }) {
   return { data, currentData, error, isFetching: isFetching && !isRefresh, hasNextPage };
 }
 
-type Endpoint = keyof typeof baseApi.endpoints;
+interface Source {
+  endpoint: keyof typeof baseApi.endpoints;
+  isBrief: boolean | undefined;
+}
 
 /** Asks for the reply and keeps it fresh, except while its tab is hidden. Gives the function that asks again. */
 function useSubscription(
-  endpoint: Endpoint,
+  { endpoint, isBrief }: Source,
   call: ReadCall | null,
   hasReply: boolean,
   options: ReadOptions = {},
@@ -68,7 +71,7 @@ function useSubscription(
   const callJson = JSON.stringify(call);
   const ask = useCallback(
     (how: { subscribe?: boolean; forceRefetch: boolean | number }) => {
-      // All four endpoints are started in the same way.
+      // Both endpoints are started in the same way.
       const { initiate } = baseApi.endpoints[endpoint as 'reply'];
       const sameCall = JSON.parse(callJson) as ReadCall | null;
       return sameCall && dispatch(initiate(sameCall, how));
@@ -90,6 +93,12 @@ function useSubscription(
       };
     }, [ask, refetchOnMountOrArgChange]),
   );
+  // A hidden tab keeps a brief reply too, or its list would come back with one page.
+  useEffect(() => {
+    const sameCall = isBrief && (JSON.parse(callJson) as ReadCall | null);
+    if (!sameCall) return;
+    return () => void dispatch(baseApi.util.removeQueryData(endpoint as 'reply', sameCall, { onlyIfUnused: true }));
+  }, [dispatch, endpoint, isBrief, callJson]);
   return useCallback(() => void ask({ subscribe: false, forceRefetch: true }), [ask]);
 }
 
@@ -107,8 +116,7 @@ function useLatestReply(callKey: string | null, inMemory: unknown, readCopy: () 
   return next.reply;
 }
 
-interface Shape<Data> {
-  endpoint: Endpoint;
+interface Shape<Data> extends Source {
   /** What the query's data would be if the server gave this reply. */
   fromCopy(copy: unknown): unknown;
   withoutBlocked: BlockFilter<Data>;
@@ -118,7 +126,7 @@ interface Shape<Data> {
 function useResult<Data>(
   call: ReadCall | null,
   query: QueryState,
-  { endpoint, fromCopy, withoutBlocked }: Shape<Data>,
+  { fromCopy, withoutBlocked, ...source }: Shape<Data>,
   options: ReadOptions | undefined,
 ): ReadResult<Data> {
   const isBlocked = useStoreSelector(selectIsBlocked);
@@ -133,7 +141,7 @@ function useResult<Data>(
     [latest, withoutBlocked, isBlocked],
   );
   const isCurrent = current !== undefined;
-  const refetch = useSubscription(endpoint, call, isCurrent, options);
+  const refetch = useSubscription(source, call, isCurrent, options);
   const isTheirPage = isBlocked(call?.url.match(/^\/users\/([^/]+)/)?.[1]);
   const isFetching =
     call !== null && query.isFetching && (!isCurrent || query.currentData !== undefined || error !== undefined);
@@ -151,12 +159,11 @@ export function useRead<Arg, Reply>(
   ...[arg, options]: ReadArgs<NoInfer<Arg>>
 ): ReadResult<Reply> {
   const call = callOf(read, arg as Arg);
-  const name = read.isBrief ? 'briefReply' : 'reply';
-  const query = baseApi.endpoints[name].useQueryState(options?.skip ? skipToken : call, { selectFromResult });
+  const query = baseApi.endpoints.reply.useQueryState(options?.skip ? skipToken : call, { selectFromResult });
   return useResult(
     options?.skip ? null : call,
     query,
-    { endpoint: name, fromCopy: (copy) => copy, withoutBlocked: read.withoutBlocked },
+    { endpoint: 'reply', isBrief: read.isBrief, fromCopy: (copy) => copy, withoutBlocked: read.withoutBlocked },
     options,
   );
 }
@@ -170,8 +177,7 @@ export function usePagedRead<Arg, Reply extends Page<unknown>>(
 ): PagedResult<Reply> {
   const dispatch = useStoreDispatch();
   const call = callOf(read, arg as Arg);
-  const name = read.isBrief ? 'briefPages' : 'pages';
-  const query = baseApi.endpoints[name].useInfiniteQueryState(options?.skip ? skipToken : call, { selectFromResult });
+  const query = baseApi.endpoints.pages.useInfiniteQueryState(options?.skip ? skipToken : call, { selectFromResult });
   const withoutBlocked = useCallback<BlockFilter<{ pages: Reply[] }>>(
     ({ pages }, isBlocked) => {
       const kept = pages.flatMap((page) => read.withoutBlocked(page, isBlocked) ?? []);
@@ -179,19 +185,24 @@ export function usePagedRead<Arg, Reply extends Page<unknown>>(
     },
     [read],
   );
-  const result = useResult(options?.skip ? null : call, query, { endpoint: name, fromCopy, withoutBlocked }, options);
+  const result = useResult(
+    options?.skip ? null : call,
+    query,
+    { endpoint: 'pages', isBrief: read.isBrief, fromCopy, withoutBlocked },
+    options,
+  );
 
   const callJson = JSON.stringify(call);
   const fetchNextPage = useCallback(() => {
     const sameCall = JSON.parse(callJson) as ReadCall;
     void dispatch(async (_dispatch, getState) => {
       // RTK Query ignores this while a refresh runs, and a list reports its end only once.
-      const refresh = () => dispatch(baseApi.util.getRunningQueryThunk(name, sameCall));
-      const isAsked = () => baseApi.endpoints[name].select(sameCall)(getState()).isFetchingNextPage;
+      const refresh = () => dispatch(baseApi.util.getRunningQueryThunk('pages', sameCall));
+      const isAsked = () => baseApi.endpoints.pages.select(sameCall)(getState()).isFetchingNextPage;
       while (refresh() && !isAsked()) await refresh();
-      await dispatch(baseApi.endpoints[name].initiate(sameCall, { direction: 'forward', subscribe: false }));
+      await dispatch(baseApi.endpoints.pages.initiate(sameCall, { direction: 'forward', subscribe: false }));
     });
-  }, [dispatch, name, callJson]);
+  }, [dispatch, callJson]);
 
   const hasNextPage = Boolean(result.currentData && query.hasNextPage);
   return useMemo(() => ({ ...result, hasNextPage, fetchNextPage }), [result, hasNextPage, fetchNextPage]);
@@ -214,12 +225,11 @@ export function useListedItem<Arg, Reply extends Page<{ id: string }>>(
   const store = useStore<RootState>();
   const isBlocked = useStoreSelector(selectIsBlocked);
   return useMemo(() => {
-    const name = read.isBrief ? 'briefPages' : 'pages';
     const state = store.getState();
     return baseApi.util
-      .selectCachedArgsForQuery(state, name)
+      .selectCachedArgsForQuery(state, 'pages')
       .filter(({ readId }) => readId === read.id)
-      .map((call) => baseApi.endpoints[name].select(call)(state))
+      .map((call) => baseApi.endpoints.pages.select(call)(state))
       .sort((first, second) => (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0))
       .flatMap(({ data }) => data?.pages ?? [])
       .flatMap((page) => read.withoutBlocked(page as Reply, isBlocked)?.items ?? [])

@@ -3,8 +3,8 @@ import { createContext, useContext, useEffect } from 'react';
 /** Starts some work, and gives the function that stops it. */
 type Job = () => () => void;
 
-/** The ongoing work of one tab: its reads and its timers. It is no React state, so a change of tab renders nothing. */
-export function createTabWork() {
+/** The ongoing work of one screen: its reads and its timers. It is no React state, so hiding the screen renders nothing. */
+export function createScreenWork() {
   const jobs = new Map<Job, (() => void) | undefined>();
   let isAwake = true;
   return {
@@ -26,11 +26,11 @@ export function createTabWork() {
   };
 }
 
-/** Whatever is on no tab is always awake. */
-export const TabWorkContext = createContext(createTabWork());
+/** Whatever is on no screen is always awake. */
+export const ScreenWorkContext = createContext(createScreenWork());
 
-/** An effect that stops while its tab is hidden, and starts again when it is shown. Keep `job` in a `useCallback`. */
+/** An effect that stops while its tab is hidden or its screen closed, and starts again when that is shown. Keep `job` in a `useCallback`. */
 export function useWhileAwake(job: Job): void {
-  const work = useContext(TabWorkContext);
+  const work = useContext(ScreenWorkContext);
   useEffect(() => work.add(job), [work, job]);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,8 +9,8 @@ import { Touchable } from '@/components/Touchable';
 import { colors, fonts, radii, space, tones } from '@/constants/theme';
 
 import { openSection } from './navigationRef';
-import { SectionCount, useSectionWords } from './SectionCount';
-import { BAR_SECTIONS } from './sections';
+import { SectionCount, useSectionWords, type wordsOf } from './SectionCount';
+import { BAR_SECTIONS, type Section } from './sections';
 
 function useIsKeyboardOpen(): boolean {
   const [isOpen, setIsOpen] = useState(false);
@@ -24,10 +24,37 @@ function useIsKeyboardOpen(): boolean {
   return isOpen;
 }
 
-export function BottomBar({ current }: { current: string | undefined }) {
+interface TabButtonProps extends ReturnType<typeof wordsOf>, Pick<Section, 'screen' | 'icon'> {
+  isCurrent: boolean;
+}
+
+const TabButton = memo(function TabButton({ screen, icon, name, count, spoken, isCurrent }: TabButtonProps) {
+  const color = isCurrent ? colors.brandDeep : colors.muted;
+  return (
+    <Touchable
+      aria-label={spoken}
+      isCurrent={isCurrent}
+      activeColor={colors.field}
+      onPress={() => openSection(screen)}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, isCurrent && styles.current]}>
+        <Icon name={icon} color={color} />
+      </View>
+      <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, { color }]}>
+        {name}
+      </Text>
+      <View style={styles.count}>
+        <SectionCount count={count} />
+      </View>
+    </Touchable>
+  );
+});
+
+export const BottomBar = memo(function BottomBar({ current }: { current: string | undefined }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const wordsOf = useSectionWords();
+  const sectionWords = useSectionWords();
   if (useIsKeyboardOpen()) return null;
 
   return (
@@ -37,34 +64,17 @@ export function BottomBar({ current }: { current: string | undefined }) {
       testID="main-navigation"
       style={[styles.bar, { paddingBottom: bottom }]}
     >
-      {BAR_SECTIONS.map((section) => {
-        const { name, count, spoken } = wordsOf(section);
-        const isCurrent = section.screen === current;
-        const color = isCurrent ? colors.brandDeep : colors.muted;
-        return (
-          <Touchable
-            key={section.screen}
-            aria-label={spoken}
-            isCurrent={isCurrent}
-            activeColor={colors.field}
-            onPress={() => openSection(section.screen)}
-            style={styles.tab}
-          >
-            <View style={[styles.icon, isCurrent && styles.current]}>
-              <Icon name={section.icon} color={color} />
-            </View>
-            <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, { color }]}>
-              {name}
-            </Text>
-            <View style={styles.count}>
-              <SectionCount count={count} />
-            </View>
-          </Touchable>
-        );
-      })}
+      {BAR_SECTIONS.map((section) => (
+        <TabButton
+          key={section.screen}
+          {...section}
+          {...sectionWords(section)}
+          isCurrent={section.screen === current}
+        />
+      ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.page, borderTopWidth: 1, borderTopColor: colors.line },

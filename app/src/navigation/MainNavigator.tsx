@@ -9,7 +9,6 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsRightToLeft } from '@/components/Direction';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
@@ -82,7 +81,6 @@ function openLinkedTab({ payload }: NavigationAction): void {
 }
 
 export function MainNavigator() {
-  const { t } = useTranslation();
   useForgetBlocked();
 
   return (
@@ -91,7 +89,7 @@ export function MainNavigator() {
       theme={theme}
       linking={linking}
       direction={useIsRightToLeft() ? 'rtl' : 'ltr'}
-      documentTitle={{ formatter: (options) => [options?.title, t('app.name')].filter(Boolean).join(' · ') }}
+      documentTitle={{ enabled: false }}
       onUnhandledAction={openLinkedTab}
     >
       <Stack.Navigator

@@ -2,7 +2,7 @@ import { TabRouter, useIsFocused, useNavigationBuilder } from '@react-navigation
 import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createTabWork, TabWorkContext } from '@/hooks/useWhileAwake';
+import { createScreenWork, ScreenWorkContext } from '@/hooks/useWhileAwake';
 import { useStoreSelector } from '@/store/hooks';
 import { afterPaint, whenIdle } from '@/utils/timing';
 
@@ -14,7 +14,7 @@ const FIRST_PAUSE_MS = 1000;
 const NEXT_PAUSE_MS = 200;
 
 function Tab({ isShown, children }: { isShown: boolean; children: ReactNode }) {
-  const [work] = useState(createTabWork);
+  const [work] = useState(createScreenWork);
   const [isAhead, setIsAhead] = useState(!isShown);
   if (isAhead && isShown) setIsAhead(false);
 
@@ -26,7 +26,7 @@ function Tab({ isShown, children }: { isShown: boolean; children: ReactNode }) {
 
   return (
     <Pane isShown={isShown}>
-      <TabWorkContext value={work}>{children}</TabWorkContext>
+      <ScreenWorkContext value={work}>{children}</ScreenWorkContext>
     </Pane>
   );
 }

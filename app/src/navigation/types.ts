@@ -24,6 +24,8 @@ export type EveryScreen = {
     getComponent(): ComponentType<ScreenProps<Name>>;
     /** Each `id` has one screen in the stack, which opening it again brings to the top. */
     isOnePerId?: true;
+    /** The web keeps it mounted for a while once it is closed. Never set it on a form, which must start afresh. */
+    isKept?: true;
   };
 };
 

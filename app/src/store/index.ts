@@ -3,11 +3,16 @@ import { combineSlices, configureStore, type ThunkAction, type UnknownAction } f
 import { baseApi } from '@/api/baseApi';
 import { connectionSlice } from '@/api/connection';
 
-import { outboxSlice } from './outbox/slice';
+import { outboxSlice, writeStored } from './outbox/slice';
 import { reactions } from './reactions';
 import { sessionSlice } from './session';
 
-const reducer = combineSlices(baseApi, connectionSlice, outboxSlice, sessionSlice);
+/** Counts the person's writes, and the times that reads were outdated. */
+function changeCount(count = 0, action: UnknownAction): number {
+  return count + Number(writeStored.match(action) || baseApi.util.invalidateTags.match(action));
+}
+
+const reducer = combineSlices(baseApi, connectionSlice, outboxSlice, sessionSlice, { changeCount });
 
 export type RootState = ReturnType<typeof reducer>;
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, RootState, unknown, UnknownAction>;

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { backdropRead } from '@/api/discovery';
+import { backdropRead, insetBackdropRead } from '@/api/discovery';
 import { radii } from '@/constants/theme';
 
 import { Touchable } from '../Touchable';
@@ -15,7 +15,7 @@ import { useMapGestures } from './useMapGestures';
 const BACKDROP_MARGIN = 0.25;
 const SAVED_BACKDROPS = { name: 'backdrops', read: backdropRead };
 // Kept apart, so that the small maps of places do not push out the areas that were explored.
-const SAVED_INSETS = { name: 'insets', read: backdropRead };
+const SAVED_INSETS = { name: 'insets', read: insetBackdropRead };
 
 /** Our own map, for browsers and for Android without a key. It needs no tile server. */
 export function DrawnMap(props: SurfaceProps) {

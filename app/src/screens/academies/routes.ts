@@ -31,16 +31,16 @@ declare module '@/navigation/types' {
 }
 
 export const academiesScreens = {
-  Academies: { path: 'academies', getComponent: () => AcademiesScreen },
+  Academies: { path: 'academies', getComponent: () => AcademiesScreen, isKept: true },
   NewAcademy: { path: 'academies/new', getComponent: () => NewAcademyScreen },
-  Academy: { path: 'academies/:id', getComponent: () => AcademyScreen },
+  Academy: { path: 'academies/:id', getComponent: () => AcademyScreen, isKept: true },
   EditAcademy: { path: 'academies/:id/edit', getComponent: () => EditAcademyScreen },
-  Schedule: { path: 'academies/:id/schedule', getComponent: () => ScheduleScreen },
+  Schedule: { path: 'academies/:id/schedule', getComponent: () => ScheduleScreen, isKept: true },
   ClassEditor: { path: 'academies/:id/class', getComponent: () => ClassEditorScreen },
-  NearbyClasses: { path: 'classes', getComponent: () => NearbyClassesScreen },
-  CheckIn: { path: 'academies/:id/classes/:classId/:date', getComponent: () => CheckInScreen },
-  Fees: { path: 'academies/:id/fees', getComponent: () => FeesScreen },
+  NearbyClasses: { path: 'classes', getComponent: () => NearbyClassesScreen, isKept: true },
+  CheckIn: { path: 'academies/:id/classes/:classId/:date', getComponent: () => CheckInScreen, isKept: true },
+  Fees: { path: 'academies/:id/fees', getComponent: () => FeesScreen, isKept: true },
   FeeEditor: { path: 'academies/:id/fees/new', getComponent: () => FeeEditorScreen },
-  MemberFees: { path: 'academies/:id/fees/:memberId', getComponent: () => MemberFeesScreen },
-  OwnFees: { path: 'academies/:id/my-fees', getComponent: () => OwnFeesScreen },
+  MemberFees: { path: 'academies/:id/fees/:memberId', getComponent: () => MemberFeesScreen, isKept: true },
+  OwnFees: { path: 'academies/:id/my-fees', getComponent: () => OwnFeesScreen, isKept: true },
 } satisfies ScreenTable;

@@ -15,7 +15,7 @@ declare module '@/navigation/types' {
 }
 
 export const beltsScreens = {
-  Journey: { path: 'athletes/:id/journey', getComponent: () => JourneyScreen },
+  Journey: { path: 'athletes/:id/journey', getComponent: () => JourneyScreen, isKept: true },
   NewPromotion: { path: 'promotions/new', getComponent: () => NewPromotionScreen },
   EditPromotion: { path: 'promotions/:id/edit', getComponent: () => EditPromotionScreen },
   Promote: { path: 'academies/:id/promote', getComponent: () => PromoteScreen },

@@ -24,8 +24,8 @@ export const meetupsScreens = {
   Inbox: { path: 'inbox', getComponent: () => InboxScreen },
   ChallengeEditor: { path: 'athletes/:id/challenge', getComponent: () => ChallengeEditorScreen },
   InviteEditor: { path: 'athletes/:id/invite', getComponent: () => InviteEditorScreen },
-  Challenge: { path: 'challenges/:id', getComponent: () => ChallengeScreen, isOnePerId: true },
+  Challenge: { path: 'challenges/:id', getComponent: () => ChallengeScreen, isOnePerId: true, isKept: true },
   ChallengeResult: { path: 'challenges/:id/result', getComponent: () => ResultScreen },
-  Invite: { path: 'invites/:id', getComponent: () => InviteScreen, isOnePerId: true },
+  Invite: { path: 'invites/:id', getComponent: () => InviteScreen, isOnePerId: true, isKept: true },
   Calendar: { path: 'calendar', getComponent: () => CalendarScreen },
 } satisfies ScreenTable;

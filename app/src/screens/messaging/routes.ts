@@ -11,6 +11,6 @@ declare module '@/navigation/types' {
 }
 
 export const messagingScreens = {
-  Notifications: { path: 'notifications', getComponent: () => NotificationsScreen },
-  Chat: { path: 'chat/:id', getComponent: () => ChatScreen, isOnePerId: true },
+  Notifications: { path: 'notifications', getComponent: () => NotificationsScreen, isKept: true },
+  Chat: { path: 'chat/:id', getComponent: () => ChatScreen, isOnePerId: true, isKept: true },
 } satisfies ScreenTable;

@@ -2,7 +2,6 @@ import type { Thread } from '@jiu-jitsu/domain/schemas/chat';
 import { useMemo } from 'react';
 
 import { messagesRead, sendMessage, threadRead, type OutgoingMessage } from '@/api/chat';
-import { asFailure } from '@/api/failure';
 import { useItems } from '@/components/PagedList';
 import { usePagedRead, useRead } from '@/hooks/useRead';
 import { useWithQueuedWrites } from '@/hooks/useWrite';
@@ -32,6 +31,6 @@ export function useChat(id: string) {
   );
 
   const thread = threadQuery.currentData;
-  const isGone = !isUnsent && asFailure(threadQuery.error)?.status === 404;
+  const isGone = !isUnsent && [threadQuery, query].some(({ error }) => error?.status === 404);
   return { thread, query, messages, isUnsent, isGone };
 }

@@ -9,5 +9,5 @@ declare module '@/navigation/types' {
 }
 
 export const outboxScreens = {
-  Outbox: { path: 'unsent', getComponent: () => OutboxScreen },
+  Outbox: { path: 'unsent', getComponent: () => OutboxScreen, isKept: true },
 } satisfies ScreenTable;

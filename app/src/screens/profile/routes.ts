@@ -15,5 +15,5 @@ declare module '@/navigation/types' {
 export const profileScreens = {
   Me: { path: 'profile', getComponent: () => MeScreen },
   EditProfile: { path: 'profile/edit', getComponent: () => EditProfileScreen },
-  Athlete: { path: 'athletes/:id', getComponent: () => AthleteScreen },
+  Athlete: { path: 'athletes/:id', getComponent: () => AthleteScreen, isKept: true },
 } satisfies ScreenTable;

@@ -24,13 +24,13 @@ declare module '@/navigation/types' {
 }
 
 export const progressScreens = {
-  TrainingLog: { path: 'training', getComponent: () => TrainingLogScreen },
-  Record: { path: 'record', getComponent: () => RecordScreen },
-  Ranking: { path: 'ranking', getComponent: () => RankingScreen },
+  TrainingLog: { path: 'training', getComponent: () => TrainingLogScreen, isKept: true },
+  Record: { path: 'record', getComponent: () => RecordScreen, isKept: true },
+  Ranking: { path: 'ranking', getComponent: () => RankingScreen, isKept: true },
   NewSession: { path: 'training/new', getComponent: () => NewSessionScreen },
   EditSession: { path: 'training/:id/edit', getComponent: () => EditSessionScreen },
   NewFight: { path: 'record/new', getComponent: () => NewFightScreen },
   EditFight: { path: 'record/:id/edit', getComponent: () => EditFightScreen },
-  Card360: { path: 'athletes/:id/card', getComponent: () => Card360Screen },
+  Card360: { path: 'athletes/:id/card', getComponent: () => Card360Screen, isKept: true },
   Rate: { path: 'rate/:id', getComponent: () => RateScreen },
 } satisfies ScreenTable;

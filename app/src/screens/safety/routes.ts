@@ -11,6 +11,6 @@ declare module '@/navigation/types' {
 }
 
 export const safetyScreens = {
-  BlockedPeople: { path: 'settings/blocked', getComponent: () => BlockedPeopleScreen },
+  BlockedPeople: { path: 'settings/blocked', getComponent: () => BlockedPeopleScreen, isKept: true },
   Report: { path: 'athletes/:id/report', getComponent: () => ReportScreen },
 } satisfies ScreenTable;

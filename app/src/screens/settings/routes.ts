@@ -13,7 +13,7 @@ declare module '@/navigation/types' {
 }
 
 export const settingsScreens = {
-  Settings: { path: 'settings', getComponent: () => SettingsScreen },
-  Credits: { path: 'settings/credits', getComponent: () => CreditsScreen },
-  Terms: { path: 'terms', getComponent: () => TermsScreen },
+  Settings: { path: 'settings', getComponent: () => SettingsScreen, isKept: true },
+  Credits: { path: 'settings/credits', getComponent: () => CreditsScreen, isKept: true },
+  Terms: { path: 'terms', getComponent: () => TermsScreen, isKept: true },
 } satisfies ScreenTable;

@@ -24,12 +24,12 @@ declare module '@/navigation/types' {
 }
 
 export const membersScreens = {
-  Roster: { path: 'academies/:id/members', getComponent: () => RosterScreen },
+  Roster: { path: 'academies/:id/members', getComponent: () => RosterScreen, isKept: true },
   NewMember: { path: 'academies/:id/members/new', getComponent: () => NewMemberScreen },
-  Member: { path: 'academies/:id/members/:memberId', getComponent: () => MemberScreen },
+  Member: { path: 'academies/:id/members/:memberId', getComponent: () => MemberScreen, isKept: true },
   EditMember: { path: 'academies/:id/members/:memberId/edit', getComponent: () => EditMemberScreen },
   ImportRoster: { path: 'academies/:id/import', getComponent: () => ImportScreen },
-  Followers: { path: 'academies/:id/followers', getComponent: () => FollowersScreen },
+  Followers: { path: 'academies/:id/followers', getComponent: () => FollowersScreen, isKept: true },
   Join: { path: 'academies/:id/join', getComponent: () => JoinScreen },
   JoinSheet: { path: 'academies/:id/join-sheet', getComponent: () => JoinSheetScreen },
   Handover: { path: 'academies/:id/handover', getComponent: () => HandoverScreen },
