@@ -185,6 +185,8 @@ test('a 76 kg athlete sees the weight of a 120 kg challenger, and both can say t
   await checkScreen(page, 'challenge-matchup');
   await press(page, 'Accept');
   await seeText(page, 'Accepted');
+  // The page says so before the server knows, and a challenge that is still pending expires at its start.
+  await expect.poll(async () => (await rui.get(`/challenges/${id}`)).body.status).toBe('accepted');
 
   server.clock.advance(HOUR);
   await rui.put(`/challenges/${id}/result`, { winnerId: null, notHeld: true });
