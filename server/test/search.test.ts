@@ -285,8 +285,16 @@ describe('results', () => {
     [{ region: 'Atlantis' }, { region: { code: 'unknown_choice' } }],
     [{ q: 'ana', cursor: 'nonsense' }, { cursor: { code: 'wrong_format' } }],
     [{ q: 'ana', cursor: cursorOf(['0', 'ana', 1e9, 'id']) }, { cursor: { code: 'wrong_format' } }],
+    [{ q: 'ana', cursor: cursorOf(['0', 'ana\t1', 1, 'id']) }, { cursor: { code: 'wrong_format' } }],
   ])('refuses %j', async (query, fields) => {
     expect(await search(viewer, query)).toMatchObject({ status: 422, body: { error: { fields } } });
+  });
+
+  test('quotes and backslashes in a cursor stay text', async () => {
+    const { nextCursor } = (await search(viewer, { q: 'xavanti' })).body;
+    const [scan, key, size, id] = JSON.parse(Buffer.from(nextCursor, 'base64url').toString());
+    const nextPage = (afterId) => search(viewer, { q: 'xavanti', cursor: cursorOf([scan, key, size, afterId]) });
+    expect(await nextPage(`${id}'\\'); $1 --`)).toEqual(await nextPage(id));
   });
 
   test('with nothing to search for, nobody is listed', async () => {
