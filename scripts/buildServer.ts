@@ -8,7 +8,7 @@ export async function buildServer(): Promise<void> {
     entryPoints: {
       cli: 'server/src/cli/main.ts',
       'embedded-worker': 'server/src/db/embedded/worker.ts',
-      'heic-worker': 'server/src/photos/heicWorker.ts',
+      'large-photo-worker': 'server/src/photos/largePhotoWorker.ts',
       'sheet-worker': 'server/src/members/import/sheetWorker.ts',
     },
     outdir: 'dist',

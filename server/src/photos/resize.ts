@@ -56,7 +56,7 @@ function requireMemory(bytes: number): void {
 }
 
 async function resizeInOwnProcess(bytes: Buffer): Promise<Jpegs> {
-  const child = fork(builtFile('heic-worker.js'), {
+  const child = fork(builtFile('large-photo-worker.js'), {
     execArgv: [],
     serialization: 'advanced',
     stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
