@@ -68,7 +68,7 @@ function failNext(path) {
   const spy = jest.spyOn(client, 'request').mockImplementation(async (config) => {
     if (config.url !== path) return request(config);
     spy.mockRestore();
-    return { status: 500, data: { error: { code: 'server_error' } } };
+    return { status: 500, data: { error: { code: 'server_error' } }, headers: {} };
   });
 }
 
