@@ -172,6 +172,13 @@ test('the map opens on the chosen city, moves by mouse and keyboard, opens pins,
   await page.waitForURL(`**/athletes/${rui.id}`);
 
   await page.route('**/api/**', (route) => route.abort());
+  // A reply that arrives as the page closes is stored, and never listed among the saved views.
+  await page.evaluate(() => {
+    const [, copy] = Object.entries(localStorage).find(
+      ([key, text]) => key.startsWith('cache//map#') && text.includes('"count"'),
+    );
+    localStorage.setItem('cache//map#unlisted', copy);
+  });
   await page.goto('/');
   await page.getByTestId('offline-banner').waitFor();
   await ruiPin.waitFor();

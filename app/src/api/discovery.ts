@@ -13,9 +13,12 @@ declare module './baseApi' {
   }
 }
 
+/** What the address of each offline copy of the pins starts with. */
+export const PIN_COPIES = '/map#';
+
 export const mapPinsRead = defineRead({
   request: (query: MapQuery) => route('GET /map', { query }),
-  cacheAs: (query) => `/map#${JSON.stringify(query)}`,
+  cacheAs: (query) => PIN_COPIES + JSON.stringify(query),
   isBrief: true,
   tags: ['Discovery', 'Academies'],
   withoutBlocked: dropItems(({ kind, id }) => (kind === 'athlete' ? id : null)),

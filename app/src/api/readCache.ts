@@ -74,6 +74,12 @@ export function cacheReply(address: string, reply: unknown, source?: Source): vo
   AsyncStorage.setItem(key, text).catch(() => {});
 }
 
+export function rewriteReplies<Reply>(addressStart: string, rewrite: (reply: Reply) => Reply): void {
+  for (const [key, text] of [...entries].filter(([key]) => key.startsWith(PREFIX + addressStart))) {
+    cacheReply(key.slice(PREFIX.length), rewrite((JSON.parse(text) as Entry<Reply>)[1]));
+  }
+}
+
 /** Forgets the replies that `matches` picks by their address and JSON text, or all of them. */
 export async function forgetReplies(matches: (address: string, json: string) => boolean = () => true): Promise<void> {
   await Promise.all(

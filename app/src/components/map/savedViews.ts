@@ -70,13 +70,6 @@ function closestTo<Reply>(saved: SavedViews<Reply>, wanted: MapQuery): MapQuery 
     .find((view) => cachedReply(addressOf(saved, view)) !== undefined);
 }
 
-export function rewriteSaved<Reply>(saved: SavedViews<Reply>, rewrite: (reply: Reply) => Reply): void {
-  for (const view of listed(saved)) {
-    const reply = cachedReply<Reply>(addressOf(saved, view));
-    if (reply) cacheReply(addressOf(saved, view), rewrite(reply));
-  }
-}
-
 /** Reads `wanted`, or offline the closest saved view. `shownView` is the view that `query.data` is of. */
 export function useSavedView<Reply>(saved: SavedViews<Reply>, wanted: MapQuery, skip = false) {
   const isOnline = useIsOnline();

@@ -2,8 +2,9 @@ import { flatten, unflatten, type FlatPoint } from '@jiu-jitsu/domain/mapFrame';
 import type { Page } from '@jiu-jitsu/domain/schemas/common';
 import type { MapFilters, MapPin } from '@jiu-jitsu/domain/schemas/discovery';
 
-import { mapPinsRead } from '@/api/discovery';
-import { filtersKey, rewriteSaved, type SavedViews } from '@/components/map/savedViews';
+import { mapPinsRead, PIN_COPIES } from '@/api/discovery';
+import { rewriteReplies } from '@/api/readCache';
+import { filtersKey, type SavedViews } from '@/components/map/savedViews';
 
 export const SAVED_PINS: SavedViews<Page<MapPin>> = { name: 'pins', read: mapPinsRead };
 
@@ -30,8 +31,9 @@ export function pinsWithout(pins: MapPin[], athleteId: string): MapPin[] {
   return pins.map((pin) => (pin.count === pin.academyCount ? pin : { ...pin, count: undefined }));
 }
 
+/** Covers every copy, since one that arrived just as the map moved on or closed is on no list of views. */
 export function forgetOnSavedMaps(athleteId: string): void {
-  rewriteSaved(SAVED_PINS, (page) => ({ ...page, items: pinsWithout(page.items, athleteId) }));
+  rewriteReplies<Page<MapPin>>(PIN_COPIES, (page) => ({ ...page, items: pinsWithout(page.items, athleteId) }));
 }
 
 /** Pins that were read with other filters. A cluster keeps its count only where the device can work it out. */
