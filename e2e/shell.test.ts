@@ -127,8 +127,9 @@ test('tabs keep their state, rest while hidden, drop someone blocked, and leave 
   const page = await browser.open(me, '/search?q=zelda', { hasIdleTime: true });
   await page.getByTestId('search-result').waitFor();
   await page.getByTestId('deck-card').first().waitFor({ state: 'attached' });
-  for (const tab of ['Map', 'Deck', 'Invites']) await openTab(page, tab);
-  await Promise.all([page.waitForResponse(/\/activity/), openTab(page, 'Profile')]);
+  for (const tab of ['Map', 'Deck', 'Invites', 'Profile']) await openTab(page, tab);
+  // The title changes once the last tab is asleep. A tab that was just loaded ahead makes no request to wait for.
+  await expect.poll(() => page.title()).toMatch(/^Profile · /);
 
   // Coming back to the app refreshes what is on show, and nothing else.
   const asked = [];
